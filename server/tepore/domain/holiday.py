@@ -1,0 +1,43 @@
+from dataclasses import dataclass, replace
+from datetime import datetime
+from enum import StrEnum
+
+DEFAULT_ANTIFREEZE_C = 7.0
+MAX_ANTIFREEZE_C = 10.0
+
+
+class HolidayAction(StrEnum):
+    OFF = "off"
+    ANTIFREEZE = "antifreeze"
+
+
+class HolidayStatus(StrEnum):
+    SCHEDULED = "scheduled"
+    ACTIVE = "active"
+    ENDED = "ended"
+    CANCELLED = "cancelled"
+
+
+@dataclass(frozen=True)
+class Holiday:
+    start_at: datetime
+    end_at: datetime
+    action: HolidayAction
+    antifreeze_c: float = DEFAULT_ANTIFREEZE_C
+    cancelled: bool = False
+
+    @property
+    def setpoint_c(self) -> float | None:
+        return self.antifreeze_c if self.action == HolidayAction.ANTIFREEZE else None
+
+    def get_status(self, now: datetime) -> HolidayStatus:
+        if self.cancelled:
+            return HolidayStatus.CANCELLED
+        if now < self.start_at:
+            return HolidayStatus.SCHEDULED
+        return HolidayStatus.ACTIVE if now < self.end_at else HolidayStatus.ENDED
+
+
+def postpone_holiday(holiday: Holiday, start_at: datetime) -> Holiday | None:
+    """Return the part of the holiday from start_at on, or None if nothing remains."""
+    return replace(holiday, start_at=start_at) if start_at < holiday.end_at else None

@@ -1,0 +1,81 @@
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from itertools import pairwise
+
+from tepore.domain.local_time import get_day_end, get_local_date, resolve_local_time
+
+WEEKDAYS = range(7)
+SCENARIO_COUNTS = (4, 6)
+BAND_STEP_MINUTES = 15
+
+
+@dataclass(frozen=True, slots=True)
+class Band:
+    start: time
+    setpoint_c: float
+
+
+@dataclass(frozen=True, slots=True)
+class DayProgram:
+    weekday: int
+    bands: tuple[Band, ...]
+
+
+@dataclass(frozen=True)
+class Program:
+    """A week of bands. days is ordered by weekday, and weekday 0 is Monday."""
+
+    scenario_count: int
+    days: tuple[DayProgram, ...]
+
+
+@dataclass(frozen=True)
+class BandPeriod:
+    """One occurrence of a band, between two UTC instants."""
+
+    index: int
+    setpoint_c: float
+    starts_at: datetime
+    ends_at: datetime
+
+
+_DEFAULT_BANDS = (
+    Band(time(0, 0), 17.0),
+    Band(time(6, 30), 20.0),
+    Band(time(8, 30), 18.0),
+    Band(time(17, 0), 20.0),
+)
+DEFAULT_PROGRAM = Program(
+    scenario_count=len(_DEFAULT_BANDS),
+    days=tuple(DayProgram(weekday, _DEFAULT_BANDS) for weekday in WEEKDAYS),
+)
+
+
+def list_day_periods(program: Program, time_zone: str, day: date) -> list[BandPeriod]:
+    """List the periods of a local date, without the bands that a clock jump skips whole."""
+    bands = program.days[day.weekday()].bands
+    starts = [resolve_local_time(day, band.start, time_zone) for band in bands]
+    intervals = pairwise([*starts, get_day_end(day, time_zone)])
+    return [
+        BandPeriod(index, bands[index].setpoint_c, starts_at, ends_at)
+        for index, (starts_at, ends_at) in enumerate(intervals)
+        if starts_at < ends_at
+    ]
+
+
+def iterate_periods(
+    program: Program, time_zone: str, start: datetime, end: datetime
+) -> Iterator[BandPeriod]:
+    """Yield in order the periods that overlap the half-open interval from start to end."""
+    day = get_local_date(start, time_zone)
+    while day <= get_local_date(end, time_zone):
+        for period in list_day_periods(program, time_zone, day):
+            if period.ends_at > start and period.starts_at < end:
+                yield period
+        day += timedelta(days=1)
+
+
+def find_period(program: Program, time_zone: str, instant: datetime) -> BandPeriod:
+    periods = list_day_periods(program, time_zone, get_local_date(instant, time_zone))
+    return next(period for period in periods if instant < period.ends_at)

@@ -1,0 +1,92 @@
+"""Fields that refuse marshmallow's coercions, such as "20" to a float or "yes" to a boolean."""
+
+import math
+from datetime import UTC, datetime
+from functools import cache
+from typing import Any
+from zoneinfo import available_timezones
+
+from marshmallow import ValidationError, fields, validate
+
+from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
+
+MAX_OFFSET_C = 3.5
+# Far enough from datetime's own limits that date arithmetic cannot overflow.
+MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime(3000, 1, 1, tzinfo=UTC)
+
+
+class StrictFloat(fields.Float):
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> float:
+        if not isinstance(value, int | float):
+            raise self.make_error("invalid")
+        return super()._deserialize(value, *args, **kwargs)
+
+
+class StrictInteger(fields.Integer):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(strict=True, **kwargs)
+
+
+class StrictBoolean(fields.Boolean):
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> bool:
+        if not isinstance(value, bool):
+            raise self.make_error("invalid")
+        return value
+
+
+class Instant(fields.AwareDateTime):
+    """An ISO 8601 date-time with an offset, loaded as UTC."""
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> datetime:
+        instant = super()._deserialize(value, *args, **kwargs)
+        if not MIN_INSTANT <= instant <= MAX_INSTANT:
+            raise ValidationError(f"Must be between {MIN_INSTANT.date()} and {MAX_INSTANT.date()}.")
+        return instant.astimezone(UTC)
+
+
+class SteppedFloat(StrictFloat):
+    def __init__(self, minimum: float, maximum: float, step: float, **kwargs: Any) -> None:
+        super().__init__(validate=validate.Range(minimum, maximum), **kwargs)
+        self.metadata = {**self.metadata, "multipleOf": step}
+        self.step = step
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> float:
+        number = super()._deserialize(value, *args, **kwargs)
+        if not math.isclose(math.remainder(number, self.step), 0, abs_tol=1e-6):
+            raise ValidationError(f"Must be a multiple of {self.step}.")
+        return round(number, 2)
+
+
+class Setpoint(SteppedFloat):
+    def __init__(
+        self,
+        minimum: float = FULL_SETPOINT_RANGE.min_c,
+        maximum: float = FULL_SETPOINT_RANGE.max_c,
+        **kwargs: Any,
+    ) -> None:
+        super().__init__(minimum, maximum, FULL_SETPOINT_RANGE.step_c, **kwargs)
+
+
+class EcoSetpoint(Setpoint):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(minimum=0, **kwargs)
+
+
+class Offset(SteppedFloat):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(-MAX_OFFSET_C, MAX_OFFSET_C, step=0.1, **kwargs)
+
+
+@cache
+def _list_time_zones() -> set[str]:
+    # These two are files in the system's zone directory that name no place.
+    return available_timezones() - {"Factory", "localtime"}
+
+
+class TimeZone(fields.String):
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        name = super()._deserialize(value, *args, **kwargs)
+        if name not in _list_time_zones():
+            raise ValidationError("Must be an IANA time zone, such as Europe/Rome.")
+        return name
