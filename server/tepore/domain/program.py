@@ -32,7 +32,7 @@ class Program:
 
 @dataclass(frozen=True)
 class BandPeriod:
-    """One occurrence of a band, between two UTC instants."""
+    """One occurrence of a band, between two UTC instants. index counts that day's periods."""
 
     index: int
     setpoint_c: float
@@ -57,11 +57,11 @@ def list_day_periods(program: Program, time_zone: str, day: date) -> list[BandPe
     bands = program.days[day.weekday()].bands
     starts = [resolve_local_time(day, band.start, time_zone) for band in bands]
     intervals = pairwise([*starts, get_day_end(day, time_zone)])
-    return [
-        BandPeriod(index, bands[index].setpoint_c, starts_at, ends_at)
-        for index, (starts_at, ends_at) in enumerate(intervals)
-        if starts_at < ends_at
-    ]
+    periods: list[BandPeriod] = []
+    for band, (starts_at, ends_at) in zip(bands, intervals, strict=True):
+        if starts_at < ends_at:
+            periods.append(BandPeriod(len(periods), band.setpoint_c, starts_at, ends_at))
+    return periods
 
 
 def iterate_periods(

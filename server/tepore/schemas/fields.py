@@ -90,3 +90,16 @@ class TimeZone(fields.String):
         if name not in _list_time_zones():
             raise ValidationError("Must be an IANA time zone, such as Europe/Rome.")
         return name
+
+
+class BoundedList(fields.List[Any]):
+    """Refuses an oversized list before loading its items, so that the error stays short."""
+
+    def __init__(self, item_field: fields.Field[Any], max_length: int, **kwargs: Any) -> None:
+        super().__init__(item_field, metadata={"maxItems": max_length}, **kwargs)
+        self.max_length = max_length
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list) and len(value) > self.max_length:
+            raise ValidationError(f"Must have at most {self.max_length} items, not {len(value)}.")
+        return super()._deserialize(value, *args, **kwargs)

@@ -1,0 +1,148 @@
+"""The topics and payloads of docs/device-protocol.md."""
+
+import json
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, Generic, TypeVar
+
+from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
+
+from tepore.domain.commands import DialTurn
+from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
+from tepore.domain.temperature import MAX_SENSOR_TEMPERATURE_C, MIN_SENSOR_TEMPERATURE_C
+from tepore.domain.thermostat_config import ThermostatConfig
+from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.fields import Instant, Setpoint, StrictBoolean, StrictFloat, StrictInteger
+from tepore.schemas.thermostat_config import ThermostatConfigSchema
+
+DEFAULT_TOPIC_PREFIX = "thermostats"
+NO_CONFIG_VERSION = 0
+# The largest integer that every JSON parser reads exactly.
+MAX_CONFIG_VERSION = 2**53 - 1
+
+MessageT = TypeVar("MessageT")
+
+
+class TopicKind(StrEnum):
+    CONFIG = "config"
+    ACK = "ack"
+    TELEMETRY = "telemetry"
+
+
+class DeviceFault(StrEnum):
+    NOT_FOLLOWING = "notFollowing"
+    UNREACHABLE = "unreachable"
+
+
+@dataclass(frozen=True)
+class ConfigMessage:
+    config_version: int
+    config: ThermostatConfig
+    apply_by: datetime | None = None
+
+
+@dataclass(frozen=True)
+class AckMessage:
+    config_version: int
+
+
+@dataclass(frozen=True, kw_only=True)
+class TelemetryMessage:
+    config_version: int
+    measured_raw_c: float | None
+    heating_active: bool | None
+    firmware_version: str
+    dial_turn: DialTurn | None = None
+    setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
+    fault: DeviceFault | None = None
+
+
+class DialTurnSchema(ExtensibleSchema):
+    setpoint_c = Setpoint(required=True)
+    at = Instant(required=True)
+
+    @post_load
+    def build_dial_turn(self, data: dict[str, Any], **kwargs: Any) -> DialTurn:
+        return DialTurn(**data)
+
+
+class SetpointRangeSchema(ExtensibleSchema):
+    min_c = Setpoint(required=True)
+    max_c = Setpoint(required=True)
+    step_c = Setpoint(minimum=FULL_SETPOINT_RANGE.step_c, maximum=5, required=True)
+
+    @validates_schema
+    def validate_limits(self, data: dict[str, Any], **kwargs: Any) -> None:
+        if data["min_c"] >= data["max_c"]:
+            raise ValidationError("Must be greater than minC.", "maxC")
+        if data["min_c"] % data["step_c"] or data["max_c"] % data["step_c"]:
+            raise ValidationError("Must divide both minC and maxC.", "stepC")
+
+    @post_load
+    def build_range(self, data: dict[str, Any], **kwargs: Any) -> SetpointRange:
+        return SetpointRange(**data)
+
+
+class VersionedMessageSchema(ExtensibleSchema):
+    config_version = StrictInteger(
+        required=True, validate=validate.Range(NO_CONFIG_VERSION, MAX_CONFIG_VERSION)
+    )
+
+
+class ConfigMessageSchema(VersionedMessageSchema):
+    apply_by = Instant(allow_none=True)
+    config = fields.Nested(ThermostatConfigSchema, required=True)
+
+
+class TelemetryMessageSchema(VersionedMessageSchema):
+    measured_raw_c = StrictFloat(
+        required=True,
+        allow_none=True,
+        validate=validate.Range(MIN_SENSOR_TEMPERATURE_C, MAX_SENSOR_TEMPERATURE_C),
+    )
+    heating_active = StrictBoolean(required=True, allow_none=True)
+    firmware_version = fields.String(
+        required=True,
+        validate=validate.Regexp(
+            r"[ -~]{1,32}\Z", error="Must be 1 to 32 printable ASCII characters."
+        ),
+    )
+    dial_turn = fields.Nested(DialTurnSchema, allow_none=True)
+    setpoint_range = fields.Nested(SetpointRangeSchema)
+    fault = fields.Enum(DeviceFault, by_value=True, allow_none=True)
+
+
+@dataclass(frozen=True)
+class JsonCodec(Generic[MessageT]):
+    message_type: type[MessageT]
+    schema: Schema
+
+    def encode_message(self, message: MessageT) -> bytes:
+        return json.dumps(self.schema.dump(message), separators=(",", ":")).encode()
+
+    def decode_message(self, payload: bytes) -> MessageT:
+        """Raise ValidationError, and nothing else, for a malformed payload."""
+        return self.message_type(**self.schema.load(parse_json(payload)))
+
+
+CONFIG_CODEC = JsonCodec(ConfigMessage, ConfigMessageSchema())
+ACK_CODEC = JsonCodec(AckMessage, VersionedMessageSchema())
+TELEMETRY_CODEC = JsonCodec(TelemetryMessage, TelemetryMessageSchema())
+
+
+def parse_json(payload: bytes) -> Any:
+    try:
+        return json.loads(payload)
+    except (ValueError, RecursionError) as error:
+        raise ValidationError(f"The payload is not valid JSON: {error}") from error
+
+
+def build_topic(prefix: str, serial: str, kind: TopicKind) -> str:
+    return f"{prefix}/{serial}/{kind}"
+
+
+def parse_topic(topic: str) -> tuple[str, TopicKind]:
+    """Return the serial and the kind of a topic that build_topic made."""
+    _prefix, serial, kind = topic.rsplit("/", 2)
+    return serial, TopicKind(kind)
