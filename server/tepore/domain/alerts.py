@@ -1,0 +1,121 @@
+"""Alert episodes. Each ends well past the threshold that opened it, so noise opens only one."""
+
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
+from enum import StrEnum
+
+from tepore.domain.history import Reading, is_continuous
+
+FROST_RISK_BELOW_C = 5.0
+FROST_RISK_CLEARED_C = 6.0
+
+NOT_WARMING_DURATION = timedelta(hours=2)
+NOT_WARMING_SHORTFALL_C = 1.0
+NOT_WARMING_CLEARED_SHORTFALL_C = 0.5
+NOT_WARMING_CLEARED_RISE_C = 1.0
+# A smaller rise is within the noise of a room sensor.
+MIN_WARMING_RISE_C = 0.3
+
+BACK_ONLINE_DURATION = timedelta(minutes=15)
+
+
+class AlertKind(StrEnum):
+    FROST_RISK = "frostRisk"
+    NOT_WARMING = "notWarming"
+    BACK_ONLINE = "backOnline"
+
+
+@dataclass(frozen=True, slots=True)
+class Alert:
+    kind: AlertKind
+    since: datetime
+
+
+@dataclass(frozen=True, slots=True)
+class AlertState:
+    """The open episodes of one thermostat.
+
+    baseline_c is the temperature from which warming is measured. The heating has run since
+    baseline_at without raising it.
+    """
+
+    frost_risk_since: datetime | None = None
+    not_warming_since: datetime | None = None
+    offline_since: datetime | None = None
+    back_online_since: datetime | None = None
+    baseline_at: datetime | None = None
+    baseline_c: float | None = None
+
+
+def list_alerts(state: AlertState) -> list[Alert]:
+    """Return the open alerts, most urgent first."""
+    episodes = (
+        (AlertKind.FROST_RISK, state.frost_risk_since),
+        (AlertKind.NOT_WARMING, state.not_warming_since),
+        (AlertKind.BACK_ONLINE, state.back_online_since),
+    )
+    return [Alert(kind, since) for kind, since in episodes if since is not None]
+
+
+def advance_alert_state(
+    state: AlertState, previous: Reading | None, reading: Reading
+) -> AlertState:
+    state = _advance_back_online(state, reading.reported_at)
+    if state.not_warming_since is None and not _has_kept_heating(previous, reading):
+        state = replace(state, baseline_at=None, baseline_c=None)
+    if reading.measured_c is None:
+        return state
+    state = _advance_frost_risk(state, reading, reading.measured_c)
+    if state.not_warming_since is None:
+        return _detect_not_warming(state, reading, reading.measured_c)
+    return _detect_warming(state, reading, reading.measured_c)
+
+
+def _advance_back_online(state: AlertState, reported_at: datetime) -> AlertState:
+    if state.offline_since is not None:
+        return replace(state, offline_since=None, back_online_since=reported_at)
+    if state.back_online_since and reported_at - state.back_online_since >= BACK_ONLINE_DURATION:
+        return replace(state, back_online_since=None)
+    return state
+
+
+def _advance_frost_risk(state: AlertState, reading: Reading, measured_c: float) -> AlertState:
+    if state.frost_risk_since is None and measured_c < FROST_RISK_BELOW_C:
+        return replace(state, frost_risk_since=reading.reported_at)
+    if state.frost_risk_since is not None and measured_c >= FROST_RISK_CLEARED_C:
+        return replace(state, frost_risk_since=None)
+    return state
+
+
+def _has_kept_heating(previous: Reading | None, reading: Reading) -> bool:
+    return (
+        previous is not None and is_continuous(previous, reading) and bool(reading.heating_active)
+    )
+
+
+def _detect_not_warming(state: AlertState, reading: Reading, measured_c: float) -> AlertState:
+    if not reading.heating_active:
+        return state
+    if state.baseline_at is None or _get_rise_c(state, measured_c) >= MIN_WARMING_RISE_C:
+        return replace(state, baseline_at=reading.reported_at, baseline_c=measured_c)
+    has_run_long = reading.reported_at - state.baseline_at >= NOT_WARMING_DURATION
+    if has_run_long and _get_shortfall_c(reading, measured_c) > NOT_WARMING_SHORTFALL_C:
+        return replace(state, not_warming_since=reading.reported_at, baseline_c=measured_c)
+    return state
+
+
+def _detect_warming(state: AlertState, reading: Reading, measured_c: float) -> AlertState:
+    """Close the episode near the setpoint, or once the room has risen from its lowest reading."""
+    rise_c = _get_rise_c(state, measured_c)
+    is_near_setpoint = _get_shortfall_c(reading, measured_c) <= NOT_WARMING_CLEARED_SHORTFALL_C
+    if is_near_setpoint or rise_c >= NOT_WARMING_CLEARED_RISE_C:
+        return replace(state, not_warming_since=None, baseline_at=None, baseline_c=None)
+    return replace(state, baseline_c=measured_c) if rise_c < 0 else state
+
+
+def _get_rise_c(state: AlertState, measured_c: float) -> float:
+    return 0 if state.baseline_c is None else round(measured_c - state.baseline_c, 1)
+
+
+def _get_shortfall_c(reading: Reading, measured_c: float) -> float:
+    return 0 if reading.setpoint_c is None else round(reading.setpoint_c - measured_c, 1)
