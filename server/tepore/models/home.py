@@ -1,0 +1,39 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tepore.models.base import Base, UuidPrimaryKey
+from tepore.models.membership import Membership
+from tepore.models.user import User
+
+DEFAULT_RADIUS_M = 500
+
+
+class Home(Base):
+    __tablename__ = "homes"
+    __table_args__ = (CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="complete_location"),)
+
+    id: Mapped[UuidPrimaryKey]
+    name: Mapped[str]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    time_zone: Mapped[str]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    radius_m: Mapped[int] = mapped_column(default=DEFAULT_RADIUS_M)
+    geo_enabled: Mapped[bool] = mapped_column(default=False)
+    geo_away_since: Mapped[datetime | None]
+    geo_away_resumed_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+    owner: Mapped[User] = relationship()
+    memberships: Mapped[list[Membership]] = relationship(
+        back_populates="home",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        order_by=(Membership.created_at, Membership.user_id),
+    )
+
+    def find_membership(self, user_id: UUID) -> Membership | None:
+        return next((member for member in self.memberships if member.user_id == user_id), None)

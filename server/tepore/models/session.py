@@ -1,0 +1,29 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tepore.models.base import Base, UuidPrimaryKey
+from tepore.models.user import User
+
+
+class PushPlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class UserSession(Base):
+    """One signed-in phone. Deleting the row revokes its token."""
+
+    __tablename__ = "sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    push_token: Mapped[str | None] = mapped_column(unique=True)
+    push_platform: Mapped[PushPlatform | None]
+
+    user: Mapped[User] = relationship()

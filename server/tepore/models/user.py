@@ -1,0 +1,38 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import Text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tepore.localization.languages import Language
+from tepore.models.base import Base, UuidPrimaryKey
+
+
+class NotificationKind(StrEnum):
+    INVITE = "invite"
+    OFFLINE = "offline"
+    BACK_ONLINE = "backOnline"
+    FROST_RISK = "frostRisk"
+    NOT_WARMING = "notWarming"
+    GEO_AWAY = "geoAway"
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str] = mapped_column(default="")
+    language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
+    # Stores the kinds that are off, so that a new kind starts on for everyone.
+    muted_notification_kinds: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    created_at: Mapped[datetime]
+
+    @property
+    def name_or_email(self) -> str:
+        return self.display_name or self.email
+
+    @property
+    def notifications(self) -> dict[NotificationKind, bool]:
+        return {kind: kind not in self.muted_notification_kinds for kind in NotificationKind}
