@@ -1,0 +1,44 @@
+"""The HTTP API. A view validates, authorizes, calls one service function and serializes."""
+
+from flask import Flask
+from flask_smorest import Api
+
+from tepore.api import (
+    account,
+    auth,
+    commands,
+    geolocation,
+    health,
+    history,
+    homes,
+    invites,
+    members,
+    push_tokens,
+    readiness,
+    thermostats,
+)
+from tepore.api.error_handlers import register_error_handlers
+from tepore.api.openapi import create_api
+
+ROUTE_MODULES = (
+    auth,
+    account,
+    push_tokens,
+    homes,
+    members,
+    invites,
+    geolocation,
+    thermostats,
+    commands,
+    history,
+    health,
+    readiness,
+)
+
+
+def register_api(app: Flask) -> Api:
+    api = create_api(app)
+    for module in ROUTE_MODULES:
+        api.register_blueprint(module.blueprint)
+    register_error_handlers(app)
+    return api

@@ -1,0 +1,74 @@
+"""The blueprint class on which every route is declared."""
+
+from collections.abc import Callable
+from http import HTTPStatus
+from typing import Any, Literal, NoReturn, TypeVar
+
+from flask import Request
+from flask_jwt_extended import jwt_required
+from flask_smorest import Blueprint
+from marshmallow import RAISE, Schema, ValidationError
+from webargs.flaskparser import FlaskParser
+
+from tepore.api.rate_limits import limit_requests_per_user
+from tepore.errors import ErrorCode, RequestError
+from tepore.schemas.base import convert_to_camel_case
+
+View = TypeVar("View", bound=Callable[..., object])
+
+
+class RequestParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        """Refuse a missing or malformed body, which webargs would read as `{}` or answer 500."""
+        try:
+            return req.get_json()
+        except RecursionError as error:
+            raise RequestError(ErrorCode.BAD_REQUEST, "The body is nested too deeply.") from error
+
+    def handle_error(self, error: ValidationError, *_args: Any, **_kwargs: Any) -> NoReturn:
+        """Raise `error` without the location ("json", "query") under which webargs nests it."""
+        (messages,) = error.messages_dict.values()
+        raise ValidationError(messages) from error
+
+
+class ApiBlueprint(Blueprint):  # type: ignore[misc]  # flask-smorest has no type annotations.
+    ARGUMENTS_PARSER = RequestParser()
+
+    def operation(
+        self,
+        method: Literal["GET", "POST", "PUT", "PATCH", "DELETE"],
+        rule: str,
+        *,
+        body: type[Schema] | None = None,
+        query: type[Schema] | None = None,
+        response: type[Schema] | Schema | None = None,
+        status: HTTPStatus | None = None,
+        public: bool = False,
+        openapi: dict[str, Any] | None = None,
+    ) -> Callable[[View], View]:
+        """Declare a route, which requires a session unless it is `public`.
+
+        The view receives the path parameters, `body` and `query` as keyword arguments, and its
+        result is dumped with `response`. `status` defaults to 200, or to 204 without `response`.
+        The view's name in camelCase is the operation id; `openapi` is merged into the operation.
+        """
+        default_status = HTTPStatus.OK if response else HTTPStatus.NO_CONTENT
+
+        def register_view(view: View) -> View:
+            # Each wrapper runs before those applied earlier: session, rate limit, parsing, view.
+            handler = self.response((status or default_status).value, response)(view)
+            if body:
+                handler = self.arguments(body, arg_name="body", unknown=RAISE)(handler)
+            if query:
+                handler = self.arguments(query, arg_name="query", location="query")(handler)
+            if public:
+                handler = self.doc(security=[])(handler)
+            else:
+                handler = jwt_required()(limit_requests_per_user(handler))
+            handler = self.doc(operationId=convert_to_camel_case(view.__name__), **openapi or {})(
+                handler
+            )
+            self.route(rule, methods=[method])(handler)
+            return view
+
+        return register_view

@@ -1,0 +1,105 @@
+"""Turns every failure into the reply `{code, message, details?}`."""
+
+import logging
+import math
+import time
+from collections.abc import Iterator
+from typing import Any
+
+from flask import Flask, Response, jsonify
+from marshmallow import ValidationError
+from marshmallow.exceptions import SCHEMA
+from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
+from werkzeug.exceptions import HTTPException, MethodNotAllowed, TooManyRequests
+
+from tepore.domain.errors import RuleViolationError
+from tepore.errors import ErrorCode, RequestError
+from tepore.extensions import jwt, limiter
+
+logger = logging.getLogger(__name__)
+
+CODES_BY_HTTP_STATUS: dict[int | None, ErrorCode] = {
+    code.status: code
+    for code in (
+        ErrorCode.NOT_FOUND,
+        ErrorCode.METHOD_NOT_ALLOWED,
+        ErrorCode.PAYLOAD_TOO_LARGE,
+        ErrorCode.RATE_LIMITED,
+        ErrorCode.INTERNAL_ERROR,
+    )
+}
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(RequestError, _handle_request_error)
+    app.register_error_handler(RuleViolationError, _handle_rule_violation)
+    app.register_error_handler(ValidationError, _handle_validation_error)
+    app.register_error_handler(HTTPException, _handle_http_exception)
+    for conflict_type in (IntegrityError, ObjectDeletedError, StaleDataError):
+        app.register_error_handler(conflict_type, _handle_concurrent_change)
+    for outage_type in (OperationalError, PoolTimeoutError):
+        app.register_error_handler(outage_type, _handle_database_outage)
+    jwt.unauthorized_loader(_handle_refused_token)
+    jwt.invalid_token_loader(_handle_refused_token)
+    jwt.user_lookup_error_loader(_handle_refused_token)
+
+
+def _build_reply(
+    code: ErrorCode, message: str, details: dict[str, list[str]] | None = None
+) -> Response:
+    reply = jsonify(code=code, message=message, **({"details": details} if details else {}))
+    reply.status_code = code.status
+    return reply
+
+
+def _handle_request_error(error: RequestError) -> Response:
+    return _build_reply(error.code, error.message, error.details)
+
+
+def _handle_rule_violation(error: RuleViolationError) -> Response:
+    details = {f"payload.{error.field}": [error.message]} if error.field else None
+    return _build_reply(ErrorCode(error.code), error.message, details)
+
+
+def _handle_validation_error(error: ValidationError) -> Response:
+    details = dict(_flatten_messages(error.normalized_messages()))
+    message = f"Invalid fields: {', '.join(details)}."
+    return _build_reply(ErrorCode.VALIDATION_FAILED, message, details)
+
+
+def _flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, list[str]]]:
+    """Yield marshmallow's nested `messages` by dotted path, such as `days.0.bands.1.start`."""
+    if not isinstance(messages, dict):
+        yield ".".join(path) or "body", messages
+        return
+    for key, nested_messages in messages.items():
+        yield from _flatten_messages(nested_messages, path if key == SCHEMA else (*path, str(key)))
+
+
+def _handle_http_exception(error: HTTPException) -> Response:
+    code = CODES_BY_HTTP_STATUS.get(error.code, ErrorCode.BAD_REQUEST)
+    reply = _build_reply(code, f"{error.name}: {error.description}")
+    if isinstance(error, MethodNotAllowed):
+        reply.allow.update(error.valid_methods or ())
+    if isinstance(error, TooManyRequests) and limiter.current_limit:
+        reply.headers["Retry-After"] = math.ceil(limiter.current_limit.reset_at - time.time())
+    return reply
+
+
+def _handle_refused_token(*_token_details: object) -> Response:
+    reply = _build_reply(ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or revoked.")
+    reply.headers["WWW-Authenticate"] = "Bearer"
+    return reply
+
+
+def _handle_concurrent_change(error: Exception) -> Response:
+    # Only the type is logged: PostgreSQL's message quotes the conflicting values.
+    logger.warning("Request conflicted with a concurrent change: %s", type(error).__name__)
+    return _build_reply(ErrorCode.CONFLICT, "A concurrent request changed the same data.")
+
+
+def _handle_database_outage(error: Exception) -> Response:
+    logger.error("Database unavailable: %s", error)
+    return _build_reply(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable.")

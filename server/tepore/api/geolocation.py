@@ -1,0 +1,3 @@
+from tepore.api.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("geolocation", __name__)

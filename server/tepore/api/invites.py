@@ -1,0 +1,3 @@
+from tepore.api.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("invites", __name__)

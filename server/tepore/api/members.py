@@ -1,0 +1,3 @@
+from tepore.api.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("members", __name__)

@@ -1,0 +1,71 @@
+"""How routes and schemas appear in `openapi.json`, from which the app's client is generated."""
+
+import re
+from typing import Any
+
+from apispec.ext.marshmallow import MarshmallowPlugin
+from apispec.ext.marshmallow.openapi import OpenAPIConverter
+from flask import Flask
+from flask_smorest import Api
+from flask_smorest.spec.plugins import FlaskPlugin
+from marshmallow import fields
+from werkzeug.routing import Rule
+
+from tepore.schemas.base import convert_to_camel_case
+from tepore.schemas.errors import ErrorReplySchema
+from tepore.schemas.live_events import EVENT_SCHEMAS
+
+
+class TeporeApi(Api):  # type: ignore[misc]  # flask-smorest has no type annotations.
+    ERROR_SCHEMA = ErrorReplySchema
+
+
+class CamelCasePathPlugin(FlaskPlugin):  # type: ignore[misc]
+    """Documents the rule `/homes/<uuid:home_id>` as `/homes/{homeId}`."""
+
+    def flaskpath2openapi(self, path: str) -> str:
+        openapi_path = super().flaskpath2openapi(path)
+        return re.sub(r"(?<={)\w+", lambda match: convert_to_camel_case(match[0]), openapi_path)
+
+    def rule_to_params(self, rule: Rule) -> list[dict[str, Any]]:
+        parameters = super().rule_to_params(rule)
+        return [
+            {**parameter, "name": convert_to_camel_case(parameter["name"])}
+            for parameter in parameters
+        ]
+
+
+class NamedEnumConverter(OpenAPIConverter):
+    """Documents an enum once, under its class name, so that the client gets a named type."""
+
+    def field2property(self, field: fields.Field[Any]) -> dict[str, Any]:
+        if not isinstance(field, fields.Enum) or not issubclass(field.enum, str):
+            return super().field2property(field)
+        name = field.enum.__name__
+        if name not in self.spec.components.schemas:
+            values = [str(member) for member in field.enum]
+            self.spec.components.schema(name, {"type": "string", "enum": values})
+        reference = {"$ref": f"#/components/schemas/{name}"}
+        return {"anyOf": [reference, {"type": "null"}]} if field.allow_none else reference
+
+
+class NamedEnumPlugin(MarshmallowPlugin):
+    Converter = NamedEnumConverter
+
+
+def create_api(app: Flask) -> Api:
+    api = TeporeApi(
+        app,
+        spec_kwargs={
+            "title": "Tepore API",
+            "version": "1",
+            "openapi_version": "3.1.0",
+            "flask_plugin": CamelCasePathPlugin(),
+            "marshmallow_plugin": NamedEnumPlugin(),
+            "security": [{"sessionToken": []}],
+        },
+    )
+    api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
+    for schema in EVENT_SCHEMAS.values():
+        api.spec.components.schema(type(schema).__name__.removesuffix("Schema"), schema=schema)
+    return api

@@ -1,0 +1,3 @@
+from tepore.api.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("thermostats", __name__)

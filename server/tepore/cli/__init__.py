@@ -1,0 +1,10 @@
+"""Subcommands of `flask --app tepore.app`."""
+
+from flask import Flask
+
+from tepore.cli import consume, devices
+
+
+def register_commands(app: Flask) -> None:
+    app.cli.add_command(consume.command)
+    app.cli.add_command(devices.command)

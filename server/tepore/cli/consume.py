@@ -1,0 +1,6 @@
+import click
+
+
+@click.command("consume")
+def command() -> None:
+    """Process the messages that devices publish."""

@@ -1,0 +1,112 @@
+"""Settings from the environment, and the Flask configuration derived from them."""
+
+import os
+from collections.abc import Mapping
+from typing import Any
+from urllib.parse import unquote, urlsplit
+
+from tepore.limits import MAX_BODY_BYTES
+
+REQUIRED_SETTINGS = (
+    "DATABASE_URL",
+    "REDIS_URL",
+    "MQTT_URL",
+    "SMTP_URL",
+    "MAIL_SENDER",
+    "SECRET_KEY",
+)
+DEFAULT_SETTINGS: dict[str, str | None] = {
+    "MQTT_TOPIC_PREFIX": "thermostats",
+    "REDIS_KEY_PREFIX": "tepore",
+    "TRUSTED_PROXY_COUNT": "0",
+    "RATE_LIMIT_CODES_PER_ADDRESS": "5 per 15 minutes; 20 per day",
+    "RATE_LIMIT_SIGN_IN_PER_CLIENT": "30 per minute; 300 per hour",
+    "RATE_LIMIT_INVITES_PER_USER": "50 per day",
+    "RATE_LIMIT_CLAIMS_PER_USER": "20 per minute; 200 per day",
+    "RATE_LIMIT_COMMANDS_PER_USER": "300 per minute",
+    "RATE_LIMIT_REQUESTS_PER_USER": "1200 per minute",
+    "APNS_KEY_FILE": None,
+    "APNS_KEY_ID": None,
+    "APNS_TEAM_ID": None,
+    "APNS_TOPIC": None,
+    "APNS_URL": "https://api.push.apple.com",
+    "FCM_SERVICE_ACCOUNT_FILE": None,
+    "FCM_URL": "https://fcm.googleapis.com",
+}
+
+# RFC 7518, section 3.2: an HS256 key is at least as long as the hash.
+MIN_SECRET_KEY_LENGTH = 32
+DEFAULT_SMTP_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+REDIS_TIMEOUT_SECONDS = 1
+
+
+class ConfigError(Exception):
+    """A setting is missing or invalid."""
+
+
+def load_config(overrides: Mapping[str, Any]) -> dict[str, Any]:
+    """Return the Flask configuration. `overrides` replaces settings and derived keys alike."""
+    setting_names = (*REQUIRED_SETTINGS, *DEFAULT_SETTINGS)
+    environment = {name: os.environ[name] for name in setting_names if os.environ.get(name)}
+    settings = {**DEFAULT_SETTINGS, **environment, **overrides}
+    _validate_settings(settings)
+    return {**_build_extension_config(settings), **_build_mail_config(settings), **settings}
+
+
+def _validate_settings(settings: Mapping[str, Any]) -> None:
+    missing_names = [name for name in REQUIRED_SETTINGS if not settings.get(name)]
+    if missing_names:
+        raise ConfigError(f"Missing environment variables: {', '.join(missing_names)}.")
+    if len(settings["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
+        raise ConfigError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
+    proxy_count = str(settings["TRUSTED_PROXY_COUNT"])
+    if not proxy_count.isdecimal():
+        raise ConfigError(f"TRUSTED_PROXY_COUNT must be an integer >= 0, got {proxy_count!r}.")
+
+
+def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
+    return {
+        "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
+        "SQLALCHEMY_DATABASE_URI": settings["DATABASE_URL"],
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_pre_ping": True,
+            # Keeps addresses, tokens and coordinates out of logged exceptions.
+            "hide_parameters": True,
+            "connect_args": {
+                "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+                "options": "-c timezone=UTC",
+            },
+        },
+        # A token names a session row, which holds the expiry and can be revoked.
+        "JWT_ACCESS_TOKEN_EXPIRES": False,
+        # Accepts a token that was just issued by an API host whose clock runs ahead.
+        "JWT_DECODE_LEEWAY": 60,
+        "RATELIMIT_STORAGE_URI": settings["REDIS_URL"],
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "key_prefix": f"{settings['REDIS_KEY_PREFIX']}:limits",
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "SOCKETIO_MESSAGE_QUEUE": settings["REDIS_URL"],
+        "SOCKETIO_CHANNEL": f"{settings['REDIS_KEY_PREFIX']}:live",
+        # None admits only the API's own origin, which is the one that phones send.
+        "SOCKETIO_ALLOWED_ORIGINS": None,
+    }
+
+
+def _build_mail_config(settings: Mapping[str, Any]) -> dict[str, Any]:
+    url = urlsplit(settings["SMTP_URL"])
+    if url.scheme not in DEFAULT_SMTP_PORTS or not url.hostname:
+        schemes = ", ".join(DEFAULT_SMTP_PORTS)
+        raise ConfigError(f"SMTP_URL must have a host and one of the schemes {schemes}.")
+    return {
+        "MAIL_SERVER": url.hostname,
+        "MAIL_PORT": url.port or DEFAULT_SMTP_PORTS[url.scheme],
+        "MAIL_USE_TLS": url.scheme == "smtp+starttls",
+        "MAIL_USE_SSL": url.scheme == "smtps",
+        "MAIL_USERNAME": unquote(url.username or ""),
+        "MAIL_PASSWORD": unquote(url.password or ""),
+        "MAIL_DEFAULT_SENDER": settings["MAIL_SENDER"],
+    }

@@ -1,0 +1,64 @@
+from typing import Any
+
+from marshmallow import ValidationError, fields, validate, validates_schema
+
+from tepore.domain.geo_away import Presence
+from tepore.models.membership import Role
+from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.fields import Instant, StrictBoolean, StrictFloat, StrictInteger, TimeZone
+from tepore.schemas.text_fields import Name
+
+MIN_RADIUS_M = 200
+MAX_RADIUS_M = 5000
+
+
+class MemberSchema(ExtensibleSchema):
+    user_id = fields.UUID(required=True)
+    email = fields.String(required=True, attribute="user.email")
+    display_name = fields.String(required=True, attribute="user.display_name")
+    role = fields.Enum(Role, by_value=True, required=True)
+    geo_participating = fields.Boolean(required=True)
+    geo_session_id = fields.UUID(required=True, allow_none=True)
+    presence = fields.Enum(Presence, by_value=True, required=True)
+    presence_at = Instant(required=True, allow_none=True)
+    presence_reported_at = Instant(required=True, allow_none=True)
+
+
+class HomeSchema(ExtensibleSchema):
+    id = fields.UUID(required=True, attribute="home.id")
+    as_of = Instant(required=True)
+    name = fields.String(required=True, attribute="home.name")
+    owner_id = fields.UUID(required=True, attribute="home.owner_id")
+    time_zone = fields.String(required=True, attribute="home.time_zone")
+    lat = fields.Float(required=True, allow_none=True, attribute="home.lat")
+    lng = fields.Float(required=True, allow_none=True, attribute="home.lng")
+    radius_m = fields.Integer(required=True, attribute="home.radius_m")
+    geo_enabled = fields.Boolean(required=True, attribute="home.geo_enabled")
+    geo_away_since = Instant(required=True, allow_none=True, attribute="home.geo_away_since")
+    geo_away_starts_at = Instant(required=True, allow_none=True)
+    created_at = Instant(required=True, attribute="home.created_at")
+    members = fields.List(fields.Nested(MemberSchema), required=True, attribute="home.memberships")
+
+
+class CreateHomeRequestSchema(BaseSchema):
+    name = Name(required=True)
+    time_zone = TimeZone(required=True)
+
+
+class UpdateHomeRequestSchema(BaseSchema):
+    name = Name()
+    time_zone = TimeZone()
+    lat = StrictFloat(validate=validate.Range(-90, 90))
+    lng = StrictFloat(validate=validate.Range(-180, 180))
+    radius_m = StrictInteger(validate=validate.Range(MIN_RADIUS_M, MAX_RADIUS_M))
+    geo_enabled = StrictBoolean()
+
+    @validates_schema
+    def validate_coordinate_pair(self, data: dict[str, Any], **_kwargs: Any) -> None:
+        if ("lat" in data) != ("lng" in data):
+            missing_field = "lng" if "lat" in data else "lat"
+            raise ValidationError("lat and lng must be sent together.", missing_field)
+
+
+class TransferHomeRequestSchema(BaseSchema):
+    new_owner_id = fields.UUID(required=True)

@@ -1,0 +1,49 @@
+"""The events of `/live`."""
+
+from enum import StrEnum
+
+from marshmallow import Schema, fields
+
+from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.fields import Instant
+from tepore.schemas.homes import HomeSchema
+
+
+class EventName(StrEnum):
+    THERMOSTAT_CHANGED = "thermostatChanged"
+    THERMOSTAT_REMOVED = "thermostatRemoved"
+    HOME_CHANGED = "homeChanged"
+    HOME_REMOVED = "homeRemoved"
+    INVITES_CHANGED = "invitesChanged"
+    SESSION_REVOKED = "sessionRevoked"
+
+
+class ThermostatRemovedEventSchema(ExtensibleSchema):
+    thermostat_id = fields.UUID(required=True)
+    as_of = Instant(required=True)
+
+
+class HomeChangedEventSchema(ExtensibleSchema):
+    home = fields.Nested(HomeSchema, required=True)
+
+
+class HomeRemovedEventSchema(ExtensibleSchema):
+    home_id = fields.UUID(required=True)
+    as_of = Instant(required=True)
+
+
+class InvitesChangedEventSchema(ExtensibleSchema):
+    pass
+
+
+class SessionRevokedEventSchema(ExtensibleSchema):
+    pass
+
+
+EVENT_SCHEMAS: dict[EventName, Schema] = {
+    EventName.THERMOSTAT_REMOVED: ThermostatRemovedEventSchema(),
+    EventName.HOME_CHANGED: HomeChangedEventSchema(),
+    EventName.HOME_REMOVED: HomeRemovedEventSchema(),
+    EventName.INVITES_CHANGED: InvitesChangedEventSchema(),
+    EventName.SESSION_REVOKED: SessionRevokedEventSchema(),
+}

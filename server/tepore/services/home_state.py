@@ -1,0 +1,48 @@
+"""A home as its members see it."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from tepore.clock import get_current_time
+from tepore.domain.geo_away import get_geo_away_start
+from tepore.errors import ErrorCode, RequestError
+from tepore.extensions import db
+from tepore.models import Home, Membership
+
+
+@dataclass(frozen=True)
+class HomeState:
+    home: Home
+    as_of: datetime
+
+    @property
+    def geo_away_starts_at(self) -> datetime | None:
+        return get_geo_away_start(self.home)
+
+
+def list_home_ids(user_id: UUID) -> Sequence[UUID]:
+    return db.session.scalars(select(Membership.home_id).where(Membership.user_id == user_id)).all()
+
+
+def list_home_states(home_ids: Collection[UUID], now: datetime) -> list[HomeState]:
+    """Read homes with their members in one statement, oldest home first."""
+    homes = db.session.scalars(
+        select(Home)
+        .where(Home.id.in_(home_ids))
+        .order_by(Home.created_at, Home.id)
+        .options(joinedload(Home.memberships).joinedload(Membership.user))
+        .execution_options(populate_existing=True)
+    ).unique()
+    return [HomeState(home, now) for home in homes]
+
+
+def get_home_state(home_id: UUID) -> HomeState:
+    states = list_home_states([home_id], get_current_time())
+    if not states:
+        raise RequestError(ErrorCode.NOT_FOUND, f"Home {home_id} not found.")
+    return states[0]

@@ -1,0 +1,70 @@
+"""Sends events to phones on `/live`. Call these functions through `run_after_commit`.
+
+A socket is only in the room of its session, and each emit reads its recipients from the database.
+A removed member or a revoked session therefore stops receiving at once, on every API worker.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tepore.clock import DATABASE_TIME, get_current_time
+from tepore.extensions import db, socketio
+from tepore.models import Membership, UserSession
+from tepore.schemas.live_events import EVENT_SCHEMAS, EventName
+from tepore.services.home_state import list_home_states
+
+
+@dataclass(frozen=True)
+class LiveEvent:
+    """`payload` is dumped with the schema that `EVENT_SCHEMAS` holds for `name`."""
+
+    name: EventName
+    payload: dict[str, object] = field(default_factory=dict)
+
+
+def emit_to_sessions(session_ids: Collection[UUID], event: LiveEvent) -> None:
+    # Socket.IO reads an empty list of rooms as a broadcast to everyone.
+    if session_ids:
+        rooms = [str(session_id) for session_id in session_ids]
+        socketio.emit(event.name.value, EVENT_SCHEMAS[event.name].dump(event.payload), to=rooms)
+
+
+def emit_to_users(user_ids: Collection[UUID], event: LiveEvent) -> None:
+    session_ids = db.session.scalars(
+        select(UserSession.id).where(
+            UserSession.user_id.in_(user_ids), UserSession.expires_at > DATABASE_TIME
+        )
+    ).all()
+    emit_to_sessions(session_ids, event)
+
+
+def emit_to_homes(home_events: Sequence[tuple[UUID, LiveEvent]]) -> None:
+    """Send each `(home_id, event)` to that home's members, with one SQL statement in all."""
+    recipients = db.session.execute(
+        select(Membership.home_id, UserSession.id)
+        .join(UserSession, UserSession.user_id == Membership.user_id)
+        .where(
+            Membership.home_id.in_({home_id for home_id, _ in home_events}),
+            UserSession.expires_at > DATABASE_TIME,
+        )
+    )
+    session_ids_by_home = defaultdict(list)
+    for home_id, session_id in recipients:
+        session_ids_by_home[home_id].append(session_id)
+    for home_id, event in home_events:
+        emit_to_sessions(session_ids_by_home[home_id], event)
+
+
+def emit_homes_changed(home_ids: Collection[UUID]) -> None:
+    states = list_home_states(home_ids, get_current_time())
+    emit_to_homes(
+        [(state.home.id, LiveEvent(EventName.HOME_CHANGED, {"home": state})) for state in states]
+    )
+
+
+def emit_home_changed(home_id: UUID) -> None:
+    emit_homes_changed([home_id])

@@ -1,0 +1,5 @@
+"""Scheduled work for accounts."""
+
+from tepore.tasks.schedule import Schedule
+
+SCHEDULE: Schedule = {}

@@ -1,0 +1,5 @@
+"""Scheduled work for geolocation."""
+
+from tepore.tasks.schedule import Schedule
+
+SCHEDULE: Schedule = {}

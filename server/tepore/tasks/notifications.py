@@ -1,0 +1,5 @@
+"""Scheduled work for notifications."""
+
+from tepore.tasks.schedule import Schedule
+
+SCHEDULE: Schedule = {}

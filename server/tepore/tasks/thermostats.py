@@ -1,0 +1,5 @@
+"""Scheduled work for thermostats."""
+
+from tepore.tasks.schedule import Schedule
+
+SCHEDULE: Schedule = {}
