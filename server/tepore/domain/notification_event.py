@@ -1,0 +1,24 @@
+"""The events that members are notified of."""
+
+from enum import StrEnum
+
+
+class NotificationEvent(StrEnum):
+    INVITE = "invite"
+    OFFLINE = "offline"
+    BACK_ONLINE = "backOnline"
+    FROST_RISK = "frostRisk"
+    NOT_WARMING = "notWarming"
+    GEO_AWAY_STARTED = "geoAwayStarted"
+    GEO_AWAY_ENDED = "geoAwayEnded"
+
+
+_OPENING_EVENTS = {
+    NotificationEvent.BACK_ONLINE: NotificationEvent.OFFLINE,
+    NotificationEvent.GEO_AWAY_ENDED: NotificationEvent.GEO_AWAY_STARTED,
+}
+
+
+def get_collapse_group(event: NotificationEvent) -> str:
+    """Return the name shared by events of which only the latest is still true."""
+    return _OPENING_EVENTS.get(event, event).value
