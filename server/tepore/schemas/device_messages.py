@@ -10,10 +10,9 @@ from marshmallow import Schema, ValidationError, fields, post_load, validate, va
 
 from tepore.domain.commands import DialTurn
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
-from tepore.domain.temperature import MAX_SENSOR_TEMPERATURE_C, MIN_SENSOR_TEMPERATURE_C
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.schemas.base import ExtensibleSchema
-from tepore.schemas.fields import Instant, Setpoint, StrictBoolean, StrictFloat, StrictInteger
+from tepore.schemas.fields import Instant, Setpoint, StrictBoolean, StrictInteger
 from tepore.schemas.thermostat_config import ThermostatConfigSchema
 
 DEFAULT_TOPIC_PREFIX = "thermostats"
@@ -96,11 +95,7 @@ class ConfigMessageSchema(VersionedMessageSchema):
 
 
 class TelemetryMessageSchema(VersionedMessageSchema):
-    measured_raw_c = StrictFloat(
-        required=True,
-        allow_none=True,
-        validate=validate.Range(MIN_SENSOR_TEMPERATURE_C, MAX_SENSOR_TEMPERATURE_C),
-    )
+    measured_raw_c = SensorTemperature(required=True, allow_none=True)
     heating_active = StrictBoolean(required=True, allow_none=True)
     firmware_version = fields.String(
         required=True,
@@ -121,7 +116,7 @@ class JsonCodec(Generic[MessageT]):
     def encode_message(self, message: MessageT) -> bytes:
         return json.dumps(self.schema.dump(message), separators=(",", ":")).encode()
 
-    def decode_message(self, payload: bytes) -> MessageT:
+    def decode_message(self, payload: bytes | bytearray) -> MessageT:
         """Raise ValidationError, and nothing else, for a malformed payload."""
         return self.message_type(**self.schema.load(parse_json(payload)))
 
@@ -131,7 +126,7 @@ ACK_CODEC = JsonCodec(AckMessage, VersionedMessageSchema())
 TELEMETRY_CODEC = JsonCodec(TelemetryMessage, TelemetryMessageSchema())
 
 
-def parse_json(payload: bytes) -> Any:
+def parse_json(payload: bytes | bytearray) -> Any:
     try:
         return json.loads(payload)
     except (ValueError, RecursionError) as error:

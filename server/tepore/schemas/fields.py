@@ -9,6 +9,7 @@ from zoneinfo import available_timezones
 from marshmallow import ValidationError, fields, validate
 
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
+from tepore.domain.temperature import MAX_SENSOR_TEMPERATURE_C, MIN_SENSOR_TEMPERATURE_C
 
 MAX_OFFSET_C = 3.5
 # Far enough from datetime's own limits that date arithmetic cannot overflow.
@@ -76,6 +77,12 @@ class EcoSetpoint(Setpoint):
 class Offset(SteppedFloat):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(-MAX_OFFSET_C, MAX_OFFSET_C, step=0.1, **kwargs)
+
+
+class SensorTemperature(StrictFloat):
+    def __init__(self, **kwargs: Any) -> None:
+        sensor_range = validate.Range(MIN_SENSOR_TEMPERATURE_C, MAX_SENSOR_TEMPERATURE_C)
+        super().__init__(validate=sensor_range, **kwargs)
 
 
 @cache
