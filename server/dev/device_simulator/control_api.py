@@ -61,6 +61,6 @@ def create_control_api(fleet: Fleet) -> Flask:
 
     @api.errorhandler(ValidationError)
     def report_invalid_body(error: ValidationError) -> tuple[dict[str, Any], HTTPStatus]:
-        return {"details": error.normalized_messages()}, HTTPStatus.UNPROCESSABLE_ENTITY
+        return {"details": error.messages}, HTTPStatus.UNPROCESSABLE_ENTITY
 
     return api

@@ -11,6 +11,7 @@ from dev.device_simulator.simulated_thermostat import Controls, SimulatedThermos
 from tepore.device.broker_address import parse_mqtt_url
 from tepore.device.connected_thermostat import CYCLE_INTERVAL_SECONDS
 from tepore.device.state_store import FileStateStore, write_file_atomically
+from tepore.domain.pairing_code import parse_pairing_code
 from tepore.extensions import db
 from tepore.models.device import Device
 from tepore.services.provisioning import provision_device
@@ -54,6 +55,7 @@ class Fleet:
                 thermostat.run_cycle()
 
     def _provision_if_new(self, serial: str | None, pairing_code: str | None) -> tuple[str, str]:
+        pairing_code = parse_pairing_code(pairing_code) if pairing_code else None
         is_match = or_(Device.serial == serial, Device.pairing_code == pairing_code)
         with self._server_app.app_context():
             device = db.session.scalar(select(Device).where(is_match))

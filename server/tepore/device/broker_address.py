@@ -1,4 +1,6 @@
+import socket
 from dataclasses import dataclass, field
+from typing import Any
 from urllib.parse import unquote, urlsplit
 
 from paho.mqtt.client import Client
@@ -42,6 +44,11 @@ def create_mqtt_client(address: BrokerAddress) -> Client:
     """Create an unconnected clean-session client with the address's credentials and TLS."""
     client = Client(CallbackAPIVersion.VERSION2)
     client.username_pw_set(address.username, address.password)
+    client.on_socket_open = _disable_nagle_algorithm
     if address.use_tls:
         client.tls_set(ca_certs=address.ca_file)
     return client
+
+
+def _disable_nagle_algorithm(_client: Client, _userdata: Any, client_socket: Any) -> None:
+    client_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)

@@ -1,5 +1,4 @@
 import logging
-import socket
 import sys
 from collections.abc import Callable
 from typing import Any
@@ -10,7 +9,6 @@ from paho.mqtt.reasoncodes import ReasonCode
 from tepore.device.broker_address import BrokerAddress, create_mqtt_client
 
 KEEPALIVE_SECONDS = 60
-MAX_RECONNECT_DELAY_SECONDS = 16
 
 logger = logging.getLogger(__name__)
 
@@ -24,17 +22,17 @@ class MqttConnection:
         topic_filter: str,
         on_message: Callable[[MQTTMessage], None],
         on_connection_change: Callable[[bool], None],
+        max_reconnect_delay_seconds: int = 16,
     ) -> None:
         self._address = address
         self._topic_filter = topic_filter
         self._on_connection_change = on_connection_change
         self._label = f"{address.host}:{address.port} ({topic_filter})"
         self._client = create_mqtt_client(address)
-        self._client.reconnect_delay_set(max_delay=MAX_RECONNECT_DELAY_SECONDS)
+        self._client.reconnect_delay_set(max_delay=max_reconnect_delay_seconds)
         # An exception in a callback would otherwise end the network thread.
         self._client.suppress_exceptions = True
         self._client.enable_logger(logger)
-        self._client.on_socket_open = _disable_nagle_algorithm
         self._client.on_connect = self._handle_connect
         self._client.on_connect_fail = self._handle_connect_failure
         self._client.on_disconnect = self._handle_disconnect
@@ -73,7 +71,3 @@ class MqttConnection:
     def _handle_disconnect(self, *_arguments: Any) -> None:
         logger.info("Disconnected from %s.", self._label)
         self._on_connection_change(False)
-
-
-def _disable_nagle_algorithm(_client: Client, _userdata: Any, client_socket: Any) -> None:
-    client_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)

@@ -12,7 +12,7 @@ from tepore.domain.commands import DialTurn
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.schemas.base import ExtensibleSchema
-from tepore.schemas.fields import Instant, Setpoint, StrictBoolean, StrictInteger
+from tepore.schemas.fields import Instant, SensorTemperature, Setpoint, StrictBoolean, StrictInteger
 from tepore.schemas.thermostat_config import ThermostatConfigSchema
 
 DEFAULT_TOPIC_PREFIX = "thermostats"
