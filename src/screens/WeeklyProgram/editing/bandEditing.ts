@@ -1,0 +1,40 @@
+import type { Band } from '@/api/generated';
+import { BAND_STEP_MINUTES, getBoundaryMinute, serializeBandStart } from '@/utils/bandTimes';
+
+export interface BoundaryLimits {
+  earliestMinute: number;
+  latestMinute: number;
+}
+
+/** Boundary N is the start of band N. Both midnights are fixed. */
+export function isBoundaryMovable(bands: Band[], boundaryIndex: number): boolean {
+  return boundaryIndex > 0 && boundaryIndex < bands.length;
+}
+
+/** Returns the range of a movable boundary that leaves both adjacent bands at least one step. */
+export function getBoundaryLimits(bands: Band[], boundaryIndex: number): BoundaryLimits {
+  return {
+    earliestMinute: getBoundaryMinute(bands, boundaryIndex - 1) + BAND_STEP_MINUTES,
+    latestMinute: getBoundaryMinute(bands, boundaryIndex + 1) - BAND_STEP_MINUTES,
+  };
+}
+
+export function snapBoundaryMinute(minuteOfDay: number, limits: BoundaryLimits): number {
+  'worklet';
+  const roundedMinute = Math.round(minuteOfDay / BAND_STEP_MINUTES) * BAND_STEP_MINUTES;
+  return Math.min(Math.max(roundedMinute, limits.earliestMinute), limits.latestMinute);
+}
+
+/** Moves a boundary to the valid start nearest to `minuteOfDay`. */
+export function moveBoundary(bands: Band[], boundaryIndex: number, minuteOfDay: number): Band[] {
+  if (!isBoundaryMovable(bands, boundaryIndex)) {
+    return bands;
+  }
+  const limits = getBoundaryLimits(bands, boundaryIndex);
+  const start = serializeBandStart(snapBoundaryMinute(minuteOfDay, limits));
+  return bands.map((band, index) => (index === boundaryIndex ? { ...band, start } : band));
+}
+
+export function setBandSetpoint(bands: Band[], bandIndex: number, setpointC: number): Band[] {
+  return bands.map((band, index) => (index === bandIndex ? { ...band, setpointC } : band));
+}

@@ -1,0 +1,50 @@
+import type { Band } from '@/api/generated';
+import type { Program, ScenarioCount } from '@/api/programSchema';
+import {
+  getBandDurationMinutes,
+  getBoundaryMinute,
+  MINUTES_PER_HOUR,
+  parseBandStart,
+  serializeBandStart,
+} from '@/utils/bandTimes';
+
+const LATEST_SPLITTABLE_MINUTE = parseBandStart('23:00');
+const ADDED_BANDS = [
+  { offsetMinutes: MINUTES_PER_HOUR, latestMinute: parseBandStart('23:15') },
+  { offsetMinutes: 2 * MINUTES_PER_HOUR, latestMinute: parseBandStart('23:30') },
+];
+
+function splitBand(band: Band): Band[] {
+  const startMinute = parseBandStart(band.start);
+  const addedBands = ADDED_BANDS.map(({ offsetMinutes, latestMinute }) => ({
+    ...band,
+    start: serializeBandStart(Math.min(startMinute + offsetMinutes, latestMinute)),
+  }));
+  return [band, ...addedBands];
+}
+
+/** Selects the last band, or the longest one when two more starts do not fit before midnight. */
+function findSplitIndex(bands: Band[]): number {
+  const lastIndex = bands.length - 1;
+  if (getBoundaryMinute(bands, lastIndex) <= LATEST_SPLITTABLE_MINUTE) {
+    return lastIndex;
+  }
+  const durations = bands.map((_, index) => getBandDurationMinutes(bands, index));
+  return durations.indexOf(Math.max(...durations));
+}
+
+function resizeBands(bands: Band[], scenarioCount: ScenarioCount): Band[] {
+  if (bands.length >= scenarioCount) {
+    return bands.slice(0, scenarioCount);
+  }
+  const splitIndex = findSplitIndex(bands);
+  return bands.flatMap((band, index) => (index === splitIndex ? splitBand(band) : band));
+}
+
+/** 6 to 4 keeps each day's first four bands. 4 to 6 keeps the setpoint of every minute. */
+export function changeScenarioCount(program: Program, scenarioCount: ScenarioCount): Program {
+  return {
+    scenarioCount,
+    days: program.days.map((day) => ({ ...day, bands: resizeBands(day.bands, scenarioCount) })),
+  };
+}
