@@ -4,12 +4,14 @@ from typing import Any
 from uuid import UUID
 
 import flask_jwt_extended
+from sqlalchemy import select
 
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db, jwt
-from tepore.models import Home, User, UserSession
-from tepore.services.locks import lock_home
+from tepore.models import Home, Invite, Membership, Thermostat, User, UserSession
+from tepore.services.locks import lock_home, lock_user
 from tepore.services.sessions import resume_session
+from tepore.services.thermostat_state import ThermostatNotFoundError
 
 
 @jwt.user_lookup_loader
@@ -40,3 +42,39 @@ def load_owned_home(home_id: UUID, *, lock: bool = False) -> Home:
     if home.owner_id != get_current_session().user_id:
         raise RequestError(ErrorCode.OWNER_REQUIRED, f"The caller does not own home {home_id}.")
     return home
+
+
+def load_member_thermostat(thermostat_id: UUID) -> Thermostat:
+    thermostat = db.session.scalar(
+        select(Thermostat)
+        .join(Membership, Membership.home_id == Thermostat.home_id)
+        .where(Thermostat.id == thermostat_id, Membership.user_id == get_current_session().user_id)
+    )
+    if thermostat is None:
+        raise ThermostatNotFoundError(thermostat_id)
+    return thermostat
+
+
+def lock_sent_invite(home_id: UUID, invite_id: UUID) -> Invite:
+    """Return an invite to a home that the caller owns, with the home locked."""
+    load_owned_home(home_id, lock=True)
+    return _load_invite(invite_id, home_id=home_id)
+
+
+def lock_received_invite(invite_id: UUID) -> Invite:
+    """Return an invite to the caller's address, with the caller and the home locked."""
+    email = lock_user(get_current_session().user_id).email
+    lock_home(_load_invite(invite_id, email=email).home_id)
+    # The invite may have changed while this transaction waited for the lock.
+    return _load_invite(invite_id, email=email)
+
+
+def _load_invite(invite_id: UUID, **column_values: object) -> Invite:
+    invite = db.session.scalar(
+        select(Invite)
+        .filter_by(id=invite_id, **column_values)
+        .execution_options(populate_existing=True)
+    )
+    if invite is None:
+        raise RequestError(ErrorCode.NOT_FOUND, f"Invite {invite_id} not found.")
+    return invite

@@ -1,3 +1,53 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from tepore.api.access import get_current_session, load_member_thermostat
 from tepore.api.blueprint import ApiBlueprint
+from tepore.api.rate_limits import limit_commands_per_user
+from tepore.schemas.command_requests import (
+    CommandRequestSchema,
+    CommandSubmission,
+    ProgramRequestSchema,
+)
+from tepore.schemas.commands import CommandResultSchema, CommandSchema
+from tepore.services.commands import CommandResult, CommandState, get_command_result, submit_command
 
 blueprint = ApiBlueprint("commands", __name__)
+
+
+@blueprint.operation(
+    "POST",
+    "/thermostats/<uuid:thermostat_id>/commands",
+    body=CommandRequestSchema,
+    response=CommandSchema,
+    status=HTTPStatus.ACCEPTED,
+)
+@limit_commands_per_user
+def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
+    """Send a command, which stays pending for up to 15 s. Repeating its id is safe."""
+    thermostat = load_member_thermostat(thermostat_id)
+    return submit_command(thermostat.id, get_current_session().user_id, body)
+
+
+@blueprint.operation(
+    "PUT",
+    "/thermostats/<uuid:thermostat_id>/program",
+    body=ProgramRequestSchema,
+    response=CommandSchema,
+    status=HTTPStatus.ACCEPTED,
+)
+@limit_commands_per_user
+def save_program(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
+    """Replace the weekly program, as a command of kind `program`."""
+    thermostat = load_member_thermostat(thermostat_id)
+    return submit_command(thermostat.id, get_current_session().user_id, body)
+
+
+@blueprint.operation(
+    "GET",
+    "/thermostats/<uuid:thermostat_id>/commands/<uuid:command_id>",
+    response=CommandResultSchema,
+)
+def get_command(thermostat_id: UUID, command_id: UUID) -> CommandResult:
+    """Read a command's status together with the thermostat's state."""
+    return get_command_result(load_member_thermostat(thermostat_id).id, command_id)

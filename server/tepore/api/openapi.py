@@ -8,7 +8,7 @@ from apispec.ext.marshmallow.openapi import OpenAPIConverter
 from flask import Flask
 from flask_smorest import Api
 from flask_smorest.spec.plugins import FlaskPlugin
-from marshmallow import fields
+from marshmallow import Schema, fields
 from werkzeug.routing import Rule
 
 from tepore.schemas.base import convert_to_camel_case
@@ -47,6 +47,13 @@ class NamedEnumConverter(OpenAPIConverter):
             self.spec.components.schema(name, {"type": "string", "enum": values})
         reference = {"$ref": f"#/components/schemas/{name}"}
         return {"anyOf": [reference, {"type": "null"}]} if field.allow_none else reference
+
+    def schema2jsonschema(self, schema: Schema) -> dict[str, Any]:
+        """Document a schema that has `variants` as their union."""
+        if variants := getattr(schema, "variants", None):
+            return {"oneOf": [self.resolve_nested_schema(item) for item in variants.values()]}
+        json_schema: dict[str, Any] = super().schema2jsonschema(schema)
+        return json_schema
 
 
 class NamedEnumPlugin(MarshmallowPlugin):

@@ -1,3 +1,44 @@
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from tepore.api.access import load_member_thermostat, load_owned_home
 from tepore.api.blueprint import ApiBlueprint
+from tepore.api.rate_limits import limit_claims_per_user
+from tepore.schemas.thermostats import ClaimRequestSchema, RenameRequestSchema, ThermostatSchema
+from tepore.services import pairing
+from tepore.services.thermostat_state import ThermostatState
 
 blueprint = ApiBlueprint("thermostats", __name__)
+
+
+@blueprint.operation(
+    "POST",
+    "/thermostats/claim",
+    body=ClaimRequestSchema,
+    response=ThermostatSchema,
+    status=HTTPStatus.CREATED,
+)
+@limit_claims_per_user
+def claim_thermostat(body: dict[str, Any]) -> ThermostatState:
+    """Pair a device to a home that the caller owns."""
+    home = load_owned_home(body["home_id"], lock=True)
+    return pairing.claim_thermostat(home, body["code"], body["name"])
+
+
+@blueprint.operation(
+    "PATCH",
+    "/thermostats/<uuid:thermostat_id>",
+    body=RenameRequestSchema,
+    response=ThermostatSchema,
+)
+def rename_thermostat(thermostat_id: UUID, body: dict[str, Any]) -> ThermostatState:
+    """Rename a thermostat, also while it is off or offline."""
+    return pairing.rename_thermostat(load_member_thermostat(thermostat_id), body["name"])
+
+
+@blueprint.operation("DELETE", "/thermostats/<uuid:thermostat_id>")
+def unpair_thermostat(thermostat_id: UUID) -> None:
+    """Delete a thermostat's data, reset its device and free its pairing code. Owner only."""
+    load_owned_home(load_member_thermostat(thermostat_id).home_id, lock=True)
+    pairing.unpair_thermostat(thermostat_id)

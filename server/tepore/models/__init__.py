@@ -1,8 +1,12 @@
 """SQLAlchemy models. Importing the package registers every table on `Base.metadata`."""
 
+from tepore.models.command_log import CommandLog as CommandLog
+from tepore.models.device import Device as Device
+from tepore.models.device_telemetry import DeviceTelemetry as DeviceTelemetry
 from tepore.models.home import Home as Home
 from tepore.models.invite import Invite as Invite
 from tepore.models.membership import Membership as Membership
 from tepore.models.session import UserSession as UserSession
 from tepore.models.sign_in_code import SignInCode as SignInCode
+from tepore.models.thermostat import Thermostat as Thermostat
 from tepore.models.user import User as User

@@ -5,8 +5,10 @@ from enum import StrEnum
 from marshmallow import Schema, fields
 
 from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.commands import SettledCommandSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.homes import HomeSchema
+from tepore.schemas.thermostats import ThermostatSchema
 
 
 class EventName(StrEnum):
@@ -16,6 +18,11 @@ class EventName(StrEnum):
     HOME_REMOVED = "homeRemoved"
     INVITES_CHANGED = "invitesChanged"
     SESSION_REVOKED = "sessionRevoked"
+
+
+class ThermostatChangedEventSchema(ExtensibleSchema):
+    thermostat = fields.Nested(ThermostatSchema, required=True)
+    settled_commands = fields.Nested(SettledCommandSchema, many=True, required=True)
 
 
 class ThermostatRemovedEventSchema(ExtensibleSchema):
@@ -41,6 +48,7 @@ class SessionRevokedEventSchema(ExtensibleSchema):
 
 
 EVENT_SCHEMAS: dict[EventName, Schema] = {
+    EventName.THERMOSTAT_CHANGED: ThermostatChangedEventSchema(),
     EventName.THERMOSTAT_REMOVED: ThermostatRemovedEventSchema(),
     EventName.HOME_CHANGED: HomeChangedEventSchema(),
     EventName.HOME_REMOVED: HomeRemovedEventSchema(),

@@ -1,0 +1,46 @@
+"""Sends configs to devices."""
+
+import logging
+from functools import cache
+
+from flask import current_app
+from paho.mqtt.client import Client
+from paho.mqtt.enums import MQTTErrorCode
+
+from tepore.device.broker_address import create_mqtt_client, parse_mqtt_url
+from tepore.schemas.device_messages import CONFIG_CODEC, ConfigMessage, TopicKind, build_topic
+
+logger = logging.getLogger(__name__)
+
+MAX_QUEUED_MESSAGES = 10_000
+# Well below a command's deadline, so that a command outlasts a restart of the broker.
+MAX_RECONNECT_DELAY_SECONDS = 1
+
+
+def publish_config(serial: str, message: ConfigMessage) -> None:
+    """Queue a retained config, without waiting for the broker.
+
+    A message that is lost, or replayed over a newer one after an outage, does no harm: the device
+    ignores an old version, and its next report makes the server publish the current one again.
+    """
+    topic = build_topic(current_app.config["MQTT_TOPIC_PREFIX"], serial, TopicKind.CONFIG)
+    client = _get_client(current_app.config["MQTT_URL"])
+    result = client.publish(topic, CONFIG_CODEC.encode_message(message), qos=1, retain=True)
+    if result.rc == MQTTErrorCode.MQTT_ERR_QUEUE_SIZE:
+        logger.warning("Dropped a config for %s: the queue to the broker is full", serial)
+
+
+@cache
+def _get_client(url: str) -> Client:
+    """Connect on first use, so that a forked worker inherits no socket or thread.
+
+    In an API worker the socket's descriptor can pass 1023. That needs a paho-mqtt release whose
+    network loop calls poll rather than select.
+    """
+    address = parse_mqtt_url(url)
+    client = create_mqtt_client(address)
+    client.max_queued_messages_set(MAX_QUEUED_MESSAGES)
+    client.reconnect_delay_set(max_delay=MAX_RECONNECT_DELAY_SECONDS)
+    client.connect_async(address.host, address.port)
+    client.loop_start()
+    return client

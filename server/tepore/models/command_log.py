@@ -1,0 +1,78 @@
+from datetime import datetime, timedelta
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, literal_column, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tepore.domain.thermostat_config import ConfigChanges
+from tepore.models.base import Base
+from tepore.models.config_types import ConfigChangesType
+
+COMMAND_TIMEOUT = timedelta(seconds=15)
+
+
+class CommandKind(StrEnum):
+    SETPOINT = "setpoint"
+    MODE = "mode"
+    POWER = "power"
+    EXTEND = "extend"
+    HOLIDAY = "holiday"
+    CANCEL_HOLIDAY = "cancelHoliday"
+    OFFSET = "offset"
+    ECO = "eco"
+    PROGRAM = "program"
+
+
+class CommandStatus(StrEnum):
+    PENDING = "pending"
+    ACKED = "acked"
+    FAILED = "failed"
+
+
+class CommandLog(Base):
+    """A member's request. `changes` reach the stored config only when the device acknowledges."""
+
+    __tablename__ = "command_log"
+    __table_args__ = (
+        Index(None, "thermostat_id", "sent_at"),
+        Index(
+            "ix_command_log_pending",
+            "thermostat_id",
+            "sent_at",
+            postgresql_where=text("status = 'pending'"),
+        ),
+    )
+
+    thermostat_id: Mapped[UUID] = mapped_column(
+        ForeignKey("thermostats.id", ondelete="CASCADE"), primary_key=True
+    )
+    # Chosen by the client, and therefore unique only within a thermostat.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    kind: Mapped[CommandKind]
+    payload: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    changes: Mapped[ConfigChanges] = mapped_column(ConfigChangesType)
+    # The first published version that contains `changes`.
+    config_version: Mapped[int] = mapped_column(BigInteger)
+    status: Mapped[CommandStatus]
+    sent_at: Mapped[datetime]
+
+    @property
+    def deadline(self) -> datetime:
+        return self.sent_at + COMMAND_TIMEOUT
+
+    def is_overdue(self, now: datetime) -> bool:
+        return self.status == CommandStatus.PENDING and self.deadline <= now
+
+    def get_status(self, now: datetime) -> CommandStatus:
+        """Return the status, reading an overdue command as failed before that is stored."""
+        return CommandStatus.FAILED if self.is_overdue(now) else self.status
+
+
+# A literal, because a prepared statement cannot match a bound parameter to a partial index.
+IS_PENDING = CommandLog.status == literal_column("'pending'")

@@ -1,0 +1,90 @@
+from typing import Any
+
+from marshmallow import ValidationError, fields, validate
+
+from tepore.domain.effective_setpoint import Mode
+from tepore.domain.pairing_code import parse_pairing_code
+from tepore.domain.program import SCENARIO_COUNTS
+from tepore.domain.thermostat_config import ManualReason, StoredMode
+from tepore.schemas.alerts import AlertSchema
+from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.device_messages import DeviceFault, SetpointRangeSchema
+from tepore.schemas.fields import EcoSetpoint, Instant, Offset, Setpoint
+from tepore.schemas.holiday import HolidaySchema
+from tepore.schemas.program import DayProgramSchema
+from tepore.schemas.text_fields import Name
+from tepore.schemas.thermostat_config import BandPeriodSchema
+
+
+class PairingCode(fields.String):
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        try:
+            return parse_pairing_code(super()._deserialize(value, *args, **kwargs))
+        except ValueError as error:
+            raise ValidationError(str(error)) from error
+
+
+class ClaimRequestSchema(BaseSchema):
+    code = PairingCode(required=True)
+    name = Name(required=True)
+    home_id = fields.UUID(required=True)
+
+
+class RenameRequestSchema(BaseSchema):
+    name = Name(required=True)
+
+
+class NextChangeSchema(ExtensibleSchema):
+    at = Instant(required=True)
+    mode = fields.Enum(Mode, by_value=True, required=True)
+    setpoint_c = Setpoint(required=True, allow_none=True)
+
+
+class SetbackProposalSchema(ExtensibleSchema):
+    setpoint_c = Setpoint(required=True)
+    max_setpoint_c = Setpoint(required=True)
+    manual_from = Instant(required=True, allow_none=True)
+    manual_until = Instant(required=True)
+
+
+class ThermostatSchema(ExtensibleSchema):
+    id = fields.UUID(required=True)
+    as_of = Instant(required=True)
+    home_id = fields.UUID(required=True)
+    serial = fields.String(required=True)
+    name = fields.String(required=True)
+    created_at = Instant(required=True)
+
+    online = fields.Boolean(required=True)
+    last_seen = Instant(required=True)
+    firmware_version = fields.String(required=True)
+    measured_raw_c = fields.Float(required=True, allow_none=True)
+    measured_c = fields.Float(required=True, allow_none=True)
+    heating_active = fields.Boolean(required=True, allow_none=True)
+    setpoint_range = fields.Nested(SetpointRangeSchema, required=True)
+    config_confirmed = fields.Boolean(required=True)
+    fault = fields.Enum(DeviceFault, by_value=True, required=True, allow_none=True)
+    alerts = fields.Nested(AlertSchema, many=True, required=True)
+
+    powered = fields.Boolean(required=True)
+    offset_c = Offset(required=True)
+    eco_setpoint_c = EcoSetpoint(required=True)
+    scenario_count = fields.Integer(required=True, validate=validate.OneOf(SCENARIO_COUNTS))
+    days = fields.Nested(DayProgramSchema, many=True, required=True)
+
+    mode = fields.Enum(Mode, by_value=True, required=True)
+    stored_mode = fields.Enum(StoredMode, by_value=True, required=True)
+    setpoint_c = Setpoint(required=True, allow_none=True)
+    manual_setpoint_c = Setpoint(required=True, allow_none=True)
+    manual_from = Instant(required=True, allow_none=True)
+    manual_until = Instant(required=True, allow_none=True)
+    manual_reason = fields.Enum(ManualReason, by_value=True, required=True, allow_none=True)
+    extend_until = Instant(required=True, allow_none=True)
+    holiday = fields.Nested(HolidaySchema, required=True, allow_none=True)
+    current_band = fields.Nested(BandPeriodSchema, required=True)
+    today_bands = fields.Nested(BandPeriodSchema, many=True, required=True)
+    next_change = fields.Nested(NextChangeSchema, required=True, allow_none=True)
+    extension_minutes_left = fields.Integer(required=True)
+    latest_manual_until = Instant(required=True)
+    leaving_early = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
+    home_late = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)

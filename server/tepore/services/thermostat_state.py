@@ -1,0 +1,141 @@
+"""A thermostat as its members see it, and the live event that carries it."""
+
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import contains_eager
+
+from tepore.clock import get_current_time
+from tepore.domain.program import DayProgram
+from tepore.domain.temperature import correct_temperature
+from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
+from tepore.errors import ErrorCode, RequestError
+from tepore.extensions import db
+from tepore.models import Thermostat
+from tepore.models.command_log import CommandStatus
+from tepore.schemas.device_messages import DeviceFault
+from tepore.schemas.live_events import EventName
+from tepore.services.live_events import LiveEvent, emit_to_homes
+
+
+@dataclass(frozen=True, kw_only=True)
+class ThermostatState(ThermostatStatus):
+    id: UUID
+    as_of: datetime
+    home_id: UUID
+    serial: str
+    name: str
+    created_at: datetime
+    online: bool
+    last_seen: datetime
+    firmware_version: str
+    measured_raw_c: float | None
+    measured_c: float | None
+    heating_active: bool | None
+    config_confirmed: bool
+    fault: DeviceFault | None
+    alerts: Sequence[object]
+    powered: bool
+    offset_c: float
+    eco_setpoint_c: float
+    scenario_count: int
+    days: Sequence[DayProgram]
+
+
+@dataclass(frozen=True)
+class SettledCommand:
+    id: UUID
+    status: CommandStatus
+
+
+class ThermostatNotFoundError(RequestError):
+    def __init__(self, thermostat_id: UUID) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"Thermostat {thermostat_id} not found.")
+
+
+def select_thermostats(*criteria: ColumnElement[bool]) -> Select[Thermostat]:
+    """Build a query that reloads thermostats with their device and telemetry."""
+    return (
+        select(Thermostat)
+        .join(Thermostat.device)
+        .join(Thermostat.telemetry)
+        .where(*criteria)
+        .options(contains_eager(Thermostat.device), contains_eager(Thermostat.telemetry))
+        .execution_options(populate_existing=True)
+    )
+
+
+def list_thermostat_states(home_ids: Collection[UUID], now: datetime) -> list[ThermostatState]:
+    """Read the thermostats of homes, oldest first."""
+    return _read_states(Thermostat.home_id.in_(home_ids), now)
+
+
+def get_thermostat_state(thermostat_id: UUID, now: datetime) -> ThermostatState:
+    states = _read_states(Thermostat.id == thermostat_id, now)
+    if not states:
+        raise ThermostatNotFoundError(thermostat_id)
+    return states[0]
+
+
+def emit_thermostats_changed(
+    thermostat_ids: Collection[UUID],
+    settled_by_thermostat: Mapping[UUID, Sequence[SettledCommand]] | None = None,
+) -> None:
+    if thermostat_ids:
+        states = _read_states(Thermostat.id.in_(thermostat_ids), get_current_time())
+        emit_thermostat_states(states, settled_by_thermostat or {})
+
+
+def emit_thermostat_states(
+    states: Sequence[ThermostatState],
+    settled_by_thermostat: Mapping[UUID, Sequence[SettledCommand]],
+) -> None:
+    home_events = []
+    for state in states:
+        payload = {"thermostat": state, "settled_commands": settled_by_thermostat.get(state.id, [])}
+        home_events.append((state.home_id, LiveEvent(EventName.THERMOSTAT_CHANGED, payload)))
+    emit_to_homes(home_events)
+
+
+def build_thermostat_states(
+    thermostats: Sequence[Thermostat], now: datetime
+) -> list[ThermostatState]:
+    return [_build_state(thermostat, [], now) for thermostat in thermostats]
+
+
+def _read_states(criterion: ColumnElement[bool], now: datetime) -> list[ThermostatState]:
+    query = select_thermostats(criterion).order_by(Thermostat.created_at, Thermostat.id)
+    return build_thermostat_states(db.session.scalars(query).all(), now)
+
+
+def _build_state(
+    thermostat: Thermostat, alerts: Sequence[object], now: datetime
+) -> ThermostatState:
+    config, telemetry = thermostat.config, thermostat.telemetry
+    raw_c = telemetry.measured_raw_c
+    return ThermostatState(
+        **vars(get_thermostat_status(config, now, telemetry.setpoint_range)),
+        id=thermostat.id,
+        as_of=now,
+        home_id=thermostat.home_id,
+        serial=thermostat.device.serial,
+        name=thermostat.name,
+        created_at=thermostat.created_at,
+        online=telemetry.is_online(now),
+        last_seen=telemetry.last_seen,
+        firmware_version=telemetry.firmware_version,
+        measured_raw_c=raw_c,
+        measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
+        heating_active=telemetry.heating_active,
+        config_confirmed=telemetry.config_version >= thermostat.rollback_version,
+        fault=telemetry.fault,
+        alerts=alerts,
+        powered=config.powered,
+        offset_c=config.offset_c,
+        eco_setpoint_c=config.eco_setpoint_c,
+        scenario_count=config.program.scenario_count,
+        days=config.program.days,
+    )
