@@ -1,0 +1,72 @@
+import * as z from 'zod';
+
+import { translate } from '@/localization/translate';
+
+export const MAX_NAME_LENGTH = 24;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const PAIRING_CODE_LENGTH = 12;
+
+const MAX_EMAIL_LENGTH = 254;
+const CONTROL_CHARACTER = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
+const CROCKFORD_BASE_32 = /^[0-9A-HJKMNP-TV-Z]*$/;
+// Text copied from a right-to-left message carries invisible direction marks (category Cf).
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
+const CODE_SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
+const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
+/** Counts code points after trimming, as the server does. */
+export function countNameCharacters(name: string): number {
+  return Array.from(name.trim()).length;
+}
+
+/** Removes separators, and converts full-width characters and Arabic digits to ASCII. */
+export function normalizeCode(text: string): string {
+  return (
+    text
+      .normalize('NFKC')
+      .replace(CODE_SEPARATORS, '')
+      // Both blocks of Arabic digits start at a multiple of 16.
+      .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+  );
+}
+
+function normalizePairingCode(text: string): string {
+  return normalizeCode(text).toUpperCase().replace(/O/g, '0').replace(/[IL]/g, '1');
+}
+
+export const setpointSchema = z.number().min(5).max(35).multipleOf(0.5);
+
+// Messages are functions so that they follow the language at the time of validation.
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, { error: () => translate('errors.input.nameBlank') })
+  .refine((name) => countNameCharacters(name) <= MAX_NAME_LENGTH, {
+    error: () => translate('errors.input.nameTooLong'),
+  })
+  .refine((name) => !CONTROL_CHARACTER.test(name), {
+    error: () => translate('errors.input.nameControlCharacter'),
+  });
+
+export const emailSchema = z
+  .string()
+  .overwrite((text) => text.replace(FORMAT_CHARACTERS, ''))
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, { abort: true, error: () => translate('errors.input.emailInvalid') })
+  .regex(/^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/, {
+    error: () => translate('errors.input.emailInvalid'),
+  });
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .refine((code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), {
+    error: () => translate('errors.input.signInCodeInvalid'),
+  });
+
+export const pairingCodeSchema = z
+  .string()
+  .overwrite(normalizePairingCode)
+  .length(PAIRING_CODE_LENGTH, { error: () => translate('errors.input.pairingCodeLength') })
+  .regex(CROCKFORD_BASE_32, { error: () => translate('errors.input.pairingCodeCharacters') });

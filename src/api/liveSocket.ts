@@ -1,0 +1,69 @@
+import { io, type Socket } from 'socket.io-client';
+import type { ZodType } from 'zod';
+
+import { getServices } from '@/services/services';
+
+import type {
+  HomeChangedEvent,
+  HomeRemovedEvent,
+  InvitesChangedEvent,
+  SessionRevokedEvent,
+  ThermostatChangedEvent,
+  ThermostatRemovedEvent,
+} from './generated';
+import {
+  zHomeChangedEvent,
+  zHomeRemovedEvent,
+  zInvitesChangedEvent,
+  zSessionRevokedEvent,
+  zThermostatChangedEvent,
+  zThermostatRemovedEvent,
+} from './generated/zod.gen';
+
+export interface LiveEvents {
+  thermostatChanged: ThermostatChangedEvent;
+  thermostatRemoved: ThermostatRemovedEvent;
+  homeChanged: HomeChangedEvent;
+  homeRemoved: HomeRemovedEvent;
+  invitesChanged: InvitesChangedEvent;
+  sessionRevoked: SessionRevokedEvent;
+}
+
+const EVENT_SCHEMAS: { [Name in keyof LiveEvents]: ZodType<LiveEvents[Name]> } = {
+  thermostatChanged: zThermostatChangedEvent,
+  thermostatRemoved: zThermostatRemovedEvent,
+  homeChanged: zHomeChangedEvent,
+  homeRemoved: zHomeRemovedEvent,
+  invitesChanged: zInvitesChangedEvent,
+  sessionRevoked: zSessionRevokedEvent,
+};
+
+// Subscriptions are kept apart from the socket, which is replaced on each return to the foreground.
+const listeners = new Set<(name: string, payload: unknown) => void>();
+
+/** Calls `handler` with each valid event of that name. Returns a function that unsubscribes. */
+export function subscribeToLiveEvent<Name extends keyof LiveEvents>(
+  name: Name,
+  handler: (event: LiveEvents[Name]) => void,
+): () => void {
+  const listener = (receivedName: string, payload: unknown): void => {
+    if (receivedName !== name) return;
+    const result = EVENT_SCHEMAS[name].safeParse(payload);
+    if (result.success) handler(result.data);
+    else console.warn(`Ignored an invalid ${name} event`, result.error.issues);
+  };
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
+
+export function openLiveSocket(token: string | null): Socket {
+  // Socket.IO would read a path prefix in apiUrl as a namespace.
+  const { origin, pathname } = new URL(`${getServices().apiUrl}/live`);
+  const socket = io(origin, { path: pathname, transports: ['websocket'], auth: { token } });
+  socket.onAny((name: string, payload: unknown) => {
+    listeners.forEach((listener) => listener(name, payload));
+  });
+  return socket;
+}

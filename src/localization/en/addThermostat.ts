@@ -1,0 +1,18 @@
+export const addThermostat = {
+  title: 'Add thermostat',
+  scan: 'Scan the label',
+  scanAlternative: 'Or type its code below.',
+  scanInstruction: 'Point the camera at the QR code on the thermostat’s label.',
+  scanUnrecognized: 'That QR code is not from a thermostat’s label.',
+  typeInstead: 'Type the code instead',
+  codeLabel: 'Pairing code',
+  nameLabel: 'Name',
+  namePlaceholder: 'For example, Living room',
+  homeLabel: 'Home',
+  newHome: 'New home',
+  homeNameLabel: 'Home name',
+  defaultHomeName: 'My home',
+  timeZoneHint: 'Programs follow this clock.',
+  submit: 'Pair thermostat',
+  paired: '{{name}} is paired.',
+} as const;

@@ -1,0 +1,14 @@
+export const commands = {
+  sending: 'Sending…',
+  outcomes: {
+    acked: '{{name}} confirmed the change.',
+    failed: 'Change failed. {{name}} did not respond.',
+    unknown: 'Result unknown. The change may not have reached {{name}}.',
+    cancelled: 'The change to {{name}} was interrupted.',
+  },
+  blocks: {
+    noConnection: 'Controls are unavailable without a connection.',
+    offline: 'Controls are unavailable while the thermostat is offline.',
+    poweredOff: 'Turn the thermostat on to change the heating.',
+  },
+} as const;

@@ -1,0 +1,23 @@
+export const thermostat = {
+  title: 'Thermostat',
+  modes: {
+    auto: 'Auto',
+    tempManual: 'Temporary',
+    permManual: 'Permanent',
+    holiday: 'Holiday',
+    geoAway: 'Away',
+  },
+  heating: 'Heating',
+  online: 'Online',
+  offline: 'Offline',
+  noReading: 'No reading',
+  faults: {
+    notFollowing: 'The device is not following its target.',
+    unreachable: 'The device is not responding. Check its batteries and signal.',
+  },
+  offlineTitle: 'Thermostat offline',
+  offlineMessage: 'Last seen {{time}}. Check its power and Wi-Fi.',
+  removedTitle: 'This thermostat is no longer here',
+  removedMessage: 'It was unpaired, or its home is no longer shared with you.',
+  backToHomes: 'Back to homes',
+} as const;

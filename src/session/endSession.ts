@@ -1,0 +1,16 @@
+import { queryClient } from '@/api/queryClient';
+import { getServices } from '@/services/services';
+import { useConnectionStore } from '@/store/useConnectionStore';
+import { usePendingCommandStore } from '@/store/usePendingCommandStore';
+import { useSessionStore } from '@/store/useSessionStore';
+import { useSnapshotStore } from '@/store/useSnapshotStore';
+
+/** Clears the token and all of the account's data from the phone, which returns it to Sign-in. */
+export async function endSession(): Promise<void> {
+  useSessionStore.setState({ status: 'signedOut', token: null, sessionId: null, account: null });
+  useSnapshotStore.setState(useSnapshotStore.getInitialState());
+  usePendingCommandStore.setState(usePendingCommandStore.getInitialState());
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  queryClient.clear();
+  await getServices().tokenStorage.clearToken();
+}

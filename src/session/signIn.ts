@@ -1,0 +1,15 @@
+import { requestSignInCode, verifySignInCode } from '@/api/generated';
+import { getLanguage } from '@/localization/translate';
+import { getServices } from '@/services/services';
+import { useSessionStore } from '@/store/useSessionStore';
+
+export async function sendSignInCode(email: string): Promise<void> {
+  await requestSignInCode({ body: { email, language: getLanguage() } });
+}
+
+export async function signInWithCode(email: string, code: string): Promise<void> {
+  const response = await verifySignInCode({ body: { email, code, language: getLanguage() } });
+  const { token, sessionId, account } = response.data;
+  await getServices().tokenStorage.writeToken(token);
+  useSessionStore.setState({ status: 'signedIn', token, sessionId, account });
+}

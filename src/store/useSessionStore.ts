@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { Account } from '@/api/generated';
+import { zAccount } from '@/api/generated/zod.gen';
+
+import { createCacheOptions } from './createCacheOptions';
+
+interface SessionState {
+  status: 'restoring' | 'signedOut' | 'signedIn';
+  /** Persisted only by `TokenStorage`, never with the rest of this store. */
+  token: string | null;
+  sessionId: string | null;
+  account: Account | null;
+}
+
+const cacheSchema = z.object({ sessionId: z.string().nullable(), account: zAccount.nullable() });
+
+export const useSessionStore = create<SessionState>()(
+  persist(
+    (): SessionState => ({ status: 'restoring', token: null, sessionId: null, account: null }),
+    createCacheOptions({
+      name: 'tepore.session',
+      version: 1,
+      schema: cacheSchema,
+      partialize: ({ sessionId, account }: SessionState) => ({ sessionId, account }),
+    }),
+  ),
+);
+
+export function setAccount(account: Account): void {
+  useSessionStore.setState({ account });
+}

@@ -1,0 +1,38 @@
+import { openLiveSocket } from '@/api/liveSocket';
+import { endSession } from '@/session/endSession';
+import { useConnectionStore } from '@/store/useConnectionStore';
+import { useSessionStore } from '@/store/useSessionStore';
+
+import { subscribeStoresToLiveEvents } from './liveEventHandlers';
+import { refreshAllData } from './refreshAllData';
+import { refreshSnapshot } from './refreshSnapshot';
+
+const POLL_INTERVAL_MS = 10_000;
+
+/** Opens the socket, and polls while it is down. Returns a function that stops both. */
+export function startLiveUpdates(): () => void {
+  const unsubscribeStores = subscribeStoresToLiveEvents();
+  const socket = openLiveSocket(useSessionStore.getState().token);
+
+  socket.on('connect', () => {
+    useConnectionStore.setState({ isSocketConnected: true });
+    void refreshAllData();
+  });
+  socket.on('disconnect', () => useConnectionStore.setState({ isSocketConnected: false }));
+  socket.on('connect_error', ({ message }) => {
+    if (message === 'unauthorized') void endSession();
+  });
+
+  const pollTimer = setInterval(() => {
+    // Socket.IO does not reconnect after the server has closed or refused the connection.
+    if (!socket.active) socket.connect();
+    if (!socket.connected || useConnectionStore.getState().refreshError) void refreshSnapshot();
+  }, POLL_INTERVAL_MS);
+  void refreshSnapshot();
+
+  return () => {
+    clearInterval(pollTimer);
+    socket.disconnect();
+    unsubscribeStores();
+  };
+}

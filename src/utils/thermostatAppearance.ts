@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Hand from 'lucide-react-native/icons/hand';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import Timer from 'lucide-react-native/icons/timer';
+
+import type { Thermostat } from '@/api/generated';
+import type { GradientName } from '@/styles/gradients';
+
+export const MODE_ICONS: Record<Thermostat['mode'], LucideIcon> = {
+  auto: CalendarDays,
+  tempManual: Timer,
+  permManual: Hand,
+  holiday: Snowflake,
+  geoAway: Leaf,
+};
+
+/** `heatingActive` alone is only the last report of a thermostat that may since have gone off. */
+export function isHeating({ online, powered, heatingActive }: Thermostat): boolean {
+  return online && powered && heatingActive === true;
+}
+
+export function getThermostatGradient(thermostat: Thermostat): GradientName {
+  if (!thermostat.online || !thermostat.powered) return 'flat';
+  if (thermostat.mode === 'holiday') return 'holiday';
+  return isHeating(thermostat) ? 'heating' : 'idle';
+}
+
+export function needsAttention({ online, fault, alerts }: Thermostat): boolean {
+  return !online || fault !== null || alerts.some(({ kind }) => kind !== 'backOnline');
+}
