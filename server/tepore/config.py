@@ -5,6 +5,8 @@ from collections.abc import Mapping
 from typing import Any
 from urllib.parse import unquote, urlsplit
 
+from jwt import Key
+
 from tepore.limits import MAX_BODY_BYTES
 
 REQUIRED_SETTINGS = (
@@ -78,6 +80,7 @@ def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
                 "options": "-c timezone=UTC",
             },
         },
+        "JWT_SECRET_KEY": Key.load(settings["SECRET_KEY"], "HS256"),
         # A token names a session row, which holds the expiry and can be revoked.
         "JWT_ACCESS_TOKEN_EXPIRES": False,
         # Accepts a token that was just issued by an API host whose clock runs ahead.

@@ -47,3 +47,12 @@ class Membership(Base):
     @property
     def geo_participating(self) -> bool:
         return self.geo_session_id is not None
+
+    def end_participation(self) -> None:
+        self.geo_session_id = None
+        self.clear_presence()
+
+    def clear_presence(self) -> None:
+        self.presence = Presence.UNKNOWN
+        self.presence_at = None
+        self.presence_reported_at = None

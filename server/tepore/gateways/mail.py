@@ -1,0 +1,61 @@
+"""Sends e-mail through Flask-Mail."""
+
+import smtplib
+import ssl
+
+from flask import current_app, render_template
+from flask_mail import Connection, Message
+
+from tepore.localization.catalogs import translate_message
+from tepore.localization.languages import Language
+
+# Per socket operation; well inside the app's 15 s request timeout.
+SMTP_TIMEOUT_SECONDS = 8
+
+
+class MailDeliveryError(Exception):
+    """The message was not accepted. The error text holds no address, so it can be logged."""
+
+
+class RecipientRefusedError(MailDeliveryError):
+    """The SMTP server refused the address permanently, so a retry cannot succeed."""
+
+
+class VerifiedConnection(Connection):
+    """Adds what Flask-Mail's connection lacks: a timeout and certificate verification."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        address = (self.mail.server, self.mail.port)
+        if self.mail.use_ssl:
+            host: smtplib.SMTP = smtplib.SMTP_SSL(
+                *address, timeout=SMTP_TIMEOUT_SECONDS, context=ssl.create_default_context()
+            )
+        else:
+            host = smtplib.SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username:
+            host.login(self.mail.username, self.mail.password)
+        return host
+
+
+def send_mail(recipient: str, message_name: str, language: Language, **parameters: object) -> None:
+    """Send the message `message_name` of the mail catalog, as plain text and as HTML."""
+    texts = translate_message("mail", message_name, language, **parameters)
+    message = Message(
+        subject=texts["subject"],
+        recipients=[recipient],
+        body=render_template("mail.txt", **texts),
+        html=render_template("mail.html", language=language, **texts),
+    )
+    try:
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(message)
+    except smtplib.SMTPRecipientsRefused as error:
+        ((reply_code, _reply_text),) = error.recipients.values()
+        error_type = RecipientRefusedError if reply_code >= 500 else MailDeliveryError
+        raise error_type(f"SMTP server answered RCPT TO with {reply_code}") from None
+    except smtplib.SMTPResponseException as error:
+        raise MailDeliveryError(f"{type(error).__name__} with code {error.smtp_code}") from None
+    except OSError as error:
+        raise MailDeliveryError(f"SMTP connection failed: {error}") from error

@@ -1,0 +1,26 @@
+<!doctype html>
+<html lang="{{ language }}" dir="{{ 'rtl' if language.is_right_to_left else 'ltr' }}">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>{{ subject }}</title>
+  </head>
+  <body style="margin: 0; padding: 24px; font: 16px/1.5 sans-serif">
+    <div
+      style="
+        max-width: 420px;
+        margin: auto;
+        padding: 32px;
+        border-radius: 26px;
+        background: #201f55;
+        color: #ffffff;
+      "
+    >
+      <p style="margin-top: 0; font-size: 20px; font-weight: bold; color: #a79bff">Tepore</p>
+      <p>{{ introduction }}</p>
+      <p style="font-size: 32px; font-weight: bold"><bdi>{{ highlight }}</bdi></p>
+      <p>{{ instructions }}</p>
+      <p style="margin-bottom: 0; font-size: 14px; color: #b4aee6">{{ footer }}</p>
+    </div>
+  </body>
+</html>
