@@ -1,3 +1,56 @@
+"""The caller's homes."""
+
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from tepore.api.access import get_current_session, load_owned_home
 from tepore.api.blueprint import ApiBlueprint
+from tepore.clock import get_current_time
+from tepore.schemas.homes import (
+    CreateHomeRequestSchema,
+    HomeListSchema,
+    HomeSchema,
+    UpdateHomeRequestSchema,
+)
+from tepore.services import homes
+from tepore.services.home_state import HomeState, get_home_state, list_home_ids, list_home_states
+from tepore.services.thermostat_state import list_thermostat_states
 
 blueprint = ApiBlueprint("homes", __name__)
+
+
+@blueprint.operation("GET", "/homes", response=HomeListSchema)
+def list_homes() -> dict[str, object]:
+    """Get the caller's homes and all their thermostats."""
+    now = get_current_time()
+    home_ids = list_home_ids(get_current_session().user_id)
+    return {
+        "as_of": now,
+        "homes": list_home_states(home_ids, now),
+        "thermostats": list_thermostat_states(home_ids, now),
+    }
+
+
+@blueprint.operation(
+    "POST", "/homes", body=CreateHomeRequestSchema, response=HomeSchema, status=HTTPStatus.CREATED
+)
+def create_home(body: dict[str, Any]) -> HomeState:
+    """Create a home that the caller owns."""
+    home = homes.create_home(get_current_session().user_id, body["name"], body["time_zone"])
+    return get_home_state(home.id)
+
+
+@blueprint.operation(
+    "PUT", "/homes/<uuid:home_id>", body=UpdateHomeRequestSchema, response=HomeSchema
+)
+def update_home(home_id: UUID, body: dict[str, Any]) -> HomeState:
+    """Change the given fields of a home. Owner only."""
+    homes.update_home(load_owned_home(home_id, lock=True), body)
+    return get_home_state(home_id)
+
+
+@blueprint.operation("DELETE", "/homes/<uuid:home_id>")
+def delete_home(home_id: UUID) -> None:
+    """Delete a home and unpair its thermostats. Owner only."""
+    homes.delete_home(load_owned_home(home_id, lock=True))

@@ -7,6 +7,7 @@ from tepore.models.membership import Role
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.fields import Instant, StrictBoolean, StrictFloat, StrictInteger, TimeZone
 from tepore.schemas.text_fields import Name
+from tepore.schemas.thermostats import ThermostatSchema
 
 MIN_RADIUS_M = 200
 MAX_RADIUS_M = 5000
@@ -38,6 +39,12 @@ class HomeSchema(ExtensibleSchema):
     geo_away_starts_at = Instant(required=True, allow_none=True)
     created_at = Instant(required=True, attribute="home.created_at")
     members = fields.List(fields.Nested(MemberSchema), required=True, attribute="home.memberships")
+
+
+class HomeListSchema(ExtensibleSchema):
+    as_of = Instant(required=True)
+    homes = fields.List(fields.Nested(HomeSchema), required=True)
+    thermostats = fields.List(fields.Nested(ThermostatSchema), required=True)
 
 
 class CreateHomeRequestSchema(BaseSchema):

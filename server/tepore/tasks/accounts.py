@@ -1,5 +1,12 @@
-"""Scheduled work for accounts."""
+"""Scheduled work for accounts and sharing."""
 
+from datetime import timedelta
+
+from tepore.services.account_pruning import prune_expired_account_rows
+from tepore.services.invite_mail import send_due_invite_mail
 from tepore.tasks.schedule import Schedule
 
-SCHEDULE: Schedule = {}
+SCHEDULE: Schedule = {
+    send_due_invite_mail: timedelta(seconds=5),
+    prune_expired_account_rows: timedelta(minutes=1),
+}

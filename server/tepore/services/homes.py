@@ -1,0 +1,61 @@
+"""Creating, editing and deleting homes. A function that takes a home expects it locked."""
+
+from collections.abc import Mapping
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from marshmallow import ValidationError
+
+from tepore.clock import get_current_time
+from tepore.extensions import db
+from tepore.models import Home
+from tepore.services.config_sync import change_home_configs
+from tepore.services.invites import announce_invites_change, list_invitee_ids
+from tepore.services.live_events import emit_home_changed
+from tepore.services.locks import lock_user
+from tepore.services.members import add_membership, emit_home_removed
+from tepore.services.pairing import unpair_home_thermostats
+from tepore.services.transaction import commit, run_after_commit
+
+GEOFENCE_FIELDS = {"lat", "lng", "radius_m", "geo_enabled"}
+
+
+def create_home(owner_id: UUID, name: str, time_zone: str) -> Home:
+    owner = lock_user(owner_id)
+    now = get_current_time()
+    home = Home(name=name, owner=owner, time_zone=time_zone, created_at=now)
+    db.session.add(home)
+    db.session.flush()
+    add_membership(home, owner, now)
+    commit()
+    return home
+
+
+def update_home(home: Home, values: Mapping[str, Any]) -> None:
+    """Store `values`, which are keyed by column. A value that is unchanged has no side effect."""
+    changes = {name: value for name, value in values.items() if getattr(home, name) != value}
+    if home.lat is None and "lat" in changes:
+        changes["geo_enabled"] = values.get("geo_enabled", True)
+    for name, value in changes.items():
+        setattr(home, name, value)
+    if home.geo_enabled and home.lat is None:
+        raise ValidationError("Requires the home's lat and lng.", "geoEnabled")
+
+    if "time_zone" in changes:
+        change_home_configs(home.id, lambda _config: {"time_zone": home.time_zone})
+    run_after_commit(partial(emit_home_changed, home.id))
+    commit()
+
+
+def delete_home(home: Home) -> None:
+    delete_home_rows(home)
+    commit()
+
+
+def delete_home_rows(home: Home) -> None:
+    member_ids = [membership.user_id for membership in home.memberships]
+    run_after_commit(partial(emit_home_removed, home.id, member_ids))
+    announce_invites_change(list_invitee_ids(home.id))
+    unpair_home_thermostats(home)
+    db.session.delete(home)
