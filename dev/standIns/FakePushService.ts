@@ -1,0 +1,31 @@
+import type { PushMessage, PushRegistration, PushService } from '@/services/PushService';
+
+/** Delivers push messages on demand. */
+export class FakePushService implements PushService {
+  /** What `register` resolves to. Null by default, so that no made-up token reaches APNs or FCM. */
+  registration: PushRegistration | null = null;
+  private readonly handlers = new Set<(message: PushMessage) => void>();
+  private launchTap: PushMessage | null = null;
+
+  deliverMessage(data: unknown): void {
+    this.handlers.forEach((handler) => handler({ data, wasTapped: false }));
+  }
+
+  /** With no subscriber yet, the tap is the one that launches the app. */
+  tapNotification(data: unknown): void {
+    const message = { data, wasTapped: true };
+    if (this.handlers.size === 0) this.launchTap = message;
+    this.handlers.forEach((handler) => handler(message));
+  }
+
+  register(): Promise<PushRegistration | null> {
+    return Promise.resolve(this.registration);
+  }
+
+  onMessage(handler: (message: PushMessage) => void): () => void {
+    this.handlers.add(handler);
+    if (this.launchTap) handler(this.launchTap);
+    this.launchTap = null;
+    return () => void this.handlers.delete(handler);
+  }
+}

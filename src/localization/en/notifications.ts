@@ -1,0 +1,3 @@
+export const notifications = {
+  channelName: 'Heating alerts and invites',
+} as const;

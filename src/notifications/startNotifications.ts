@@ -1,0 +1,52 @@
+import { router, type Href } from 'expo-router';
+import { AppState } from 'react-native';
+import * as z from 'zod';
+
+import { savePushToken } from '@/api/generated';
+import type { PushMessage } from '@/services/PushService';
+import { getServices } from '@/services/services';
+import { selectHome } from '@/store/useSnapshotStore';
+import { refreshAllData } from '@/sync/refreshAllData';
+
+// `event` is not an enum, so that an event added by a newer server still opens its subject.
+const payloadSchema = z.object({
+  event: z.string(),
+  homeId: z.guid(),
+  thermostatId: z.guid().optional(),
+});
+
+function getRoute({ event, thermostatId }: z.infer<typeof payloadSchema>): Href {
+  if (thermostatId) return `/thermostats/${thermostatId}`;
+  if (event === 'invite') return '/invites';
+  return event.startsWith('geoAway') ? '/geolocation' : '/';
+}
+
+function handleMessage({ data, wasTapped }: PushMessage): void {
+  void refreshAllData();
+  const payload = payloadSchema.safeParse(data).data;
+  if (!wasTapped || !payload) return;
+  // An invited user is not yet a member of the home.
+  if (payload.event !== 'invite') selectHome(payload.homeId);
+  router.navigate(getRoute(payload));
+}
+
+async function registerPushToken(): Promise<void> {
+  const registration = await getServices().push.register();
+  // A failed request is repeated on the next return to the foreground.
+  if (registration) await Promise.allSettled([savePushToken({ body: registration })]);
+}
+
+/** Registers for push and opens the screen of a tapped notification. Returns a stop function. */
+export function startNotifications(): () => void {
+  const unsubscribe = getServices().push.onMessage(handleMessage);
+  void registerPushToken();
+  // The OS can rotate the token, and the user can allow notifications in the phone's settings.
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void registerPushToken();
+  });
+
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+  };
+}

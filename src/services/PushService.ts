@@ -1,0 +1,18 @@
+export interface PushRegistration {
+  token: string;
+  platform: 'ios' | 'android';
+}
+
+export interface PushMessage {
+  /** The server's payload, not yet validated. */
+  data: unknown;
+  /** True if the user tapped the notification, false if it arrived in the foreground. */
+  wasTapped: boolean;
+}
+
+export interface PushService {
+  /** Asks for permission if necessary. Resolves to null if it is refused or registration fails. */
+  register(): Promise<PushRegistration | null>;
+  /** `handler` also receives the tap that launched the app. Returns a function that unsubscribes. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+}
