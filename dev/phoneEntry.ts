@@ -1,0 +1,8 @@
+import Constants from 'expo-constants';
+
+import { createNativeServices } from '@/services/native/createNativeServices';
+import { startApp } from '@/startApp';
+
+import { getDevApiUrl } from './getDevApiUrl';
+
+startApp(createNativeServices(getDevApiUrl(`http://${Constants.expoConfig?.hostUri}`)));

@@ -1,0 +1,20 @@
+import type { Services } from '@/services/services';
+
+import { DrawnHomeMap } from './DrawnHomeMap';
+import { FakeLocationService } from './FakeLocationService';
+import { FakePushService } from './FakePushService';
+import { plainTokenStorage } from './plainTokenStorage';
+import { SteppingDateTimePicker } from './SteppingDateTimePicker';
+import { TypedQrScanner } from './TypedQrScanner';
+
+export function createStandInServices(apiUrl: string) {
+  return {
+    apiUrl,
+    tokenStorage: plainTokenStorage,
+    location: new FakeLocationService(),
+    push: new FakePushService(),
+    DateTimePicker: SteppingDateTimePicker,
+    HomeMap: DrawnHomeMap,
+    QrScanner: TypedQrScanner,
+  } satisfies Services;
+}

@@ -1,0 +1,7 @@
+import { createNativeServices } from '@/services/native/createNativeServices';
+import { startApp } from '@/startApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled.');
+
+startApp(createNativeServices(apiUrl));

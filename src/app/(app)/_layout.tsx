@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+
+import { startSync } from '@/sync/startSync';
+
+// A screen that a link opens has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout() {
+  useEffect(() => startSync(), []);
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

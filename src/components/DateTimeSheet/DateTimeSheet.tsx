@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
+import { useTranslation } from '@/localization/useTranslation';
+import type { DateTimePickerProps } from '@/services/DateTimePicker';
+
+interface DateTimeSheetProps extends DateTimePickerProps {
+  children: (draft: Date, setDraft: (draft: Date) => void) => ReactNode;
+}
+
+/** The sheet around a picker. It holds the picked value as a draft until Done. */
+export function DateTimeSheet(props: DateTimeSheetProps) {
+  return (
+    <BottomSheet visible={props.visible} title={props.title} onClose={props.onClose}>
+      <DraftEditor {...props} />
+    </BottomSheet>
+  );
+}
+
+function DraftEditor({ value, onConfirm, children }: DateTimeSheetProps) {
+  const t = useTranslation();
+  const [draft, setDraft] = useState(value);
+  return (
+    <>
+      {children(draft, setDraft)}
+      <ActionButton label={t('common.done')} onPress={() => onConfirm(draft)} />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '@/styles/colors';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+export const styles = StyleSheet.create({
+  touchTarget: { justifyContent: 'center', height: layoutSizes.touchTarget },
+  disabled: { opacity: 0.4 },
+  track: {
+    position: 'absolute',
+    flexDirection: 'row',
+    width: '100%',
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: layoutSizes.radius.round,
+    backgroundColor: colors.track,
+  },
+  invertedTrack: { flexDirection: 'row-reverse' },
+  fill: { borderRadius: layoutSizes.radius.round, backgroundColor: colors.accentOnDark },
+});

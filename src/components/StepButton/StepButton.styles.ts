@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '@/styles/colors';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+export const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: 56,
+    borderRadius: layoutSizes.radius.round,
+    backgroundColor: colors.lightOverlay,
+  },
+});

@@ -1,0 +1,47 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText/AppText';
+import { IconButton } from '@/components/IconButton/IconButton';
+import { useTranslation } from '@/localization/useTranslation';
+import { navigateBack } from '@/utils/navigateBack';
+
+import { styles } from './TopBar.styles';
+
+interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  /** The title of a tab: large, and with no back button. */
+  large?: boolean;
+  trailing?: ReactNode;
+  onBack?: () => void;
+}
+
+export function TopBar({ title, subtitle, large, trailing, onBack = navigateBack }: TopBarProps) {
+  const t = useTranslation();
+  const align = large ? 'start' : 'center';
+  return (
+    <View style={styles.bar}>
+      {!large && (
+        <IconButton icon={ChevronLeft} label={t('common.back')} directional onPress={onBack} />
+      )}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={large ? 'title' : 'section'}
+          align={align}
+          maxFontSizeMultiplier={1.3}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted" align={align} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import { useMemo } from 'react';
+
+import { createTranslate } from './translate';
+import type { Translate } from './types';
+import { useLanguage } from './useLanguage';
+
+export function useTranslation(): Translate {
+  const language = useLanguage();
+  return useMemo(() => createTranslate(language), [language]);
+}

@@ -1,0 +1,40 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/localization/useTranslation';
+
+import type { DateTimePickerProps } from '../DateTimePicker';
+
+/** Android has no date-time dialog, so the time dialog follows the date dialog. */
+export function AndroidDateTimePicker(props: DateTimePickerProps) {
+  const t = useTranslation();
+  const { hourCycle } = useFormatters();
+
+  function openDialog(mode: 'date' | 'time', value: Date) {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      timeZoneName: props.timeZone,
+      minimumDate: props.minimumDate,
+      maximumDate: props.maximumDate,
+      minuteInterval: props.minuteInterval,
+      is24Hour: hourCycle === 24,
+      positiveButton: { label: t(mode === 'date' ? 'common.continue' : 'common.done') },
+      negativeButton: { label: t('common.cancel') },
+      onValueChange: (_, pickedValue) =>
+        mode === 'date' ? openDialog('time', pickedValue) : props.onConfirm(pickedValue),
+      onDismiss: props.onClose,
+      onError: props.onClose,
+    });
+  }
+
+  const openFirstDialog = useEffectEvent(() =>
+    openDialog(props.mode === 'time' ? 'time' : 'date', props.value),
+  );
+  useEffect(() => {
+    if (props.visible) openFirstDialog();
+  }, [props.visible]);
+
+  return null;
+}

@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+
+import type { Services } from '../services';
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { CameraQrScanner } from './CameraQrScanner';
+import { GoogleHomeMap } from './GoogleHomeMap';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { nativeLocationService } from './nativeLocationService';
+import { nativePushService } from './nativePushService';
+import { secureTokenStorage } from './secureTokenStorage';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    tokenStorage: secureTokenStorage,
+    location: nativeLocationService,
+    push: nativePushService,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    HomeMap: GoogleHomeMap,
+    QrScanner: CameraQrScanner,
+  };
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import { setServices, type Services } from '@/services/services';
+
+/** Call it at the entry's module scope. `wrapper` is rendered around the whole app. */
+export function startApp(services: Services, wrapper?: ComponentType<PropsWithChildren>): void {
+  setServices(services);
+  void SplashScreen.preventAutoHideAsync();
+  const routes = require.context('./app');
+  registerRootComponent(() => <ExpoRoot context={routes} wrapper={wrapper} />);
+}

@@ -1,0 +1,20 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone?: 'info' | 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Replaces the current toast and announces `toast.message` to screen readers. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
