@@ -82,7 +82,7 @@ class ThermostatRuntime:
         if not self._is_report_due(telemetry, now):
             return []
         self._last_report = (telemetry, now)
-        return [telemetry]
+        return [replace(telemetry, sent_at=now)]
 
     def _get_offset(self) -> float:
         return self._state.config.offset_c if self._state else 0.0

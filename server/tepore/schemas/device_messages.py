@@ -55,6 +55,7 @@ class TelemetryMessage:
     dial_turn: DialTurn | None = None
     setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
     fault: DeviceFault | None = None
+    sent_at: datetime | None = None
 
 
 class DialTurnSchema(ExtensibleSchema):
@@ -106,6 +107,7 @@ class TelemetryMessageSchema(VersionedMessageSchema):
     dial_turn = fields.Nested(DialTurnSchema, allow_none=True)
     setpoint_range = fields.Nested(SetpointRangeSchema)
     fault = fields.Enum(DeviceFault, by_value=True, allow_none=True)
+    sent_at = Instant(allow_none=True)
 
 
 @dataclass(frozen=True)
