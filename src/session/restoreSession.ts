@@ -1,4 +1,5 @@
 import { getServices } from '@/services/services';
+import { usePresenceStore } from '@/store/usePresenceStore';
 import { useSessionStore } from '@/store/useSessionStore';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
@@ -14,6 +15,7 @@ async function loadStoredSession(): Promise<void> {
       .catch(() => null),
     useSessionStore.persist.rehydrate(),
     useSnapshotStore.persist.rehydrate(),
+    usePresenceStore.persist.rehydrate(),
   ]);
   // The iOS keychain outlives an uninstall, so a token alone is not a session.
   if (token === null || useSessionStore.getState().sessionId === null) await endSession();

@@ -3,8 +3,9 @@ export const homeList = {
   needsAttention: '{{name}}, needs attention',
   emptyTitle: 'No thermostats yet',
   emptyMessage: 'You will need the 12-character code printed on the device.',
+  emptySharedMessage: 'Only the owner can add one here. You can add yours to a home of your own.',
   addFirst: 'Add your first thermostat',
-  addToHome: 'Add a thermostat to this home',
+  addAnother: 'Add a thermostat',
   card: {
     inside: '{{temperature}} inside',
     setTo: 'Set to {{temperature}}',

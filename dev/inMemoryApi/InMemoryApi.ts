@@ -1,0 +1,100 @@
+import type { Account, Command, Home, Thermostat } from '@/api/generated';
+import type { LiveEvents } from '@/api/liveSocket';
+
+import { commandRoutes } from './commandRoutes';
+import { coreRoutes } from './coreRoutes';
+import { buildAccount, buildHome, buildThermostat, SESSION_TOKEN } from './fixtures';
+import { InMemorySocket } from './InMemorySocket';
+import { RouteError, type Route } from './route';
+
+export interface InMemoryApiOptions {
+  account?: Account;
+  homes?: Home[];
+  thermostats?: Thermostat[];
+  /** Further routes, which take precedence over the built-in ones. */
+  routes?: Route[];
+}
+
+function stampEntity<Entity extends { asOf: string }>(entity: Entity): Entity {
+  return { ...entity, asOf: new Date().toISOString() };
+}
+
+function getById<Entity extends { id: string }>(entities: Entity[], entityId: string): Entity {
+  const entity = entities.find(({ id }) => id === entityId);
+  if (!entity) throw new RouteError(404, 'not_found');
+  return entity;
+}
+
+/** A stand-in for the server in Jest. It stores what it is given and applies no heating rules. */
+export class InMemoryApi {
+  account: Account;
+  homes: Home[];
+  thermostats: Thermostat[];
+  /** The first match handles a request. */
+  routes: Route[];
+  readonly commands: Command[] = [];
+  readonly requests: { method: string; path: string; body: unknown }[] = [];
+  readonly socket = new InMemorySocket();
+
+  /** The token that is accepted. Set it to null to answer with 401. */
+  token: string | null = SESSION_TOKEN;
+  /** While false, requests fail with a network error and have no effect. */
+  isReachable = true;
+  /** While true, requests take effect and then fail with a network error. */
+  dropResponses = false;
+  /** The time from a request's effect to its response. */
+  responseDelayMs = 0;
+  /** While true, new commands are not acknowledged and fail after 15 s. */
+  dropAcks = false;
+  ackDelayMs = 0;
+
+  constructor({
+    account = buildAccount(),
+    homes = [buildHome()],
+    thermostats = [buildThermostat()],
+    routes = [],
+  }: InMemoryApiOptions = {}) {
+    this.account = account;
+    this.homes = homes;
+    this.thermostats = thermostats;
+    this.routes = [...routes, ...coreRoutes, ...commandRoutes];
+  }
+
+  getHome(homeId: string): Home {
+    return stampEntity(getById(this.homes, homeId));
+  }
+
+  getThermostat(thermostatId: string): Thermostat {
+    return stampEntity(getById(this.thermostats, thermostatId));
+  }
+
+  getCommand(commandId: string): Command {
+    return getById(this.commands, commandId);
+  }
+
+  emitEvent<Name extends keyof LiveEvents>(name: Name, event: LiveEvents[Name]): void {
+    this.socket.deliverEvent(name, event);
+  }
+
+  /** Stores `changes` and emits `homeChanged`. */
+  updateHome(homeId: string, changes: Partial<Home>): Home {
+    const home = { ...this.getHome(homeId), ...changes };
+    this.homes = this.homes.map((stored) => (stored.id === homeId ? home : stored));
+    this.emitEvent('homeChanged', { home });
+    return home;
+  }
+
+  /** Stores `changes` and emits `thermostatChanged`. */
+  updateThermostat(
+    thermostatId: string,
+    changes: Partial<Thermostat>,
+    settledCommands: LiveEvents['thermostatChanged']['settledCommands'] = [],
+  ): Thermostat {
+    const thermostat = { ...this.getThermostat(thermostatId), ...changes };
+    this.thermostats = this.thermostats.map((stored) =>
+      stored.id === thermostatId ? thermostat : stored,
+    );
+    this.emitEvent('thermostatChanged', { thermostat, settledCommands });
+    return thermostat;
+  }
+}

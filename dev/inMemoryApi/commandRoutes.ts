@@ -1,0 +1,78 @@
+import type * as Api from '@/api/generated';
+import type { CommandInput } from '@/commands/commandInput';
+import { applyOverlays, createOverlay } from '@/commands/overlay';
+
+import type { InMemoryApi } from './InMemoryApi';
+import { defineRoute, RouteError, type Route } from './route';
+
+const ACK_TIMEOUT_MS = 15_000;
+
+/** Stores the payload. A test sets what the server would derive with `api.updateThermostat`. */
+function getStoredFields(thermostat: Api.Thermostat, input: CommandInput): Partial<Api.Thermostat> {
+  switch (input.kind) {
+    case 'program':
+      return input.payload;
+    case 'holiday':
+      return { holiday: { antifreezeC: 7, ...input.payload, status: 'scheduled' } };
+    case 'cancelHoliday':
+      return { holiday: null, mode: thermostat.storedMode };
+    default:
+      return applyOverlays(thermostat, [createOverlay(thermostat, input)]);
+  }
+}
+
+function acceptCommand(
+  api: InMemoryApi,
+  thermostatId: string,
+  id: string,
+  input: CommandInput,
+): Api.Command {
+  const repeatedCommand = api.commands.find((command) => command.id === id);
+  if (repeatedCommand) return repeatedCommand;
+  if (!api.getThermostat(thermostatId).online) throw new RouteError(409, 'thermostat_offline');
+
+  const sentAt = new Date().toISOString();
+  const command: Api.Command = {
+    ...input,
+    id,
+    thermostatId,
+    userId: api.account.id,
+    status: 'pending',
+    sentAt,
+  };
+  api.commands.push(command);
+
+  const status = api.dropAcks ? 'failed' : 'acked';
+  const settleCommand = (): void => {
+    command.status = status;
+    const changes =
+      status === 'acked' ? getStoredFields(api.getThermostat(thermostatId), input) : {};
+    api.updateThermostat(thermostatId, changes, [{ id, status }]);
+  };
+  setTimeout(settleCommand, api.dropAcks ? ACK_TIMEOUT_MS : api.ackDelayMs);
+  return command;
+}
+
+export const commandRoutes: Route[] = [
+  defineRoute<Api.SendCommandData, Api.Command>(
+    'post',
+    '/thermostats/{thermostatId}/commands',
+    ({ path, body }, api) => acceptCommand(api, path.thermostatId, body.id, body),
+  ),
+
+  defineRoute<Api.SaveProgramData, Api.Command>(
+    'put',
+    '/thermostats/{thermostatId}/program',
+    ({ path, body: { id, ...payload } }, api) =>
+      acceptCommand(api, path.thermostatId, id, { kind: 'program', payload }),
+  ),
+
+  defineRoute<Api.GetCommandData, Api.GetCommandResponse>(
+    'get',
+    '/thermostats/{thermostatId}/commands/{commandId}',
+    ({ path }, api) => ({
+      command: api.getCommand(path.commandId),
+      thermostat: api.getThermostat(path.thermostatId),
+    }),
+  ),
+];

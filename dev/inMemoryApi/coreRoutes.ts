@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import type * as Api from '@/api/generated';
+
+import {
+  buildHome,
+  buildThermostat,
+  PAIRING_CODE,
+  SESSION_ID,
+  SESSION_TOKEN,
+  SIGN_IN_CODE,
+} from './fixtures';
+import { defineRoute, RouteError, type Route } from './route';
+
+/** Sign-in, the list of homes, and pairing. */
+export const coreRoutes: Route[] = [
+  defineRoute<Api.RequestSignInCodeData, void>('post', '/auth/request-code', () => undefined),
+
+  defineRoute<Api.VerifySignInCodeData, Api.VerifySignInCodeResponse>(
+    'post',
+    '/auth/verify',
+    ({ body }, api) => {
+      if (body.code !== SIGN_IN_CODE) throw new RouteError(422, 'sign_in_code_invalid');
+      api.token = SESSION_TOKEN;
+      return { token: SESSION_TOKEN, sessionId: SESSION_ID, account: api.account };
+    },
+  ),
+
+  defineRoute<Api.SignOutData, void>('post', '/auth/sign-out', (_, api) => {
+    api.token = null;
+  }),
+
+  defineRoute<Api.GetAccountData, Api.Account>('get', '/account', (_, api) => api.account),
+
+  defineRoute<Api.ListHomesData, Api.HomeList>('get', '/homes', (_, api) => ({
+    asOf: new Date().toISOString(),
+    homes: api.homes.map(({ id }) => api.getHome(id)),
+    thermostats: api.thermostats.map(({ id }) => api.getThermostat(id)),
+  })),
+
+  defineRoute<Api.CreateHomeData, Api.Home>('post', '/homes', ({ body }, api) => {
+    const id = randomUUID();
+    api.homes = [...api.homes, buildHome({ id, createdAt: new Date().toISOString() })];
+    return api.updateHome(id, body);
+  }),
+
+  defineRoute<Api.ClaimThermostatData, Api.Thermostat>(
+    'post',
+    '/thermostats/claim',
+    ({ body: { code, ...fields } }, api) => {
+      if (code !== PAIRING_CODE) throw new RouteError(422, 'code_unknown');
+      const id = randomUUID();
+      api.thermostats = [
+        ...api.thermostats,
+        buildThermostat({ id, createdAt: new Date().toISOString() }),
+      ];
+      return api.updateThermostat(id, fields);
+    },
+  ),
+];

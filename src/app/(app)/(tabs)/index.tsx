@@ -1,0 +1,1 @@
+export { HomeListScreen as default } from '@/screens/HomeList/HomeListScreen';

@@ -1,0 +1,1 @@
+export { AddThermostatScreen as default } from '@/screens/AddThermostat/AddThermostatScreen';

@@ -1,0 +1,1 @@
+export { ScanLabelScreen as default } from '@/screens/ScanLabel/ScanLabelScreen';

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { MAX_NAME_LENGTH } from '@/api/inputSchemas';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardChangesGuard';
+import { FormTextField } from '@/components/FormTextField/FormTextField';
+import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
+import { TopBar } from '@/components/TopBar/TopBar';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { HomeFields } from './HomeFields';
+import { ScanButton } from './ScanButton';
+import { usePairingForm } from './usePairingForm';
+
+export function AddThermostatScreen(): ReactElement {
+  const t = useTranslation();
+  const isConnected = useIsConnected();
+  const { form, status, submitForm } = usePairingForm();
+  const { errors, isDirty } = form.formState;
+  const isPaired = status === 'success';
+
+  // Navigating from an effect lets DiscardChangesGuard release the screen first.
+  useEffect(() => {
+    if (isPaired) router.dismissTo('/');
+  }, [isPaired]);
+
+  return (
+    <ScreenLayout
+      header={<TopBar title={t('addThermostat.title')} />}
+      footer={
+        <>
+          {errors.root?.message !== undefined && (
+            <NoticeBanner tone="danger" message={errors.root.message} />
+          )}
+          <ActionButton
+            label={t(status === 'error' ? 'common.tryAgain' : 'addThermostat.submit')}
+            loading={status === 'pending'}
+            disabled={!isConnected}
+            disabledReason={t('commands.blocks.noConnection')}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ConnectionBanner />
+      <ScanButton />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('addThermostat.codeLabel')}
+        variant="code"
+        placeholder="XXXX-XXXX-XXXX"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('name')}
+      />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('addThermostat.nameLabel')}
+        placeholder={t('addThermostat.namePlaceholder')}
+        characterLimit={MAX_NAME_LENGTH}
+        enterKeyHint="done"
+      />
+      <HomeFields form={form} />
+      <DiscardChangesGuard hasChanges={isDirty && !isPaired} />
+    </ScreenLayout>
+  );
+}

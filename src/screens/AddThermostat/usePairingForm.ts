@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { toRequestError, type RequestErrorCode } from '@/api/RequestError';
+import { useSelectedHome } from '@/hooks/useSelectedHome';
+import { useTranslation } from '@/localization/useTranslation';
+import { selectHome } from '@/store/useSnapshotStore';
+import { showToast } from '@/store/useToastStore';
+import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
+import { getPhoneTimeZone } from '@/utils/timeZones';
+
+import {
+  findOrCreateHome,
+  pairingFormSchema,
+  pairThermostat,
+  type PairingForm,
+} from './pairThermostat';
+import { useOwnedHomes } from './useOwnedHomes';
+
+const PAIRING_CODE_ERRORS: RequestErrorCode[] = [
+  'code_unknown',
+  'already_claimed',
+  'device_offline',
+];
+
+interface PairingFormState {
+  form: UseFormReturn<PairingForm>;
+  status: 'idle' | 'pending' | 'error' | 'success';
+  submitForm: () => void;
+}
+
+/** Inserts the hyphens that the label prints. */
+function formatPairingCode(code: string): string {
+  return code.replace(/(.{4})(?=.)/g, '$1-');
+}
+
+export function usePairingForm(): PairingFormState {
+  const t = useTranslation();
+  const selectedHome = useSelectedHome();
+  const ownedHomes = useOwnedHomes();
+  const defaultHome = ownedHomes.find((home) => home === selectedHome) ?? ownedHomes[0];
+  const { scannedCode } = useLocalSearchParams<{ scannedCode?: string }>();
+  const form = useForm<PairingForm>({
+    resolver: zodResolver(pairingFormSchema),
+    defaultValues: {
+      code: '',
+      name: '',
+      homeId: defaultHome?.id ?? null,
+      homeName: t('addThermostat.defaultHomeName'),
+      timeZone: getPhoneTimeZone(),
+    },
+  });
+  const { setValue, setError, handleSubmit } = form;
+
+  useEffect(() => {
+    if (!scannedCode) return;
+    setValue('code', formatPairingCode(scannedCode), { shouldDirty: true, shouldValidate: true });
+    // Cleared so that a second scan of the same label fills the field again.
+    router.setParams({ scannedCode: undefined });
+  }, [scannedCode, setValue]);
+
+  const { mutate, status } = useMutation({
+    mutationFn: async (values: PairingForm) => {
+      const homeId = values.homeId ?? (await findOrCreateHome(values.homeName, values.timeZone));
+      // If the claim fails, the next attempt uses this home and creates no other.
+      setValue('homeId', homeId);
+      return pairThermostat(values.code, values.name, homeId);
+    },
+    onSuccess: ({ homeId, name }) => {
+      selectHome(homeId);
+      playSuccessHaptic();
+      showToast({ tone: 'success', message: t('addThermostat.paired', { name }) });
+    },
+    onError: (error) => {
+      const field = PAIRING_CODE_ERRORS.includes(toRequestError(error).code) ? 'code' : 'root';
+      playErrorHaptic();
+      setError(field, { message: getErrorMessage(error) }, { shouldFocus: true });
+    },
+  });
+
+  function submitForm(): void {
+    if (status !== 'pending') void handleSubmit((values) => mutate(values))();
+  }
+
+  return { form, status, submitForm };
+}

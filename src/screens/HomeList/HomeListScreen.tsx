@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HomePills } from '@/components/HomePills/HomePills';
+import { IconButton } from '@/components/IconButton/IconButton';
+import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
+import { SnapshotLoadError } from '@/components/SnapshotLoadError/SnapshotLoadError';
+import { TopBar } from '@/components/TopBar/TopBar';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useSelectedHome } from '@/hooks/useSelectedHome';
+import { useSnapshotStatus } from '@/hooks/useSnapshotStatus';
+import { useTranslation } from '@/localization/useTranslation';
+import { useSnapshotStore } from '@/store/useSnapshotStore';
+
+import { styles } from './HomeListScreen.styles';
+import { HomeListSkeleton } from './HomeListSkeleton';
+import { NoThermostats } from './NoThermostats';
+import { ThermostatList } from './ThermostatList';
+
+export function HomeListScreen(): ReactElement {
+  const t = useTranslation();
+  const status = useSnapshotStatus();
+  const home = useSelectedHome();
+  const hasThermostats = useSnapshotStore(({ thermostats }) =>
+    thermostats.some(({ homeId }) => homeId === home?.id),
+  );
+  const pullToRefresh = usePullToRefresh();
+
+  const header = (
+    <>
+      <TopBar
+        large
+        title={t('homeList.title')}
+        trailing={
+          <>
+            <IconButton
+              variant="accent"
+              icon={Plus}
+              label={t('addThermostat.title')}
+              onPress={() => router.navigate('/add-thermostat')}
+            />
+          </>
+        }
+      />
+      {home && (
+        <View style={styles.homeBar}>
+          <HomePills />
+        </View>
+      )}
+    </>
+  );
+
+  if (home && hasThermostats) {
+    return (
+      <ScreenLayout isTab header={header} scrollable={false}>
+        <ThermostatList key={home.id} home={home} />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout isTab header={header} {...pullToRefresh}>
+      {status === 'loading' && <HomeListSkeleton />}
+      {status === 'error' && <SnapshotLoadError />}
+      {status === 'ready' && <NoThermostats home={home} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
+import { useTranslation } from '@/localization/useTranslation';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+import { styles } from './HomeListScreen.styles';
+
+const CARD_COUNT = 3;
+const CARD_HEIGHT = 126;
+
+export function HomeListSkeleton(): ReactElement {
+  const t = useTranslation();
+  const { radius, touchTarget } = layoutSizes;
+
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <View style={styles.skeletonPills}>
+        <SkeletonBlock width={92} height={touchTarget} radius={radius.round} />
+        <SkeletonBlock width={112} height={touchTarget} radius={radius.round} />
+      </View>
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
+        <SkeletonBlock key={index} height={CARD_HEIGHT} radius={radius.card} />
+      ))}
+    </View>
+  );
+}

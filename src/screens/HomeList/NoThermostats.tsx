@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import type { ReactElement } from 'react';
+
+import type { Home } from '@/api/generated';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { useIsOwner } from '@/hooks/useIsOwner';
+import { useTranslation } from '@/localization/useTranslation';
+import { useSnapshotStore } from '@/store/useSnapshotStore';
+
+export function NoThermostats({ home }: { home: Home | undefined }): ReactElement {
+  const t = useTranslation();
+  const isOwner = useIsOwner(home);
+  const isFirstThermostat = useSnapshotStore(({ thermostats }) => thermostats.length === 0);
+
+  return (
+    <>
+      <ConnectionBanner />
+      <EmptyState
+        icon={Thermometer}
+        title={t('homeList.emptyTitle')}
+        message={t(home && !isOwner ? 'homeList.emptySharedMessage' : 'homeList.emptyMessage')}
+      >
+        <ActionButton
+          icon={Plus}
+          label={t(isFirstThermostat ? 'homeList.addFirst' : 'homeList.addAnother')}
+          onPress={() => router.navigate('/add-thermostat')}
+        />
+      </EmptyState>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '@/styles/colors';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+const { gap, radius } = layoutSizes;
+
+export const styles = StyleSheet.create({
+  panel: { gap: gap.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  wrappingText: { flexShrink: 1 },
+  // The offline dot is hollow, so that colour is not the only difference.
+  dot: {
+    width: 9,
+    height: 9,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.textMuted,
+  },
+  onlineDot: { borderColor: colors.success, backgroundColor: colors.success },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
+  reading: { flexDirection: 'row', alignItems: 'baseline', gap: gap.xs },
+  setpoint: { flexGrow: 1, flexShrink: 1, flexBasis: 112, alignItems: 'flex-end' },
+  footnote: { paddingTop: gap.md, borderTopWidth: 1, borderTopColor: colors.lightOverlay },
+});

@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Plane from 'lucide-react-native/icons/plane';
+import Power from 'lucide-react-native/icons/power';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import type { Formatters } from '@/hooks/useFormatters';
+import type { DisplayedThermostat } from '@/hooks/useThermostat';
+import type { Translate } from '@/localization/types';
+import { isHeating, MODE_ICONS } from '@/utils/thermostatAppearance';
+
+interface CardContext {
+  thermostat: DisplayedThermostat;
+  t: Translate;
+  format: Formatters;
+  now: number;
+}
+
+interface IconLabel {
+  icon: LucideIcon;
+  label: string;
+}
+
+interface CardContent {
+  badge: IconLabel;
+  setpointText: string;
+  caption: string | null;
+  footnote: IconLabel | null;
+  accessibilityLabel: string;
+}
+
+function getBadge({ thermostat, t }: CardContext): IconLabel {
+  if (!thermostat.online) return { icon: WifiOff, label: t('thermostat.offline') };
+  if (!thermostat.powered) return { icon: Power, label: t('common.off') };
+  return { icon: MODE_ICONS[thermostat.mode], label: t(`thermostat.modes.${thermostat.mode}`) };
+}
+
+function getSetpointText({ thermostat: { setpointC }, t, format }: CardContext): string {
+  if (setpointC === null) return t('homeList.card.heatingOff');
+  return t('homeList.card.setTo', { temperature: format.formatDegrees(setpointC) });
+}
+
+function getCaption({ thermostat, t, format, now }: CardContext): string | null {
+  const { mode, nextChange } = thermostat;
+  if (thermostat.isPending) return t('commands.sending');
+  if (!thermostat.online) {
+    return t('homeList.card.lastSeen', {
+      time: format.formatRelativeTime(thermostat.lastSeen, now),
+    });
+  }
+  if (!thermostat.powered) return t('homeList.card.noFrostProtection');
+  if (mode === 'geoAway') return t('homeList.card.untilReturn');
+  if (nextChange)
+    return t('homeList.card.until', { time: format.formatNearbyTime(nextChange.at, now) });
+  return mode === 'permManual' ? t('homeList.card.untilChanged') : null;
+}
+
+function getFootnote({ thermostat: { fault, holiday }, t, format }: CardContext): IconLabel | null {
+  if (fault) return { icon: TriangleAlert, label: t(`thermostat.faults.${fault}`) };
+  if (holiday?.status !== 'scheduled') return null;
+  return {
+    icon: Plane,
+    label: t('homeList.card.holidayScheduled', { time: format.formatDateTime(holiday.startAt) }),
+  };
+}
+
+function describeRoom({ thermostat, t, format }: CardContext): string[] {
+  const { name, online, measuredC } = thermostat;
+  return [
+    name,
+    measuredC === null
+      ? t('thermostat.noReading')
+      : t('homeList.card.inside', { temperature: format.formatDegreesWithUnit(measuredC) }),
+    ...(online ? [t('thermostat.online')] : []),
+    ...(isHeating(thermostat) ? [t('thermostat.heating')] : []),
+  ];
+}
+
+export function getCardContent(context: CardContext): CardContent {
+  const badge = getBadge(context);
+  const setpointText = getSetpointText(context);
+  const caption = getCaption(context);
+  const footnote = getFootnote(context);
+  const accessibilityLabel = [
+    ...describeRoom(context),
+    badge.label,
+    setpointText,
+    caption,
+    footnote?.label,
+  ]
+    .filter(Boolean)
+    .join(context.t('common.list.separator'));
+  return { badge, setpointText, caption, footnote, accessibilityLabel };
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Flame from 'lucide-react-native/icons/flame';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { emailSchema } from '@/api/inputSchemas';
+import { toRequestError } from '@/api/RequestError';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { AppText } from '@/components/AppText/AppText';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { FormTextField } from '@/components/FormTextField/FormTextField';
+import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
+import { useTranslation } from '@/localization/useTranslation';
+import { sendSignInCode } from '@/session/signIn';
+
+const formSchema = z.object({ email: emailSchema });
+
+export function SignInScreen(): ReactElement {
+  const t = useTranslation();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '' },
+  });
+  const codeRequest = useMutation({
+    mutationFn: sendSignInCode,
+    onSuccess: (_, email) => router.navigate({ pathname: '/verify-code', params: { email } }),
+    onError: (error) => {
+      const isInvalidEmail = 'email' in toRequestError(error).details;
+      setError('email', {
+        message: isInvalidEmail ? t('errors.input.emailInvalid') : getErrorMessage(error),
+      });
+    },
+  });
+  const submitForm = handleSubmit(({ email }) => {
+    if (!codeRequest.isPending) codeRequest.mutate(email);
+  });
+
+  return (
+    <ScreenLayout
+      footer={
+        <>
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('signIn.emailLabel')}
+            hideLabel
+            placeholder={t('signIn.emailLabel')}
+            icon={Mail}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={() => submitForm()}
+          />
+          <ActionButton
+            label={t(codeRequest.isError ? 'common.tryAgain' : 'signIn.requestCode')}
+            loading={codeRequest.isPending}
+            onPress={submitForm}
+          />
+          <AppText variant="secondary" color="textMuted" align="center">
+            {t('signIn.noPassword')}
+          </AppText>
+        </>
+      }
+    >
+      <EmptyState
+        icon={Flame}
+        gradient="heating"
+        title={t('common.appName')}
+        message={t('signIn.tagline')}
+      />
+    </ScreenLayout>
+  );
+}

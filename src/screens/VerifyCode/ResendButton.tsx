@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServerTime } from '@/hooks/useServerTime';
+import { useTranslation } from '@/localization/useTranslation';
+import { sendSignInCode } from '@/session/signIn';
+import { showToast } from '@/store/useToastStore';
+
+/** A new code voids the previous one, so the previous e-mail gets time to arrive. */
+const RESEND_DELAY_SECONDS = 30;
+
+interface ResendButtonProps {
+  email: string;
+  onResent: () => void;
+}
+
+export function ResendButton({ email, onResent }: ResendButtonProps): ReactElement {
+  const t = useTranslation();
+  const format = useFormatters();
+  const now = useServerTime(1000);
+  const [sentAt, setSentAt] = useState(now);
+  const codeRequest = useMutation({
+    mutationFn: sendSignInCode,
+    onSuccess: () => {
+      setSentAt(now);
+      showToast({ tone: 'success', message: t('signIn.codeResent') });
+      onResent();
+    },
+    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+  });
+  const secondsLeft = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
+
+  return (
+    <ActionButton
+      variant="text"
+      label={
+        secondsLeft > 0
+          ? t('signIn.resendCountdown', { seconds: format.formatNumber(secondsLeft) })
+          : t('signIn.resend')
+      }
+      disabled={secondsLeft > 0}
+      loading={codeRequest.isPending}
+      onPress={() => codeRequest.mutate(email)}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getServices } from '@/services/services';
+
+import { SESSION_TOKEN } from '../../../dev/inMemoryApi/fixtures';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { advanceTime } from '../../../dev/testing/testEnvironment';
+
+let api;
+
+beforeEach(async () => {
+  api = await renderApp('/verify-code?email=you@example.com', { signedIn: false });
+});
+
+test('a complete code signs in without a button press', async () => {
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), '123 456');
+  expect(await screen.findByRole('heading', { name: 'Homes' })).toBeOnTheScreen();
+  expect(await getServices().tokenStorage.readToken()).toBe(SESSION_TOKEN);
+});
+
+test('a wrong code is explained and stays editable', async () => {
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), '654321');
+  expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('654321');
+});
+
+test('a new code can be requested after 30 s', async () => {
+  await advanceTime(29_000);
+  expect(screen.getByRole('button', { name: 'Send a new code in 1 s' })).toBeDisabled();
+
+  await advanceTime(1000);
+  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  expect(await screen.findByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
+  expect(api.requests).toMatchObject([{ path: '/auth/request-code' }]);
+});
