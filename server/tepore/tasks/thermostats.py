@@ -1,5 +1,14 @@
 """Scheduled work for thermostats."""
 
+from datetime import timedelta
+
+from tepore.services.command_settlement import expire_pending_commands
+from tepore.services.offline_detection import emit_offline_thermostats
+from tepore.services.timed_changes import emit_timed_changes
 from tepore.tasks.schedule import Schedule
 
-SCHEDULE: Schedule = {}
+SCHEDULE: Schedule = {
+    expire_pending_commands: timedelta(seconds=1),
+    emit_timed_changes: timedelta(seconds=1),
+    emit_offline_thermostats: timedelta(seconds=2),
+}
