@@ -1,5 +1,19 @@
-"""Scheduled work for notifications."""
+"""Scheduled work for push notifications."""
 
+from datetime import timedelta
+
+from flask import current_app
+
+from tepore.gateways.push_senders import create_push_senders
+from tepore.services.notification_delivery import deliver_due_notifications
 from tepore.tasks.schedule import Schedule
 
-SCHEDULE: Schedule = {}
+
+def send_notifications() -> None:
+    # Created after the worker has forked, and kept so that connections and tokens are reused.
+    if "push_senders" not in current_app.extensions:
+        current_app.extensions["push_senders"] = create_push_senders(current_app.config)
+    deliver_due_notifications(current_app.extensions["push_senders"])
+
+
+SCHEDULE: Schedule = {send_notifications: timedelta(seconds=2)}

@@ -1,0 +1,18 @@
+from marshmallow import fields, validate
+
+from tepore.models.session import PushPlatform
+from tepore.schemas.base import BaseSchema
+
+# Neither platform fixes a length; both issue tokens of under 200 characters today.
+MAX_PUSH_TOKEN_LENGTH = 1024
+
+
+class PushTokenRequestSchema(BaseSchema):
+    token = fields.String(
+        required=True,
+        validate=[
+            validate.Length(min=1, max=MAX_PUSH_TOKEN_LENGTH),
+            validate.Regexp(r"^[!-~]+$", error="Must be printable ASCII without spaces."),
+        ],
+    )
+    platform = fields.Enum(PushPlatform, by_value=fields.String, required=True)

@@ -1,0 +1,72 @@
+"""Finds the homes in which a geo-away transition may be due.
+
+These queries only narrow the search: `evaluate_home` decides, under the home's lock.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, DateTime, Select, and_, func, or_, select
+
+from tepore.clock import get_current_time
+from tepore.domain.geo_away import GEO_AWAY_DELAY, Presence
+from tepore.extensions import db
+from tepore.models import Home, Membership, Thermostat
+
+# One row for each home whose participants are all away.
+_DEPARTURES = (
+    select(Membership.home_id, func.max(Membership.presence_at).label("departed_at"))
+    .where(Membership.geo_session_id.is_not(None))
+    .group_by(Membership.home_id)
+    .having(func.bool_and(Membership.presence == Presence.AWAY))
+    .cte("departures")
+)
+
+
+def list_due_home_ids() -> Sequence[UUID]:
+    """List homes that may end geo-away before those that may start it: a late end is felt."""
+    now = get_current_time()
+    return [
+        *db.session.scalars(_select_ending_homes(now)),
+        *db.session.scalars(_select_starting_homes(now)),
+    ]
+
+
+def _select_starting_homes(now: datetime) -> Select[UUID]:
+    departed_at = _DEPARTURES.c.departed_at
+    return (
+        select(Home.id)
+        .join(_DEPARTURES, _DEPARTURES.c.home_id == Home.id)
+        .where(
+            Home.geo_enabled,
+            Home.geo_away_since.is_(None),
+            departed_at <= now - GEO_AWAY_DELAY,
+            or_(Home.geo_away_resumed_at.is_(None), Home.geo_away_resumed_at <= departed_at),
+        )
+    )
+
+
+def _select_ending_homes(now: datetime) -> CompoundSelect[UUID]:
+    occupied_homes = (
+        select(Home.id)
+        .outerjoin(_DEPARTURES, _DEPARTURES.c.home_id == Home.id)
+        .where(Home.geo_away_since.is_not(None), _DEPARTURES.c.home_id.is_(None))
+    )
+    holiday_end = _extract_config_instant("holiday", "endAt")
+    changed_homes = (
+        select(Home.id)
+        .join(Thermostat)
+        .where(
+            Home.geo_away_since.is_not(None),
+            or_(
+                _extract_config_instant("manualChangeAt") > Home.geo_away_since,
+                and_(holiday_end > Home.geo_away_since, holiday_end <= now),
+            ),
+        )
+    )
+    return occupied_homes.union(changed_homes)
+
+
+def _extract_config_instant(*path: str) -> ColumnElement[datetime]:
+    return func.jsonb_extract_path_text(Thermostat.config, *path).cast(DateTime(timezone=True))

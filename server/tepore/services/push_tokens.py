@@ -1,0 +1,24 @@
+"""The device token to which a session's push messages are sent."""
+
+from sqlalchemy import update
+
+from tepore.extensions import db
+from tepore.models import UserSession
+from tepore.models.session import PushPlatform
+from tepore.services.transaction import commit
+
+
+def save_push_token(session: UserSession, token: str, platform: PushPlatform) -> None:
+    if (session.push_token, session.push_platform) == (token, platform):
+        return
+    # A phone that signed out while offline left a session behind, possibly another user's.
+    remove_push_token(token)
+    session.push_token = token
+    session.push_platform = platform
+    commit()
+
+
+def remove_push_token(token: str) -> None:
+    db.session.execute(
+        update(UserSession).filter_by(push_token=token).values(push_token=None, push_platform=None)
+    )
