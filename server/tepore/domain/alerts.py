@@ -25,13 +25,13 @@ class AlertKind(StrEnum):
     BACK_ONLINE = "backOnline"
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Alert:
     kind: AlertKind
     since: datetime
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class AlertState:
     """The open episodes of one thermostat.
 

@@ -10,7 +10,7 @@ BUCKET_SECONDS = 300
 MAX_READING_INTERVAL = timedelta(minutes=5)
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Reading:
     """One report. measured_c includes the offset; setpoint_c is None while the heating is off."""
 
@@ -22,7 +22,7 @@ class Reading:
     heating_active: bool | None
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Totals:
     """Additive measurements of an interval of any length."""
 
@@ -39,11 +39,16 @@ class Totals:
         return self.heating_seconds + self.idle_seconds
 
     @property
+    def known_heating_seconds(self) -> int | None:
+        """None, rather than 0, if the device reported no heating state."""
+        return self.heating_seconds if self.reported_seconds else None
+
+    @property
     def average_c(self) -> float | None:
         return calculate_average_c(self.degree_seconds, self.measured_seconds, self.max_c)
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class BucketIncrement:
     starts_at: datetime
     totals: Totals

@@ -6,5 +6,5 @@ from tepore.schemas.fields import Instant
 
 
 class AlertSchema(ExtensibleSchema):
-    kind = fields.Enum(AlertKind, by_value=fields.String, required=True)
+    kind = fields.Enum(AlertKind, by_value=True, required=True)
     since = Instant(required=True)

@@ -1,0 +1,71 @@
+"""Records activity events in the caller's transaction. Recording one twice stores it once."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from tepore.domain.activity import (
+    ActivityOutcome,
+    EventKind,
+    decide_home_event_outcome,
+    list_holiday_transitions,
+)
+from tepore.domain.thermostat_config import ThermostatConfig
+from tepore.extensions import db
+from tepore.models import ActivityEvent, Thermostat
+
+
+@dataclass(frozen=True)
+class TimedChange:
+    """A thermostat whose scheduled change at `due_at` is being handled."""
+
+    thermostat_id: UUID
+    config: ThermostatConfig
+    due_at: datetime
+
+
+def record_dial_turn(thermostat_id: UUID, setpoint_c: float, turned_at: datetime) -> None:
+    row = {
+        "thermostat_id": thermostat_id,
+        "kind": EventKind.DIAL_TURNED,
+        "occurred_at": turned_at,
+        "outcome": ActivityOutcome.APPLIED,
+        "setpoint_c": setpoint_c,
+    }
+    _insert_events([row])
+
+
+def record_holiday_transitions(changes: Sequence[TimedChange], now: datetime) -> None:
+    _insert_events(
+        [
+            {"thermostat_id": change.thermostat_id, **vars(transition)}
+            for change in changes
+            for transition in list_holiday_transitions(change.config, change.due_at, now)
+        ]
+    )
+
+
+def record_home_activity(
+    home_id: UUID, kind: EventKind, occurred_at: datetime, user_id: UUID | None = None
+) -> None:
+    """Record a geolocation event for each room that it concerns. Call before changing configs."""
+    configs = db.session.execute(
+        select(Thermostat.id, Thermostat.config).where(Thermostat.home_id == home_id)
+    )
+    event = {"kind": kind, "occurred_at": occurred_at, "user_id": user_id}
+    _insert_events(
+        [
+            {**event, "thermostat_id": thermostat_id, "outcome": outcome}
+            for thermostat_id, config in configs
+            if (outcome := decide_home_event_outcome(kind, config, occurred_at))
+        ]
+    )
+
+
+def _insert_events(rows: Sequence[dict[str, object]]) -> None:
+    if rows:
+        db.session.execute(insert(ActivityEvent).values(rows).on_conflict_do_nothing())
