@@ -62,6 +62,12 @@ export class FakeLocationService implements LocationService {
     return this.getPermission();
   }
 
+  /** Acts as a user who goes on to grant the permission there. */
+  openSettings(): Promise<void> {
+    this.permission = 'always';
+    return Promise.resolve();
+  }
+
   async getCurrentPosition(): Promise<Coordinates | null> {
     const permission = await this.requestPermission();
     if (permission === 'locationOff') throw new Error('Location services are disabled');

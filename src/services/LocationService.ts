@@ -34,6 +34,8 @@ export interface LocationService {
   getPermission(): Promise<LocationPermission>;
   /** Asks for foreground and then for background permission. */
   requestPermission(): Promise<LocationPermission>;
+  /** Opens the app's page in the phone's settings, where a refused permission can be granted. */
+  openSettings(): Promise<void>;
   /** Asks for foreground permission if necessary. Resolves to null if it is refused. */
   getCurrentPosition(): Promise<Coordinates | null>;
   /** Replaces all geofences. `onPresence` is called with the initial state of each. */

@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Linking } from 'react-native';
 
 import type {
   Geofence,
@@ -80,6 +81,10 @@ export const nativeLocationService: LocationService = {
     const foreground = await Location.requestForegroundPermissionsAsync();
     if (foreground.granted) await Location.requestBackgroundPermissionsAsync();
     return getPermission();
+  },
+
+  openSettings() {
+    return Linking.openSettings();
   },
 
   async getCurrentPosition() {

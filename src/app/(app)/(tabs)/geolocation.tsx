@@ -1,0 +1,1 @@
+export { GeolocationScreen as default } from '@/screens/Geolocation/GeolocationScreen';
