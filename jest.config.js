@@ -14,10 +14,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: [
-      '<rootDir>/dev/testing/jestSetup.ts',
-      '<rootDir>/dev/testing/setupDataLayer.ts',
-    ],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiledPackages.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

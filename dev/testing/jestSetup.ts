@@ -6,6 +6,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 // The phone of every test: British English, Celsius and a 24-hour clock, in Rome.
 jest.mock('expo-localization', () => {

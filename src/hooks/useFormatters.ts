@@ -5,7 +5,7 @@ import { createDateFormatters } from '@/localization/formatters/dateFormatters';
 import { createDegreeFormatters } from '@/localization/formatters/degreeFormatters';
 import { createQuantityFormatters } from '@/localization/formatters/quantityFormatters';
 import type { PhoneSettings } from '@/localization/phoneSettings';
-import { createTranslate } from '@/localization/translate';
+import { createTranslate } from '@/localization/createTranslate';
 import { selectDisplaySettings, usePreferenceStore } from '@/store/usePreferenceStore';
 import { getTimeZoneCity } from '@/utils/timeZones';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createTranslate } from './translate';
+import { createTranslate } from './createTranslate';
 import type { Translate } from './types';
 import { useLanguage } from './useLanguage';
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { startNotifications } from '@/notifications/startNotifications';
 import { startSync } from '@/sync/startSync';
 
 // A screen that a link opens has the tabs behind it.
@@ -8,5 +9,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout() {
   useEffect(() => startSync(), []);
+  useEffect(() => startNotifications(), []);
   return <Stack screenOptions={{ headerShown: false }} />;
 }

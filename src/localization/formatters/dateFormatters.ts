@@ -1,7 +1,7 @@
 import moment, { type Moment } from 'moment-timezone';
 
 import type { PhoneSettings } from '../phoneSettings';
-import { createTranslate } from '../translate';
+import { createTranslate } from '../createTranslate';
 import { getFormattingLocale, getUtcDateFormat } from './intlFormats';
 
 /** An ISO 8601 string with an offset, epoch milliseconds, or a Date. */

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
 import type { PhoneSettings } from '../phoneSettings';
-import { createTranslate } from '../translate';
+import { createTranslate } from '../createTranslate';
 import type { Instant } from './dateFormatters';
 import { getFormattingLocale, getNumberFormat } from './intlFormats';
 
