@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("serial", sa.Text, nullable=False, unique=True),
         sa.Column("pairing_code", sa.Text, nullable=False, unique=True),
+        sa.Column("broker_password_hash", sa.Text),
         sa.Column("config_version", sa.BigInteger, nullable=False),
         sa.Column("unpaired_config", JSONB, nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -24,6 +25,7 @@ def upgrade() -> None:
             "device_id", sa.Uuid, sa.ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
         ),
         sa.Column("last_seen", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("outage_stage", sa.String(32), nullable=False),
         sa.Column("config_version", sa.BigInteger, nullable=False),
         sa.Column("firmware_version", sa.Text, nullable=False),

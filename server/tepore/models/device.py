@@ -16,6 +16,8 @@ class Device(Base):
     id: Mapped[UuidPrimaryKey]
     serial: Mapped[str] = mapped_column(unique=True)
     pairing_code: Mapped[str] = mapped_column(unique=True)
+    # None until credentials are issued, and after they are revoked.
+    broker_password_hash: Mapped[str | None] = mapped_column(deferred=True)
     config_version: Mapped[int] = mapped_column(BigInteger)
     # What the device runs while no thermostat row refers to it.
     unpaired_config: Mapped[ThermostatConfig] = mapped_column(ConfigType, deferred=True)

@@ -31,6 +31,8 @@ class DeviceTelemetry(Base):
         ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
     )
     last_seen: Mapped[datetime]
+    # By the device's clock, and used only to order its reports.
+    sent_at: Mapped[datetime]
     outage_stage: Mapped[OutageStage]
     config_version: Mapped[int] = mapped_column(BigInteger)
     firmware_version: Mapped[str]

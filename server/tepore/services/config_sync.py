@@ -38,9 +38,12 @@ def lock_thermostats(
     if not locked_ids:
         return [], now
     # A second statement, because one that waited for a lock reads joined rows from before the wait.
-    query = select_thermostats(Thermostat.id.in_(locked_ids))
-    thermostats = db.session.scalars(query.options(joinedload(Thermostat.pending_commands)))
-    return thermostats.unique().all(), now
+    return load_with_pending_commands(Thermostat.id.in_(locked_ids)), now
+
+
+def load_with_pending_commands(criterion: ColumnElement[bool]) -> Sequence[Thermostat]:
+    query = select_thermostats(criterion).options(joinedload(Thermostat.pending_commands))
+    return db.session.scalars(query).unique().all()
 
 
 def change_home_configs(home_id: UUID, decide: Callable[[ThermostatConfig], ConfigChanges]) -> None:

@@ -2,16 +2,25 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from tepore.domain.commands import DialTurn, decide_dial_turn_changes
+from tepore.domain.overrides import is_geo_away_in_force
 from tepore.domain.thermostat_config import ThermostatConfig, apply_changes
 from tepore.models import Thermostat
+from tepore.services.activity import record_dial_turn
 from tepore.services.config_sync import publish_new_version, store_config
+from tepore.services.geo_away import evaluate_home
+from tepore.services.transaction import run_after_commit
 
 
 def store_manual_change(thermostat: Thermostat, config: ThermostatConfig, now: datetime) -> None:
+    """Store `config`. If it ends geo-away for this room, end that for the whole home."""
     store_config(thermostat, config, now)
+    if config.geo_away_since and not is_geo_away_in_force(config, now):
+        # After the commit, because a home is locked before its thermostats.
+        run_after_commit(partial(evaluate_home, thermostat.home_id))
 
 
 def find_unstored_dial_turn(thermostat: Thermostat) -> DialTurn | None:
@@ -31,5 +40,6 @@ def store_dial_turns(thermostats: Sequence[Thermostat], now: datetime) -> list[U
             changes = decide_dial_turn_changes(thermostat.config, turn)
             store_manual_change(thermostat, apply_changes(thermostat.config, changes), now)
             publish_new_version(thermostat, now)
+            record_dial_turn(thermostat.id, turn.setpoint_c, turn.at)
             changed_ids.append(thermostat.id)
     return changed_ids

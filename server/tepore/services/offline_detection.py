@@ -11,6 +11,7 @@ from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.models import DeviceTelemetry, Thermostat
 from tepore.models.device_telemetry import OFFLINE_TIMEOUT, OutageStage
+from tepore.services.alerts import open_offline_alerts
 from tepore.services.thermostat_state import emit_thermostats_changed
 from tepore.services.transaction import commit, run_after_commit
 
@@ -26,7 +27,7 @@ def emit_offline_thermostats() -> None:
 
 def notify_offline_thermostats() -> None:
     """Notify members once per outage. Only a consumer knows that it would have heard a report."""
-    _advance_outages(OutageStage.STATE_EMITTED, OutageStage.NOTIFIED, lambda ids, now: None)
+    _advance_outages(OutageStage.STATE_EMITTED, OutageStage.NOTIFIED, open_offline_alerts)
 
 
 def _advance_outages(

@@ -3,22 +3,30 @@
 import logging
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.dialects.postgresql import insert
 
+from tepore.domain.effective_setpoint import get_effective_setpoint
+from tepore.domain.history import Reading
+from tepore.domain.temperature import correct_temperature
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Thermostat
 from tepore.models.device_telemetry import OutageStage
 from tepore.schemas.device_messages import TelemetryMessage
 from tepore.services.config_repair import needs_repair, repair_thermostats, repair_unpaired_devices
-from tepore.services.thermostat_state import emit_thermostats_changed, select_thermostats
+from tepore.services.config_sync import get_published_config, load_with_pending_commands
+from tepore.services.history_recording import record_telemetry_batch
+from tepore.services.thermostat_state import emit_thermostats_changed
 from tepore.services.transaction import commit, run_after_commit
 
 logger = logging.getLogger(__name__)
+
+# A report that seems older than one received this long before it comes from a clock stepped back.
+MAX_REORDERING_DELAY = timedelta(seconds=30)
 
 
 @dataclass(frozen=True)
@@ -27,6 +35,10 @@ class TelemetryReport:
     message: TelemetryMessage
     received_at: datetime
 
+    @property
+    def sent_at(self) -> datetime:
+        return self.message.sent_at or self.received_at
+
 
 def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
     """Store reports, repair the devices that differ from the server, and emit the new states."""
@@ -34,9 +46,14 @@ def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
     if not reports_by_device:
         return
     _store_latest_reports(reports_by_device)
-    thermostats = db.session.scalars(
-        select_thermostats(Thermostat.device_id.in_(reports_by_device))
-    ).all()
+    thermostats = load_with_pending_commands(Thermostat.device_id.in_(reports_by_device))
+    record_telemetry_batch(
+        [
+            _build_reading(thermostat, report)
+            for thermostat in thermostats
+            for report in reports_by_device[thermostat.device_id]
+        ]
+    )
 
     if repair_ids := [thermostat.id for thermostat in thermostats if needs_repair(thermostat)]:
         run_after_commit(partial(repair_thermostats, repair_ids))
@@ -57,7 +74,7 @@ def _group_reports_by_device(
     rows = db.session.execute(select(Device.serial, Device.id).where(Device.serial.in_(serials)))
     device_ids = {row.serial: row.id for row in rows}
     reports_by_device: dict[UUID, list[TelemetryReport]] = {}
-    for report in sorted(reports, key=lambda report: report.received_at):
+    for report in sorted(reports, key=lambda report: report.sent_at):
         if report.serial in device_ids:
             reports_by_device.setdefault(device_ids[report.serial], []).append(report)
         else:
@@ -75,7 +92,10 @@ def _store_latest_reports(reports_by_device: Mapping[UUID, Sequence[TelemetryRep
     upsert = statement.on_conflict_do_update(
         index_elements=[DeviceTelemetry.device_id],
         set_={column.name: column for column in statement.excluded if not column.primary_key},
-        where=statement.excluded.last_seen >= DeviceTelemetry.last_seen,
+        where=or_(
+            statement.excluded.sent_at >= DeviceTelemetry.sent_at,
+            statement.excluded.last_seen > DeviceTelemetry.last_seen + MAX_REORDERING_DELAY,
+        ),
     )
     db.session.execute(upsert, rows)
 
@@ -85,6 +105,7 @@ def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, 
     return {
         "device_id": device_id,
         "last_seen": report.received_at,
+        "sent_at": report.sent_at,
         "outage_stage": OutageStage.NONE,
         "config_version": message.config_version,
         "firmware_version": message.firmware_version,
@@ -97,3 +118,22 @@ def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, 
         "dial_setpoint_c": message.dial_turn.setpoint_c if message.dial_turn else None,
         "dial_turned_at": message.dial_turn.at if message.dial_turn else None,
     }
+
+
+def _build_reading(thermostat: Thermostat, report: TelemetryReport) -> Reading:
+    message = report.message
+    # The report that follows a new config can overtake the ack, which stores that config.
+    has_published_config = message.config_version == thermostat.device.config_version
+    config = get_published_config(thermostat) if has_published_config else thermostat.config
+    # The device's time keeps readings in order, and the bounds keep a wrong clock out of history.
+    earliest_time = report.received_at - MAX_REORDERING_DELAY
+    reported_at = min(max(report.sent_at, earliest_time), report.received_at)
+    raw_c = message.measured_raw_c
+    return Reading(
+        thermostat_id=thermostat.id,
+        time_zone=config.time_zone,
+        reported_at=reported_at,
+        measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
+        setpoint_c=get_effective_setpoint(config, reported_at, message.setpoint_range).setpoint_c,
+        heating_active=message.heating_active,
+    )

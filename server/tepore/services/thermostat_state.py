@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import contains_eager
 
 from tepore.clock import get_current_time
+from tepore.domain.alerts import Alert
 from tepore.domain.program import DayProgram
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
@@ -18,6 +19,7 @@ from tepore.models import Thermostat
 from tepore.models.command_log import CommandStatus
 from tepore.schemas.device_messages import DeviceFault
 from tepore.schemas.live_events import EventName
+from tepore.services.alerts import list_open_alerts
 from tepore.services.live_events import LiveEvent, emit_to_homes
 
 
@@ -37,7 +39,7 @@ class ThermostatState(ThermostatStatus):
     heating_active: bool | None
     config_confirmed: bool
     fault: DeviceFault | None
-    alerts: Sequence[object]
+    alerts: Sequence[Alert]
     powered: bool
     offset_c: float
     eco_setpoint_c: float
@@ -103,7 +105,10 @@ def emit_thermostat_states(
 def build_thermostat_states(
     thermostats: Sequence[Thermostat], now: datetime
 ) -> list[ThermostatState]:
-    return [_build_state(thermostat, [], now) for thermostat in thermostats]
+    alerts = list_open_alerts([thermostat.id for thermostat in thermostats])
+    return [
+        _build_state(thermostat, alerts.get(thermostat.id, []), now) for thermostat in thermostats
+    ]
 
 
 def _read_states(criterion: ColumnElement[bool], now: datetime) -> list[ThermostatState]:
@@ -111,9 +116,7 @@ def _read_states(criterion: ColumnElement[bool], now: datetime) -> list[Thermost
     return build_thermostat_states(db.session.scalars(query).all(), now)
 
 
-def _build_state(
-    thermostat: Thermostat, alerts: Sequence[object], now: datetime
-) -> ThermostatState:
+def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime) -> ThermostatState:
     config, telemetry = thermostat.config, thermostat.telemetry
     raw_c = telemetry.measured_raw_c
     return ThermostatState(

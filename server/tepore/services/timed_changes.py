@@ -4,6 +4,7 @@ from functools import partial
 
 from tepore.clock import get_current_time
 from tepore.models import Thermostat
+from tepore.services.activity import TimedChange, record_holiday_transitions
 from tepore.services.config_sync import lock_thermostats
 from tepore.services.thermostat_state import build_thermostat_states, emit_thermostat_states
 from tepore.services.transaction import commit, run_after_commit
@@ -19,6 +20,8 @@ def emit_timed_changes() -> None:
         thermostats, now = lock_thermostats(is_due, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True)
         if not thermostats:
             return
+        changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
+        record_holiday_transitions(changes, now)
         states = build_thermostat_states(thermostats, now)
         for thermostat, state in zip(thermostats, states, strict=True):
             thermostat.next_change_at = state.changes_at
