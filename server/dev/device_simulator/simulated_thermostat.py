@@ -32,7 +32,7 @@ class SimulatedThermostat(ConnectedThermostat):
         self._room = Room()
         self._controls = Controls(drop_acks=False, ack_delay_seconds=0, hold_temperature=False)
         runtime = ThermostatRuntime(RelayDriver(self._room, FIRMWARE_VERSION), store)
-        super().__init__(serial, runtime, address, topic_prefix)
+        super().__init__(serial, runtime, address, topic_prefix, threading.Lock())
 
     def apply_controls(self, controls: Controls) -> None:
         was_online = self._controls.get("online", False)

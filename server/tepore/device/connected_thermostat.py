@@ -27,12 +27,18 @@ class ConnectedThermostat:
     """Joins a ThermostatRuntime to the server's broker and to the system clock."""
 
     def __init__(
-        self, serial: str, runtime: ThermostatRuntime, address: BrokerAddress, topic_prefix: str
+        self,
+        serial: str,
+        runtime: ThermostatRuntime,
+        address: BrokerAddress,
+        topic_prefix: str,
+        lock: threading.Lock,
     ) -> None:
+        """lock guards the runtime and its driver, and is held during each event."""
         self.serial = serial
         self.runtime = runtime
         self._topics = {kind: build_topic(topic_prefix, serial, kind) for kind in TopicKind}
-        self._lock = threading.Lock()
+        self._lock = lock
         self.connection = MqttConnection(
             address,
             self._topics[TopicKind.CONFIG],

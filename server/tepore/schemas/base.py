@@ -1,11 +1,22 @@
+from collections.abc import Iterator
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, fields
+from marshmallow.exceptions import SCHEMA
 
 
 def convert_to_camel_case(name: str) -> str:
     first_word, *other_words = name.split("_")
     return first_word + "".join(word.capitalize() for word in other_words)
+
+
+def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, list[str]]]:
+    """Yield marshmallow's nested `messages` by dotted path, such as `days.0.bands.1.start`."""
+    if not isinstance(messages, dict):
+        yield ".".join(path) or "body", messages
+        return
+    for key, nested_messages in messages.items():
+        yield from flatten_messages(nested_messages, path if key == SCHEMA else (*path, str(key)))
 
 
 class BaseSchema(Schema):

@@ -1,6 +1,7 @@
 """The topics and payloads of docs/device-protocol.md."""
 
 import json
+import re
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
@@ -16,6 +17,8 @@ from tepore.schemas.fields import Instant, SensorTemperature, Setpoint, StrictBo
 from tepore.schemas.thermostat_config import ThermostatConfigSchema
 
 DEFAULT_TOPIC_PREFIX = "thermostats"
+# A serial is an MQTT topic level and a broker username.
+SERIAL_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]{0,63}\Z")
 NO_CONFIG_VERSION = 0
 # The largest integer that every JSON parser reads exactly.
 MAX_CONFIG_VERSION = 2**53 - 1

@@ -1,0 +1,3 @@
+from tepore.device.zigbee.cli import command_line
+
+command_line()

@@ -1,0 +1,134 @@
+"""The bridge's TOML config file."""
+
+import ssl
+import tomllib
+from dataclasses import dataclass, replace
+from pathlib import Path
+from typing import Any
+
+from marshmallow import Schema, ValidationError, fields, validate, validates_schema
+
+from tepore.device.broker_address import BrokerAddress, parse_mqtt_url
+from tepore.device.zigbee.device_list import DEFAULT_BASE_TOPIC, ValveAddress
+from tepore.schemas.base import flatten_messages
+from tepore.schemas.device_messages import DEFAULT_TOPIC_PREFIX, SERIAL_PATTERN
+
+validate_topic = validate.Regexp(
+    r"[^#+\0]*[^#+\0/]\Z", error="Must be a topic with no wildcard and no final slash."
+)
+
+
+class BridgeConfigError(Exception):
+    """The message has one line for each wrong key."""
+
+
+@dataclass(frozen=True)
+class BridgedDevice:
+    address: ValveAddress
+    serial: str
+    server_broker: BrokerAddress
+
+
+@dataclass(frozen=True)
+class BridgeConfig:
+    state_directory: Path
+    topic_prefix: str
+    zigbee_broker: BrokerAddress
+    base_topic: str
+    devices: list[BridgedDevice]
+
+
+class BrokerUrl(fields.Field[BrokerAddress]):
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> BrokerAddress:
+        try:
+            return parse_mqtt_url(str(value))
+        except ValueError as error:
+            raise ValidationError(str(error)) from error
+
+
+class IeeeAddress(fields.String):
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        check_format = validate.Regexp(r"0x[0-9a-f]{16}\Z", error="Must be 0x and 16 hex digits.")
+        return check_format(super()._deserialize(value, *args, **kwargs).strip().lower())
+
+
+def validate_ca_file(path: str) -> None:
+    try:
+        ssl.create_default_context(cafile=path)
+    except OSError as error:
+        raise ValidationError(f"Cannot load certificates from {path}: {error}") from error
+
+
+class BrokerSchema(Schema):
+    url = BrokerUrl(required=True)
+    ca_file = fields.String(load_default=None, validate=validate_ca_file)
+
+    @validates_schema
+    def validate_tls(self, data: dict[str, Any], **kwargs: Any) -> None:
+        if data["ca_file"] and not data["url"].use_tls:
+            raise ValidationError("Must start with mqtts:// when ca_file is set.", "url")
+
+
+class ServerSchema(BrokerSchema):
+    topic_prefix = fields.String(load_default=DEFAULT_TOPIC_PREFIX, validate=validate_topic)
+
+
+class ZigbeeSchema(BrokerSchema):
+    base_topic = fields.String(load_default=DEFAULT_BASE_TOPIC, validate=validate_topic)
+
+
+class DeviceSchema(Schema):
+    ieee_address = IeeeAddress(required=True)
+    endpoint = fields.String(load_default=None)
+    serial = fields.String(
+        required=True,
+        validate=validate.Regexp(
+            SERIAL_PATTERN, error="Must be the serial that provisioning printed."
+        ),
+    )
+    password = fields.String(load_default=None)
+
+
+class BridgeConfigSchema(Schema):
+    state_directory = fields.String(load_default="state")
+    server = fields.Nested(ServerSchema, required=True)
+    zigbee2mqtt = fields.Nested(ZigbeeSchema, required=True)
+    devices = fields.List(fields.Nested(DeviceSchema), required=True, validate=validate.Length(1))
+
+    @validates_schema
+    def validate_unique_devices(self, data: dict[str, Any], **kwargs: Any) -> None:
+        for keys in (["serial"], ["ieee_address", "endpoint"]):
+            identities = [[device[key] for key in keys] for device in data["devices"]]
+            for index, identity in enumerate(identities):
+                if (first_index := identities.index(identity)) != index:
+                    message = f"Repeats devices.{first_index}."
+                    raise ValidationError(message, f"devices.{index}.{keys[0]}")
+
+
+def load_bridge_config(path: Path) -> BridgeConfig:
+    try:
+        data = BridgeConfigSchema().load(tomllib.loads(path.read_text(encoding="utf-8-sig")))
+    except ValueError as error:
+        raise BridgeConfigError(f"{path} is not valid TOML: {error}") from error
+    except ValidationError as error:
+        lines = (
+            f"{path}: {key}: {' '.join(messages)}"
+            for key, messages in flatten_messages(error.messages)
+        )
+        raise BridgeConfigError("\n".join(lines)) from error
+    server, zigbee = data["server"], data["zigbee2mqtt"]
+    server_broker = replace(server["url"], ca_file=server["ca_file"])
+    return BridgeConfig(
+        state_directory=path.parent / Path(data["state_directory"]).expanduser(),
+        topic_prefix=server["topic_prefix"],
+        zigbee_broker=replace(zigbee["url"], ca_file=zigbee["ca_file"]),
+        base_topic=zigbee["base_topic"],
+        devices=[
+            BridgedDevice(
+                ValveAddress(device["ieee_address"], device["endpoint"]),
+                device["serial"],
+                replace(server_broker, username=device["serial"], password=device["password"]),
+            )
+            for device in data["devices"]
+        ],
+    )

@@ -1,0 +1,73 @@
+from datetime import datetime, timedelta
+
+from tepore.device.zigbee.capabilities import PropertyValues, ValveCapabilities
+
+# Both windows start at the valve's first message after the writes are confirmed, because a
+# sleeping valve can publish its old setpoint long after Zigbee2MQTT has echoed the new one.
+STALE_VALUE_WINDOW = timedelta(minutes=2)
+SIDE_EFFECT_WINDOW = timedelta(seconds=15)
+
+
+class TurnDetector:
+    """Tells a turn by hand from the stale values, echoes and side effects of our own writes."""
+
+    def __init__(self, capabilities: ValveCapabilities) -> None:
+        self._capabilities = capabilities
+        self._previous: PropertyValues = {}
+        self._recent_values: set[tuple[str, float | str]] = set()
+        self._expects_side_effects = False
+        self._first_report_at: datetime | None = None
+
+    def record_writes(
+        self, writes: PropertyValues, reported: PropertyValues, now: datetime
+    ) -> None:
+        self._expire_windows(now)
+        self._recent_values |= {*reported.items(), *writes.items()}
+        # After a mode change, or with the old setpoint unknown, any value may come back.
+        setpoint_property = self._capabilities.setpoint_property
+        if writes.keys() != {setpoint_property} or setpoint_property not in reported:
+            self._expects_side_effects = True
+        self._first_report_at = None
+
+    def record_confirmed_report(self, now: datetime) -> None:
+        self._first_report_at = self._first_report_at or now
+
+    def reset_baseline(self, reported: PropertyValues) -> None:
+        self._previous = dict(reported)
+
+    def detect_turn(
+        self, reported: PropertyValues, target: PropertyValues, changed_at: datetime
+    ) -> float | None:
+        """Return the valve setpoint that a person chose, if that explains the changed values."""
+        self._expire_windows(changed_at)
+        previous, self._previous = self._previous, dict(reported)
+        unexplained = reported.items() - previous.items() - target.items() - self._recent_values
+        changed_properties = {name for name, _value in unexplained if name in previous}
+        if self._expects_side_effects or not changed_properties:
+            return None
+        setpoint_c = self._interpret_change(reported, target, changed_properties)
+        if setpoint_c is not None and self._first_report_at is not None:
+            # The valve is awake and has nothing queued, so a turn back must count too.
+            self._recent_values.clear()
+        return setpoint_c
+
+    def _interpret_change(
+        self, reported: PropertyValues, target: PropertyValues, changed_properties: set[str]
+    ) -> float | None:
+        capabilities = self._capabilities
+        if capabilities.off_modes.items() & reported.items():
+            return None if target == capabilities.off_modes else capabilities.valve_range.min_c
+        # In another mode the setpoint comes from the valve's own schedule or preset.
+        for name, value in capabilities.manual_modes.items():
+            if name in changed_properties and reported[name] != value:
+                return None
+        setpoint_c = reported.get(capabilities.setpoint_property)
+        return None if setpoint_c is None else float(setpoint_c)
+
+    def _expire_windows(self, now: datetime) -> None:
+        if self._first_report_at is None:
+            return
+        if now - self._first_report_at >= SIDE_EFFECT_WINDOW:
+            self._expects_side_effects = False
+        if now - self._first_report_at >= STALE_VALUE_WINDOW:
+            self._recent_values.clear()
