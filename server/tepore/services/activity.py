@@ -1,6 +1,6 @@
 """Records activity events in the caller's transaction. Recording one twice stores it once."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -14,6 +14,7 @@ from tepore.domain.activity import (
     decide_home_event_outcome,
     list_holiday_transitions,
 )
+from tepore.domain.commands import DialTurn
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.extensions import db
 from tepore.models import ActivityEvent, Thermostat
@@ -37,6 +38,21 @@ def record_dial_turn(thermostat_id: UUID, setpoint_c: float, turned_at: datetime
         "setpoint_c": setpoint_c,
     }
     _insert_events([row])
+
+
+def record_dial_turns(turns: Mapping[UUID, DialTurn]) -> None:
+    _insert_events(
+        [
+            {
+                "thermostat_id": thermostat_id,
+                "kind": EventKind.DIAL_TURNED,
+                "occurred_at": turn.at,
+                "outcome": ActivityOutcome.APPLIED,
+                "setpoint_c": turn.setpoint_c,
+            }
+            for thermostat_id, turn in turns.items()
+        ]
+    )
 
 
 def record_holiday_transitions(changes: Sequence[TimedChange], now: datetime) -> None:

@@ -3,7 +3,7 @@ from itertools import pairwise
 import pytest
 
 from tepore.domain.alerts import AlertState, advance_alert_state, list_alerts
-from tests.history_readings import START, build_reading
+from tests.support.history import START, build_reading
 
 
 def list_states(readings, state):

@@ -4,7 +4,7 @@ from itertools import pairwise
 import pytest
 
 from tepore.domain.history import is_stale, list_bucket_increments, merge_increments, sum_totals
-from tests.history_readings import START, build_reading
+from tests.support.history import START, build_reading
 
 
 def list_increments(*readings):

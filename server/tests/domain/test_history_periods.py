@@ -10,7 +10,7 @@ from tepore.domain.history_periods import (
     find_compared_intervals,
     get_interval,
 )
-from tests.history_readings import ROME
+from tests.support.history import ROME
 
 
 def parse_range(dates):
