@@ -1,5 +1,6 @@
 """Sends push messages through the Apple Push Notification service's HTTP/2 provider API."""
 
+import logging
 import time
 from http import HTTPStatus
 from urllib.parse import quote
@@ -14,6 +15,9 @@ from tepore.gateways.push import (
     PushResult,
     PushStatus,
 )
+
+# At INFO, httpx logs each URL, which holds the device token.
+logging.getLogger("httpx").setLevel(logging.WARNING)
 
 # APNs rejects a provider token that is over 60 minutes old or replaced within 20.
 PROVIDER_TOKEN_LIFETIME_SECONDS = 40 * 60

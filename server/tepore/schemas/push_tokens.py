@@ -12,7 +12,8 @@ class PushTokenRequestSchema(BaseSchema):
         required=True,
         validate=[
             validate.Length(min=1, max=MAX_PUSH_TOKEN_LENGTH),
-            validate.Regexp(r"^[!-~]+$", error="Must be printable ASCII without spaces."),
+            # The lookahead refuses a final line break, before which Python lets `$` match.
+            validate.Regexp(r"^[!-~]+$(?!\n)", error="Must be printable ASCII without spaces."),
         ],
     )
     platform = fields.Enum(PushPlatform, by_value=fields.String, required=True)

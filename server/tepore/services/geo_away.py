@@ -70,7 +70,7 @@ def _start_geo_away(home: Home, now: datetime) -> None:
 def _end_geo_away(home: Home, now: datetime, user_id: UUID | None = None) -> None:
     record_home_activity(home.id, EventKind.GEO_AWAY_ENDED, now, user_id)
     _store_geo_away_since(home, None)
-    notify_home(home.id, NotificationEvent.GEO_AWAY_ENDED)
+    notify_home(home.id, NotificationEvent.GEO_AWAY_ENDED, user_id)
 
 
 def _store_geo_away_since(home: Home, since: datetime | None) -> None:

@@ -39,8 +39,8 @@ class Delivery:
 def deliver_due_notifications(senders: Mapping[PushPlatform, PushSender]) -> None:
     deadline = get_current_time() + MAX_RUN_DURATION
     while (now := get_current_time()) < deadline and (delivery := _claim_delivery(now)):
-        if delivery.token and delivery.platform in senders:
-            sender = senders[delivery.platform]
+        sender = senders.get(delivery.platform) if delivery.platform else None
+        if sender and delivery.token:
             _record_result(delivery, sender.send_message(delivery.token, delivery.message))
         else:
             _delete_notification(delivery)

@@ -30,9 +30,12 @@ def notify_user(user_id: UUID, event: NotificationEvent, home_id: UUID) -> None:
     _insert_notifications(event, select(literal(user_id), literal(home_id), _NO_THERMOSTAT))
 
 
-def notify_home(home_id: UUID, event: NotificationEvent) -> None:
-    recipients = select(Membership.user_id, Membership.home_id, _NO_THERMOSTAT)
-    _insert_notifications(event, recipients.where(Membership.home_id == home_id))
+def notify_home(home_id: UUID, event: NotificationEvent, actor_id: UUID | None = None) -> None:
+    """Notify every member but `actor_id`, the user who caused the event."""
+    recipients = select(Membership.user_id, Membership.home_id, _NO_THERMOSTAT).where(
+        Membership.home_id == home_id, Membership.user_id.is_distinct_from(actor_id)
+    )
+    _insert_notifications(event, recipients)
 
 
 def notify_thermostats(thermostat_ids: Collection[UUID], event: NotificationEvent) -> None:
