@@ -20,3 +20,10 @@ jest.mock('expo-localization', () => {
     useCalendars: () => calendars,
   };
 });
+
+// Reanimated's own mock, which expo-router/testing-library also installs, lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
