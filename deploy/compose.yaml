@@ -1,0 +1,90 @@
+name: tepore
+
+x-server: &server
+  build:
+    context: ../server
+    dockerfile: ../deploy/Dockerfile
+  restart: unless-stopped
+  init: true
+  env_file: .env
+  environment:
+    DATABASE_URL: postgresql://tepore:${POSTGRES_PASSWORD:?}@postgres/tepore
+    REDIS_URL: redis://redis:6379/0
+    MQTT_URL: mqtt://server:${MQTT_SERVER_PASSWORD:?}@mosquitto:1883
+  volumes:
+    - ./secrets/push:/run/push:ro
+  ulimits:
+    nofile: 65536
+  depends_on:
+    migrate: { condition: service_completed_successfully }
+    redis: { condition: service_started }
+    mosquitto: { condition: service_started }
+
+# The development, test and benchmark stacks run the `command` of each server service below.
+services:
+  migrate:
+    <<: *server
+    command: flask --app tepore.app db upgrade
+    restart: 'no'
+    depends_on:
+      postgres: { condition: service_healthy }
+
+  api:
+    <<: *server
+    command: gunicorn --config gunicorn.conf.py
+    # Loopback only: a reverse proxy on this host terminates TLS.
+    ports: ['127.0.0.1:8000:8000']
+
+  worker:
+    <<: *server
+    command: celery --quiet --app tepore.worker worker --pool threads --concurrency 8 --without-gossip --without-mingle --without-heartbeat
+
+  beat:
+    <<: *server
+    command: celery --quiet --app tepore.worker beat --scheduler celery.beat:Scheduler
+
+  consumer:
+    <<: *server
+    command: flask --app tepore.app consume
+
+  postgres:
+    image: postgres:15
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: tepore
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+    volumes:
+      - postgres-data:/var/lib/postgresql/data
+    healthcheck:
+      test: pg_isready --host localhost --username tepore
+      interval: 5s
+      retries: 12
+
+  redis:
+    image: redis:7
+    restart: unless-stopped
+    command: redis-server --save "" --appendonly no
+
+  mosquitto:
+    image: eclipse-mosquitto:2.0
+    restart: unless-stopped
+    working_dir: /mosquitto/config
+    environment:
+      MQTT_SERVER_PASSWORD: ${MQTT_SERVER_PASSWORD:?}
+    command:
+      - sh
+      - -ec
+      - |
+        mosquitto_passwd -b -c secrets/server-passwords server "$$MQTT_SERVER_PASSWORD"
+        touch secrets/device-passwords
+        chown -R mosquitto secrets
+        exec mosquitto -c mosquitto.conf
+    ports: ['8883:8883']
+    volumes:
+      - ./mosquitto:/mosquitto/config
+      - ./secrets/mosquitto:/mosquitto/config/secrets
+    ulimits:
+      nofile: 65536
+
+volumes:
+  postgres-data:

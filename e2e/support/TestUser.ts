@@ -1,0 +1,75 @@
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { Account, Command, Home, Thermostat } from '@/api/generated';
+
+import { requestJson } from './requestJson';
+import type { ServerStack } from './ServerStack';
+import type { DeviceControls } from './SimulatedDevice';
+
+export function createEmail(name = 'user') {
+  return `${name}.${randomUUID().slice(0, 5)}@example.com`;
+}
+
+/** An account that arranges a test's data through the API. */
+export class TestUser {
+  private constructor(
+    private readonly stack: ServerStack,
+    readonly token: string,
+    readonly id: string,
+    readonly email: string,
+  ) {}
+
+  static async create(stack: ServerStack, email = createEmail()) {
+    await requestJson('POST', `${stack.apiUrl}/auth/request-code`, { email });
+    const { token, account } = await requestJson<{ token: string; account: Account }>(
+      'POST',
+      `${stack.apiUrl}/auth/verify`,
+      { email, code: await stack.takeSignInCode(email) },
+    );
+    return new TestUser(stack, token, account.id, email);
+  }
+
+  callApi<Reply = unknown>(method: string, path: string, body?: unknown) {
+    const headers = { Authorization: `Bearer ${this.token}` };
+    return requestJson<Reply>(method, this.stack.apiUrl + path, body, headers);
+  }
+
+  createHome({ name = 'City flat', timeZone = 'Europe/Rome' } = {}) {
+    return this.callApi<Home>('POST', '/homes', { name, timeZone });
+  }
+
+  /** Pairs a new simulated device, whose room stays at 19.4 °C unless `controls` differ. */
+  async pairThermostat(home: Home, name = 'Living', controls: DeviceControls = {}) {
+    const device = await this.stack.addDevice({
+      rawTemperatureC: 19.4,
+      holdTemperature: true,
+      ...controls,
+    });
+    const thermostat = await this.callApi<Thermostat>('POST', '/thermostats/claim', {
+      code: device.pairingCode,
+      name,
+      homeId: home.id,
+    });
+    return { thermostat, device };
+  }
+
+  /** Sends a command and waits until the device has acknowledged it. */
+  async runCommand(thermostat: Thermostat, kind: Command['kind'], payload: object = {}) {
+    const id = randomUUID();
+    const path = `/thermostats/${thermostat.id}`;
+    await (kind === 'program'
+      ? this.callApi('PUT', `${path}/program`, { id, ...payload })
+      : this.callApi('POST', `${path}/commands`, { id, kind, payload }));
+    const getStatus = async () =>
+      (await this.callApi<{ command: Command }>('GET', `${path}/commands/${id}`)).command.status;
+    await expect.poll(getStatus).toBe('acked');
+  }
+
+  async addMember(home: Home, member: TestUser) {
+    const invite = await this.callApi<{ id: string }>('POST', `/homes/${home.id}/invites`, {
+      email: member.email,
+    });
+    await member.callApi('POST', `/invites/${invite.id}/accept`);
+  }
+}

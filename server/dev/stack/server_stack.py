@@ -1,0 +1,132 @@
+"""The server's processes on this machine, with an SMTP sink and the device simulator."""
+
+import os
+import shlex
+import subprocess
+import sys
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from pathlib import Path
+
+import requests
+import yaml
+
+from dev.stack.addresses import (
+    LOOPBACK_HOST,
+    ServiceAddresses,
+    ServiceUnavailableError,
+    check_reachable,
+    find_free_port,
+    is_port_open,
+)
+from dev.stack.child_process import ChildProcess, stop_processes
+from dev.stack.databases import create_database_if_missing
+from dev.stack.polling import wait_until
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+DEPLOY_DIRECTORY = SERVER_DIRECTORY.parent / "deploy"
+
+
+@dataclass(frozen=True)
+class StackOptions:
+    settings: Mapping[str, str] = field(default_factory=dict)
+    """Environment variables for every process."""
+    allows_browser_preview: bool = False
+    api_host: str = LOOPBACK_HOST
+    api_port: int = field(default_factory=find_free_port)
+    simulator_port: int = field(default_factory=find_free_port)
+    api_worker_count: int = 1
+    consumer_count: int = 1
+    logs_to_console: bool = False
+    """With False, each process writes to `<state_directory>/<process name>.log`."""
+
+
+def read_compose_command(service_name: str) -> list[str]:
+    compose = yaml.safe_load((DEPLOY_DIRECTORY / "compose.yaml").read_text())
+    return shlex.split(compose["services"][service_name]["command"])
+
+
+class ServerStack:
+    def __init__(
+        self, addresses: ServiceAddresses, state_directory: Path, options: StackOptions
+    ) -> None:
+        self.addresses = addresses
+        self.state_directory = state_directory
+        self.mail_directory = state_directory / "mail"
+        self.api_url = f"http://{LOOPBACK_HOST}:{options.api_port}"
+        self.simulator_url = f"http://{LOOPBACK_HOST}:{options.simulator_port}"
+        self._options = options
+        self._smtp_port = find_free_port()
+        self.settings = {
+            "DATABASE_URL": addresses.database_url,
+            "REDIS_URL": addresses.redis_url,
+            "MQTT_URL": addresses.mqtt_url,
+            "SMTP_URL": f"smtp://{LOOPBACK_HOST}:{self._smtp_port}",
+            "MAIL_SENDER": "Tepore <tepore@example.com>",
+            **options.settings,
+        }
+        self.processes = {
+            name: self.create_process(name, arguments)
+            for name, arguments in self._build_commands().items()
+        }
+
+    def start(self) -> None:
+        """Create and migrate the database, start every process, and wait until they answer."""
+        ports = (self._smtp_port, self._options.api_port, self._options.simulator_port)
+        for port in filter(is_port_open, ports):
+            raise ServiceUnavailableError(f"Port {port} is in use. Stop the program that holds it.")
+        check_reachable("Redis", "REDIS_URL", self.addresses.redis_url, default_port=6379)
+        check_reachable("Mosquitto", "MQTT_URL", self.addresses.mqtt_url, default_port=1883)
+        create_database_if_missing(self.addresses.database_url)
+        self.run_module(read_compose_command("migrate"))
+        for process in self.processes.values():
+            process.start()
+        wait_until(lambda: all(map(is_port_open, ports)), f"ports {ports} are open")
+        requests.get(f"{self.api_url}/health", timeout=90).raise_for_status()
+
+    def stop(self) -> None:
+        stop_processes(self.processes.values())
+
+    def run_module(self, arguments: Sequence[str]) -> None:
+        """Run `python -m <arguments>` to completion with the stack's settings."""
+        subprocess.run(
+            [sys.executable, "-m", *arguments],
+            cwd=SERVER_DIRECTORY,
+            env=os.environ | self.settings,
+            check=True,
+        )
+
+    def create_process(self, name: str, arguments: Sequence[str]) -> ChildProcess:
+        """Return an unstarted `python -m <arguments>` with the stack's settings."""
+        log_path = self.state_directory / f"{name}.log"
+        return ChildProcess(
+            command=[sys.executable, "-m", *arguments],
+            working_directory=SERVER_DIRECTORY,
+            environment=os.environ | self.settings,
+            log_path=None if self._options.logs_to_console else log_path,
+        )
+
+    def _build_commands(self) -> dict[str, list[str]]:
+        options = self._options
+        consumer_numbers = range(1, options.consumer_count + 1)
+        return {
+            "api": [
+                *read_compose_command("api"),
+                f"--bind={options.api_host}:{options.api_port}",
+                f"--workers={options.api_worker_count}",
+                *(["dev.app:create_dev_app()"] if options.allows_browser_preview else []),
+            ],
+            "worker": read_compose_command("worker"),
+            "beat": read_compose_command("beat"),
+            **{f"consumer-{number}": read_compose_command("consumer") for number in consumer_numbers},
+            "smtp-sink": [
+                "dev.smtp_sink",
+                f"--port={self._smtp_port}",
+                f"--mail-directory={self.mail_directory}",
+            ],
+            "simulator": [
+                "dev.device_simulator",
+                f"--port={options.simulator_port}",
+                f"--state-directory={self.state_directory / 'devices'}",
+            ],
+        }

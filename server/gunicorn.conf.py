@@ -1,0 +1,16 @@
+"""Gunicorn settings for the API. WEB_CONCURRENCY sets the number of workers."""
+
+wsgi_app = "tepore.app:create_app()"
+bind = "0.0.0.0:8000"
+
+# Do not add preload_app: psycopg blocks the event loop if it is imported before gevent patches.
+worker_class = "gevent"
+
+# Each phone on /live holds a connection, and a worker at this limit stops accepting new ones.
+worker_connections = 5000
+
+# Sockets on /live never finish by themselves, so a shutdown always waits this long.
+graceful_timeout = 3
+
+# Its default path is shared by every instance that one user runs.
+control_socket_disable = True
