@@ -1,1 +1,16 @@
-export const alerts = {} as const;
+export const alerts = {
+  frostRisk: {
+    title: 'Frost risk in {{name}}',
+    message: 'It fell below {{threshold}} ({{time}}). Heat the room to protect the pipes.',
+    poweredOffMessage:
+      'It fell below {{threshold}} ({{time}}) and the thermostat is off. Turn it on to protect the pipes.',
+  },
+  notWarming: {
+    title: '{{name}} is not warming up',
+    message: 'The heating has run for over 2 hours with no effect. Check the boiler and windows.',
+  },
+  backOnline: {
+    title: '{{name}} is back online',
+    message: 'It reconnected at {{time}}.',
+  },
+} as const;
