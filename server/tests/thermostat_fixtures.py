@@ -6,6 +6,7 @@ import pytest
 from tepore.gateways import mqtt_publisher
 from tepore.schemas.device_messages import CONFIG_CODEC
 from tepore.services.provisioning import provision_device
+from tests.support.broker import Broker
 from tests.support.devices import InProcessDevice, PairedThermostat
 
 
@@ -53,3 +54,12 @@ def pair_thermostat(create_device, owner, home):
 def thermostat(pair_thermostat):
     """A thermostat in `home`, on the default program: 18 °C from 08:30, 20 °C from 17:00."""
     return pair_thermostat()
+
+
+@pytest.fixture
+def broker(app, tmp_path, monkeypatch):
+    broker = Broker(tmp_path, app.config["MQTT_TOPIC_PREFIX"])
+    monkeypatch.setitem(app.config, "MQTT_URL", broker.url)
+    broker.start_process()
+    yield broker
+    broker.process.kill()

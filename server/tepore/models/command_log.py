@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -7,29 +6,12 @@ from sqlalchemy import BigInteger, ForeignKey, Index, literal_column, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tepore.domain.command_enums import CommandKind, CommandStatus
 from tepore.domain.thermostat_config import ConfigChanges
 from tepore.models.base import Base
 from tepore.models.config_types import ConfigChangesType
 
 COMMAND_TIMEOUT = timedelta(seconds=15)
-
-
-class CommandKind(StrEnum):
-    SETPOINT = "setpoint"
-    MODE = "mode"
-    POWER = "power"
-    EXTEND = "extend"
-    HOLIDAY = "holiday"
-    CANCEL_HOLIDAY = "cancelHoliday"
-    OFFSET = "offset"
-    ECO = "eco"
-    PROGRAM = "program"
-
-
-class CommandStatus(StrEnum):
-    PENDING = "pending"
-    ACKED = "acked"
-    FAILED = "failed"
 
 
 class CommandLog(Base):

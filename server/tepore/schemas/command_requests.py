@@ -8,8 +8,8 @@ from marshmallow import EXCLUDE, Schema, fields, post_load, validate
 
 from tepore.domain import requests
 from tepore.domain.band_extension import EXTENSION_CHOICES_MINUTES
+from tepore.domain.command_enums import CommandKind
 from tepore.domain.thermostat_config import ManualReason, StoredMode
-from tepore.models.command_log import CommandKind
 from tepore.schemas.base import BaseSchema
 from tepore.schemas.fields import (
     EcoSetpoint,

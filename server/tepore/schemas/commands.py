@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tepore.models.command_log import CommandKind, CommandStatus
+from tepore.domain.command_enums import CommandKind, CommandStatus
 from tepore.schemas.base import ExtensibleSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.thermostats import ThermostatSchema

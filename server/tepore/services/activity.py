@@ -29,17 +29,6 @@ class TimedChange:
     due_at: datetime
 
 
-def record_dial_turn(thermostat_id: UUID, setpoint_c: float, turned_at: datetime) -> None:
-    row = {
-        "thermostat_id": thermostat_id,
-        "kind": EventKind.DIAL_TURNED,
-        "occurred_at": turned_at,
-        "outcome": ActivityOutcome.APPLIED,
-        "setpoint_c": setpoint_c,
-    }
-    _insert_events([row])
-
-
 def record_dial_turns(turns: Mapping[UUID, DialTurn]) -> None:
     _insert_events(
         [

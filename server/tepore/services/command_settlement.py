@@ -7,9 +7,10 @@ from functools import partial, reduce
 from sqlalchemy import select
 
 from tepore.clock import get_current_time
+from tepore.domain.command_enums import CommandStatus
 from tepore.domain.thermostat_config import apply_changes
 from tepore.models import CommandLog, Device, Thermostat
-from tepore.models.command_log import COMMAND_TIMEOUT, CommandStatus
+from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.services.config_sync import lock_thermostats, publish_rollback
 from tepore.services.manual_changes import store_dial_turns, store_manual_change
 from tepore.services.thermostat_state import SettledCommand, emit_thermostats_changed

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from tepore.clock import get_current_time
+from tepore.domain.command_enums import CommandKind, CommandStatus
 from tepore.domain.commands import decide_changes
 from tepore.domain.errors import InvalidFieldError
 from tepore.domain.requests import CommandRequest, ModeRequest, SetpointRequest
@@ -15,7 +16,6 @@ from tepore.domain.setpoint_range import SetpointRange
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.models import CommandLog, Thermostat
-from tepore.models.command_log import CommandKind, CommandStatus
 from tepore.schemas.command_requests import CommandSubmission
 from tepore.services.command_settlement import fail_overdue_commands
 from tepore.services.config_sync import (

@@ -9,7 +9,7 @@ from tepore.domain.commands import DialTurn, decide_dial_turn_changes
 from tepore.domain.overrides import is_geo_away_in_force
 from tepore.domain.thermostat_config import ThermostatConfig, apply_changes
 from tepore.models import Thermostat
-from tepore.services.activity import record_dial_turn
+from tepore.services.activity import record_dial_turns
 from tepore.services.config_sync import publish_new_version, store_config
 from tepore.services.geo_away import evaluate_home
 from tepore.services.transaction import run_after_commit
@@ -33,13 +33,13 @@ def store_dial_turns(thermostats: Sequence[Thermostat], now: datetime) -> list[U
 
     A turn waits while commands are pending, since their outcome decides whether it counts.
     """
-    changed_ids = []
+    stored_turns = {}
     for thermostat in thermostats:
         turn = find_unstored_dial_turn(thermostat)
         if turn and not thermostat.pending_commands:
             changes = decide_dial_turn_changes(thermostat.config, turn)
             store_manual_change(thermostat, apply_changes(thermostat.config, changes), now)
             publish_new_version(thermostat, now)
-            record_dial_turn(thermostat.id, turn.setpoint_c, turn.at)
-            changed_ids.append(thermostat.id)
-    return changed_ids
+            stored_turns[thermostat.id] = turn
+    record_dial_turns(stored_turns)
+    return list(stored_turns)

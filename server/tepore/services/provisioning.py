@@ -1,6 +1,5 @@
 """Registers hardware with the server."""
 
-import re
 import secrets
 
 from sqlalchemy import select
@@ -11,11 +10,8 @@ from tepore.domain.pairing_code import generate_pairing_code, parse_pairing_code
 from tepore.domain.thermostat_config import create_default_config
 from tepore.extensions import db
 from tepore.models import Device
-from tepore.schemas.device_messages import NO_CONFIG_VERSION
+from tepore.schemas.device_messages import NO_CONFIG_VERSION, SERIAL_PATTERN
 from tepore.services.transaction import commit
-
-# A serial is an MQTT topic level and a broker username.
-SERIAL_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]{0,63}")
 
 
 def find_device(serial: str) -> Device | None:

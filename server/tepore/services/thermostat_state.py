@@ -10,13 +10,13 @@ from sqlalchemy.orm import contains_eager
 
 from tepore.clock import get_current_time
 from tepore.domain.alerts import Alert
+from tepore.domain.command_enums import CommandStatus
 from tepore.domain.program import DayProgram
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.models import Thermostat
-from tepore.models.command_log import CommandStatus
 from tepore.schemas.device_messages import DeviceFault
 from tepore.schemas.live_events import EventName
 from tepore.services.alerts import list_open_alerts

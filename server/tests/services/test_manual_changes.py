@@ -1,0 +1,91 @@
+from datetime import timedelta
+
+from tepore.domain.thermostat_config import ConfigChanges
+from tepore.services.command_settlement import expire_pending_commands
+from tepore.services.config_sync import change_home_configs
+from tepore.services.transaction import commit
+from tests.support.devices import run_service
+
+
+def get_agreed_setpoint(thermostat):
+    thermostat.device.exchange_messages()
+    setpoint_c = thermostat.get_state()["setpointC"]
+    assert thermostat.device.get_setpoint() == setpoint_c
+    return setpoint_c
+
+
+def test_dial_turn_reaches_members_as_temporary_manual(thermostat, member):
+    live = member.connect_live()
+
+    thermostat.device.turn_dial(21)
+
+    state = live.list_events("thermostatChanged")[-1]["thermostat"]
+    assert (state["mode"], state["setpointC"]) == ("tempManual", 21)
+
+
+def test_dial_turn_reported_late_ends_two_hours_after_the_turn(thermostat, clock):
+    clock.advance(minutes=1)
+    thermostat.device.runtime.turn_dial(21, clock.now)
+    expected_end = clock.now + timedelta(hours=2)
+
+    clock.advance(minutes=30)
+    thermostat.device.send_report()
+
+    assert thermostat.get_state()["manualUntil"] == expected_end.isoformat()
+
+
+def test_dial_turned_offline_during_geo_away_survives_reconnecting(thermostat, home, clock):
+    home.geo_away_since = clock.now
+    change_home_configs(home.id, lambda _config: ConfigChanges(geo_away_since=clock.now))
+    commit()
+    assert get_agreed_setpoint(thermostat) == 16
+    clock.advance(minutes=20)
+    thermostat.device.runtime.turn_dial(21, clock.now)
+
+    clock.advance(minutes=20)
+    thermostat.device.send_report()
+
+    assert get_agreed_setpoint(thermostat) == 21
+    assert home.geo_away_since is None
+
+
+def test_repeated_report_of_a_dial_turn_publishes_nothing(thermostat):
+    thermostat.device.turn_dial(21)
+    thermostat.device.exchange_messages()
+
+    thermostat.device.send_report()
+
+    assert thermostat.device.inbox == []
+
+
+def test_command_supersedes_a_turn_stamped_by_a_clock_that_is_ahead(thermostat, clock):
+    device = thermostat.device
+    device.send_messages(device.runtime.turn_dial(21, clock.now + timedelta(seconds=10)))
+
+    thermostat.apply_command("mode", mode="auto")
+
+    assert get_agreed_setpoint(thermostat) == 18
+
+
+def test_dial_turn_is_stored_once_the_pending_command_is_acknowledged(thermostat):
+    thermostat.send_command("offset", offsetC=1)
+    ack, _report = thermostat.device.receive_configs()
+    thermostat.device.turn_dial(21)
+    assert thermostat.get_state()["setpointC"] == 18
+
+    thermostat.device.send_messages([ack])
+
+    assert thermostat.get_state()["setpointC"] == 21
+
+
+def test_dial_turn_counts_again_when_the_command_that_superseded_it_fails(thermostat, clock):
+    thermostat.device.runtime.turn_dial(21, clock.now)
+    clock.advance(seconds=1)
+    thermostat.send_command("setpoint", setpointC=25)
+    _lost_ack, report = thermostat.device.receive_configs()
+    thermostat.device.send_messages([report])
+
+    clock.advance(seconds=15)
+    run_service(expire_pending_commands)
+
+    assert get_agreed_setpoint(thermostat) == 21
