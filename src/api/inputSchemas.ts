@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { translate } from '@/localization/translate';
+import { normalizeDigits } from '@/utils/normalizeDigits';
 
 export const MAX_NAME_LENGTH = 24;
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -12,22 +13,14 @@ const CROCKFORD_BASE_32 = /^[0-9A-HJKMNP-TV-Z]*$/;
 // Text copied from a right-to-left message carries invisible direction marks (category Cf).
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 const CODE_SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
-const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 
 /** Counts code points after trimming, as the server does. */
 export function countNameCharacters(name: string): number {
   return Array.from(name.trim()).length;
 }
 
-/** Removes separators, and converts full-width characters and Arabic digits to ASCII. */
-export function normalizeCode(text: string): string {
-  return (
-    text
-      .normalize('NFKC')
-      .replace(CODE_SEPARATORS, '')
-      // Both blocks of Arabic digits start at a multiple of 16.
-      .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-  );
+function normalizeCode(text: string): string {
+  return normalizeDigits(text).replace(CODE_SEPARATORS, '');
 }
 
 function normalizePairingCode(text: string): string {

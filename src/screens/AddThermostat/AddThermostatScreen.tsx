@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { TopBar } from '@/components/TopBar/TopBar';
-import { useIsConnected } from '@/hooks/useIsConnected';
+import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { HomeFields } from './HomeFields';
@@ -18,7 +18,7 @@ import { usePairingForm } from './usePairingForm';
 
 export function AddThermostatScreen(): ReactElement {
   const t = useTranslation();
-  const isConnected = useIsConnected();
+  const connectionBlock = useConnectionBlock();
   const { form, status, submitForm } = usePairingForm();
   const { errors, isDirty } = form.formState;
   const isPaired = status === 'success';
@@ -39,8 +39,7 @@ export function AddThermostatScreen(): ReactElement {
           <ActionButton
             label={t(status === 'error' ? 'common.tryAgain' : 'addThermostat.submit')}
             loading={status === 'pending'}
-            disabled={!isConnected}
-            disabledReason={t('commands.blocks.noConnection')}
+            {...connectionBlock}
             onPress={submitForm}
           />
         </>

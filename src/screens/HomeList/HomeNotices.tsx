@@ -2,25 +2,27 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Home } from '@/api/generated';
-import { AppText } from '@/components/AppText/AppText';
+import { AlertBanners } from '@/components/AlertBanners/AlertBanners';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
-import { useFormatters } from '@/hooks/useFormatters';
+import { GeoAwayBanner } from '@/components/GeoAwayBanner/GeoAwayBanner';
+import { RevokedLocationBanner } from '@/components/RevokedLocationBanner/RevokedLocationBanner';
+import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
+import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 
 import { styles } from './HomeListScreen.styles';
 
 export function HomeNotices({ home }: { home: Home }): ReactElement {
-  const { timeZoneNotice } = useFormatters(home.timeZone);
+  const thermostats = useHomeThermostats(home.id);
 
   return (
     <View style={styles.notices}>
       {/* An empty first child makes `gap` add a top margin only when a notice is shown. */}
       <View />
       <ConnectionBanner />
-      {timeZoneNotice !== null && (
-        <AppText variant="caption" color="textMuted" align="center">
-          {timeZoneNotice}
-        </AppText>
-      )}
+      <AlertBanners thermostats={thermostats} />
+      <GeoAwayBanner home={home} />
+      <RevokedLocationBanner />
+      <TimeZoneNotice timeZone={home.timeZone} />
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/getErrorMessage';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useTranslation } from '@/localization/useTranslation';
 import { sendSignInCode } from '@/session/signIn';
 import { showToast } from '@/store/useToastStore';
+import { showErrorToast } from '@/utils/showErrorToast';
 
 /** A new code voids the previous one, so the previous e-mail gets time to arrive. */
 const RESEND_DELAY_SECONDS = 30;
@@ -29,7 +29,7 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
       showToast({ tone: 'success', message: t('signIn.codeResent') });
       onResent();
     },
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
   const secondsLeft = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
 

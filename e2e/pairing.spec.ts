@@ -1,0 +1,49 @@
+import { expect, test } from './support/fixtures';
+import { createEmail } from './support/TestUser';
+
+test('acceptance 1: a new account sees "Add your first thermostat"', async ({ openPhone }) => {
+  const page = await openPhone({ email: createEmail() });
+  await expect(page.getByRole('button', { name: 'Add your first thermostat' })).toBeVisible();
+});
+
+test('acceptance 2: a paired thermostat shows its live temperature within 10 s', async ({
+  stack,
+  openPhone,
+}) => {
+  const device = await stack.addDevice({ rawTemperatureC: 19.4, holdTemperature: true });
+  const page = await openPhone({ email: createEmail() });
+
+  await page.getByRole('button', { name: 'Add your first thermostat' }).click();
+  await page.getByRole('textbox', { name: 'Pairing code' }).fill(device.pairingCode.toLowerCase());
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Living');
+  await page.getByRole('button', { name: 'Pair thermostat' }).click();
+
+  const card = page.getByRole('button', { name: /^Living,/ });
+  await expect(card).toContainText('19.4°', { timeout: 10_000 });
+  await device.setControls({ rawTemperatureC: 21.2 });
+  await expect(card).toContainText('21.2°');
+});
+
+test('a scan after an unknown code pairs the thermostat, with one home created', async ({
+  stack,
+  user,
+  openPhone,
+}) => {
+  const device = await stack.addDevice();
+  const page = await openPhone(user);
+  await page.getByRole('button', { name: 'Add your first thermostat' }).click();
+  await page.getByRole('textbox', { name: 'Pairing code' }).fill('0000-0000-0000');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Living');
+  await page.getByRole('button', { name: 'Pair thermostat' }).click();
+  await expect(page.getByText('No thermostat has this code')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Scan the label' }).click();
+  await page.getByRole('textbox', { name: 'QR code content' }).fill(device.pairingCode);
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('button', { name: /^Living,/ })).toBeVisible();
+  expect(await user.callApi('GET', '/homes')).toMatchObject({
+    homes: [{ name: 'My home', timeZone: 'Europe/Rome' }],
+  });
+});

@@ -1,0 +1,73 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+const DAY_MS = 86_400_000;
+
+function buildHoliday(startDayOffset: number) {
+  return {
+    startAt: new Date(Date.now() + startDayOffset * DAY_MS).toISOString(),
+    endAt: new Date(Date.now() + 9 * DAY_MS).toISOString(),
+    action: 'antifreeze',
+    antifreezeC: 7,
+  };
+}
+
+test('home list @main', async ({ stack, user, openPhone, t }) => {
+  const home = await user.createHome();
+  await user.createHome({ name: 'Lake house' });
+  await user.pairThermostat(home, 'Living', { rawTemperatureC: 16.4 });
+  const bedroom = await user.pairThermostat(home, 'Bedroom', { rawTemperatureC: 18.2 });
+  await user.runCommand(bedroom.thermostat, 'setpoint', { setpointC: 17 });
+  const guestRoom = await user.pairThermostat(home, 'Guest room', { rawTemperatureC: 12.6 });
+  await user.runCommand(guestRoom.thermostat, 'holiday', buildHoliday(-1));
+  await stack.takeDeviceOffline((await user.pairThermostat(home, 'Study')).device);
+
+  const page = await openPhone(user);
+  await page.getByText('Living').waitFor();
+  await captureScreen(page, 'home-list');
+
+  await page.route(/\/homes$/, (route) => route.abort());
+  await page.reload();
+  await page.getByText(t('errors.connection.noConnection'), { exact: true }).waitFor();
+  await captureScreen(page, 'home-list-no-connection');
+});
+
+test('home list with long names and unusual states @main', async ({ stack, user, openPhone }) => {
+  const home = await user.createHome({
+    name: 'Ferienwohnung am Wannsee',
+    timeZone: 'Europe/London',
+  });
+  await user.createHome();
+  const planned = await user.pairThermostat(home, 'Wohnzimmer im Dachgiebel');
+  await user.runCommand(planned.thermostat, 'mode', { mode: 'permManual', setpointC: 22 });
+  await user.runCommand(planned.thermostat, 'holiday', buildHoliday(2));
+  const { device } = await user.pairThermostat(home, 'Bathroom');
+  await stack.takeDeviceOffline(device);
+  await stack.runSql(
+    `UPDATE device_telemetry
+     SET last_seen = now(), measured_raw_c = NULL, heating_active = NULL, fault = 'unreachable'
+     FROM devices WHERE id = device_id AND serial = $1`,
+    [device.serial],
+  );
+  const cellar = await user.pairThermostat(home, 'Cellar', { rawTemperatureC: 9.8 });
+  await user.runCommand(cellar.thermostat, 'power', { powered: false });
+
+  const page = await openPhone(user);
+  await page.getByText('Wohnzimmer').waitFor();
+  await captureScreen(page, 'home-list-unusual-states');
+});
+
+test('home list before the first response', async ({ user, openPhone, t }) => {
+  const page = await openPhone(user);
+  await page.addInitScript(() => localStorage.removeItem('tepore.snapshot'));
+
+  await page.route(/\/homes$/, () => {});
+  await page.reload();
+  await page.getByRole('heading', { name: t('homeList.title') }).waitFor();
+  await captureScreen(page, 'home-list-loading');
+
+  await page.route(/\/homes$/, (route) => route.abort());
+  await page.reload();
+  await page.getByText(t('errors.connection.loadFailed')).waitFor();
+  await captureScreen(page, 'home-list-error');
+});
