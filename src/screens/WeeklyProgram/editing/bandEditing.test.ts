@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { programSchema } from '@/api/programSchema';
-import { parseBandStart } from '@/utils/bandTimes';
+import { parseTimeOfDay } from '@/utils/bandTimes';
 
 import {
   buildBands,
@@ -21,7 +21,7 @@ describe('moveBoundary', () => {
     ['stops one step before midnight', 3, '23:59', '23:45'],
     ['keeps the first band at midnight', 0, '03:00', '00:00'],
   ])('%s', (_behaviour, boundaryIndex, requestedStart, expectedStart) => {
-    const bands = moveBoundary(BANDS, boundaryIndex, parseBandStart(requestedStart));
+    const bands = moveBoundary(BANDS, boundaryIndex, parseTimeOfDay(requestedStart));
 
     expect(bands[boundaryIndex]?.start).toBe(expectedStart);
   });

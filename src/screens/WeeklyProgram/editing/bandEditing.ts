@@ -1,5 +1,10 @@
 import type { Band } from '@/api/generated';
-import { BAND_STEP_MINUTES, getBoundaryMinute, serializeBandStart } from '@/utils/bandTimes';
+import {
+  BAND_STEP_MINUTES,
+  getBoundaryMinute,
+  MINUTES_PER_DAY,
+  serializeTimeOfDay,
+} from '@/utils/bandTimes';
 
 export interface BoundaryLimits {
   earliestMinute: number;
@@ -19,6 +24,15 @@ export function getBoundaryLimits(bands: Band[], boundaryIndex: number): Boundar
   };
 }
 
+/** Returns the earliest start and the latest end that a band can have between its neighbours. */
+export function getBandLimits(bands: Band[], bandIndex: number): BoundaryLimits {
+  const isLast = bandIndex === bands.length - 1;
+  return {
+    earliestMinute: bandIndex === 0 ? 0 : getBoundaryLimits(bands, bandIndex).earliestMinute,
+    latestMinute: isLast ? MINUTES_PER_DAY : getBoundaryLimits(bands, bandIndex + 1).latestMinute,
+  };
+}
+
 export function snapBoundaryMinute(minuteOfDay: number, limits: BoundaryLimits): number {
   'worklet';
   const roundedMinute = Math.round(minuteOfDay / BAND_STEP_MINUTES) * BAND_STEP_MINUTES;
@@ -31,7 +45,7 @@ export function moveBoundary(bands: Band[], boundaryIndex: number, minuteOfDay: 
     return bands;
   }
   const limits = getBoundaryLimits(bands, boundaryIndex);
-  const start = serializeBandStart(snapBoundaryMinute(minuteOfDay, limits));
+  const start = serializeTimeOfDay(snapBoundaryMinute(minuteOfDay, limits));
   return bands.map((band, index) => (index === boundaryIndex ? { ...band, start } : band));
 }
 

@@ -13,7 +13,7 @@ describe('setDayBands', () => {
     ]);
   });
 
-  it('keeps the identity of the other days', () => {
+  it('leaves the other days unchanged', () => {
     expect(setDayBands(PROGRAM, [1, 4], COPIED_BANDS).days[5]).toBe(PROGRAM.days[5]);
   });
 });

@@ -1,8 +1,10 @@
-import type { Band, SetpointRange } from '@/api/generated';
+import { shallow } from 'zustand/shallow';
+
+import type { Band, DayProgram, SetpointRange } from '@/api/generated';
 import type { Program } from '@/api/programSchema';
 import { fitSetpointToRange } from '@/utils/setpointRange';
 
-/** Overwrites the bands of `weekdays`. Other days keep their identity, so they do not re-render. */
+/** Overwrites the bands of `weekdays`. */
 export function setDayBands(program: Program, weekdays: number[], bands: Band[]): Program {
   return {
     ...program,
@@ -22,4 +24,22 @@ export function fitProgramToRange(program: Program, range: SetpointRange): Progr
       })),
     })),
   };
+}
+
+export function isSameDay(left: DayProgram, right: DayProgram | undefined): boolean {
+  return (
+    left.weekday === right?.weekday &&
+    left.bands.length === right.bands.length &&
+    left.bands.every((band, index) => shallow(band, right.bands[index]))
+  );
+}
+
+export function isSameProgram(left: Program, right: Program): boolean {
+  return left.days.every((day, index) => isSameDay(day, right.days[index]));
+}
+
+export function getDay(program: Program, weekday: number): DayProgram {
+  const day = program.days.find((candidate) => candidate.weekday === weekday);
+  if (!day) throw new Error(`program.days has no entry with weekday ${weekday}`);
+  return day;
 }

@@ -4,21 +4,21 @@ import {
   getBandDurationMinutes,
   getBoundaryMinute,
   MINUTES_PER_HOUR,
-  parseBandStart,
-  serializeBandStart,
+  parseTimeOfDay,
+  serializeTimeOfDay,
 } from '@/utils/bandTimes';
 
-const LATEST_SPLITTABLE_MINUTE = parseBandStart('23:00');
+const LATEST_SPLITTABLE_MINUTE = parseTimeOfDay('23:00');
 const ADDED_BANDS = [
-  { offsetMinutes: MINUTES_PER_HOUR, latestMinute: parseBandStart('23:15') },
-  { offsetMinutes: 2 * MINUTES_PER_HOUR, latestMinute: parseBandStart('23:30') },
+  { offsetMinutes: MINUTES_PER_HOUR, latestMinute: parseTimeOfDay('23:15') },
+  { offsetMinutes: 2 * MINUTES_PER_HOUR, latestMinute: parseTimeOfDay('23:30') },
 ];
 
 function splitBand(band: Band): Band[] {
-  const startMinute = parseBandStart(band.start);
+  const startMinute = parseTimeOfDay(band.start);
   const addedBands = ADDED_BANDS.map(({ offsetMinutes, latestMinute }) => ({
     ...band,
-    start: serializeBandStart(Math.min(startMinute + offsetMinutes, latestMinute)),
+    start: serializeTimeOfDay(Math.min(startMinute + offsetMinutes, latestMinute)),
   }));
   return [band, ...addedBands];
 }

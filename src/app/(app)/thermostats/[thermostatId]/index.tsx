@@ -1,0 +1,1 @@
+export { ThermostatDetailScreen as default } from '@/screens/ThermostatDetail/ThermostatDetailScreen';

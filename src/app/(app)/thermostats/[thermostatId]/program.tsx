@@ -1,0 +1,1 @@
+export { WeeklyProgramScreen as default } from '@/screens/WeeklyProgram/WeeklyProgramScreen';

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { StoredMode, Thermostat } from '@/api/generated';
+import { submitCommand } from '@/commands/submitCommand';
+import { PillButton } from '@/components/PillButton/PillButton';
+import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
+import { useSheetState } from '@/hooks/useSheetState';
+import { useTranslation } from '@/localization/useTranslation';
+import { MODE_ICONS } from '@/utils/thermostatAppearance';
+
+import { TemporaryManualSheet } from './TemporaryManualSheet';
+import { styles } from './ThermostatDetailScreen.styles';
+import { useHeatingControls } from './useHeatingControls';
+
+const STORED_MODES: StoredMode[] = ['auto', 'tempManual', 'permManual'];
+
+/** Auto is not a no-op while it would clear an extension or a scheduled setback. */
+function isUnchangedByMode(thermostat: Thermostat, mode: StoredMode): boolean {
+  return thermostat.mode === mode && thermostat.storedMode === mode && !thermostat.extendUntil;
+}
+
+export function ModeSelector({ thermostat, home }: LoadedThermostat): ReactElement {
+  const t = useTranslation();
+  const controls = useHeatingControls(thermostat);
+  const sheet = useSheetState();
+
+  function selectMode(mode: StoredMode): void {
+    if (mode === 'tempManual') {
+      sheet.open();
+    } else if (!isUnchangedByMode(thermostat, mode)) {
+      void submitCommand(thermostat.id, { kind: 'mode', payload: { mode } });
+    }
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('detail.mode')} style={styles.pillRow}>
+        {STORED_MODES.map((mode) => (
+          <PillButton
+            key={mode}
+            {...controls}
+            role="radio"
+            grow
+            icon={MODE_ICONS[mode]}
+            label={t(`thermostat.modes.${mode}`)}
+            selected={thermostat.mode === mode}
+            onPress={() => selectMode(mode)}
+          />
+        ))}
+      </View>
+      <TemporaryManualSheet key={sheet.key} {...sheet.props} thermostat={thermostat} home={home} />
+    </>
+  );
+}

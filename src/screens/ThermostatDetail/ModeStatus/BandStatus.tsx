@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServerTime } from '@/hooks/useServerTime';
+import { useSheetState } from '@/hooks/useSheetState';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { ExtendSheet } from '../ExtendSheet/ExtendSheet';
+import { useHeatingControls } from '../useHeatingControls';
+import { StatusPanel } from './StatusPanel';
+import { useNextChangeText } from './useNextChangeText';
+
+export function BandStatus(props: LoadedThermostat): ReactElement {
+  const { currentBand, extendUntil } = props.thermostat;
+  const t = useTranslation();
+  const format = useFormatters(props.home.timeZone);
+  const now = useServerTime();
+  const controls = useHeatingControls(props.thermostat);
+  const nextChange = useNextChangeText(props, currentBand.endsAt);
+  const sheet = useSheetState();
+
+  return (
+    <>
+      <StatusPanel
+        title={t('detail.status.bandUntil', {
+          number: format.formatNumber(currentBand.index + 1),
+          time: format.formatNearbyTime(currentBand.endsAt, now),
+        })}
+        message={
+          extendUntil && nextChange ? t('detail.status.extended', { nextChange }) : nextChange
+        }
+        action={{ ...controls, label: t('detail.extend.title'), onPress: sheet.open }}
+      />
+      <ExtendSheet key={sheet.key} {...sheet.props} {...props} />
+    </>
+  );
+}

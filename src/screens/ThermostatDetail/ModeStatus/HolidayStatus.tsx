@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Holiday } from '@/api/generated';
+import { submitCommand } from '@/commands/submitCommand';
+import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
+import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
+import { useControlBlock } from '@/hooks/useControlBlock';
+import { type Formatters, useFormatters } from '@/hooks/useFormatters';
+import type { Translate } from '@/localization/types';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { StatusPanel } from './StatusPanel';
+
+function describeHoliday(
+  holiday: Holiday,
+  t: Translate,
+  format: Formatters,
+): { title: string; message: string } {
+  const isOff = holiday.action === 'off';
+  const start = format.formatDateTime(holiday.startAt);
+  const end = format.formatDateTime(holiday.endAt);
+  if (holiday.status === 'active') {
+    return {
+      title: t('detail.holiday.activeTitle', { time: end }),
+      message: t(isOff ? 'detail.holiday.activeOff' : 'detail.holiday.activeAntifreeze'),
+    };
+  }
+  const temperature = format.formatDegrees(holiday.antifreezeC);
+  return {
+    title: t('detail.holiday.scheduledTitle'),
+    message: isOff
+      ? t('detail.holiday.scheduledOff', { start, end })
+      : t('detail.holiday.scheduledAntifreeze', { temperature, start, end }),
+  };
+}
+
+export function HolidayStatus({
+  thermostat,
+  home,
+  holiday,
+}: LoadedThermostat & { holiday: Holiday }): ReactElement {
+  const t = useTranslation();
+  const format = useFormatters(home.timeZone);
+  const block = useControlBlock(thermostat);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  async function cancelHoliday(): Promise<void> {
+    setIsConfirming(false);
+    setIsCancelling(true);
+    await submitCommand(thermostat.id, { kind: 'cancelHoliday', payload: {} });
+    setIsCancelling(false);
+  }
+
+  return (
+    <>
+      <StatusPanel
+        {...describeHoliday(holiday, t, format)}
+        action={{
+          variant: 'outline',
+          label: t('detail.holiday.cancel'),
+          loading: isCancelling,
+          disabled: block !== null,
+          disabledReason: block?.message,
+          onPress: () => setIsConfirming(true),
+        }}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('detail.holiday.cancelTitle')}
+        message={t('detail.holiday.cancelMessage', { name: thermostat.name })}
+        confirmLabel={t('detail.holiday.confirmCancel')}
+        cancelLabel={t('detail.holiday.keep')}
+        destructive
+        onConfirm={() => void cancelHoliday()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+
+import type { Thermostat } from '@/api/generated';
+import { submitCommand } from '@/commands/submitCommand';
+import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
+import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
+import { useControlBlock } from '@/hooks/useControlBlock';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { AUTO_MODE_COMMAND } from '../detailCommands';
+import { getStoredSetback } from '../Setback/setbackPlan';
+import { useHeatingControls } from '../useHeatingControls';
+import { BandStatus } from './BandStatus';
+import { HolidayStatus } from './HolidayStatus';
+import { SetbackStatus } from './SetbackStatus';
+import { StatusPanel } from './StatusPanel';
+import { TemporaryStatus } from './TemporaryStatus';
+
+function PowerOffStatus({ thermostat }: { thermostat: Thermostat }): ReactElement {
+  const t = useTranslation();
+  const block = useControlBlock(thermostat);
+
+  return (
+    <StatusPanel
+      title={t('detail.power.offTitle')}
+      message={t('detail.power.offMessage')}
+      action={{
+        label: t('detail.power.turnOn'),
+        disabled: block?.reason !== 'poweredOff',
+        disabledReason: block?.message,
+        onPress: () =>
+          void submitCommand(thermostat.id, { kind: 'power', payload: { powered: true } }),
+      }}
+    />
+  );
+}
+
+/** Permanent Manual and geo-away, neither of which has an end time. */
+function PausedProgramStatus({ thermostat }: { thermostat: Thermostat }): ReactElement {
+  const t = useTranslation();
+  const controls = useHeatingControls(thermostat);
+  const isAway = thermostat.mode === 'geoAway';
+
+  return (
+    <StatusPanel
+      title={t(isAway ? 'detail.status.away' : 'detail.status.permanent')}
+      message={t(isAway ? 'detail.status.awayMessage' : 'detail.status.programPaused')}
+      action={{
+        ...controls,
+        label: t('detail.status.resume'),
+        accessibilityLabel: t('detail.status.resumeProgram'),
+        onPress: () => void submitCommand(thermostat.id, AUTO_MODE_COMMAND),
+      }}
+    />
+  );
+}
+
+/** Returns null for a running setback or holiday, which have a panel from when they are scheduled. */
+function CurrentModeStatus(props: LoadedThermostat): ReactElement | null {
+  const { thermostat } = props;
+  if (!thermostat.powered) return <PowerOffStatus thermostat={thermostat} />;
+  switch (thermostat.mode) {
+    case 'auto':
+      return <BandStatus {...props} />;
+    case 'tempManual':
+      return getStoredSetback(thermostat) ? null : <TemporaryStatus {...props} />;
+    case 'permManual':
+    case 'geoAway':
+      return <PausedProgramStatus thermostat={thermostat} />;
+    case 'holiday':
+      return null;
+  }
+}
+
+/** Says what determines the setpoint now, and what is scheduled to override it. */
+export function ModeStatus(props: LoadedThermostat): ReactElement {
+  const { powered, holiday } = props.thermostat;
+  const setback = getStoredSetback(props.thermostat);
+  const hasHoliday = holiday?.status === 'scheduled' || holiday?.status === 'active';
+
+  return (
+    <>
+      <CurrentModeStatus {...props} />
+      {powered && setback && holiday?.status !== 'active' && (
+        <SetbackStatus {...props} setback={setback} />
+      )}
+      {powered && hasHoliday && <HolidayStatus {...props} holiday={holiday} />}
+      <TimeZoneNotice timeZone={props.home.timeZone} />
+    </>
+  );
+}

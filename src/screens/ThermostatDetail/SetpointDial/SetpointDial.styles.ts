@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '@/styles/colors';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+import { getArcPoint, MAX_ANGLE } from './dialGeometry';
+
+export const DIAL_RADIUS = 112;
+export const TRACK_WIDTH = 12;
+const KNOB_SIZE = 28;
+const KNOB_TOUCH_SIZE = 56;
+export const DIAL_SIZE = 2 * DIAL_RADIUS + KNOB_TOUCH_SIZE;
+const TOUCH_MARGIN = (KNOB_TOUCH_SIZE - KNOB_SIZE) / 2;
+const GAP_HEIGHT = DIAL_RADIUS - getArcPoint(MAX_ANGLE, DIAL_RADIUS).y;
+
+export const styles = StyleSheet.create({
+  // The square centres the knob and contains its touch area. The margins trim it to the arc.
+  dial: {
+    width: DIAL_SIZE,
+    height: DIAL_SIZE,
+    marginTop: -TOUCH_MARGIN,
+    marginBottom: -TOUCH_MARGIN - GAP_HEIGHT,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  readout: { maxWidth: 2 * (DIAL_RADIUS - 2 * TRACK_WIDTH), marginBottom: layoutSizes.gap.lg },
+  knobTouchArea: {
+    position: 'absolute',
+    width: KNOB_TOUCH_SIZE,
+    height: KNOB_TOUCH_SIZE,
+    borderRadius: layoutSizes.radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  knob: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    borderRadius: layoutSizes.radius.round,
+    backgroundColor: colors.text,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
+  },
+  disabledKnob: { width: TRACK_WIDTH, height: TRACK_WIDTH },
+});

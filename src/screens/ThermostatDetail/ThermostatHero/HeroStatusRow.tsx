@@ -1,0 +1,46 @@
+import Flame from 'lucide-react-native/icons/flame';
+import Power from 'lucide-react-native/icons/power';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Thermostat } from '@/api/generated';
+import { AppText } from '@/components/AppText/AppText';
+import { StatusBadge } from '@/components/StatusBadge/StatusBadge';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServerTime } from '@/hooks/useServerTime';
+import type { Translate } from '@/localization/types';
+import { useTranslation } from '@/localization/useTranslation';
+import { MODE_ICONS } from '@/utils/thermostatAppearance';
+
+import { styles } from './ThermostatHero.styles';
+
+function getBadgeProps(thermostat: Thermostat, t: Translate): ComponentProps<typeof StatusBadge> {
+  const { online, powered, heatingActive, mode } = thermostat;
+  if (!online) return { icon: WifiOff, label: t('thermostat.offline') };
+  if (!powered) return { icon: Power, label: t('common.off') };
+  if (heatingActive) return { icon: Flame, iconColor: 'warning', label: t('thermostat.heating') };
+  if (mode === 'holiday' || mode === 'geoAway') {
+    return { icon: MODE_ICONS[mode], label: t(`thermostat.modes.${mode}`) };
+  }
+  // Some devices do not report whether they are heating.
+  if (heatingActive === null) return { icon: Wifi, label: t('thermostat.online') };
+  return { icon: Thermometer, label: t('detail.hero.idle') };
+}
+
+export function HeroStatusRow({ thermostat }: { thermostat: Thermostat }): ReactElement {
+  const t = useTranslation();
+  const format = useFormatters();
+  const now = useServerTime();
+
+  return (
+    <View style={styles.statusRow}>
+      <StatusBadge {...getBadgeProps(thermostat, t)} />
+      <AppText variant="caption">
+        {t('detail.hero.updated', { time: format.formatRelativeTime(thermostat.lastSeen, now) })}
+      </AppText>
+    </View>
+  );
+}

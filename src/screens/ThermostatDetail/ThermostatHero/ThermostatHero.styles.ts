@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { layoutSizes } from '@/styles/layoutSizes';
+
+export const styles = StyleSheet.create({
+  panel: { gap: layoutSizes.gap.xs },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: layoutSizes.gap.xs,
+  },
+  readout: { alignItems: 'center' },
+});

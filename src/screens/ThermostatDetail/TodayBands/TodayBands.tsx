@@ -1,0 +1,52 @@
+import { type ReactElement, useRef } from 'react';
+import { ScrollView } from 'react-native';
+
+import { AppText } from '@/components/AppText/AppText';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
+import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { BandCapsule } from './BandCapsule';
+import { listDisplayedBands } from './displayedBands';
+import { styles } from './TodayBands.styles';
+
+// The narrowest phone shows this many capsules, which is half of the longest day.
+const MIN_VISIBLE_BAND_COUNT = 3;
+
+export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement {
+  const t = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const isFollowingProgram = thermostat.powered && thermostat.mode === 'auto';
+
+  function revealCurrentBand(): void {
+    if (thermostat.currentBand.index >= MIN_VISIBLE_BAND_COUNT) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  return (
+    <>
+      <SectionTitle large title={t('common.today')} />
+      {!isFollowingProgram && (
+        <AppText variant="secondary" color="textMuted">
+          {t('detail.today.overridden')}
+        </AppText>
+      )}
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        role="list"
+        aria-label={t('detail.today.bands')}
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.stripContent}
+        onContentSizeChange={revealCurrentBand}
+      >
+        {listDisplayedBands(thermostat).map((band, index) => (
+          <BandCapsule key={index} band={band} timeZone={home.timeZone} />
+        ))}
+      </ScrollView>
+    </>
+  );
+}

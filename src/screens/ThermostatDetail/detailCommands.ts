@@ -1,0 +1,36 @@
+import type { Thermostat } from '@/api/generated';
+import type { CommandInput } from '@/commands/commandInput';
+import { submitCommand } from '@/commands/submitCommand';
+import { getFormatters } from '@/hooks/useFormatters';
+import { translate } from '@/localization/translate';
+import { showToast } from '@/store/useToastStore';
+
+/** Ends a manual mode, an extension, a setback and geo-away. */
+export const AUTO_MODE_COMMAND: CommandInput = { kind: 'mode', payload: { mode: 'auto' } };
+
+export interface RoomCommand {
+  thermostat: Thermostat;
+  input: CommandInput;
+}
+
+/** Sends each room its command. One toast shows at a time, so several failures are combined. */
+export async function submitRoomCommands(commands: RoomCommand[]): Promise<void> {
+  const outcomes = await Promise.all(
+    commands.map(({ thermostat, input }) => submitCommand(thermostat.id, input)),
+  );
+  const failedCommands = commands.filter((_, index) => {
+    const status = outcomes[index]?.status;
+    return status !== 'acked' && status !== 'cancelled';
+  });
+  if (failedCommands.length < 2) return;
+
+  const names = getFormatters().formatList(failedCommands.map(({ thermostat }) => thermostat.name));
+  showToast({
+    tone: 'error',
+    message: translate('detail.roomsFailed', { names }),
+    action: {
+      label: translate('common.retry'),
+      onPress: () => void submitRoomCommands(failedCommands),
+    },
+  });
+}

@@ -1,0 +1,103 @@
+import Power from 'lucide-react-native/icons/power';
+import moment from 'moment-timezone';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardChangesGuard';
+import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
+import {
+  type LoadedThermostat,
+  ThermostatLoader,
+} from '@/components/ThermostatLoader/ThermostatLoader';
+import { ThermostatScreenLayout } from '@/components/ThermostatScreenLayout/ThermostatScreenLayout';
+import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
+import { useControlBlock } from '@/hooks/useControlBlock';
+import { useTranslation } from '@/localization/useTranslation';
+import { getServerTime } from '@/store/useSnapshotStore';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+import { CopyDayButton } from './CopyDay/CopyDayButton';
+import { DayEditor } from './DayEditor/DayEditor';
+import { DaySelector } from './DaySelector/DaySelector';
+import { CollapsedDay } from './DaySummary/CollapsedDay';
+import { getDay, setDayBands } from './editing/programEditing';
+import { LoadProgramButton } from './LoadProgramButton';
+import { SaveFooter } from './SaveFooter';
+import { ScenarioCountControl } from './ScenarioCountControl';
+import { useProgramDraft } from './useProgramDraft';
+
+function ProgramSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock height={layoutSizes.touchTarget} radius={layoutSizes.radius.field} />
+      <SkeletonBlock height={layoutSizes.touchTarget} radius={layoutSizes.radius.round} />
+      <SkeletonBlock height={380} radius={layoutSizes.radius.card} />
+    </>
+  );
+}
+
+function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
+  const t = useTranslation();
+  const block = useControlBlock(thermostat);
+  const scrollRef = useRef<ScrollView>(null);
+  const [weekday, setWeekday] = useState(
+    () => moment.tz(getServerTime(), home.timeZone).isoWeekday() - 1,
+  );
+  const { program, status, hasChanges, hasConflict, editProgram, discardDraft, saveDraft } =
+    useProgramDraft(thermostat);
+  const controls = { disabled: block !== null, disabledReason: block?.message };
+  const editorProps = { ...controls, program, onChange: editProgram };
+  const day = getDay(program, weekday);
+
+  const expandDay = useCallback((expandedWeekday: number) => {
+    setWeekday(expandedWeekday);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, []);
+
+  return (
+    <ThermostatScreenLayout
+      thermostat={thermostat}
+      title={t('program.title')}
+      scrollRef={scrollRef}
+      trailing={<CopyDayButton {...editorProps} sourceDay={day} />}
+      footer={<SaveFooter {...controls} status={status} onSave={() => void saveDraft()} />}
+    >
+      {block?.reason === 'poweredOff' && <NoticeBanner icon={Power} message={block.message} />}
+      {hasConflict && (
+        <NoticeBanner
+          tone="warning"
+          message={t('program.conflict.message')}
+          action={{ label: t('program.conflict.discard'), onPress: discardDraft }}
+        />
+      )}
+      <ScenarioCountControl {...editorProps} />
+      <DaySelector selectedWeekday={weekday} onSelect={setWeekday} />
+      <DayEditor
+        key={weekday}
+        {...controls}
+        day={day}
+        setpointRange={thermostat.setpointRange}
+        onChange={(bands) => editProgram(setDayBands(program, [weekday], bands))}
+      />
+      <TimeZoneNotice timeZone={home.timeZone} />
+      {program.days
+        .filter((otherDay) => otherDay !== day)
+        .map((otherDay) => (
+          <CollapsedDay key={otherDay.weekday} day={otherDay} onExpand={expandDay} />
+        ))}
+      <LoadProgramButton {...controls} thermostat={thermostat} onLoad={editProgram} />
+      <DiscardChangesGuard hasChanges={hasChanges} />
+    </ThermostatScreenLayout>
+  );
+}
+
+export function WeeklyProgramScreen(): ReactElement {
+  const t = useTranslation();
+
+  return (
+    <ThermostatLoader title={t('program.title')} skeleton={<ProgramSkeleton />}>
+      {(loaded) => <ProgramContent {...loaded} />}
+    </ThermostatLoader>
+  );
+}
