@@ -6,6 +6,7 @@ from typing import Any
 from urllib.parse import unquote, urlsplit
 
 from jwt import Key
+from limits import parse_many
 
 from tepore.limits import MAX_BODY_BYTES
 
@@ -65,6 +66,17 @@ def _validate_settings(settings: Mapping[str, Any]) -> None:
     proxy_count = str(settings["TRUSTED_PROXY_COUNT"])
     if not proxy_count.isdecimal():
         raise ConfigError(f"TRUSTED_PROXY_COUNT must be an integer >= 0, got {proxy_count!r}.")
+    for name, value in settings.items():
+        if name.startswith("RATE_LIMIT_"):
+            _validate_rate_limit(name, value)
+
+
+def _validate_rate_limit(name: str, value: str) -> None:
+    # Flask-Limiter would log the malformed rate on each request and apply no limit.
+    try:
+        parse_many(value)
+    except ValueError as error:
+        raise ConfigError(f"{name} must be a rate like '5 per minute', got {value!r}.") from error
 
 
 def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:

@@ -3,12 +3,9 @@
 import logging
 import math
 import time
-from collections.abc import Iterator
-from typing import Any
 
 from flask import Flask, Response, jsonify
 from marshmallow import ValidationError
-from marshmallow.exceptions import SCHEMA
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
@@ -17,6 +14,7 @@ from werkzeug.exceptions import HTTPException, MethodNotAllowed, TooManyRequests
 from tepore.domain.errors import RuleViolationError
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import jwt, limiter
+from tepore.schemas.base import flatten_messages
 
 logger = logging.getLogger(__name__)
 
@@ -64,18 +62,9 @@ def _handle_rule_violation(error: RuleViolationError) -> Response:
 
 
 def _handle_validation_error(error: ValidationError) -> Response:
-    details = dict(_flatten_messages(error.normalized_messages()))
+    details = dict(flatten_messages(error.normalized_messages()))
     message = f"Invalid fields: {', '.join(details)}."
     return _build_reply(ErrorCode.VALIDATION_FAILED, message, details)
-
-
-def _flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, list[str]]]:
-    """Yield marshmallow's nested `messages` by dotted path, such as `days.0.bands.1.start`."""
-    if not isinstance(messages, dict):
-        yield ".".join(path) or "body", messages
-        return
-    for key, nested_messages in messages.items():
-        yield from _flatten_messages(nested_messages, path if key == SCHEMA else (*path, str(key)))
 
 
 def _handle_http_exception(error: HTTPException) -> Response:

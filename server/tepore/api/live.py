@@ -5,8 +5,9 @@ from uuid import UUID
 from flask import Flask
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import join_room
 from jwt import PyJWTError
+from socketio.exceptions import ConnectionRefusedError
 
 from tepore.errors import ErrorCode
 from tepore.extensions import socketio
@@ -16,7 +17,7 @@ from tepore.services.sessions import resume_session
 
 
 def register_live_channel(app: Flask) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         path="live",
         async_mode="gevent",

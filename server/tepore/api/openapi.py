@@ -1,6 +1,7 @@
 """How routes and schemas appear in `openapi.json`, from which the app's client is generated."""
 
 import re
+from enum import StrEnum
 from typing import Any
 
 from apispec.ext.marshmallow import MarshmallowPlugin
@@ -35,15 +36,14 @@ class CamelCasePathPlugin(FlaskPlugin):  # type: ignore[misc]
         ]
 
 
-class NamedEnumConverter(OpenAPIConverter):
-    """Documents an enum once, under its class name, so that the client gets a named type."""
-
+class SchemaConverter(OpenAPIConverter):
     def field2property(self, field: fields.Field[Any]) -> dict[str, Any]:
-        if not isinstance(field, fields.Enum) or not issubclass(field.enum, str):
+        """Document an enum once, under its class name, so that the client gets a named type."""
+        if not isinstance(field, fields.Enum) or not issubclass(field.enum, StrEnum):
             return super().field2property(field)
         name = field.enum.__name__
         if name not in self.spec.components.schemas:
-            values = [str(member) for member in field.enum]
+            values = [member.value for member in field.enum]
             self.spec.components.schema(name, {"type": "string", "enum": values})
         reference = {"$ref": f"#/components/schemas/{name}"}
         return {"anyOf": [reference, {"type": "null"}]} if field.allow_none else reference
@@ -56,8 +56,8 @@ class NamedEnumConverter(OpenAPIConverter):
         return json_schema
 
 
-class NamedEnumPlugin(MarshmallowPlugin):
-    Converter = NamedEnumConverter
+class SchemaPlugin(MarshmallowPlugin):
+    Converter = SchemaConverter
 
 
 def create_api(app: Flask) -> Api:
@@ -68,7 +68,7 @@ def create_api(app: Flask) -> Api:
             "version": "1",
             "openapi_version": "3.1.0",
             "flask_plugin": CamelCasePathPlugin(),
-            "marshmallow_plugin": NamedEnumPlugin(),
+            "marshmallow_plugin": SchemaPlugin(),
             "security": [{"sessionToken": []}],
         },
     )

@@ -40,6 +40,9 @@ class EmailAddress(fields.String):
             parsed = validate_email(address, allow_smtputf8=False, check_deliverability=False)
         except EmailNotValidError as error:
             raise ValidationError(str(error)) from error
+        # Mail libraries decode an RFC 2047 encoded word, which would name another mailbox.
+        if "=?" in parsed.local_part:
+            raise ValidationError('Must not contain "=?".')
         return f"{parsed.local_part}@{parsed.ascii_domain}".lower()
 
 

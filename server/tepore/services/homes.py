@@ -16,6 +16,7 @@ from tepore.services.live_events import emit_home_changed
 from tepore.services.locks import lock_user
 from tepore.services.members import add_membership, emit_home_removed
 from tepore.services.pairing import unpair_home_thermostats
+from tepore.services.presence import reset_presence
 from tepore.services.transaction import commit, run_after_commit
 
 GEOFENCE_FIELDS = {"lat", "lng", "radius_m", "geo_enabled"}
@@ -44,6 +45,8 @@ def update_home(home: Home, values: Mapping[str, Any]) -> None:
 
     if "time_zone" in changes:
         change_home_configs(home.id, lambda _config: {"time_zone": home.time_zone})
+    if changes.keys() & GEOFENCE_FIELDS:
+        reset_presence(home)
     run_after_commit(partial(emit_home_changed, home.id))
     commit()
 

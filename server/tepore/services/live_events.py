@@ -30,7 +30,8 @@ def emit_to_sessions(session_ids: Collection[UUID], event: LiveEvent) -> None:
     # Socket.IO reads an empty list of rooms as a broadcast to everyone.
     if session_ids:
         rooms = [str(session_id) for session_id in session_ids]
-        socketio.emit(event.name.value, EVENT_SCHEMAS[event.name].dump(event.payload), to=rooms)
+        payload = EVENT_SCHEMAS[event.name].dump(event.payload)
+        socketio.emit(event.name.value, payload, to=rooms)  # type: ignore[arg-type]  # The stubs lack lists.
 
 
 def emit_to_users(user_ids: Collection[UUID], event: LiveEvent) -> None:

@@ -10,6 +10,7 @@ from tepore.errors import ErrorCode, RequestError
 from tepore.limits import MAX_HOMES_PER_USER, MAX_MEMBERS_PER_HOME
 from tepore.models import Home, Membership, User
 from tepore.schemas.live_events import EventName
+from tepore.services.geo_away import apply_due_transition
 from tepore.services.home_state import list_home_ids
 from tepore.services.live_events import LiveEvent, emit_home_changed, emit_to_users
 from tepore.services.transaction import commit, run_after_commit
@@ -39,7 +40,7 @@ def add_membership(home: Home, locked_user: User, now: datetime) -> None:
         message = f"A user can belong to at most {MAX_HOMES_PER_USER} homes."
         raise RequestError(ErrorCode.HOME_LIMIT_REACHED, message)
     home.memberships.append(Membership(user_id=locked_user.id, created_at=now))
-    announce_membership_change(home.id)
+    apply_membership_change(home)
 
 
 def delete_membership(home: Home, user_id: UUID) -> None:
@@ -51,7 +52,7 @@ def delete_membership(home: Home, user_id: UUID) -> None:
         raise RequestError(ErrorCode.OWNER_CANNOT_LEAVE, message)
     home.memberships.remove(membership)
     run_after_commit(partial(emit_home_removed, home.id, [user_id]))
-    announce_membership_change(home.id)
+    apply_membership_change(home)
 
 
 def check_member_limit(home: Home) -> None:
@@ -60,8 +61,10 @@ def check_member_limit(home: Home) -> None:
         raise RequestError(ErrorCode.MEMBER_LIMIT_REACHED, message)
 
 
-def announce_membership_change(home_id: UUID) -> None:
-    run_after_commit(partial(emit_home_changed, home_id))
+def apply_membership_change(home: Home) -> None:
+    """Re-evaluate geo-away, which depends on who participates, and emit the home."""
+    apply_due_transition(home)
+    run_after_commit(partial(emit_home_changed, home.id))
 
 
 def emit_home_removed(home_id: UUID, user_ids: Collection[UUID]) -> None:

@@ -11,7 +11,7 @@ from tepore.models import Membership, UserSession
 from tepore.schemas.live_events import EventName
 from tepore.services.live_events import LiveEvent, emit_to_sessions
 from tepore.services.locks import lock_homes
-from tepore.services.members import announce_membership_change
+from tepore.services.members import apply_membership_change
 from tepore.services.transaction import commit, run_after_commit
 
 
@@ -30,4 +30,4 @@ def _end_participation(session_ids: Collection[UUID]) -> None:
         for membership in home.memberships:
             if membership.geo_session_id in session_ids:
                 membership.end_participation()
-        announce_membership_change(home.id)
+        apply_membership_change(home)

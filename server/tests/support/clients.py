@@ -48,6 +48,7 @@ def get_error(response):
 
 def run_concurrently(*functions):
     """Start `functions` at once, each in its own thread and context, and return their results."""
+    db.session.commit()
     barrier = Barrier(len(functions))
 
     def run_function(function, app_context):

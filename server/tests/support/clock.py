@@ -8,11 +8,13 @@ from sqlalchemy import text
 START_TIME = datetime(2027, 1, 11, 11, 0, tzinfo=UTC)
 
 # A schema that precedes pg_catalog in the search path shadows its clock_timestamp().
+# The table is outside the search path, so that Alembic does not compare it with the models.
 INSTALL_SQL = """
 CREATE SCHEMA frozen_clock;
-CREATE TABLE frozen_clock.state AS SELECT NULL::timestamptz AS instant;
+CREATE SCHEMA frozen_clock_data;
+CREATE TABLE frozen_clock_data.state AS SELECT NULL::timestamptz AS instant;
 CREATE FUNCTION frozen_clock.clock_timestamp() RETURNS timestamptz LANGUAGE sql
-    AS 'SELECT coalesce(instant, pg_catalog.clock_timestamp()) FROM frozen_clock.state';
+    AS 'SELECT coalesce(instant, pg_catalog.clock_timestamp()) FROM frozen_clock_data.state';
 ALTER DATABASE {database_name} SET search_path = public, frozen_clock, pg_catalog;
 """
 
@@ -32,7 +34,7 @@ class FrozenClock:
     def move_to(self, instant):
         self.now = instant
         with self._engine.begin() as connection:
-            statement = text("UPDATE frozen_clock.state SET instant = :instant")
+            statement = text("UPDATE frozen_clock_data.state SET instant = :instant")
             connection.execute(statement, {"instant": instant})
 
     def advance(self, **duration):
