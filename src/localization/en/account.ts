@@ -1,1 +1,44 @@
-export const account = {} as const;
+export const account = {
+  title: 'Account',
+  name: {
+    add: 'Add your name',
+    title: 'Your name',
+    explanation: 'The people you share a home with see it.',
+    label: 'Name',
+  },
+  notifications: {
+    title: 'Notifications',
+    kinds: {
+      offline: 'Thermostat offline',
+      backOnline: 'Thermostat back online',
+      frostRisk: 'Frost risk',
+      notWarming: 'Room not warming up',
+      geoAway: 'Away and back',
+      invite: 'New invites',
+    },
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of this phone?',
+    message:
+      'Your heating keeps running. This phone stops getting notifications and no longer counts for geolocation.',
+  },
+  deletion: {
+    action: 'Delete account',
+    warningTitle: 'This cannot be undone',
+    warning: 'Your name, e-mail address and settings are erased, and every phone is signed out.',
+    sharedHomes: 'Homes you share',
+    sharedHomeQuestion: 'What should happen to {{home}}?',
+    transferTo: 'Transfer to {{member}}',
+    transferEffect: 'The heating keeps its programs and history.',
+    deleteHome: 'Delete it for everyone',
+    deleteEffect: 'Its thermostats are unpaired and will follow the default program.',
+    deletedHomes: 'Deleted with your account',
+    joinedHomes: 'Homes you will leave',
+    leaveEffect: 'The other members keep it.',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: 'The account {{email}} will be erased for good.',
+    confirm: 'Delete permanently',
+    done: 'Your account was deleted.',
+  },
+} as const;

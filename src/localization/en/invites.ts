@@ -1,1 +1,16 @@
-export const invites = {} as const;
+export const invites = {
+  title: 'Invites',
+  buttonLabel: { one: 'Invites, {{count}} pending', other: 'Invites, {{count}} pending' },
+  emptyTitle: 'No invites',
+  emptyMessage: 'To join a home, ask its owner to invite {{email}}.',
+  loadFailed: 'Could not load your invites',
+  badge: 'Invite',
+  invitedBy: '{{owner}} invited you to control the heating.',
+  namedOwner: '{{name}} ({{email}})',
+  accept: 'Accept',
+  acceptLabel: 'Accept the invite to {{home}}',
+  accepted: 'You joined {{home}}.',
+  decline: 'Decline',
+  declineLabel: 'Decline the invite to {{home}}',
+  declined: 'You declined the invite to {{home}}.',
+} as const;

@@ -1,1 +1,42 @@
-export const sharing = {} as const;
+export const sharing = {
+  title: 'Sharing',
+  members: 'Members',
+  roles: { owner: 'Owner', member: 'Member' },
+  ownerOnly: 'Only the owner can invite or remove people.',
+  homeRemovedTitle: 'This home is no longer available',
+  homeRemovedMessage: 'It was deleted, or is no longer shared with you.',
+  form: {
+    title: 'Share this home',
+    message: 'Members can see and control every thermostat. Only you can invite people or unpair.',
+    emailLabel: 'E-mail address',
+    send: 'Send invite',
+    sent: 'Invite sent to {{email}}.',
+  },
+  invited: {
+    title: 'Invited',
+    loadFailed: 'Could not load the invites',
+    expiresIn: { one: 'Expires in {{count}} day', other: 'Expires in {{count}} days' },
+    expiresSoon: 'Expires within a day',
+    expired: 'Expired',
+    declined: 'Declined',
+    revoke: 'Revoke',
+    revokeLabel: 'Revoke the invite to {{email}}',
+    revoked: 'The invite to {{email}} was withdrawn.',
+    resend: 'Invite again',
+    dismiss: 'Remove from list',
+  },
+  remove: {
+    action: 'Remove from home',
+    title: 'Remove {{member}}?',
+    message: 'They will no longer see or control the thermostats of {{home}}.',
+    done: '{{member}} was removed.',
+  },
+  transfer: {
+    action: 'Transfer ownership',
+    message:
+      'You stay a member of {{home}}. Only the new owner can invite people, unpair thermostats or give the home back to you.',
+    newOwner: 'New owner',
+    chooseOwner: 'Choose the new owner first.',
+    done: '{{member}} now owns {{home}}.',
+  },
+} as const;

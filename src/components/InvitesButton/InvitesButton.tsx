@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+
+import { receivedInvitesQuery } from '@/api/inviteQueries';
+import { IconButton } from '@/components/IconButton/IconButton';
+import { useTranslation } from '@/localization/useTranslation';
+
+export function InvitesButton(): ReactElement {
+  const t = useTranslation();
+  const count = useQuery(receivedInvitesQuery).data?.length ?? 0;
+
+  return (
+    <IconButton
+      icon={Inbox}
+      label={count > 0 ? t('invites.buttonLabel', { count }) : t('invites.title')}
+      badgeCount={count}
+      onPress={() => router.navigate('/invites')}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import type { NotificationSwitches } from '@/api/generated';
+import { zNotificationSwitches } from '@/api/generated/zod.gen';
+import { ListRow } from '@/components/ListRow/ListRow';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
+import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
+import { useAccountMutation } from '@/hooks/useAccountMutation';
+import { useConnectionBlock } from '@/hooks/useConnectionBlock';
+import { useTranslation } from '@/localization/useTranslation';
+import { showErrorToast } from '@/utils/showErrorToast';
+
+const NOTIFICATION_KINDS = zNotificationSwitches.keyof().options;
+
+export function NotificationSettings({
+  switches,
+}: {
+  switches: NotificationSwitches;
+}): ReactElement {
+  const t = useTranslation();
+
+  return (
+    <>
+      <SectionTitle title={t('account.notifications.title')} />
+      <SurfacePanel>
+        {NOTIFICATION_KINDS.map((kind) => (
+          <NotificationRow key={kind} kind={kind} savedValue={switches[kind]} />
+        ))}
+      </SurfacePanel>
+    </>
+  );
+}
+
+interface NotificationRowProps {
+  kind: keyof NotificationSwitches;
+  savedValue: boolean;
+}
+
+function NotificationRow({ kind, savedValue }: NotificationRowProps): ReactElement {
+  const t = useTranslation();
+  const connectionBlock = useConnectionBlock();
+  const { mutate, isPending, variables } = useAccountMutation();
+  const pendingValue = isPending ? variables.notifications?.[kind] : undefined;
+  const label = t(`account.notifications.kinds.${kind}`);
+
+  function saveValue(value: boolean): void {
+    mutate({ notifications: { [kind]: value } }, { onError: showErrorToast });
+  }
+
+  return (
+    <ListRow
+      title={label}
+      trailing={
+        <ToggleSwitch
+          label={label}
+          value={pendingValue ?? savedValue}
+          onChange={saveValue}
+          {...connectionBlock}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { deleteAccount, type OwnedHomeDecision } from '@/api/generated';
+import { toRequestError } from '@/api/RequestError';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { AppText } from '@/components/AppText/AppText';
+import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
+import { useConnectionBlock } from '@/hooks/useConnectionBlock';
+import { useSheetState } from '@/hooks/useSheetState';
+import { useTranslation } from '@/localization/useTranslation';
+import { endSession } from '@/session/endSession';
+import { showToast } from '@/store/useToastStore';
+
+interface DeleteAccountButtonProps {
+  email: string;
+  decisions: OwnedHomeDecision[];
+  hasUndecidedHomes: boolean;
+}
+
+export function DeleteAccountButton({
+  email,
+  decisions,
+  hasUndecidedHomes,
+}: DeleteAccountButtonProps): ReactElement {
+  const t = useTranslation();
+  const connectionBlock = useConnectionBlock();
+  const confirmation = useSheetState();
+  const disabledReason = hasUndecidedHomes
+    ? t('errors.codes.owned_home_undecided')
+    : connectionBlock.disabledReason;
+
+  async function deleteAndSignOut(): Promise<void> {
+    try {
+      await deleteAccount({ body: { ownedHomes: decisions } });
+    } catch (error) {
+      // The deletion's `sessionRevoked` event can end the session before the response arrives.
+      if (toRequestError(error).code !== 'session_ended') throw error;
+    }
+    await endSession();
+    showToast({ message: t('account.deletion.done') });
+  }
+
+  return (
+    <>
+      {disabledReason !== undefined && (
+        <AppText variant="secondary" color="textMuted" align="center">
+          {disabledReason}
+        </AppText>
+      )}
+      <ActionButton
+        variant="danger"
+        label={t('account.deletion.action')}
+        disabled={disabledReason !== undefined}
+        disabledReason={disabledReason}
+        onPress={confirmation.open}
+      />
+      <ConfirmRequestSheet
+        {...confirmation.props}
+        destructive
+        title={t('account.deletion.confirmTitle')}
+        message={t('account.deletion.confirmMessage', { email })}
+        confirmLabel={t('account.deletion.confirm')}
+        sendRequest={deleteAndSignOut}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+
+import type { Home } from '@/api/generated';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
+import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
+import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
+import { SnapshotLoadError } from '@/components/SnapshotLoadError/SnapshotLoadError';
+import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { TopBar } from '@/components/TopBar/TopBar';
+import { useHome } from '@/hooks/useHome';
+import { useIsOwner } from '@/hooks/useIsOwner';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useSnapshotStatus } from '@/hooks/useSnapshotStatus';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { InviteForm } from './InviteForm';
+import { MemberRow } from './MemberRow';
+import { SentInvites } from './SentInvites';
+
+export function SharingScreen(): ReactElement {
+  const t = useTranslation();
+  const { homeId } = useLocalSearchParams<{ homeId: string }>();
+  const home = useHome(homeId);
+  const pullToRefresh = usePullToRefresh();
+
+  return (
+    <ScreenLayout
+      header={<TopBar title={t('sharing.title')} subtitle={home?.name} />}
+      {...pullToRefresh}
+    >
+      {home ? <HomeSharing home={home} /> : <MissingHome />}
+    </ScreenLayout>
+  );
+}
+
+function HomeSharing({ home }: { home: Home }): ReactElement {
+  const t = useTranslation();
+  const isOwner = useIsOwner(home);
+
+  return (
+    <>
+      <ConnectionBanner />
+      <SectionTitle title={t('sharing.members')} />
+      <SurfacePanel>
+        {home.members.map((member) => (
+          <MemberRow key={member.userId} home={home} member={member} />
+        ))}
+      </SurfacePanel>
+      {isOwner ? (
+        <>
+          <SentInvites homeId={home.id} />
+          <InviteForm homeId={home.id} />
+        </>
+      ) : (
+        <NoticeBanner message={t('sharing.ownerOnly')} />
+      )}
+    </>
+  );
+}
+
+function MissingHome(): ReactElement {
+  const t = useTranslation();
+  const status = useSnapshotStatus();
+  if (status === 'loading') return <SkeletonBlock height={120} />;
+  if (status === 'error') return <SnapshotLoadError />;
+
+  return (
+    <EmptyState
+      icon={House}
+      title={t('sharing.homeRemovedTitle')}
+      message={t('sharing.homeRemovedMessage')}
+    >
+      <ActionButton label={t('thermostat.backToHomes')} onPress={() => router.dismissTo('/')} />
+    </EmptyState>
+  );
+}
