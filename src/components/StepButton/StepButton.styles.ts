@@ -12,4 +12,5 @@ export const styles = StyleSheet.create({
     borderRadius: layoutSizes.radius.round,
     backgroundColor: colors.lightOverlay,
   },
+  compact: { width: layoutSizes.touchTarget, height: layoutSizes.touchTarget },
 });

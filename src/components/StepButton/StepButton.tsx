@@ -14,13 +14,14 @@ interface StepButtonProps extends DisabledProps {
   icon: LucideIcon;
   label: string;
   onStep: () => void;
+  compact?: boolean;
 }
 
 const HOLD_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 140;
 
 /** Calls `onStep` on a tap, and repeatedly while it is held. */
-export function StepButton({ icon, label, onStep, ...disabledProps }: StepButtonProps) {
+export function StepButton({ icon, label, onStep, compact, ...disabledProps }: StepButtonProps) {
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);
   // A button that is disabled during a press may never report its release.
@@ -40,7 +41,7 @@ export function StepButton({ icon, label, onStep, ...disabledProps }: StepButton
       onPress={() => onStep()}
       onLongPress={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
-      style={styles.button}
+      style={[styles.button, compact && styles.compact]}
       {...disabledProps}
     >
       <AppIcon icon={icon} size={layoutSizes.icon.lg} />

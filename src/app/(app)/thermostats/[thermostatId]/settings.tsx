@@ -1,0 +1,1 @@
+export { ThermostatSettingsScreen as default } from '@/screens/ThermostatSettings/ThermostatSettingsScreen';

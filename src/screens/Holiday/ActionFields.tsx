@@ -1,0 +1,61 @@
+import type { SetpointRange } from '@/api/generated';
+import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
+import { SegmentedControl } from '@/components/SegmentedControl/SegmentedControl';
+import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { TemperatureStepper } from '@/components/TemperatureStepper/TemperatureStepper';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/localization/useTranslation';
+import { fitSetpointToRange } from '@/utils/setpointRange';
+
+import { MAX_ANTIFREEZE_C, MIN_ANTIFREEZE_C } from './holidayDraft';
+import type { HolidayForm } from './useHolidayForm';
+
+interface ActionFieldsProps extends DisabledProps {
+  form: HolidayForm;
+  setpointRange: SetpointRange;
+}
+
+export function ActionFields({ form, setpointRange, ...disabledProps }: ActionFieldsProps) {
+  const t = useTranslation();
+  const { formatCompactDegrees } = useFormatters();
+  const { draft, setDraft } = form;
+  const minC = fitSetpointToRange(MIN_ANTIFREEZE_C, setpointRange);
+  const maxC = fitSetpointToRange(MAX_ANTIFREEZE_C, setpointRange);
+
+  return (
+    <>
+      <SectionTitle title={t('holiday.action')} />
+      <SegmentedControl
+        label={t('holiday.action')}
+        options={[
+          { value: 'off', label: t('common.off') },
+          { value: 'antifreeze', label: t('holiday.antifreeze') },
+        ]}
+        value={draft.action}
+        onChange={(action) => setDraft({ ...draft, action })}
+        {...disabledProps}
+      />
+      {draft.action === 'off' ? (
+        <NoticeBanner tone="warning" message={t('holiday.noFrostProtection')} />
+      ) : (
+        <SurfacePanel padded>
+          <TemperatureStepper
+            label={t('holiday.antifreezeTemperature')}
+            caption={t('holiday.antifreezeRange', {
+              minimum: formatCompactDegrees(minC),
+              maximum: formatCompactDegrees(maxC),
+            })}
+            valueC={fitSetpointToRange(draft.antifreezeC, setpointRange)}
+            minC={minC}
+            maxC={maxC}
+            stepC={setpointRange.stepC}
+            onChange={(antifreezeC) => setDraft({ ...draft, antifreezeC })}
+            {...disabledProps}
+          />
+        </SurfacePanel>
+      )}
+    </>
+  );
+}

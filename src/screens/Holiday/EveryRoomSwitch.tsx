@@ -1,0 +1,36 @@
+import { ListRow } from '@/components/ListRow/ListRow';
+import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
+import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { getOpenHoliday } from './holidayDraft';
+import type { HolidayForm } from './useHolidayForm';
+
+export function EveryRoomSwitch({ form, ...disabledProps }: { form: HolidayForm } & DisabledProps) {
+  const t = useTranslation();
+  const { formatList } = useFormatters();
+  const replacedNames = form.otherThermostats.filter(getOpenHoliday).map(({ name }) => name);
+  const subtitle =
+    form.appliesToEveryRoom && replacedNames.length > 0
+      ? t('holiday.replacesHolidays', { names: formatList(replacedNames) })
+      : undefined;
+
+  return (
+    <SurfacePanel>
+      <ListRow
+        title={t('holiday.everyRoom')}
+        subtitle={subtitle}
+        trailing={
+          <ToggleSwitch
+            label={t('holiday.everyRoom')}
+            value={form.appliesToEveryRoom}
+            onChange={form.setAppliesToEveryRoom}
+            {...disabledProps}
+          />
+        }
+      />
+    </SurfacePanel>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Thermostat } from '@/api/generated';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
+import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSheetState } from '@/hooks/useSheetState';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { BatchResultSheet } from './BatchResultSheet';
+import { getOpenHoliday } from './holidayDraft';
+import type { HolidayCommand } from './useHolidayCommands';
+import type { HolidayForm } from './useHolidayForm';
+
+export function HolidayButtons({ form, ...disabledProps }: { form: HolidayForm } & DisabledProps) {
+  const t = useTranslation();
+  const { formatList } = useFormatters();
+  const offSheet = useSheetState();
+  const cancelSheet = useSheetState();
+  const resultSheet = useSheetState();
+  const cancellableThermostats = form.targetThermostats.filter(getOpenHoliday);
+  const isUnchanged = form.savedHoliday && !form.hasChanges && !form.appliesToEveryRoom;
+  const saveError = form.periodError ?? (isUnchanged ? 'unchanged' : null);
+
+  function sendCommand(command: HolidayCommand, thermostats: Thermostat[]) {
+    if (form.appliesToEveryRoom) resultSheet.open();
+    void form.sendBatch({ command, thermostats, outcomes: {} });
+  }
+
+  function saveHoliday() {
+    offSheet.props.onClose();
+    sendCommand({ kind: 'holiday', payload: form.draft }, form.targetThermostats);
+  }
+
+  function cancelHoliday() {
+    cancelSheet.props.onClose();
+    sendCommand({ kind: 'cancelHoliday', payload: {} }, cancellableThermostats);
+  }
+
+  return (
+    <>
+      <ActionButton
+        label={t('common.save')}
+        loading={form.pendingKind === 'holiday'}
+        disabled={disabledProps.disabled || saveError !== null}
+        disabledReason={saveError ? t(`holiday.${saveError}`) : disabledProps.disabledReason}
+        onPress={form.draft.action === 'off' ? offSheet.open : saveHoliday}
+      />
+      {cancellableThermostats.length > 0 && (
+        <ActionButton
+          label={t('holiday.cancel')}
+          variant="dangerText"
+          loading={form.pendingKind === 'cancelHoliday'}
+          onPress={cancelSheet.open}
+          {...disabledProps}
+        />
+      )}
+      <ConfirmSheet
+        {...offSheet.props}
+        title={t('holiday.offTitle')}
+        message={t('holiday.noFrostProtection')}
+        confirmLabel={t('holiday.confirmOff')}
+        destructive
+        onConfirm={saveHoliday}
+      />
+      <ConfirmSheet
+        {...cancelSheet.props}
+        title={t('holiday.cancelTitle')}
+        message={t('holiday.cancelMessage', {
+          names: formatList(cancellableThermostats.map(({ name }) => name)),
+        })}
+        confirmLabel={t('holiday.confirmCancel')}
+        cancelLabel={t('holiday.keep')}
+        destructive
+        onConfirm={cancelHoliday}
+      />
+      {form.batch && (
+        <BatchResultSheet {...resultSheet.props} batch={form.batch} onRetry={form.sendBatch} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import Plane from 'lucide-react-native/icons/plane';
+import PowerOff from 'lucide-react-native/icons/power-off';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import moment from 'moment-timezone';
+import { View } from 'react-native';
+
+import type { Holiday, Thermostat } from '@/api/generated';
+import { AppIcon } from '@/components/AppIcon/AppIcon';
+import { AppText } from '@/components/AppText/AppText';
+import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
+import { StatusBadge } from '@/components/StatusBadge/StatusBadge';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/localization/useTranslation';
+
+import { styles } from './Holiday.styles';
+import { getOpenHoliday } from './holidayDraft';
+
+interface HolidaySummaryProps {
+  thermostat: Thermostat;
+  timeZone: string;
+  now: number;
+}
+
+const actionIcons = { off: PowerOff, antifreeze: Snowflake };
+
+function getModeAfterHoliday({ storedMode, manualUntil }: Thermostat, { endAt }: Holiday) {
+  return storedMode === 'tempManual' && !moment(manualUntil).isAfter(endAt) ? 'auto' : storedMode;
+}
+
+/** Describes the saved holiday, never the draft. */
+export function HolidaySummary({ thermostat, timeZone, now }: HolidaySummaryProps) {
+  const t = useTranslation();
+  const format = useFormatters(timeZone);
+  const holiday = getOpenHoliday(thermostat);
+  const isActive = holiday?.status === 'active';
+
+  function describeCountdown({ startAt, endAt }: Holiday) {
+    const remaining = moment.duration(moment(isActive ? endAt : startAt).diff(now));
+    if (remaining.asDays() >= 1) {
+      const count = Math.round(remaining.asDays());
+      return t(isActive ? 'holiday.summary.daysLeft' : 'holiday.summary.startsInDays', { count });
+    }
+    const duration = format.formatDuration(Math.max(1, remaining.asMinutes()));
+    return t(isActive ? 'holiday.summary.timeLeft' : 'holiday.summary.startsInTime', { duration });
+  }
+
+  function describeEnd(openHoliday: Holiday) {
+    return t('holiday.summary.resumes', {
+      mode: t(`thermostat.modes.${getModeAfterHoliday(thermostat, openHoliday)}`),
+      day: format.formatDay(openHoliday.endAt, 'long'),
+      time: format.formatClockTime(openHoliday.endAt),
+    });
+  }
+
+  return (
+    <GradientPanel
+      gradient={thermostat.online && thermostat.powered ? 'holiday' : 'flat'}
+      style={styles.summary}
+    >
+      <View style={styles.summaryHeader}>
+        <AppIcon icon={holiday ? actionIcons[holiday.action] : Plane} size={34} />
+        {holiday && (
+          <StatusBadge
+            label={t(isActive ? 'holiday.summary.active' : 'holiday.summary.scheduled')}
+          />
+        )}
+      </View>
+      <AppText variant="title">
+        {holiday ? describeCountdown(holiday) : t('holiday.summary.unplannedTitle')}
+      </AppText>
+      <AppText variant="secondary">
+        {!holiday && t('holiday.summary.unplannedMessage')}
+        {holiday && (thermostat.powered ? describeEnd(holiday) : t('holiday.summary.poweredOff'))}
+      </AppText>
+    </GradientPanel>
+  );
+}

@@ -1,0 +1,102 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { Thermostat } from '@/api/generated';
+import { submitCommand } from '@/commands/submitCommand';
+import { AppText } from '@/components/AppText/AppText';
+import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
+import { RangeSlider } from '@/components/RangeSlider/RangeSlider';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
+import { StepButton } from '@/components/StepButton/StepButton';
+import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/localization/useTranslation';
+import { colors } from '@/styles/colors';
+import { playSelectionHaptic } from '@/utils/haptics';
+
+import { styles } from './OffsetSection.styles';
+import { useDeviceSetting } from './useDeviceSetting';
+
+const MAX_OFFSET_C = 3.5;
+const OFFSET_STEP_C = 0.1;
+
+export function OffsetSection({
+  thermostat,
+  ...disabledProps
+}: { thermostat: Thermostat } & DisabledProps) {
+  const t = useTranslation();
+  const { formatDegrees, formatDegreeDifference } = useFormatters();
+  const offset = useDeviceSetting(thermostat.offsetC, (offsetC) =>
+    submitCommand(thermostat.id, { kind: 'offset', payload: { offsetC } }),
+  );
+  const label = t('settings.offset.title');
+  const preview =
+    thermostat.measuredRawC === null
+      ? t('settings.offset.noReading')
+      : t('settings.offset.preview', {
+          raw: formatDegrees(thermostat.measuredRawC),
+          corrected: formatDegrees(thermostat.measuredRawC + offset.value),
+        });
+
+  function stepOffset(direction: 1 | -1) {
+    playSelectionHaptic();
+    offset.saveValue(Number((offset.value + direction * OFFSET_STEP_C).toFixed(1)));
+  }
+
+  return (
+    <>
+      <SectionTitle title={label} />
+      <SurfacePanel padded>
+        <View style={[styles.row, styles.header]}>
+          <AppText variant="secondary" color="textMuted" style={styles.growing}>
+            {preview}
+          </AppText>
+          {offset.isPending && (
+            <ActivityIndicator aria-label={t('commands.sending')} color={colors.textMuted} />
+          )}
+          <AppText variant="section">{formatDegreeDifference(offset.value)}</AppText>
+        </View>
+        <View style={styles.row}>
+          <StepButton
+            icon={Minus}
+            label={t('common.decrease', { label })}
+            compact
+            disabled={disabledProps.disabled || offset.value <= -MAX_OFFSET_C}
+            disabledReason={disabledProps.disabledReason ?? t('common.atMinimum')}
+            onStep={() => stepOffset(-1)}
+          />
+          <View style={styles.growing}>
+            <RangeSlider
+              label={label}
+              value={offset.value}
+              valueText={formatDegreeDifference(offset.value)}
+              min={-MAX_OFFSET_C}
+              max={MAX_OFFSET_C}
+              step={OFFSET_STEP_C}
+              origin={0}
+              onChange={offset.previewValue}
+              onChangeEnd={offset.saveValue}
+              {...disabledProps}
+            />
+          </View>
+          <StepButton
+            icon={Plus}
+            label={t('common.increase', { label })}
+            compact
+            disabled={disabledProps.disabled || offset.value >= MAX_OFFSET_C}
+            disabledReason={disabledProps.disabledReason ?? t('common.atMaximum')}
+            onStep={() => stepOffset(1)}
+          />
+        </View>
+        <View aria-hidden style={[styles.row, styles.scale]}>
+          {[-MAX_OFFSET_C, 0, MAX_OFFSET_C].map((offsetC) => (
+            <AppText key={offsetC} variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+              {formatDegreeDifference(offsetC)}
+            </AppText>
+          ))}
+        </View>
+      </SurfacePanel>
+    </>
+  );
+}

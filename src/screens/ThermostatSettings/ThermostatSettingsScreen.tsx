@@ -1,0 +1,62 @@
+import { ListRow } from '@/components/ListRow/ListRow';
+import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
+import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
+import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import {
+  ThermostatLoader,
+  type LoadedThermostat,
+} from '@/components/ThermostatLoader/ThermostatLoader';
+import { ThermostatScreenLayout } from '@/components/ThermostatScreenLayout/ThermostatScreenLayout';
+import { useControlBlock } from '@/hooks/useControlBlock';
+import { useIsOwner } from '@/hooks/useIsOwner';
+import { useTranslation } from '@/localization/useTranslation';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+import { EcoSection } from './EcoSection';
+import { NameSection } from './NameSection';
+import { OffsetSection } from './OffsetSection';
+import { UnpairButton } from './UnpairButton';
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={56} />
+    <SkeletonBlock height={122} radius={layoutSizes.radius.card} />
+    <SkeletonBlock height={90} radius={layoutSizes.radius.card} />
+    <SkeletonBlock height={108} />
+  </>
+);
+
+export function ThermostatSettingsScreen() {
+  const t = useTranslation();
+  return (
+    <ThermostatLoader title={t('settings.title')} skeleton={skeleton}>
+      {(loaded) => <SettingsSections {...loaded} />}
+    </ThermostatLoader>
+  );
+}
+
+function SettingsSections({ thermostat, home }: LoadedThermostat) {
+  const t = useTranslation();
+  const isOwner = useIsOwner(home);
+  const block = useControlBlock(thermostat);
+  const disabledProps = { disabled: block !== null, disabledReason: block?.message };
+
+  return (
+    <ThermostatScreenLayout thermostat={thermostat} title={t('settings.title')}>
+      {block?.reason === 'poweredOff' && <NoticeBanner message={block.message} />}
+      <NameSection thermostat={thermostat} />
+      <OffsetSection thermostat={thermostat} {...disabledProps} />
+      <EcoSection thermostat={thermostat} {...disabledProps} />
+      <SectionTitle title={t('settings.device.title')} />
+      <SurfacePanel>
+        <ListRow title={t('settings.device.serial')} value={thermostat.serial} />
+        <ListRow
+          title={t('settings.device.firmware')}
+          value={thermostat.firmwareVersion || t('settings.device.unknownFirmware')}
+        />
+      </SurfacePanel>
+      {isOwner && <UnpairButton thermostat={thermostat} />}
+    </ThermostatScreenLayout>
+  );
+}
