@@ -46,7 +46,7 @@ function countUnknownPresences(homes: Home[]): number {
 function subscribeToStores(): (() => void)[] {
   return [
     useSessionStore.subscribe(({ status }, previous) => {
-      if (status === previous.status) return;
+      if (status === previous.status || status === 'restoring') return;
       if (status === 'signedOut') usePresenceStore.setState(usePresenceStore.getInitialState());
       void refreshPresence();
     }),
@@ -56,7 +56,7 @@ function subscribeToStores(): (() => void)[] {
       void syncGeofences({ forceReport: wasPresenceReset });
     }),
     useConnectionStore.subscribe(({ isServerReachable }, previous) => {
-      if (isServerReachable && !previous.isServerReachable) void sendUnsentPresence();
+      if (isServerReachable && !previous.isServerReachable) void refreshPresence();
     }),
   ];
 }

@@ -7,6 +7,7 @@ import { StatusBadge } from '@/components/StatusBadge/StatusBadge';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useTranslation } from '@/localization/useTranslation';
+import { getMemberName } from '@/utils/members';
 
 interface PresenceRowProps {
   home: Home;
@@ -18,7 +19,7 @@ export function PresenceRow({ home, member, isViewer }: PresenceRowProps) {
   const t = useTranslation();
   const format = useFormatters(home.timeZone);
   const now = useServerTime();
-  const name = isViewer ? t('common.you') : member.displayName || member.email;
+  const name = isViewer ? t('common.you') : getMemberName(member);
   const presence = home.geoEnabled && member.geoParticipating ? member.presence : 'notCounted';
 
   function getReportText(): string | undefined {

@@ -1,0 +1,107 @@
+import { backdateDepartures } from '../support/backdateDepartures';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  DISTANT_POSITION,
+  HOME_POSITION,
+  movePhone,
+  revokeLocationPermission,
+} from '../support/phoneControls';
+import { createEmail, TestUser } from '../support/TestUser';
+
+test('geolocation, from the explainer to geo-away @main', async ({ stack, user, openPhone, t }) => {
+  const home = await user.createHome();
+  await user.createHome({ name: 'Lake house' });
+  await user.pairThermostat(home);
+  const member = await TestUser.create(stack, createEmail('member'));
+  await user.addMember(home, member);
+  const page = await openPhone(user);
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+
+  await page.getByRole('tab', { name: t('common.tabs.geolocation') }).click();
+  await captureScreen(page, 'geolocation-explainer');
+  await getButton(t('common.continue')).click();
+  await captureScreen(page, 'geolocation-not-set-up');
+  await getButton(t('geolocation.area.useMyPosition')).click();
+  await captureScreen(page, 'geolocation-draft');
+  await getButton(t('geolocation.area.save')).click();
+  await page.getByText(t('geolocation.status.homeDetail')).waitFor();
+
+  await member.callApi('PUT', `/homes/${home.id}/participation`, { participating: true });
+  await member.callApi('POST', `/homes/${home.id}/presence`, { presence: 'away' });
+  await page.getByText(t('geolocation.area.saved')).waitFor({ state: 'hidden' });
+  await captureScreen(page, 'geolocation-home');
+  await page
+    .getByRole('switch', { name: t('geolocation.homeSwitch.label') })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'geolocation-members');
+
+  await page.getByText(t('geolocation.status.homeDetail')).scrollIntoViewIfNeeded();
+  await movePhone(page, DISTANT_POSITION);
+  await captureScreen(page, 'geolocation-countdown');
+  await backdateDepartures(stack, home);
+  await getButton(t('geolocation.awayBanner.resume')).waitFor();
+  await captureScreen(page, 'geolocation-away');
+  await page.getByRole('tab', { name: t('common.tabs.homes') }).click();
+  await captureScreen(page, 'geolocation-away-banner');
+});
+
+test('geolocation problems', async ({ user, openPhone, t }) => {
+  const home = await user.createHome();
+  await user.pairThermostat(home);
+  await user.callApi('PUT', `/homes/${home.id}`, HOME_POSITION);
+  const page = await openPhone(user);
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+  await page.getByRole('tab', { name: t('common.tabs.geolocation') }).click();
+  await getButton(t('common.continue')).click();
+  await page.getByText(t('geolocation.status.homeDetail')).waitFor();
+
+  await page.getByRole('tab', { name: t('common.tabs.homes') }).click();
+  await revokeLocationPermission(page);
+  await captureScreen(page, 'geolocation-revoked-banner');
+  await getButton(t('geolocation.revokedBanner.action')).click();
+  await captureScreen(page, 'geolocation-permission');
+
+  await page.getByRole('switch', { name: t('geolocation.homeSwitch.label') }).click();
+  await page.getByText(t('geolocation.status.turnedOff')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'geolocation-turned-off');
+
+  await getButton(t('geolocation.area.coordinates')).click();
+  await page.getByRole('textbox', { name: t('geolocation.coordinates.latitude') }).fill('145,46');
+  await getButton(t('common.save')).click();
+  await captureScreen(page, 'geolocation-coordinates-error');
+});
+
+test('geolocation as a member', async ({ stack, user, openPhone, t }) => {
+  const page = await openPhone(user);
+  await page.getByRole('tab', { name: t('common.tabs.geolocation') }).click();
+  await captureScreen(page, 'geolocation-no-home');
+
+  const owner = await TestUser.create(stack, createEmail('maximiliane.von.hohenberg'));
+  const home = await owner.createHome({ name: 'London', timeZone: 'Europe/London' });
+  await owner.callApi('PUT', `/homes/${home.id}`, HOME_POSITION);
+  await owner.callApi('PUT', `/homes/${home.id}/participation`, { participating: true });
+  await owner.addMember(home, user);
+  await page.getByRole('button', { name: t('common.notNow') }).click();
+  await captureScreen(page, 'geolocation-member');
+
+  await page.context().setOffline(true);
+  await page
+    .getByRole('switch', { name: t('geolocation.participation.label'), disabled: true })
+    .waitFor();
+  await captureScreen(page, 'geolocation-no-connection');
+});
+
+test('geolocation before the homes have loaded', async ({ stack, user, openPhone, t }) => {
+  const page = await openPhone(user);
+  await page.route(`${stack.apiUrl}/homes`, () => {});
+  await page.addInitScript(() => localStorage.removeItem('tepore.snapshot'));
+  await page.goto('/geolocation');
+  await page.getByRole('heading', { name: t('geolocation.title') }).waitFor();
+  await captureScreen(page, 'geolocation-loading');
+
+  await page.route(`${stack.apiUrl}/homes`, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: t('common.tryAgain') }).waitFor();
+  await captureScreen(page, 'geolocation-error');
+});
