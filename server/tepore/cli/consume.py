@@ -1,5 +1,6 @@
 import signal
 import sys
+from pathlib import Path
 
 import click
 from flask.cli import ScriptInfo, pass_script_info
@@ -12,11 +13,16 @@ THREAD_SWITCH_INTERVAL_SECONDS = 0.0001
 
 
 @click.command("consume")
+@click.option(
+    "--ready-file",
+    type=click.Path(dir_okay=False, path_type=Path),
+    help="File to create once the consumer is connected to the broker.",
+)
 @pass_script_info
-def command(script_info: ScriptInfo) -> None:
+def command(script_info: ScriptInfo, ready_file: Path | None) -> None:
     """Process the acks and telemetry that devices publish, until SIGTERM or SIGINT."""
     sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     consumer = DeviceConsumer(script_info.load_app())
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         signal.signal(signal_number, lambda *_: consumer.request_stop())
-    consumer.run_until_stopped(on_connected=lambda: click.echo("Consumer connected"))
+    consumer.run_until_stopped(on_connected=ready_file.touch if ready_file else None)

@@ -57,7 +57,7 @@ class DeviceConsumer:
             ),
         ]
 
-    def run_until_stopped(self, on_connected: Callable[[], None]) -> None:
+    def run_until_stopped(self, on_connected: Callable[[], None] | None) -> None:
         """Process messages. `on_connected` is called when both connections are first up."""
         threads = [
             Thread(target=queue.process_batches, args=[self._stop_event], daemon=True)
@@ -67,7 +67,7 @@ class DeviceConsumer:
             thread.start()
         for connection in self._connections:
             connection.connect()
-        if self._wait_until_connected():
+        if on_connected and self._wait_until_connected():
             on_connected()
         while not self._stop_event.wait(OFFLINE_SCAN_INTERVAL_SECONDS):
             self.scan_offline_thermostats()

@@ -30,6 +30,10 @@ def publish_config(serial: str, message: ConfigMessage) -> None:
         logger.warning("Dropped a config for %s: the queue to the broker is full", serial)
 
 
+def is_broker_connected() -> bool:
+    return _get_client(current_app.config["MQTT_URL"]).is_connected()
+
+
 @cache
 def _get_client(url: str) -> Client:
     """Connect on first use, so that a forked worker inherits no socket or thread.

@@ -1,5 +1,6 @@
 """Receives the messages that devices publish."""
 
+import hmac
 import logging
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -20,8 +21,6 @@ logger = logging.getLogger(__name__)
 MessageT = TypeVar("MessageT")
 
 MAX_PAYLOAD_BYTES = 4096
-# The broker gives each message to one member of the group.
-SHARED_SUBSCRIPTION_PREFIX = "$share/consumers"
 
 
 @dataclass(frozen=True)
@@ -29,6 +28,16 @@ class ReceivedMessage(Generic[MessageT]):
     serial: str
     message: MessageT
     monotonic_time: float
+
+
+def build_shared_topic_filter(config: Config, kind: TopicKind) -> str:
+    """Build the filter with which the broker gives each message to one consumer.
+
+    The group name is secret: Mosquitto's ACLs do not stop a device from joining a group, and its
+    share of the messages would be lost.
+    """
+    group_name = hmac.digest(config["SECRET_KEY"].encode(), b"consumer-group", "sha256").hex()
+    return f"$share/{group_name}/{build_topic(config['MQTT_TOPIC_PREFIX'], '+', kind)}"
 
 
 def create_subscription(
@@ -52,10 +61,9 @@ def create_subscription(
         else:
             on_message(ReceivedMessage(serial, message, monotonic()))
 
-    topic_filter = build_topic(config["MQTT_TOPIC_PREFIX"], "+", kind)
     return MqttConnection(
         parse_mqtt_url(config["MQTT_URL"]),
-        f"{SHARED_SUBSCRIPTION_PREFIX}/{topic_filter}",
+        build_shared_topic_filter(config, kind),
         decode_packet,
         on_connection_change,
         max_reconnect_delay_seconds=MAX_RECONNECT_DELAY_SECONDS,

@@ -69,13 +69,6 @@ def unpair_home_thermostats(home: Home) -> None:
     _unpair_thermostats(Thermostat.home_id == home.id)
 
 
-def delete_device(device: Device) -> None:
-    """Unpair a device and delete it, after which its reports and its pairing code are refused."""
-    _unpair_thermostats(Thermostat.device_id == device.id)
-    db.session.delete(device)
-    commit()
-
-
 def _lock_unclaimed_device(pairing_code: str) -> Device:
     device = db.session.scalar(
         select(Device)

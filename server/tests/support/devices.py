@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from flask import current_app
 
+from dev.device_simulator.memory_store import MemoryStateStore
 from tepore.device.driver import DriverReading
 from tepore.device.runtime import ThermostatRuntime
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
@@ -37,16 +38,6 @@ class FakeDriver:
 
     def get_reading(self, now):
         return DriverReading(self.measured_raw_c, self.heating_active, self.fault)
-
-
-class MemoryStateStore:
-    state = None
-
-    def load_state(self):
-        return self.state
-
-    def save_state(self, state):
-        self.state = state
 
 
 class InProcessDevice:
