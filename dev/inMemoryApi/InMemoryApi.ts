@@ -1,9 +1,10 @@
-import type { Account, Command, Home, Thermostat } from '@/api/generated';
+import type { Account, Command, Home, Invite, ReceivedInvite, Thermostat } from '@/api/generated';
 import type { LiveEvents } from '@/api/liveSocket';
 
 import { commandRoutes } from './commandRoutes';
 import { coreRoutes } from './coreRoutes';
 import { buildAccount, buildHome, buildThermostat, SESSION_TOKEN } from './fixtures';
+import { householdRoutes } from './householdRoutes';
 import { InMemorySocket } from './InMemorySocket';
 import { RouteError, type Route } from './route';
 
@@ -11,6 +12,8 @@ export interface InMemoryApiOptions {
   account?: Account;
   homes?: Home[];
   thermostats?: Thermostat[];
+  receivedInvites?: ReceivedInvite[];
+  sentInvites?: Invite[];
   /** Further routes, which take precedence over the built-in ones. */
   routes?: Route[];
 }
@@ -30,6 +33,8 @@ export class InMemoryApi {
   account: Account;
   homes: Home[];
   thermostats: Thermostat[];
+  receivedInvites: ReceivedInvite[];
+  sentInvites: Invite[];
   /** The first match handles a request. */
   routes: Route[];
   readonly commands: Command[] = [];
@@ -52,12 +57,16 @@ export class InMemoryApi {
     account = buildAccount(),
     homes = [buildHome()],
     thermostats = [buildThermostat()],
+    receivedInvites = [],
+    sentInvites = [],
     routes = [],
   }: InMemoryApiOptions = {}) {
     this.account = account;
     this.homes = homes;
     this.thermostats = thermostats;
-    this.routes = [...routes, ...coreRoutes, ...commandRoutes];
+    this.receivedInvites = receivedInvites;
+    this.sentInvites = sentInvites;
+    this.routes = [...routes, ...coreRoutes, ...commandRoutes, ...householdRoutes];
   }
 
   getHome(homeId: string): Home {

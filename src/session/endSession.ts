@@ -7,7 +7,7 @@ import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 /** Clears the token and all of the account's data from the phone, which returns it to Sign-in. */
 export async function endSession(): Promise<void> {
-  useSessionStore.setState({ status: 'signedOut', token: null, sessionId: null, account: null });
+  useSessionStore.setState({ ...useSessionStore.getInitialState(), status: 'signedOut' });
   useSnapshotStore.setState(useSnapshotStore.getInitialState());
   usePendingCommandStore.setState(usePendingCommandStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());

@@ -5,6 +5,8 @@ import { useSessionStore } from '@/store/useSessionStore';
 
 export async function sendSignInCode(email: string): Promise<void> {
   await requestSignInCode({ body: { email, language: getLanguage() } });
+  // Not a route parameter: the router decodes those twice, which alters an address with a "%".
+  useSessionStore.setState({ signInEmail: email });
 }
 
 export async function signInWithCode(email: string, code: string): Promise<void> {

@@ -13,13 +13,21 @@ interface SessionState {
   token: string | null;
   sessionId: string | null;
   account: Account | null;
+  /** The address to which a sign-in code was last sent. */
+  signInEmail: string | null;
 }
 
 const cacheSchema = z.object({ sessionId: z.string().nullable(), account: zAccount.nullable() });
 
 export const useSessionStore = create<SessionState>()(
   persist(
-    (): SessionState => ({ status: 'restoring', token: null, sessionId: null, account: null }),
+    (): SessionState => ({
+      status: 'restoring',
+      token: null,
+      sessionId: null,
+      account: null,
+      signInEmail: null,
+    }),
     createCacheOptions({
       name: 'tepore.session',
       version: 1,

@@ -1,4 +1,5 @@
 import type { HomeChangedEvent } from '@/api/generated';
+import { refreshInvites } from '@/api/inviteQueries';
 import { subscribeToLiveEvent } from '@/api/liveSocket';
 import { endSession } from '@/session/endSession';
 import {
@@ -25,6 +26,7 @@ export function subscribeStoresToLiveEvents(): () => void {
     subscribeToLiveEvent('thermostatRemoved', ({ thermostatId }) => removeThermostat(thermostatId)),
     subscribeToLiveEvent('homeChanged', handleHomeChanged),
     subscribeToLiveEvent('homeRemoved', ({ homeId, asOf }) => removeHome(homeId, asOf)),
+    subscribeToLiveEvent('invitesChanged', () => void refreshInvites()),
     subscribeToLiveEvent('sessionRevoked', () => void endSession()),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,3 +1,4 @@
+import { refreshInvites } from '@/api/inviteQueries';
 import { openLiveSocket } from '@/api/liveSocket';
 import { endSession } from '@/session/endSession';
 import { useConnectionStore } from '@/store/useConnectionStore';
@@ -26,7 +27,9 @@ export function startLiveUpdates(): () => void {
   const pollTimer = setInterval(() => {
     // Socket.IO does not reconnect after the server has closed or refused the connection.
     if (!socket.active) socket.connect();
-    if (!socket.connected || useConnectionStore.getState().refreshError) void refreshSnapshot();
+    if (socket.connected && !useConnectionStore.getState().refreshError) return;
+    void refreshSnapshot();
+    void refreshInvites();
   }, POLL_INTERVAL_MS);
   void refreshSnapshot();
 

@@ -3,8 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HomeMenu } from '@/components/HomeMenu/HomeMenu';
 import { HomePills } from '@/components/HomePills/HomePills';
 import { IconButton } from '@/components/IconButton/IconButton';
+import { InvitesButton } from '@/components/InvitesButton/InvitesButton';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SnapshotLoadError } from '@/components/SnapshotLoadError/SnapshotLoadError';
 import { TopBar } from '@/components/TopBar/TopBar';
@@ -35,6 +37,7 @@ export function HomeListScreen(): ReactElement {
         title={t('homeList.title')}
         trailing={
           <>
+            <InvitesButton />
             <IconButton
               variant="accent"
               icon={Plus}
@@ -47,6 +50,7 @@ export function HomeListScreen(): ReactElement {
       {home && (
         <View style={styles.homeBar}>
           <HomePills />
+          <HomeMenu key={home.id} home={home} />
         </View>
       )}
     </>

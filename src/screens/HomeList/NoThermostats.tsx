@@ -7,6 +7,7 @@ import type { Home } from '@/api/generated';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { InviteOffer } from '@/components/InviteOffer/InviteOffer';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useTranslation } from '@/localization/useTranslation';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
@@ -19,6 +20,7 @@ export function NoThermostats({ home }: { home: Home | undefined }): ReactElemen
   return (
     <>
       <ConnectionBanner />
+      <InviteOffer />
       <EmptyState
         icon={Thermometer}
         title={t('homeList.emptyTitle')}

@@ -28,7 +28,7 @@ export function SignInScreen(): ReactElement {
   });
   const codeRequest = useMutation({
     mutationFn: sendSignInCode,
-    onSuccess: (_, email) => router.navigate({ pathname: '/verify-code', params: { email } }),
+    onSuccess: () => router.navigate('/verify-code'),
     onError: (error) => {
       const isInvalidEmail = 'email' in toRequestError(error).details;
       setError('email', {

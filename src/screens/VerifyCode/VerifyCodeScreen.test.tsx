@@ -9,7 +9,10 @@ import { advanceTime } from '../../../dev/testing/testEnvironment';
 let api;
 
 beforeEach(async () => {
-  api = await renderApp('/verify-code?email=you@example.com', { signedIn: false });
+  api = await renderApp('/', { signedIn: false });
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'you@example.com');
+  fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing');
+  await advanceTime(0);
 });
 
 test('a complete code signs in without a button press', async () => {
@@ -31,5 +34,8 @@ test('a new code can be requested after 30 s', async () => {
   await advanceTime(1000);
   fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
   expect(await screen.findByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
-  expect(api.requests).toMatchObject([{ path: '/auth/request-code' }]);
+  expect(api.requests).toMatchObject([
+    { path: '/auth/request-code' },
+    { path: '/auth/request-code' },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,6 +18,7 @@ import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { TopBar } from '@/components/TopBar/TopBar';
 import { useTranslation } from '@/localization/useTranslation';
 import { signInWithCode } from '@/session/signIn';
+import { useSessionStore } from '@/store/useSessionStore';
 import { playErrorHaptic } from '@/utils/haptics';
 
 import { ResendButton } from './ResendButton';
@@ -26,8 +27,12 @@ import { styles } from './VerifyCodeScreen.styles';
 const formSchema = z.object({ code: signInCodeSchema });
 
 export function VerifyCodeScreen(): ReactElement {
+  const email = useSessionStore((state) => state.signInEmail);
+  return email === null ? <Redirect href="/sign-in" /> : <CodeForm email={email} />;
+}
+
+function CodeForm({ email }: { email: string }): ReactElement {
   const t = useTranslation();
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: '' },
@@ -46,8 +51,6 @@ export function VerifyCodeScreen(): ReactElement {
   function submitIfComplete(text: string): void {
     if (signInCodeSchema.safeParse(text).success) void submitForm();
   }
-
-  if (email === '') return <Redirect href="/sign-in" />;
 
   return (
     <ScreenLayout
