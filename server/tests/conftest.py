@@ -1,12 +1,12 @@
 """Fixtures on real PostgreSQL and Redis, under names that are unique to the test run."""
 
-import os
 import secrets
 
 import flask_migrate
 import pytest
 from sqlalchemy import select
 
+from dev.stack.addresses import read_addresses
 from tepore.app import create_app
 from tepore.extensions import db, limiter, mail
 from tepore.models import Home, Membership, User
@@ -21,12 +21,13 @@ pytest_plugins = ["tests.geolocation_fixtures", "tests.thermostat_fixtures"]
 @pytest.fixture(scope="session")
 def settings():
     run_name = f"tepore_test_{secrets.token_hex(4)}"
+    addresses = read_addresses()
     with create_temporary_database(run_name) as database_url:
         yield {
             "DATABASE_URL": database_url,
-            "REDIS_URL": os.environ.get("REDIS_URL", "redis://localhost"),
+            "REDIS_URL": addresses.redis_url,
             "REDIS_KEY_PREFIX": run_name,
-            "MQTT_URL": os.environ.get("MQTT_URL", "mqtt://localhost"),
+            "MQTT_URL": addresses.mqtt_url,
             "MQTT_TOPIC_PREFIX": run_name,
             "SMTP_URL": "smtp://localhost",
             "MAIL_SENDER": "Tepore <hello@example.com>",

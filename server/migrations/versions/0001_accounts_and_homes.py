@@ -54,6 +54,7 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("push_token", sa.Text(), nullable=True),
         sa.Column("push_platform", sa.String(32), nullable=True),
+        sa.Column("live_socket_id", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name="fk_sessions_user_id", ondelete="CASCADE"
         ),

@@ -1,19 +1,24 @@
 """The Socket.IO channel at `/live`. It only sends; `services.live_events` picks the recipients."""
 
+from contextlib import suppress
 from uuid import UUID
 
-from flask import Flask
+from flask import Flask, request
+from flask import session as socket_state
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import join_room
 from jwt import PyJWTError
 from socketio.exceptions import ConnectionRefusedError
+from sqlalchemy import update
+from sqlalchemy.exc import SQLAlchemyError
 
 from tepore.errors import ErrorCode
-from tepore.extensions import socketio
+from tepore.extensions import db, socketio
 from tepore.limits import MAX_BODY_BYTES
 from tepore.models import UserSession
 from tepore.services.sessions import resume_session
+from tepore.services.transaction import commit
 
 
 def register_live_channel(app: Flask) -> None:
@@ -30,13 +35,36 @@ def register_live_channel(app: Flask) -> None:
         cors_allowed_origins=app.config["SOCKETIO_ALLOWED_ORIGINS"],
     )
     socketio.on_event("connect", _accept_connection)
+    socketio.on_event("disconnect", _record_disconnection)
 
 
 def _accept_connection(auth: object = None) -> None:
-    session = _authenticate_socket(auth)
-    if session is None:
-        raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
-    join_room(str(session.id))
+    try:
+        session = _authenticate_socket(auth)
+        if session is None:
+            raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
+        socket_state["session_id"] = session.id
+        session.live_socket_id = _get_socket_id()
+        commit()
+    except SQLAlchemyError as error:
+        # Any other exception sends no answer, and the phone would wait instead of retrying.
+        raise ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from error
+    join_room(str(socket_state["session_id"]))
+
+
+def _record_disconnection(_reason: str) -> None:
+    # An exception would keep Socket.IO from releasing the socket, and a stale id is harmless.
+    with suppress(SQLAlchemyError):
+        db.session.execute(
+            update(UserSession)
+            .filter_by(id=socket_state.get("session_id"), live_socket_id=_get_socket_id())
+            .values(live_socket_id=None)
+        )
+        commit()
+
+
+def _get_socket_id() -> str:
+    return str(request.sid)  # type: ignore[attr-defined]  # Flask-SocketIO adds the attribute.
 
 
 def _authenticate_socket(auth: object) -> UserSession | None:

@@ -25,5 +25,7 @@ class UserSession(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
     push_token: Mapped[str | None] = mapped_column(unique=True)
     push_platform: Mapped[PushPlatform | None]
+    # Set while the phone is on /live. A crash can leave it stale, so it only prioritizes work.
+    live_socket_id: Mapped[str | None]
 
     user: Mapped[User] = relationship()

@@ -21,6 +21,8 @@ def create_celery(app: Flask) -> Celery:
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
     )
     for module in TASK_MODULES:
         for function, interval in module.SCHEDULE.items():

@@ -1,5 +1,11 @@
-import pytest
+from unittest.mock import Mock
 
+import pytest
+from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
+
+from tepore.extensions import db
+from tepore.models import UserSession
 from tepore.services.live_events import emit_home_changed
 from tests.support.clients import LiveClient
 
@@ -50,3 +56,21 @@ def test_unknown_message_from_a_phone_is_ignored(home, owner):
     emit_home_changed(home.id)
 
     assert len(live.list_events("homeChanged")) == 1
+
+
+def test_connection_during_a_database_outage_is_refused(owner, monkeypatch):
+    outage = OperationalError("SELECT", None, ConnectionError())
+    monkeypatch.setattr("tepore.api.live.resume_session", Mock(side_effect=outage))
+
+    assert not owner.connect_live().socket.is_connected()
+
+
+@pytest.mark.parametrize(("closed_index", "is_still_connected"), [(0, True), (1, False)])
+def test_session_counts_as_connected_until_its_latest_socket_closes(
+    owner, closed_index, is_still_connected
+):
+    live_clients = [owner.connect_live(), owner.connect_live()]
+
+    live_clients[closed_index].socket.disconnect()
+
+    assert bool(db.session.scalar(select(UserSession.live_socket_id))) == is_still_connected

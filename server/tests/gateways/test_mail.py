@@ -7,10 +7,10 @@ import pytest
 import trustme
 from aiosmtpd.controller import Controller
 
+from dev.stack.addresses import LOOPBACK_HOST, find_free_port
 from tepore.gateways.mail import MailDeliveryError, RecipientRefusedError, send_mail
 from tepore.localization.languages import Language
 
-HOST = "127.0.0.1"
 RECIPIENT = "you@example.com"
 PARAMETERS_BY_MESSAGE = {
     "sign_in_code": {"code": "123456", "minutes": "10"},
@@ -34,9 +34,8 @@ class RecordingHandler:
 
 @pytest.fixture
 def smtp_port(app, monkeypatch):
-    with socket.create_server((HOST, 0)) as listener:
-        port = listener.getsockname()[1]
-    for name, value in {"suppress": False, "server": HOST, "port": port}.items():
+    port = find_free_port()
+    for name, value in {"suppress": False, "server": LOOPBACK_HOST, "port": port}.items():
         monkeypatch.setattr(app.extensions["mail"], name, value)
     return port
 
@@ -46,7 +45,9 @@ def start_smtp_server(smtp_port):
     with ExitStack() as cleanup:
 
         def start_server(recipient_reply="250 OK", **options):
-            controller = Controller(RecordingHandler(recipient_reply), HOST, smtp_port, **options)
+            controller = Controller(
+                RecordingHandler(recipient_reply), LOOPBACK_HOST, smtp_port, **options
+            )
             controller.start()
             cleanup.callback(controller.stop)
             return controller.handler.messages
@@ -60,7 +61,7 @@ def tls_server(request, app, start_smtp_server, monkeypatch):
     monkeypatch.setattr(app.extensions["mail"], client_option, True)
     authority = trustme.CA()
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    authority.issue_cert(HOST).configure_cert(context)
+    authority.issue_cert(LOOPBACK_HOST).configure_cert(context)
     return authority, start_smtp_server(**{server_option: context})
 
 
@@ -103,7 +104,10 @@ def test_stopped_server_is_a_delivery_error(smtp_port):
 def test_silent_server_times_out(smtp_port, monkeypatch):
     monkeypatch.setattr("tepore.gateways.mail.SMTP_TIMEOUT_SECONDS", 0.05)
 
-    with socket.create_server((HOST, smtp_port)), pytest.raises(MailDeliveryError, match="timed"):
+    with (
+        socket.create_server((LOOPBACK_HOST, smtp_port)),
+        pytest.raises(MailDeliveryError, match="timed"),
+    ):
         send_code()
 
 

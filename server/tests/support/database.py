@@ -1,28 +1,24 @@
-import os
 from contextlib import contextmanager
 
-from sqlalchemy import NullPool, create_engine, event, make_url
+import psycopg
+from sqlalchemy import event
 
+from dev.stack.addresses import read_addresses
+from dev.stack.databases import create_database_if_missing, drop_database, replace_database_name
 from tepore.extensions import db
 
 
 @contextmanager
 def create_temporary_database(database_name):
     """Yield the URL of a new database on the server that DATABASE_URL names."""
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost"))
-    engine = create_engine(
-        server_url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with engine.connect() as connection:
-        connection.exec_driver_sql(
-            f"CREATE DATABASE {database_name} ENCODING 'UTF8' TEMPLATE template0"
-        )
-        connection.exec_driver_sql(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
+    database_url = replace_database_name(read_addresses().database_url, database_name)
+    create_database_if_missing(database_url)
     try:
-        yield server_url.set(database=database_name).render_as_string(hide_password=False)
+        with psycopg.connect(database_url) as connection:
+            connection.execute(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
+        yield database_url
     finally:
-        with engine.connect() as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {database_name} WITH (FORCE)")
+        drop_database(database_url)
 
 
 def delete_all_rows():
