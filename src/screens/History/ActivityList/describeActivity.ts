@@ -1,0 +1,65 @@
+import type { ActivityEntry } from '@/api/generated';
+import type { Formatters } from '@/hooks/useFormatters';
+import type { Translate } from '@/localization/types';
+import { getMemberName } from '@/utils/members';
+
+type AutomaticSource = 'dial' | 'holiday' | 'geolocation';
+
+const automaticSources: Partial<Record<ActivityEntry['kind'], AutomaticSource>> = {
+  dialTurned: 'dial',
+  holidayStarted: 'holiday',
+  holidayEnded: 'holiday',
+  geoAwayStarted: 'geolocation',
+  geoAwayEnded: 'geolocation',
+  arrival: 'geolocation',
+};
+
+export function describeSource(
+  { kind, author }: ActivityEntry,
+  accountId: string | undefined,
+  t: Translate,
+): string {
+  if (!author) return t(`history.activity.sources.${automaticSources[kind] ?? 'formerMember'}`);
+  return author.id === accountId ? t('common.you') : getMemberName(author);
+}
+
+export function describeChange(entry: ActivityEntry, format: Formatters, t: Translate): string {
+  const { kind, details, occurredAt } = entry;
+  // One type holds the details of every kind, so a value that its kind always has is optional.
+  const { minutes = 0, offsetC = 0, startAt = occurredAt, endAt = occurredAt } = details;
+  switch (kind) {
+    case 'setpoint':
+    case 'dialTurned':
+    case 'eco': {
+      const temperature = format.formatDegrees(details.setpointC ?? details.ecoSetpointC ?? 0);
+      return t(`history.activity.changes.${kind}`, { temperature });
+    }
+    case 'mode':
+      return describeModeChange(entry, format, t);
+    case 'power':
+      return t(`history.activity.changes.${details.powered ? 'poweredOn' : 'poweredOff'}`);
+    case 'extend':
+      return t('history.activity.changes.extend', { duration: format.formatDuration(minutes) });
+    case 'offset':
+      return t('history.activity.changes.offset', {
+        difference: format.formatDegreeDifference(offsetC),
+      });
+    case 'holiday':
+      return t('history.activity.changes.holiday', {
+        start: format.formatDay(startAt, 'short'),
+        end: format.formatDay(endAt, 'short'),
+      });
+    default:
+      return t(`history.activity.changes.${kind}`);
+  }
+}
+
+function describeModeChange(entry: ActivityEntry, format: Formatters, t: Translate): string {
+  const { mode = 'auto', manualReason, manualUntil, setpointC } = entry.details;
+  const change = t(`history.activity.changes.${manualReason ?? mode}`);
+  if (typeof setpointC !== 'number') return change;
+  const temperature = format.formatDegrees(setpointC);
+  if (!manualUntil) return t('history.activity.changes.withTarget', { change, temperature });
+  const end = format.formatNearbyTime(manualUntil, entry.occurredAt);
+  return t('history.activity.changes.withTargetAndEnd', { change, temperature, end });
+}

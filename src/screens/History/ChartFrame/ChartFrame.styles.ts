@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '@/styles/colors';
+import { layoutSizes } from '@/styles/layoutSizes';
+
+import { LABEL_HEIGHT, VALUE_AXIS_WIDTH } from '../chartLayout';
+
+export const CURSOR_LABEL_WIDTH = 76;
+const TIME_LABEL_WIDTH = 64;
+
+function centerOnAxisStart(width: number) {
+  return { position: 'absolute', left: VALUE_AXIS_WIDTH - width / 2, width } as const;
+}
+
+export const styles = StyleSheet.create({
+  // Time runs from left to right in every language, as it does in Arabic and Hebrew graphs.
+  frame: {
+    direction: 'ltr',
+    gap: layoutSizes.gap.xxl,
+    paddingTop: LABEL_HEIGHT + layoutSizes.gap.sm,
+    paddingBottom: LABEL_HEIGHT,
+    pointerEvents: 'none',
+  },
+  cursor: {
+    ...centerOnAxisStart(1),
+    top: LABEL_HEIGHT,
+    bottom: LABEL_HEIGHT,
+    backgroundColor: colors.outline,
+  },
+  cursorLabel: {
+    ...centerOnAxisStart(CURSOR_LABEL_WIDTH),
+    top: 0,
+    height: LABEL_HEIGHT,
+    justifyContent: 'center',
+    borderRadius: layoutSizes.radius.round,
+    backgroundColor: colors.selectedFill,
+  },
+  timeLabel: { ...centerOnAxisStart(TIME_LABEL_WIDTH), bottom: 0 },
+});

@@ -1,0 +1,100 @@
+import moment from 'moment-timezone';
+
+import type { History } from '@/api/generated';
+
+import { getAxisFraction, type ValueAxis } from '../valueAxis';
+
+const SLOT_DURATION_MS = 5 * 60_000;
+export const SLOTS_PER_HALF_HOUR = 6;
+const LABELLED_HOUR_INTERVAL = 6;
+
+export interface DaySample {
+  measuredC: number | null;
+  /** Null while the heating was off. */
+  setpointC: number | null;
+  heatingSeconds: number;
+  followsGap: boolean;
+}
+
+/** One slot for every 5 minutes of the day, undefined where nothing was reported. */
+export type DaySlots = (DaySample | undefined)[];
+
+/** `x` is in slots, and the other values are axis fractions. A null interrupts that series. */
+export type DayPoint = { x: number } & Record<
+  'measured' | 'setpoint' | 'heating' | 'offline',
+  number | null
+>;
+
+function getSlotIndex(history: History, instant: string): number {
+  return (Date.parse(instant) - Date.parse(history.startsAt)) / SLOT_DURATION_MS;
+}
+
+export function getSlotStart(history: History, slotIndex: number): number {
+  return Date.parse(history.startsAt) + slotIndex * SLOT_DURATION_MS;
+}
+
+export function listDaySlots(history: History): DaySlots {
+  const slots: DaySlots = Array.from({ length: getSlotIndex(history, history.endsAt) });
+  for (const segment of history.segments) {
+    const firstIndex = getSlotIndex(history, segment.startsAt);
+    segment.heatingSeconds.forEach((heatingSeconds, offset) => {
+      slots[firstIndex + offset] = {
+        measuredC: segment.measuredC[offset] ?? null,
+        setpointC: segment.setpointC[offset] ?? null,
+        heatingSeconds,
+        followsGap: offset === 0,
+      };
+    });
+  }
+  return slots;
+}
+
+/** Finds the labelled hours by wall clock, since DST moves them off their usual slots. */
+export function listHourMarks(history: History, timeZone: string) {
+  const halfHourCount = getSlotIndex(history, history.endsAt) / SLOTS_PER_HALF_HOUR;
+  return Array.from({ length: halfHourCount }, (_, index) => index * SLOTS_PER_HALF_HOUR)
+    .map((slotIndex) => ({
+      slotIndex,
+      time: moment.tz(getSlotStart(history, slotIndex), timeZone),
+    }))
+    .filter(({ time }) => time.minute() === 0 && time.hour() % LABELLED_HOUR_INTERVAL === 0)
+    .map(({ slotIndex, time }) => ({ slotIndex, hour: time.hour() }));
+}
+
+/** Gives each slot a point at both edges, so that setpoint and heating change in vertical steps. */
+export function buildDayPoints(slots: DaySlots, axis: ValueAxis): DayPoint[] {
+  const [firstIndex, lastIndex] = [slots.findIndex(Boolean), slots.findLastIndex(Boolean)];
+  return slots.flatMap((sample, index) => {
+    if (!sample) {
+      const isOffline = firstIndex < index && index < lastIndex;
+      return [buildGapPoint(index, isOffline), buildGapPoint(index + 1, isOffline)];
+    }
+    const previous = sample.followsGap ? undefined : slots[index - 1];
+    const next = slots[index + 1]?.followsGap ? undefined : slots[index + 1];
+    return [
+      ...(sample.followsGap ? [buildGapPoint(index, false)] : []),
+      buildEdgePoint(index, sample, previous, axis),
+      buildEdgePoint(index + 1, sample, next, axis),
+    ];
+  });
+}
+
+function buildGapPoint(x: number, isOffline: boolean): DayPoint {
+  return { x, measured: null, setpoint: null, heating: null, offline: isOffline ? 1 : null };
+}
+
+function buildEdgePoint(
+  x: number,
+  { measuredC, setpointC, heatingSeconds }: DaySample,
+  neighbor: DaySample | undefined,
+  axis: ValueAxis,
+): DayPoint {
+  const edgeC = measuredC === null ? null : (measuredC + (neighbor?.measuredC ?? measuredC)) / 2;
+  return {
+    x,
+    measured: getAxisFraction(axis, edgeC),
+    setpoint: getAxisFraction(axis, setpointC),
+    heating: heatingSeconds > 0 ? 1 : null,
+    offline: null,
+  };
+}
