@@ -1,12 +1,15 @@
 """JSONB columns that are read and written as domain values."""
 
+from datetime import time
+from functools import cache
 from typing import Any
 
 from sqlalchemy import Dialect, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
 
+from tepore.domain.program import Band, DayProgram, Program
 from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig
-from tepore.schemas.thermostat_config import dump_changes, dump_config, load_changes, load_config
+from tepore.schemas.thermostat_config import dump_changes, dump_config, load_changes
 
 
 class ConfigType(TypeDecorator[ThermostatConfig]):
@@ -17,7 +20,7 @@ class ConfigType(TypeDecorator[ThermostatConfig]):
         return None if value is None else dump_config(value)
 
     def process_result_value(self, value: Any, dialect: Dialect) -> ThermostatConfig | None:
-        return None if value is None else load_config(value)
+        return None if value is None else _read_config(value)
 
 
 class ConfigChangesType(TypeDecorator[ConfigChanges]):
@@ -29,3 +32,22 @@ class ConfigChangesType(TypeDecorator[ConfigChanges]):
 
     def process_result_value(self, value: Any, dialect: Dialect) -> ConfigChanges | None:
         return None if value is None else load_changes(value)
+
+
+def _read_config(data: dict[str, Any]) -> ThermostatConfig:
+    """Read a stored config. Validating its program again would cost 20 times all the rest."""
+    values = load_changes({key: value for key, value in data.items() if key != "program"})
+    days = tuple(map(_read_day, data["program"]["days"]))
+    values["program"] = Program(data["program"]["scenarioCount"], days)
+    return ThermostatConfig(**values)
+
+
+def _read_day(data: dict[str, Any]) -> DayProgram:
+    bands = [_read_band(band["start"], band["setpointC"]) for band in data["bands"]]
+    return DayProgram(data["weekday"], tuple(bands))
+
+
+# Bounded by the 96 start times and 61 setpoints that a band can have.
+@cache
+def _read_band(start: str, setpoint_c: float) -> Band:
+    return Band(time.fromisoformat(start), setpoint_c)

@@ -2,29 +2,48 @@
 
 from functools import partial
 
+from sqlalchemy import ColumnElement, exists
+
 from tepore.clock import get_current_time
-from tepore.models import Thermostat
+from tepore.models import Membership, Thermostat, UserSession
 from tepore.services.activity import TimedChange, record_holiday_transitions
 from tepore.services.config_sync import lock_thermostats
 from tepore.services.thermostat_state import build_thermostat_states, emit_thermostat_states
 from tepore.services.transaction import commit, run_after_commit
 
 # Small, because a command for one of a batch's thermostats waits for the batch's commit.
-TIMED_CHANGE_BATCH_SIZE = 100
+TIMED_CHANGE_BATCH_SIZE = 200
+
+HAS_CONNECTED_PHONE = exists().where(
+    Membership.home_id == Thermostat.home_id,
+    UserSession.user_id == Membership.user_id,
+    UserSession.live_socket_id.is_not(None),
+)
 
 
 def emit_timed_changes() -> None:
-    """Emit every state that is due. Runs that overlap share the work, since each skips locks."""
+    """Emit every due state that a connected phone shows, then one batch of the others.
+
+    Thousands of programs share a band start, and only an open app waits for the event. Runs that
+    overlap share the work, since each skips the rows that another has locked.
+    """
     is_due = Thermostat.next_change_at <= get_current_time()
-    while True:
-        thermostats, now = lock_thermostats(is_due, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True)
-        if not thermostats:
-            return
-        changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
-        record_holiday_transitions(changes, now)
-        states = build_thermostat_states(thermostats, now)
-        for thermostat, state in zip(thermostats, states, strict=True):
-            thermostat.next_change_at = state.changes_at
-        # No second read is needed, since a state holds nothing that this transaction writes.
-        run_after_commit(partial(emit_thermostat_states, states, {}))
-        commit()
+    while _emit_batch(is_due & HAS_CONNECTED_PHONE) == TIMED_CHANGE_BATCH_SIZE:
+        pass
+    _emit_batch(is_due)
+
+
+def _emit_batch(criterion: ColumnElement[bool]) -> int:
+    """Emit the states of a batch, schedule their next changes, and return the batch's size."""
+    thermostats, now = lock_thermostats(criterion, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True)
+    if not thermostats:
+        return 0
+    changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
+    record_holiday_transitions(changes, now)
+    states = build_thermostat_states(thermostats, now)
+    for thermostat, state in zip(thermostats, states, strict=True):
+        thermostat.next_change_at = state.changes_at
+    # No second read is needed, since a state holds nothing that this transaction writes.
+    run_after_commit(partial(emit_thermostat_states, states, {}))
+    commit()
+    return len(states)

@@ -1,7 +1,10 @@
 from datetime import datetime
 
 import pytest
+from sqlalchemy import func, select
 
+from tepore.extensions import db
+from tepore.models import Thermostat
 from tepore.services import timed_changes
 from tepore.services.timed_changes import emit_timed_changes
 from tests.support.clients import run_concurrently
@@ -49,3 +52,14 @@ def test_overlapping_scans_emit_each_thermostat_once(pair_thermostat, member, cl
 
     emitted_ids = [event["thermostat"]["id"] for event in live.list_events("thermostatChanged")]
     assert sorted(emitted_ids) == sorted(thermostat_ids)
+
+
+def test_homes_with_no_connected_phone_take_one_batch_a_scan(pair_thermostat, clock, monkeypatch):
+    monkeypatch.setattr(timed_changes, "TIMED_CHANGE_BATCH_SIZE", 2)
+    for _ in range(3):
+        pair_thermostat()
+    clock.advance(hours=5)
+
+    run_service(emit_timed_changes)
+
+    assert db.session.scalar(select(func.count()).where(Thermostat.next_change_at > clock.now)) == 2
