@@ -34,6 +34,8 @@ services:
     command: gunicorn --config gunicorn.conf.py
     # Loopback only: a reverse proxy on this host terminates TLS.
     ports: ['127.0.0.1:8000:8000']
+    healthcheck:
+      test: python -c "import urllib.request; urllib.request.urlopen('http://localhost:8000/ready')"
 
   worker:
     <<: *server
@@ -45,7 +47,10 @@ services:
 
   consumer:
     <<: *server
-    command: flask --app tepore.app consume
+    command: flask --app tepore.app consume --ready-file /tmp/ready
+    tmpfs: /tmp
+    healthcheck:
+      test: test -e /tmp/ready
 
   postgres:
     image: postgres:15

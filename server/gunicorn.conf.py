@@ -1,7 +1,10 @@
 """Gunicorn settings for the API. WEB_CONCURRENCY sets the number of workers."""
 
+from tepore.log_config import build_log_config
+
 wsgi_app = "tepore.app:create_app()"
 bind = "0.0.0.0:8000"
+logconfig_dict = build_log_config("WARNING")
 
 # Do not add preload_app: psycopg blocks the event loop if it is imported before gevent patches.
 worker_class = "gevent"

@@ -27,6 +27,7 @@ interface Mail {
 /** The real API, worker, beat and consumer, with an SMTP sink and the device simulator. */
 export class ServerStack {
   readonly apiUrl: string;
+  readonly simulatorUrl: string;
   readonly settings: Record<string, string>;
 
   private constructor(
@@ -34,6 +35,7 @@ export class ServerStack {
     private readonly description: StackDescription,
   ) {
     this.apiUrl = description.apiUrl;
+    this.simulatorUrl = description.simulatorUrl;
     this.settings = description.settings;
   }
 
@@ -70,7 +72,7 @@ export class ServerStack {
 
   /** Provisions and connects an unpaired thermostat, and waits for its first report. */
   async addDevice(controls: DeviceControls = {}) {
-    const devicesUrl = `${this.description.simulatorUrl}/devices`;
+    const devicesUrl = `${this.simulatorUrl}/devices`;
     const { serial, pairingCode } = await requestJson<{ serial: string; pairingCode: string }>(
       'POST',
       devicesUrl,

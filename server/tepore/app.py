@@ -1,5 +1,6 @@
 """The application factory, shared by the API, the worker and the command line."""
 
+import logging.config
 from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
@@ -9,9 +10,11 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from tepore.api import register_api
 from tepore.api.live import register_live_channel
+from tepore.api.request_log import register_request_log
 from tepore.cli import register_commands
 from tepore.config import load_config
 from tepore.extensions import db, jwt, limiter, mail, migrate
+from tepore.log_config import build_log_config
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -19,6 +22,8 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 def create_app(config_overrides: Mapping[str, Any] | None = None) -> Flask:
     app = Flask("tepore", static_folder=None)
     app.config.update(load_config(config_overrides or {}))
+    logging.config.dictConfig(build_log_config(app.config["LOG_LEVEL"]))
+    register_request_log(app)
 
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -22,6 +22,7 @@ DEFAULT_SETTINGS: dict[str, str | None] = {
     "MQTT_TOPIC_PREFIX": "thermostats",
     "REDIS_KEY_PREFIX": "tepore",
     "TRUSTED_PROXY_COUNT": "0",
+    "LOG_LEVEL": "INFO",
     "RATE_LIMIT_CODES_PER_ADDRESS": "5 per 15 minutes; 20 per day",
     "RATE_LIMIT_SIGN_IN_PER_CLIENT": "30 per minute; 300 per hour",
     "RATE_LIMIT_INVITES_PER_USER": "50 per day",

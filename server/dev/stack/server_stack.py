@@ -57,6 +57,10 @@ class ServerStack:
         self.simulator_url = f"http://{LOOPBACK_HOST}:{options.simulator_port}"
         self._options = options
         self._smtp_port = find_free_port()
+        self._ready_paths_by_consumer = {
+            f"consumer-{number}": state_directory / f"consumer-{number}.ready"
+            for number in range(1, options.consumer_count + 1)
+        }
         self.settings = {
             "DATABASE_URL": addresses.database_url,
             "REDIS_URL": addresses.redis_url,
@@ -79,8 +83,7 @@ class ServerStack:
         check_reachable("Mosquitto", "MQTT_URL", self.addresses.mqtt_url, default_port=1883)
         create_database_if_missing(self.addresses.database_url)
         self.run_module(read_compose_command("migrate"))
-        for process in self.processes.values():
-            process.start()
+        self._start_processes()
         wait_until(lambda: all(map(is_port_open, ports)), f"ports {ports} are open")
         requests.get(f"{self.api_url}/health", timeout=90).raise_for_status()
 
@@ -106,9 +109,18 @@ class ServerStack:
             log_path=None if self._options.logs_to_console else log_path,
         )
 
+    def _start_processes(self) -> None:
+        ready_paths = self._ready_paths_by_consumer.values()
+        for path in ready_paths:
+            path.unlink(missing_ok=True)
+        for name in self.processes.keys() - {"simulator"}:
+            self.processes[name].start()
+        # A device reports when it connects. If no consumer hears that, the next is a minute later.
+        wait_until(lambda: all(path.exists() for path in ready_paths), "the consumers subscribe")
+        self.processes["simulator"].start()
+
     def _build_commands(self) -> dict[str, list[str]]:
         options = self._options
-        consumer_numbers = range(1, options.consumer_count + 1)
         return {
             "api": [
                 *read_compose_command("api"),
@@ -118,7 +130,10 @@ class ServerStack:
             ],
             "worker": read_compose_command("worker"),
             "beat": read_compose_command("beat"),
-            **{f"consumer-{number}": read_compose_command("consumer") for number in consumer_numbers},
+            **{
+                name: [*read_compose_command("consumer"), f"--ready-file={ready_path}"]
+                for name, ready_path in self._ready_paths_by_consumer.items()
+            },
             "smtp-sink": [
                 "dev.smtp_sink",
                 f"--port={self._smtp_port}",

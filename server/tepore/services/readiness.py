@@ -1,0 +1,36 @@
+"""Checks the services without which a command cannot make its round trip."""
+
+import redis
+from flask import current_app
+from sqlalchemy.exc import OperationalError
+
+from tepore.clock import get_current_time
+from tepore.config import REDIS_TIMEOUT_SECONDS
+from tepore.gateways.mqtt_publisher import is_broker_connected
+
+
+def list_unavailable_services() -> list[str]:
+    availability = {
+        "PostgreSQL": _is_database_available(),
+        "Redis": _is_redis_available(),
+        "Mosquitto": is_broker_connected(),
+    }
+    return [name for name, is_available in availability.items() if not is_available]
+
+
+def _is_database_available() -> bool:
+    try:
+        get_current_time()
+    except OperationalError:
+        return False
+    return True
+
+
+def _is_redis_available() -> bool:
+    url = current_app.config["REDIS_URL"]
+    try:
+        with redis.Redis.from_url(url, socket_timeout=REDIS_TIMEOUT_SECONDS) as client:
+            client.ping()
+    except redis.RedisError:
+        return False
+    return True
