@@ -1,7 +1,8 @@
+import 'tsx/cjs';
+
+import { createAppConfig } from '../appConfig/createAppConfig';
+
 export default {
-  name: 'Tepore Dev',
-  slug: 'tepore-dev',
-  scheme: 'tepore-dev',
+  ...createAppConfig('development', '../assets'),
   platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'dark',
 };
