@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText/AppText';
 import { DateTimeSheet } from '@/components/DateTimeSheet/DateTimeSheet';
 import { PressableSurface } from '@/components/PressableSurface/PressableSurface';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsRightToLeft } from '@/localization/useLanguage';
 import type { DateTimeOptions, DateTimePickerProps } from '@/services/DateTimePicker';
 import { colors } from '@/styles/colors';
 import { layoutSizes } from '@/styles/layoutSizes';
@@ -12,10 +13,11 @@ import { clampDate } from '@/utils/clampDate';
 
 /** Stands in for the system's picker: wheels whose neighbouring rows are buttons. */
 export function SteppingDateTimePicker(props: DateTimePickerProps) {
+  const isRightToLeft = useIsRightToLeft();
   return (
     <DateTimeSheet {...props}>
       {(draft, setDraft) => (
-        <View style={[styles.wheels, { direction: 'ltr' }]}>
+        <View style={[styles.wheels, isRightToLeft && styles.unmirrored]}>
           <View style={styles.selection} />
           {props.mode === 'datetime' && (
             <Wheel {...props} unit="day" value={draft} onChange={setDraft} />
@@ -78,6 +80,8 @@ function Wheel({ unit, value, timeZone, minuteInterval, onChange, ...limits }: W
 
 const styles = StyleSheet.create({
   wheels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // Hours stand left of minutes in every language.
+  unmirrored: { flexDirection: 'row-reverse' },
   selection: {
     position: 'absolute',
     width: '100%',

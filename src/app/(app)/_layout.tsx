@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useAccountLanguageSync } from '@/hooks/useAccountLanguageSync';
 import { startNotifications } from '@/notifications/startNotifications';
 import { startSync } from '@/sync/startSync';
 
@@ -10,5 +11,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout() {
   useEffect(() => startSync(), []);
   useEffect(() => startNotifications(), []);
+  useAccountLanguageSync();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

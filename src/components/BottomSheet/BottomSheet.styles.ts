@@ -8,7 +8,8 @@ export const styles = StyleSheet.create({
   window: { flex: 1 },
   // A second tap on a closing sheet must not repeat its action.
   closingWindow: { pointerEvents: 'none' },
-  backdrop: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  closingArea: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: layoutSizes.radius.sheet,

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Platform, Pressable } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,6 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { ToastHost } from '@/components/ToastHost/ToastHost';
 import { WindowRoot } from '@/components/WindowRoot/WindowRoot';
 import { useTranslation } from '@/localization/useTranslation';
-import { colors } from '@/styles/colors';
 import { layoutSizes } from '@/styles/layoutSizes';
 import { motionDurations } from '@/styles/motion';
 
@@ -44,7 +43,7 @@ export function BottomSheet({ visible, onClosed, ...panelProps }: BottomSheetPro
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={motionDurations.sheet}
       animationOutTiming={motionDurations.sheet}
-      backdropColor={colors.backdrop}
+      customBackdrop={<View style={styles.backdrop} />}
       backdropTransitionOutTiming={motionDurations.sheet}
       deviceHeight={frame.height}
       deviceWidth={frame.width}
@@ -65,7 +64,7 @@ export function BottomSheet({ visible, onClosed, ...panelProps }: BottomSheetPro
               role="button"
               aria-label={t('common.close')}
               onPress={() => panelProps.onClose()}
-              style={[styles.backdrop, { minHeight: insets.top + layoutSizes.gap.xxl }]}
+              style={[styles.closingArea, { minHeight: insets.top + layoutSizes.gap.xxl }]}
             />
             <SheetPanel {...panelProps} />
           </KeyboardAvoidingView>

@@ -15,6 +15,5 @@ export const styles = StyleSheet.create({
     borderRadius: layoutSizes.radius.round,
     backgroundColor: colors.track,
   },
-  invertedTrack: { flexDirection: 'row-reverse' },
   fill: { borderRadius: layoutSizes.radius.round, backgroundColor: colors.accentOnDark },
 });

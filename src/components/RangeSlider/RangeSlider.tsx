@@ -5,6 +5,7 @@ import { AdjustableValue } from '@/components/AdjustableValue/AdjustableValue';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { useIsRightToLeft } from '@/localization/useLanguage';
 import { colors } from '@/styles/colors';
+import { getDirectionStyle } from '@/styles/getDirectionStyle';
 import { playLimitHaptic, playSelectionHaptic } from '@/utils/haptics';
 
 import { styles } from './RangeSlider.styles';
@@ -61,12 +62,11 @@ export function RangeSlider({
       stepIndex={stepIndex}
       stepCount={stepCount}
       onStep={stepValue}
-      // `inverted` does the mirroring, so the native slider must not also do its own.
-      style={[{ direction: 'ltr' }, adjustableProps.disabled && styles.disabled]}
+      style={adjustableProps.disabled && styles.disabled}
       {...adjustableProps}
     >
       <View aria-hidden style={styles.touchTarget}>
-        <View style={[styles.track, isRightToLeft && styles.invertedTrack]}>
+        <View style={styles.track}>
           <View style={{ flexGrow: fillStart }} />
           <View style={[styles.fill, { flexGrow: fillEnd - fillStart }]} />
           <View style={{ flexGrow: stepCount - fillEnd }} />
@@ -76,6 +76,8 @@ export function RangeSlider({
           maximumValue={stepCount}
           step={1}
           inverted={isRightToLeft}
+          // `inverted` does the mirroring, so the native slider must not also do its own.
+          style={getDirectionStyle('ltr')}
           disabled={adjustableProps.disabled}
           tapToSeek
           thumbSize={THUMB_SIZE}

@@ -31,7 +31,7 @@ export function createDateFormatters(settings: PhoneSettings, timeZone: string) 
   function formatLocalClock(localTime: Moment) {
     return hourCycle === 24
       ? localTime.format('HH:mm')
-      : formatLocalTime(localTime, { hour: 'numeric', minute: '2-digit', hour12: true });
+      : formatLocalTime(localTime, { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
   }
 
   function formatDate(instant: Instant, options: Intl.DateTimeFormatOptions) {
@@ -51,7 +51,7 @@ export function createDateFormatters(settings: PhoneSettings, timeZone: string) 
   function formatHour(hour: number) {
     return hourCycle === 24
       ? String(hour).padStart(2, '0')
-      : formatLocalTime(moment.utc(0).hour(hour), { hour: 'numeric', hour12: true });
+      : formatLocalTime(moment.utc(0).hour(hour), { hour: 'numeric', hourCycle: 'h12' });
   }
 
   function formatDay(instant: Instant, style: DayStyle = 'medium') {
