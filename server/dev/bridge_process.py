@@ -1,32 +1,72 @@
-"""Runs the real bridge program between a server stack and a simulated Zigbee2MQTT."""
+"""Runs the real bridge between a server stack and a simulated Zigbee2MQTT on a home broker."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
+from pathlib import Path
 
 import requests
 
+from dev.stack.addresses import LOOPBACK_HOST, find_free_port, is_port_open
 from dev.stack.child_process import ChildProcess
+from dev.stack.polling import wait_until
 from dev.stack.server_stack import ServerStack
-from dev.zigbee_simulator import ConnectedZigbee2Mqtt
+from dev.zigbee_simulator import ConnectedZigbee2Mqtt, SimulatedValve
 
 
 @dataclass(frozen=True)
 class RunningBridge:
     process: ChildProcess
+    home_broker: ChildProcess
+    zigbee: ConnectedZigbee2Mqtt
     pairing_codes: list[str]
 
 
 @contextmanager
-def run_bridge(stack: ServerStack, zigbee: ConnectedZigbee2Mqtt) -> Iterator[RunningBridge]:
-    devices = [provision_unconnected_device(stack) for _ in zigbee.valves]
+def run_bridge(
+    stack: ServerStack, valves: list[SimulatedValve], directory: Path
+) -> Iterator[RunningBridge]:
+    devices = [provision_unconnected_device(stack) for _ in valves]
+    port = find_free_port()
+    home_broker = _create_home_broker(port, directory)
+    config_path = directory / "bridge.toml"
+    process = stack.create_process("bridge", ["tepore.device.zigbee", "run", str(config_path)])
+    with ExitStack() as cleanup:
+        home_broker.start()
+        cleanup.callback(home_broker.kill)
+        wait_until(lambda: is_port_open(port), "the home broker accepts connections")
+        zigbee = ConnectedZigbee2Mqtt(valves, f"mqtt://{LOOPBACK_HOST}:{port}")
+        cleanup.callback(zigbee.close)
+        config_path.write_text(_format_config(stack, zigbee, devices))
+        process.start()
+        cleanup.callback(process.kill)
+        pairing_codes = [device["pairingCode"] for device in devices]
+        yield RunningBridge(process, home_broker, zigbee, pairing_codes)
+
+
+def provision_unconnected_device(stack: ServerStack) -> dict[str, str]:
+    response = requests.post(f"{stack.simulator_url}/devices", json={"online": False}, timeout=30)
+    response.raise_for_status()
+    return dict(response.json())
+
+
+def _create_home_broker(port: int, directory: Path) -> ChildProcess:
+    (directory / "home-broker.conf").write_text(
+        f"listener {port} {LOOPBACK_HOST}\nallow_anonymous true\nset_tcp_nodelay true\n"
+    )
+    command = ["mosquitto", "-c", "home-broker.conf"]
+    return ChildProcess(command, directory, log_path=directory / "home-broker.log")
+
+
+def _format_config(
+    stack: ServerStack, zigbee: ConnectedZigbee2Mqtt, devices: list[dict[str, str]]
+) -> str:
     lines = [
         "[server]",
         f'url = "{stack.addresses.mqtt_url}"',
         f'topic_prefix = "{stack.settings["MQTT_TOPIC_PREFIX"]}"',
         "[zigbee2mqtt]",
         f'url = "{zigbee.mqtt_url}"',
-        f'base_topic = "{zigbee.base_topic}"',
     ]
     for valve, device in zip(zigbee.valves, devices, strict=True):
         lines += [
@@ -34,18 +74,4 @@ def run_bridge(stack: ServerStack, zigbee: ConnectedZigbee2Mqtt) -> Iterator[Run
             f'ieee_address = "{valve.ieee_address}"',
             f'serial = "{device["serial"]}"',
         ]
-    config_path = stack.state_directory / "bridge.toml"
-    config_path.write_text("\n".join(lines))
-    process = stack.create_process("bridge", ["tepore.device.zigbee", "run", str(config_path)])
-    process.start()
-    try:
-        yield RunningBridge(process, [device["pairingCode"] for device in devices])
-    finally:
-        process.kill()
-
-
-def provision_unconnected_device(stack: ServerStack) -> dict[str, str]:
-    """Have the simulator provision a device that it never connects."""
-    response = requests.post(f"{stack.simulator_url}/devices", json={"online": False}, timeout=30)
-    response.raise_for_status()
-    return dict(response.json())
+    return "\n".join(lines)

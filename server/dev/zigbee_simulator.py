@@ -9,6 +9,7 @@ from typing import Any
 from paho.mqtt.client import MQTTMessage
 
 from tepore.device.broker_address import create_mqtt_client, parse_mqtt_url
+from tepore.device.zigbee.device_list import DEFAULT_BASE_TOPIC
 
 SETPOINT_PROPERTY = "current_heating_setpoint"
 
@@ -76,7 +77,8 @@ class SimulatedZigbee2Mqtt:
 
     def report_state(self, valve: SimulatedValve, **changes: Any) -> None:
         valve.state |= changes
-        self.publish_json(valve.friendly_name, valve.state)
+        # Retained, as with the device option `retain: true`.
+        self.publish_json(valve.friendly_name, valve.state, retain=True)
 
     def turn_valve(self, valve: SimulatedValve, setpoint_c: float) -> None:
         self.report_state(valve, **{SETPOINT_PROPERTY: setpoint_c})
@@ -105,10 +107,9 @@ class SimulatedZigbee2Mqtt:
 
 
 class ConnectedZigbee2Mqtt(SimulatedZigbee2Mqtt):
-    def __init__(self, valves: list[SimulatedValve], mqtt_url: str, base_topic: str) -> None:
+    def __init__(self, valves: list[SimulatedValve], mqtt_url: str) -> None:
         super().__init__(valves, self._publish_to_broker)
         self.mqtt_url = mqtt_url
-        self.base_topic = base_topic
         self.write_received = threading.Event()
         address = parse_mqtt_url(mqtt_url)
         self._client = create_mqtt_client(address)
@@ -118,18 +119,19 @@ class ConnectedZigbee2Mqtt(SimulatedZigbee2Mqtt):
         self._client.loop_start()
 
     def close(self) -> None:
-        self._client.publish(f"{self.base_topic}/bridge/devices", b"", retain=True)
         self._client.disconnect()
         self._client.loop_stop()
 
     def _publish_to_broker(self, topic: str, payload: bytes, retain: bool) -> None:
-        self._client.publish(f"{self.base_topic}/{topic}", payload, retain=retain)
+        self._client.publish(f"{DEFAULT_BASE_TOPIC}/{topic}", payload, retain=retain)
 
     def _handle_connect(self, *_arguments: Any) -> None:
         self.publish_json("bridge/state", {"state": "online"})
-        self._client.subscribe(f"{self.base_topic}/+/request/set")
+        self._client.subscribe(f"{DEFAULT_BASE_TOPIC}/+/request/set")
         self.publish_device_list()
+        for valve in self.valves:
+            self.report_state(valve)
 
     def _handle_message(self, _client: Any, _userdata: Any, message: MQTTMessage) -> None:
         self.write_received.set()
-        self.handle_request(message.topic.removeprefix(f"{self.base_topic}/"), message.payload)
+        self.handle_request(message.topic.removeprefix(f"{DEFAULT_BASE_TOPIC}/"), message.payload)

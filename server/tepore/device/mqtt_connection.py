@@ -1,6 +1,7 @@
 import logging
 import sys
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from typing import Any
 
 from paho.mqtt.client import Client, MQTTMessage
@@ -26,17 +27,16 @@ class MqttConnection:
     ) -> None:
         self._address = address
         self._topic_filter = topic_filter
+        self._on_message = on_message
         self._on_connection_change = on_connection_change
-        self._label = f"{address.host}:{address.port} ({topic_filter})"
+        # The leading levels are not logged, because a shared subscription's name is a secret.
+        self._label = f"{address.host}:{address.port} ({'/'.join(topic_filter.split('/')[-2:])})"
         self._client = create_mqtt_client(address)
         self._client.reconnect_delay_set(max_delay=max_reconnect_delay_seconds)
-        # An exception in a callback would otherwise end the network thread.
-        self._client.suppress_exceptions = True
-        self._client.enable_logger(logger)
         self._client.on_connect = self._handle_connect
         self._client.on_connect_fail = self._handle_connect_failure
         self._client.on_disconnect = self._handle_disconnect
-        self._client.on_message = lambda _client, _userdata, message: on_message(message)
+        self._client.on_message = self._handle_message
 
     def connect(self) -> None:
         self._client.connect_async(self._address.host, self._address.port, KEEPALIVE_SECONDS)
@@ -62,7 +62,8 @@ class MqttConnection:
             return
         logger.info("Connected to %s.", self._label)
         client.subscribe(self._topic_filter, qos=1)
-        self._on_connection_change(True)
+        with self._log_exceptions():
+            self._on_connection_change(True)
 
     def _handle_connect_failure(self, *_arguments: Any) -> None:
         # paho calls this from the except block of the failed attempt.
@@ -70,4 +71,17 @@ class MqttConnection:
 
     def _handle_disconnect(self, *_arguments: Any) -> None:
         logger.info("Disconnected from %s.", self._label)
-        self._on_connection_change(False)
+        with self._log_exceptions():
+            self._on_connection_change(False)
+
+    def _handle_message(self, _client: Client, _userdata: Any, message: MQTTMessage) -> None:
+        with self._log_exceptions():
+            self._on_message(message)
+
+    @contextmanager
+    def _log_exceptions(self) -> Iterator[None]:
+        """An exception that reaches paho ends the network thread."""
+        try:
+            yield
+        except Exception:
+            logger.exception("A callback of %s failed.", self._label)

@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from functools import lru_cache
 from itertools import pairwise
 
 from tepore.domain.local_time import get_day_end, get_local_date, resolve_local_time
@@ -52,16 +53,21 @@ DEFAULT_PROGRAM = Program(
 )
 
 
-def list_day_periods(program: Program, time_zone: str, day: date) -> list[BandPeriod]:
+def list_day_periods(program: Program, time_zone: str, day: date) -> tuple[BandPeriod, ...]:
     """List the periods of a local date, without the bands that a clock jump skips whole."""
-    bands = program.days[day.weekday()].bands
+    return _resolve_bands(program.days[day.weekday()].bands, time_zone, day)
+
+
+# One thermostat status reads the same day about ten times.
+@lru_cache(maxsize=256)
+def _resolve_bands(bands: tuple[Band, ...], time_zone: str, day: date) -> tuple[BandPeriod, ...]:
     starts = [resolve_local_time(day, band.start, time_zone) for band in bands]
     intervals = pairwise([*starts, get_day_end(day, time_zone)])
     periods: list[BandPeriod] = []
     for band, (starts_at, ends_at) in zip(bands, intervals, strict=True):
         if starts_at < ends_at:
             periods.append(BandPeriod(len(periods), band.setpoint_c, starts_at, ends_at))
-    return periods
+    return tuple(periods)
 
 
 def iterate_periods(

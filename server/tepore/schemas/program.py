@@ -1,5 +1,6 @@
 import re
 from datetime import time
+from functools import cache
 from itertools import pairwise
 from typing import Any
 
@@ -46,9 +47,21 @@ class BandSchema(ExtensibleSchema):
         return Band(**data)
 
 
+@cache
+def _dump_band(band: Band) -> dict[str, Any]:
+    return dict(BandSchema().dump(band))
+
+
+class CachedBand(fields.Nested):
+    """Every thermostat state holds up to 42 bands, out of only 96 × 61 that can exist."""
+
+    def _serialize(self, nested_obj: Any, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        return _dump_band(nested_obj).copy()
+
+
 class DayProgramSchema(ExtensibleSchema):
     weekday = StrictInteger(required=True, validate=validate.Range(WEEKDAYS[0], WEEKDAYS[-1]))
-    bands = BoundedList(fields.Nested(BandSchema), max(SCENARIO_COUNTS), required=True)
+    bands = BoundedList(CachedBand(BandSchema), max(SCENARIO_COUNTS), required=True)
 
     @validates_schema
     def validate_starts(self, data: dict[str, Any], **kwargs: Any) -> None:

@@ -1,13 +1,11 @@
 """The JSON form of a config, in the database and on the wire."""
 
-import json
-from functools import lru_cache
 from typing import Any
 
 from marshmallow import fields, post_load
 
 from tepore.domain.holiday import Holiday
-from tepore.domain.program import BandPeriod, Program
+from tepore.domain.program import BandPeriod
 from tepore.domain.thermostat_config import (
     BandExtension,
     ConfigChanges,
@@ -27,24 +25,6 @@ from tepore.schemas.fields import (
 )
 from tepore.schemas.holiday import HolidayFieldsSchema
 from tepore.schemas.program import ProgramSchema
-
-_program_schema = ProgramSchema()
-
-
-@lru_cache(maxsize=4096)
-def _load_program(program_json: str) -> Program:
-    program: Program = _program_schema.loads(program_json)
-    return program
-
-
-class CachedProgram(fields.Nested):
-    """Validates each distinct program once: it is most of the cost of loading a config."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(ProgramSchema, **kwargs)
-
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Program:
-        return _load_program(json.dumps(value))
 
 
 class BandPeriodSchema(ExtensibleSchema):
@@ -90,7 +70,7 @@ class ConfigFieldsSchema(ExtensibleSchema):
     geo_away_since = Instant(required=True, allow_none=True)
     offset_c = Offset(required=True)
     eco_setpoint_c = EcoSetpoint(required=True)
-    program = CachedProgram(required=True)
+    program = fields.Nested(ProgramSchema, required=True)
 
 
 class ThermostatConfigSchema(ConfigFieldsSchema):

@@ -36,6 +36,8 @@ class ZigbeeNetwork:
         self._names: dict[ValveAddress, str] = {}
         self._valves_by_name: dict[str, list[Valve]] = {}
         self._offline_topics: set[str] = set()
+        # Retained messages arrive in no fixed order, so a state can precede the device list.
+        self._states_awaiting_list: dict[str, bytes | bytearray] = {}
         self._is_connected = False
         self._started_at: datetime | None = None
 
@@ -50,15 +52,15 @@ class ZigbeeNetwork:
     ) -> None:
         try:
             if topic == DEVICE_LIST_TOPIC:
-                self._handle_device_list(payload)
+                self._handle_device_list(payload, now)
             elif topic in self._valves_by_name:
                 self._handle_state(topic, _parse_object(payload), now)
             elif topic.removesuffix(RESPONSE_SUFFIX) in self._valves_by_name:
                 self._handle_response(topic.removesuffix(RESPONSE_SUFFIX), _parse_object(payload))
             elif topic == BRIDGE_STATE_TOPIC or topic.endswith(AVAILABILITY_SUFFIX):
-                if topic == BRIDGE_STATE_TOPIC and not is_retained:
-                    self._started_at = now
-                self._handle_availability(topic, payload)
+                self._handle_availability(topic, payload, now, is_retained)
+            elif is_retained and not topic.startswith("bridge/"):
+                self._states_awaiting_list[topic] = payload
         except ValidationError as error:
             logger.warning("Ignored a malformed message on %s: %s", topic, error)
 
@@ -67,7 +69,7 @@ class ZigbeeNetwork:
             self._started_at = None
             self._update_reachability()
 
-    def _handle_device_list(self, payload: bytes | bytearray) -> None:
+    def _handle_device_list(self, payload: bytes | bytearray, now: datetime) -> None:
         devices = {device.address: device for device in parse_device_list(payload)}
         self._names = {}
         self._valves_by_name = defaultdict(list)
@@ -79,6 +81,8 @@ class ZigbeeNetwork:
             valve = driver.attach_valve(device.capabilities)
             self._valves_by_name[device.friendly_name].append(valve)
         self._update_reachability()
+        while self._states_awaiting_list:
+            self.handle_message(*self._states_awaiting_list.popitem(), now)
 
     def _handle_state(self, name: str, state: dict[str, Any], now: datetime) -> None:
         for valve in self._valves_by_name[name]:
@@ -91,12 +95,16 @@ class ZigbeeNetwork:
         for valve in self._valves_by_name[name]:
             valve.confirm_write(response.get("transaction"))
 
-    def _handle_availability(self, topic: str, payload: bytes | bytearray) -> None:
-        # An empty payload clears the retained state of a renamed or removed device.
-        if payload and _parse_object(payload).get("state") == "offline":
+    def _handle_availability(
+        self, topic: str, payload: bytes | bytearray, now: datetime, is_retained: bool
+    ) -> None:
+        state = _parse_object(payload).get("state")
+        if state == "offline":
             self._offline_topics.add(topic)
-        else:
+        if state == "online" or not payload:
             self._offline_topics.discard(topic)
+        if state == "online" and topic == BRIDGE_STATE_TOPIC and not is_retained:
+            self._started_at = now
         self._update_reachability()
 
     def _update_reachability(self) -> None:
@@ -112,7 +120,8 @@ class ZigbeeNetwork:
 
 
 def _parse_object(payload: bytes | bytearray) -> dict[str, Any]:
-    value = parse_json(payload)
+    # An empty payload clears the retained message of a renamed or removed device.
+    value = parse_json(payload or b"{}")
     if not isinstance(value, dict):
         raise ValidationError("The payload is not a JSON object.")
     return value

@@ -16,6 +16,7 @@ class TurnDetector:
         self._previous: PropertyValues = {}
         self._recent_values: set[tuple[str, float | str]] = set()
         self._expects_side_effects = False
+        self._may_have_missed_reports = False
         self._first_report_at: datetime | None = None
 
     def record_writes(
@@ -25,12 +26,17 @@ class TurnDetector:
         self._recent_values |= {*reported.items(), *writes.items()}
         # After a mode change, or with the old setpoint unknown, any value may come back.
         setpoint_property = self._capabilities.setpoint_property
-        if writes.keys() != {setpoint_property} or setpoint_property not in reported:
+        is_setpoint_known = setpoint_property in reported and not self._may_have_missed_reports
+        if writes.keys() != {setpoint_property} or not is_setpoint_known:
             self._expects_side_effects = True
         self._first_report_at = None
 
     def record_confirmed_report(self, now: datetime) -> None:
         self._first_report_at = self._first_report_at or now
+        self._may_have_missed_reports = False
+
+    def record_outage(self) -> None:
+        self._may_have_missed_reports = True
 
     def reset_baseline(self, reported: PropertyValues) -> None:
         self._previous = dict(reported)
@@ -46,8 +52,9 @@ class TurnDetector:
         if self._expects_side_effects or not changed_properties:
             return None
         setpoint_c = self._interpret_change(reported, target, changed_properties)
-        if setpoint_c is not None and self._first_report_at is not None:
-            # The valve is awake and has nothing queued, so a turn back must count too.
+        had_followed = self._first_report_at is not None and target.items() <= previous.items()
+        if setpoint_c is not None and had_followed:
+            # No write is still on its way, so a turn back must count too.
             self._recent_values.clear()
         return setpoint_c
 

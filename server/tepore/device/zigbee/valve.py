@@ -31,6 +31,7 @@ class Valve:
     def resume_contact(self) -> None:
         """Call when the valve becomes reachable: it may otherwise stay silent for an hour."""
         self._writes.skip_retry_delay()
+        self._turns.record_outage()
         if self.capabilities.gettable_properties:
             self._publish_request("get", dict.fromkeys(self.capabilities.gettable_properties, ""))
 
@@ -61,7 +62,7 @@ class Valve:
     def handle_state(self, state: dict[str, Any], now: datetime, is_replay: bool = False) -> None:
         """With is_replay, state may come from a cache that is older than what is known."""
         self._read_measurements(state)
-        if not self._writes.has_unconfirmed_writes():
+        if not is_replay and not self._writes.has_unconfirmed_writes():
             self._turns.record_confirmed_report(now)
         reported = self._writes.reported | self._read_controls(state)
         if is_replay or not self._writes.reported:

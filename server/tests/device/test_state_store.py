@@ -1,0 +1,33 @@
+from unittest.mock import patch
+
+import pytest
+
+from tepore.device.state_store import DeviceState, FileStateStore
+from tepore.domain.commands import DialTurn
+from tests.support.configs import build_config, parse_time
+
+STATE = DeviceState(7, build_config(), DialTurn(21, parse_time("12:00")))
+
+
+@pytest.fixture
+def path(tmp_path):
+    path = tmp_path / "state.json"
+    FileStateStore(path).save_state(STATE)
+    return path
+
+
+def test_saved_state_is_loaded_by_a_new_store(path):
+    assert FileStateStore(path).load_state() == STATE
+
+
+def test_interrupted_write_keeps_the_previous_state(path):
+    with patch("os.fsync", side_effect=OSError("I/O error")), pytest.raises(OSError, match="I/O"):
+        FileStateStore(path).save_state(DeviceState(8, build_config(), None))
+
+    assert FileStateStore(path).load_state() == STATE
+
+
+def test_corrupt_file_reads_as_no_state(path):
+    path.write_bytes(path.read_bytes()[:100])
+
+    assert FileStateStore(path).load_state() is None

@@ -1,0 +1,63 @@
+import json
+
+import pytest
+from marshmallow import ValidationError
+
+from tepore.domain.commands import decide_changes
+from tepore.domain.requests import ExtendRequest
+from tepore.schemas.device_messages import TELEMETRY_CODEC, build_topic, parse_topic
+from tepore.schemas.thermostat_config import dump_changes, load_changes
+from tests.support.configs import build_config, parse_time
+
+MINIMAL_TELEMETRY = {
+    "configVersion": 0,
+    "measuredRawC": None,
+    "heatingActive": None,
+    "firmwareVersion": "1.0",
+}
+
+
+def decode_telemetry(**fields):
+    return TELEMETRY_CODEC.decode_message(json.dumps(MINIMAL_TELEMETRY | fields).encode())
+
+
+def test_key_from_newer_firmware_is_ignored():
+    assert decode_telemetry(humidity=40) == decode_telemetry()
+
+
+@pytest.mark.parametrize(
+    ("key", "value"),
+    [
+        ("configVersion", -1),
+        ("configVersion", 2**53),
+        ("measuredRawC", float("inf")),
+        ("measuredRawC", 85.1),
+        ("firmwareVersion", "1.0\0"),
+        ("fault", "unknown"),
+        ("dialTurn", {"setpointC": 21}),
+        ("setpointRange", {"minC": 30, "maxC": 7, "stepC": 1}),
+        ("setpointRange", {"minC": 7.5, "maxC": 30, "stepC": 1}),
+        ("setpointRange", {"minC": 7, "maxC": 30, "stepC": 0}),
+    ],
+)
+def test_implausible_telemetry_is_rejected(key, value):
+    with pytest.raises(ValidationError, match=key):
+        decode_telemetry(**{key: value})
+
+
+@pytest.mark.parametrize(
+    "payload", [b"", b"\xff", b"null", b"[]", pytest.param(b"[" * 10_000, id="deep")]
+)
+def test_malformed_payload_raises_a_validation_error(payload):
+    with pytest.raises(ValidationError):
+        TELEMETRY_CODEC.decode_message(payload)
+
+
+def test_topic_prefix_can_have_several_levels():
+    assert parse_topic(build_topic("eu/thermostats", "TP-1", "ack")) == ("TP-1", "ack")
+
+
+def test_changes_survive_serialization():
+    changes = decide_changes(build_config(), ExtendRequest(60), parse_time("12:00"))
+
+    assert load_changes(dump_changes(changes)) == changes
