@@ -1,5 +1,13 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/TestUser';
+
+async function fillPairingForm(page: Page, pairingCode: string) {
+  await page.getByRole('button', { name: 'Add your first thermostat' }).click();
+  await page.getByRole('textbox', { name: 'Pairing code' }).fill(pairingCode);
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Living');
+}
 
 test('acceptance 1: a new account sees "Add your first thermostat"', async ({ openPhone }) => {
   const page = await openPhone({ email: createEmail() });
@@ -13,9 +21,7 @@ test('acceptance 2: a paired thermostat shows its live temperature within 10 s',
   const device = await stack.addDevice({ rawTemperatureC: 19.4, holdTemperature: true });
   const page = await openPhone({ email: createEmail() });
 
-  await page.getByRole('button', { name: 'Add your first thermostat' }).click();
-  await page.getByRole('textbox', { name: 'Pairing code' }).fill(device.pairingCode.toLowerCase());
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Living');
+  await fillPairingForm(page, device.pairingCode.toLowerCase());
   await page.getByRole('button', { name: 'Pair thermostat' }).click();
 
   const card = page.getByRole('button', { name: /^Living,/ });
@@ -31,9 +37,7 @@ test('a scan after an unknown code pairs the thermostat, with one home created',
 }) => {
   const device = await stack.addDevice();
   const page = await openPhone(user);
-  await page.getByRole('button', { name: 'Add your first thermostat' }).click();
-  await page.getByRole('textbox', { name: 'Pairing code' }).fill('0000-0000-0000');
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Living');
+  await fillPairingForm(page, '0000-0000-0000');
   await page.getByRole('button', { name: 'Pair thermostat' }).click();
   await expect(page.getByText('No thermostat has this code')).toBeVisible();
 
@@ -46,4 +50,16 @@ test('a scan after an unknown code pairs the thermostat, with one home created',
   expect(await user.callApi('GET', '/homes')).toMatchObject({
     homes: [{ name: 'My home', timeZone: 'Europe/Rome' }],
   });
+});
+
+test('the pill of a new home is scrolled into view', async ({ stack, user, openPhone }) => {
+  for (const name of ['City flat', 'Lake house', 'Mountain cabin']) await user.createHome({ name });
+  const device = await stack.addDevice();
+  const page = await openPhone(user);
+  await fillPairingForm(page, device.pairingCode);
+  await page.getByRole('radio', { name: 'New home' }).click();
+  await page.getByRole('button', { name: 'Pair thermostat' }).click();
+
+  await expect(page.getByRole('button', { name: /^Living,/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'My home' })).toBeInViewport({ ratio: 0.9 });
 });

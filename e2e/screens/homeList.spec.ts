@@ -1,16 +1,7 @@
+import { buildHoliday } from '../support/buildHoliday';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-
-const DAY_MS = 86_400_000;
-
-function buildHoliday(startDayOffset: number) {
-  return {
-    startAt: new Date(Date.now() + startDayOffset * DAY_MS).toISOString(),
-    endAt: new Date(Date.now() + 9 * DAY_MS).toISOString(),
-    action: 'antifreeze',
-    antifreezeC: 7,
-  };
-}
+import { simulateDeviceFault } from '../support/simulateDeviceFault';
 
 test('home list @main', async ({ stack, user, openPhone, t }) => {
   const home = await user.createHome();
@@ -42,13 +33,7 @@ test('home list with long names and unusual states @main', async ({ stack, user,
   await user.runCommand(planned.thermostat, 'mode', { mode: 'permManual', setpointC: 22 });
   await user.runCommand(planned.thermostat, 'holiday', buildHoliday(2));
   const { device } = await user.pairThermostat(home, 'Bathroom');
-  await stack.takeDeviceOffline(device);
-  await stack.runSql(
-    `UPDATE device_telemetry
-     SET last_seen = now(), measured_raw_c = NULL, heating_active = NULL, fault = 'unreachable'
-     FROM devices WHERE id = device_id AND serial = $1`,
-    [device.serial],
-  );
+  await simulateDeviceFault(stack, device);
   const cellar = await user.pairThermostat(home, 'Cellar', { rawTemperatureC: 9.8 });
   await user.runCommand(cellar.thermostat, 'power', { powered: false });
 

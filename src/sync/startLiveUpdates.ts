@@ -3,12 +3,22 @@ import { openLiveSocket } from '@/api/liveSocket';
 import { endSession } from '@/session/endSession';
 import { useConnectionStore } from '@/store/useConnectionStore';
 import { useSessionStore } from '@/store/useSessionStore';
+import { getServerTime, useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { subscribeStoresToLiveEvents } from './liveEventHandlers';
 import { refreshAllData } from './refreshAllData';
 import { refreshSnapshot } from './refreshSnapshot';
 
 const POLL_INTERVAL_MS = 10_000;
+const MAX_SNAPSHOT_AGE_MS = 60_000;
+
+/** A connected socket can still miss events: the server drops them while Redis is down. */
+function isRefreshDue(): boolean {
+  const { isSocketConnected, refreshError } = useConnectionStore.getState();
+  const { asOf } = useSnapshotStore.getState();
+  if (!isSocketConnected || refreshError !== null || asOf === null) return true;
+  return getServerTime() - Date.parse(asOf) >= MAX_SNAPSHOT_AGE_MS;
+}
 
 /** Opens the socket, and polls while it is down. Returns a function that stops both. */
 export function startLiveUpdates(): () => void {
@@ -27,7 +37,7 @@ export function startLiveUpdates(): () => void {
   const pollTimer = setInterval(() => {
     // Socket.IO does not reconnect after the server has closed or refused the connection.
     if (!socket.active) socket.connect();
-    if (socket.connected && !useConnectionStore.getState().refreshError) return;
+    if (!isRefreshDue()) return;
     void refreshSnapshot();
     void refreshInvites();
   }, POLL_INTERVAL_MS);

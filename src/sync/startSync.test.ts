@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
@@ -13,11 +14,22 @@ function useMeasuredTemperature() {
   return useSnapshotStore(({ thermostats }) => thermostats[0]?.measuredC);
 }
 
-test('no request is made while the socket is connected', async () => {
-  const { api } = await renderWithSync(useMeasuredTemperature);
-  const requestCount = api.requests.length;
-  await advanceTime(60_000);
-  expect(api.requests).toHaveLength(requestCount);
+test('a lost event is repaired after 60 s while the socket is connected', async () => {
+  const { api, result } = await renderWithSync(useMeasuredTemperature);
+  api.thermostats[0].measuredC = 21;
+  await advanceTime(59_999);
+  expect(result.current).toBe(19.4);
+  await advanceTime(1);
+  expect(result.current).toBe(21);
+});
+
+test('a start in the background fetches nothing until the foreground', async () => {
+  AppState.currentState = 'background';
+  const { result } = await renderWithSync(useMeasuredTemperature);
+  AppState.currentState = 'active';
+  expect(result.current).toBeUndefined();
+  await setAppState('active');
+  expect(result.current).toBe(19.4);
 });
 
 test('the snapshot is polled every 10 s while the socket is down', async () => {

@@ -8,7 +8,8 @@ import { watchReachability } from './watchReachability';
 /** Keeps the stores current while the app is in the foreground. Returns a stop function. */
 export function startSync(): () => void {
   const stopWatchingReachability = watchReachability();
-  let stopLiveUpdates: (() => void) | null = startLiveUpdates();
+  // iOS mounts the app in the background to deliver a geofence event.
+  let stopLiveUpdates = AppState.currentState === 'background' ? null : startLiveUpdates();
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {

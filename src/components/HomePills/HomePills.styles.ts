@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { layoutSizes } from '@/styles/layoutSizes';
 
 export const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
+  list: { flexGrow: 0 },
   pills: { gap: layoutSizes.gap.sm },
 });

@@ -32,7 +32,8 @@ export const errors = {
     owned_home_undecided: 'Choose what happens to each home that you own.',
 
     code_unknown: 'No thermostat has this code. Check the label and try again.',
-    already_claimed: 'This thermostat is already paired. Its owner must unpair it first.',
+    already_claimed:
+      'This thermostat is already paired. If it is not in one of your homes, its owner must unpair it first.',
     device_offline: 'This thermostat is offline. Check its power and Wi-Fi, then try again.',
     thermostat_offline: 'Thermostat offline. Check its power and Wi-Fi.',
     command_id_conflict: 'This change could not be sent. Make it again.',

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -13,6 +12,7 @@ import { toRequestError } from '@/api/RequestError';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { AppText } from '@/components/AppText/AppText';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { EMAIL_FIELD_PROPS } from '@/components/FormTextField/emailFieldProps';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { useTranslation } from '@/localization/useTranslation';
@@ -50,12 +50,8 @@ export function SignInScreen(): ReactElement {
             label={t('signIn.emailLabel')}
             hideLabel
             placeholder={t('signIn.emailLabel')}
-            icon={Mail}
-            inputMode="email"
             autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="send"
+            {...EMAIL_FIELD_PROPS}
             onSubmitEditing={() => submitForm()}
           />
           <ActionButton

@@ -2,12 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { AppText } from '@/components/AppText/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useTranslation } from '@/localization/useTranslation';
 import { sendSignInCode } from '@/session/signIn';
 import { showToast } from '@/store/useToastStore';
 import { showErrorToast } from '@/utils/showErrorToast';
+
+import { styles } from './VerifyCodeScreen.styles';
 
 /** A new code voids the previous one, so the previous e-mail gets time to arrive. */
 const RESEND_DELAY_SECONDS = 30;
@@ -33,15 +36,18 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
   });
   const secondsLeft = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
 
+  if (secondsLeft > 0) {
+    return (
+      <AppText variant="secondary" color="textMuted" align="center" style={styles.countdown}>
+        {t('signIn.resendCountdown', { seconds: format.formatNumber(secondsLeft) })}
+      </AppText>
+    );
+  }
+
   return (
     <ActionButton
       variant="text"
-      label={
-        secondsLeft > 0
-          ? t('signIn.resendCountdown', { seconds: format.formatNumber(secondsLeft) })
-          : t('signIn.resend')
-      }
-      disabled={secondsLeft > 0}
+      label={t('signIn.resend')}
       loading={codeRequest.isPending}
       onPress={() => codeRequest.mutate(email)}
     />
