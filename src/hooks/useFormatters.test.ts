@@ -54,7 +54,8 @@ describe('times', () => {
 
   test.each([
     ['2027-01-11T22:45:00Z', '23:45'],
-    ['2027-01-11T23:00:00Z', 'Tue 00:00'],
+    ['2027-01-11T23:00:00Z', '00:00'],
+    ['2027-01-11T23:15:00Z', 'Tue 00:15'],
     ['2027-01-18T17:00:00Z', '18 Jan, 18:00'],
   ])('seen from Monday noon, %s reads %s', (instant, expected) => {
     expect(createFormatters().formatNearbyTime(instant, NOW)).toBe(expected);

@@ -7,7 +7,7 @@ export const fontFamilies = {
   bold: 'DMSans_700Bold',
 } as const;
 
-const { regular, medium, bold } = fontFamilies;
+const { regular, medium } = fontFamilies;
 
 export const textStyles = {
   hero: { fontFamily: medium, fontSize: 64, lineHeight: 72, letterSpacing: -2 },

@@ -69,7 +69,9 @@ export function createDateFormatters(settings: PhoneSettings, timeZone: string) 
   function formatNearbyTime(instant: Instant, now: Instant) {
     const today = moment.tz(now, timeZone).startOf('day');
     const dayDistance = Math.abs(moment.tz(instant, timeZone).startOf('day').diff(today, 'days'));
-    if (dayDistance === 0) return formatClockTime(instant);
+    // On a Saturday, "Sun 00:00" would read as Sunday night.
+    const isComingMidnight = today.clone().add(1, 'day').isSame(instant);
+    if (dayDistance === 0 || isComingMidnight) return formatClockTime(instant);
     if (dayDistance >= DAYS_PER_WEEK) return formatDateTime(instant, 'short');
     return `${formatDate(instant, { weekday: 'short' })} ${formatClockTime(instant)}`;
   }
