@@ -29,6 +29,9 @@ interface ListRowProps extends DisabledProps {
   accessibilityLabel?: string;
 }
 
+// An e-mail address has no space at which to wrap, so it is shortened instead.
+const EMAIL_ADDRESS = /^\S+@\S+$/;
+
 export function ListRow({
   title,
   subtitle,
@@ -50,7 +53,13 @@ export function ListRow({
       {icon && <AppIcon icon={icon} color={destructive ? 'danger' : 'accentOnDark'} />}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText color={destructive ? 'danger' : 'text'}>{title}</AppText>
+          <AppText
+            color={destructive ? 'danger' : 'text'}
+            numberOfLines={EMAIL_ADDRESS.test(title) ? 1 : undefined}
+            ellipsizeMode="middle"
+          >
+            {title}
+          </AppText>
           {subtitle ? (
             <AppText variant="caption" color="textMuted">
               {subtitle}
