@@ -52,16 +52,16 @@ def _dump_band(band: Band) -> dict[str, Any]:
     return dict(BandSchema().dump(band))
 
 
-class CachedBand(fields.Nested):
-    """Every thermostat state holds up to 42 bands, out of only 96 × 61 that can exist."""
+class BandList(BoundedList):
+    """Dumps each distinct band once: a state holds up to 42, and only 96 × 61 can exist."""
 
-    def _serialize(self, nested_obj: Any, *args: Any, **kwargs: Any) -> dict[str, Any]:
-        return _dump_band(nested_obj).copy()
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        return [_dump_band(band).copy() for band in value]
 
 
 class DayProgramSchema(ExtensibleSchema):
     weekday = StrictInteger(required=True, validate=validate.Range(WEEKDAYS[0], WEEKDAYS[-1]))
-    bands = BoundedList(CachedBand(BandSchema), max(SCENARIO_COUNTS), required=True)
+    bands = BandList(fields.Nested(BandSchema), max(SCENARIO_COUNTS), required=True)
 
     @validates_schema
     def validate_starts(self, data: dict[str, Any], **kwargs: Any) -> None:

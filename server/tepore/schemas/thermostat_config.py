@@ -88,11 +88,6 @@ def dump_config(config: ThermostatConfig) -> dict[str, Any]:
     return data
 
 
-def load_config(data: dict[str, Any]) -> ThermostatConfig:
-    config: ThermostatConfig = _config_schema.load(data)
-    return config
-
-
 def dump_changes(changes: ConfigChanges) -> dict[str, Any]:
     data: dict[str, Any] = _changes_schema.dump(changes)
     return data

@@ -15,7 +15,7 @@ from tepore.domain.program import SCENARIO_COUNTS, WEEKDAYS, Band, DayProgram, P
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ManualReason, StoredMode
 from tepore.domain.thermostat_status import get_thermostat_status
-from tepore.schemas.thermostat_config import dump_config, load_config
+from tepore.schemas.thermostat_config import ThermostatConfigSchema, dump_config
 from tests.support.configs import apply_request, build_config
 
 # Santiago and Havana change at midnight, Nuuk skips the day's last hour, Lord Howe moves by
@@ -145,4 +145,4 @@ def test_proposed_setbacks_lie_within_the_allowed_interval(scenario):
 def test_config_survives_serialization(scenario):
     config, _now = scenario
 
-    assert load_config(dump_config(config)) == config
+    assert ThermostatConfigSchema().load(dump_config(config)) == config
