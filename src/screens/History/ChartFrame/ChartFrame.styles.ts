@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors } from '@/styles/colors';
+import { getDirectionStyle } from '@/styles/getDirectionStyle';
 import { layoutSizes } from '@/styles/layoutSizes';
 
 import { LABEL_HEIGHT, VALUE_AXIS_WIDTH } from '../chartLayout';
@@ -15,7 +16,7 @@ function centerOnAxisStart(width: number) {
 export const styles = StyleSheet.create({
   // Time runs from left to right in every language, as it does in Arabic and Hebrew graphs.
   frame: {
-    direction: 'ltr',
+    ...getDirectionStyle('ltr'),
     gap: layoutSizes.gap.xxl,
     paddingTop: LABEL_HEIGHT + layoutSizes.gap.sm,
     paddingBottom: LABEL_HEIGHT,
