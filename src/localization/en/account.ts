@@ -8,6 +8,8 @@ export const account = {
   },
   notifications: {
     title: 'Notifications',
+    unavailable: 'Not reaching this phone',
+    checkSettings: 'Allow notifications in the phone’s settings',
     kinds: {
       offline: 'Thermostat offline',
       backOnline: 'Thermostat back online',
@@ -19,7 +21,8 @@ export const account = {
   },
   signOut: {
     action: 'Sign out',
-    title: 'Sign out of this phone?',
+    title: 'Sign out?',
+    confirm: 'Sign out of this phone',
     message:
       'Your heating keeps running. This phone stops getting notifications and no longer counts for geolocation.',
   },

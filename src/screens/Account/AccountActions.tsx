@@ -6,12 +6,15 @@ import type { ReactElement } from 'react';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { signOutOfAccount } from '@/session/signOut';
 
 export function AccountActions(): ReactElement {
   const t = useTranslation();
+  // A session that the server has not ended would keep its notifications and its last presence.
+  const connectionBlock = useConnectionBlock();
   const signOutSheet = useSheetState();
 
   return (
@@ -22,6 +25,7 @@ export function AccountActions(): ReactElement {
           title={t('account.signOut.action')}
           showChevron={false}
           onPress={signOutSheet.open}
+          {...connectionBlock}
         />
         <ListRow
           destructive
@@ -34,7 +38,7 @@ export function AccountActions(): ReactElement {
         {...signOutSheet.props}
         title={t('account.signOut.title')}
         message={t('account.signOut.message')}
-        confirmLabel={t('account.signOut.action')}
+        confirmLabel={t('account.signOut.confirm')}
         sendRequest={signOutOfAccount}
       />
     </>

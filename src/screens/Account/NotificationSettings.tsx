@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 
 import type { NotificationSwitches } from '@/api/generated';
@@ -9,6 +10,8 @@ import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
 import { useAccountMutation } from '@/hooks/useAccountMutation';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
+import { getServices } from '@/services/services';
+import { usePushStore } from '@/store/usePushStore';
 import { showErrorToast } from '@/utils/showErrorToast';
 
 const NOTIFICATION_KINDS = zNotificationSwitches.keyof().options;
@@ -19,6 +22,7 @@ export function NotificationSettings({
   switches: NotificationSwitches;
 }): ReactElement {
   const t = useTranslation();
+  const isPushUnavailable = usePushStore((state) => state.isUnavailable);
 
   return (
     <>
@@ -27,6 +31,14 @@ export function NotificationSettings({
         {NOTIFICATION_KINDS.map((kind) => (
           <NotificationRow key={kind} kind={kind} savedValue={switches[kind]} />
         ))}
+        {isPushUnavailable && (
+          <ListRow
+            icon={BellOff}
+            title={t('account.notifications.unavailable')}
+            subtitle={t('account.notifications.checkSettings')}
+            onPress={() => getServices().push.openSettings()}
+          />
+        )}
       </SurfacePanel>
     </>
   );

@@ -5,7 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
-import { receivedInvitesQuery, refreshInvites } from '@/api/inviteQueries';
+import { receivedInvitesQuery } from '@/api/inviteQueries';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
@@ -13,6 +13,7 @@ import { InviteCard } from '@/components/InviteCard/InviteCard';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import { TopBar } from '@/components/TopBar/TopBar';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTranslation } from '@/localization/useTranslation';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -21,19 +22,24 @@ import { layoutSizes } from '@/styles/layoutSizes';
 export function InvitesScreen(): ReactElement {
   const t = useTranslation();
   const email = useSessionStore(({ account }) => account?.email);
-  const { data: invites, error, isPending } = useQuery(receivedInvitesQuery);
+  const { data: invites, error } = useQuery(receivedInvitesQuery);
   const pullToRefresh = usePullToRefresh();
+  const errorMessage = useIsConnected()
+    ? error && getErrorMessage(error)
+    : t('errors.codes.no_connection');
 
   return (
     <ScreenLayout header={<TopBar title={t('invites.title')} />} {...pullToRefresh}>
-      {isPending && <SkeletonBlock height={212} radius={layoutSizes.radius.card} />}
-      {error && !invites && (
-        <EmptyState
-          icon={CloudOff}
-          title={t('invites.loadFailed')}
-          message={getErrorMessage(error)}
-        >
-          <ActionButton label={t('common.tryAgain')} onPress={refreshInvites} />
+      {!invites && errorMessage === null && (
+        <SkeletonBlock height={212} radius={layoutSizes.radius.card} />
+      )}
+      {!invites && errorMessage !== null && (
+        <EmptyState icon={CloudOff} title={t('invites.loadFailed')} message={errorMessage}>
+          <ActionButton
+            label={t('common.tryAgain')}
+            loading={pullToRefresh.refreshing}
+            onPress={pullToRefresh.onRefresh}
+          />
         </EmptyState>
       )}
       {invites && <ConnectionBanner />}

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -10,6 +9,7 @@ import { emailSchema } from '@/api/inputSchemas';
 import { refreshInvites } from '@/api/inviteQueries';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { AppText } from '@/components/AppText/AppText';
+import { EMAIL_FIELD_PROPS } from '@/components/FormTextField/emailFieldProps';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
@@ -49,12 +49,8 @@ export function InviteForm({ homeId }: { homeId: string }): ReactElement {
         label={t('sharing.form.emailLabel')}
         hideLabel
         placeholder={t('sharing.form.emailLabel')}
-        icon={Mail}
-        inputMode="email"
+        {...EMAIL_FIELD_PROPS}
         autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
       <ActionButton

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Invite } from '@/api/generated';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
@@ -17,6 +18,7 @@ import { useTranslation } from '@/localization/useTranslation';
 
 import { ActionsSheet } from './ActionsSheet';
 import { revokeSentInvite, sendInvite } from './inviteRequests';
+import { styles } from './SentInviteRow.styles';
 
 export function SentInviteRow({ invite }: { invite: Invite }): ReactElement {
   return invite.status === 'pending' ? (
@@ -38,15 +40,17 @@ function PendingInviteRow({ invite }: { invite: Invite }): ReactElement {
       title={invite.email}
       subtitle={expiry}
       trailing={
-        <ActionButton
-          compact
-          variant="dangerText"
-          label={t('sharing.invited.revoke')}
-          accessibilityLabel={t('sharing.invited.revokeLabel', { email: invite.email })}
-          loading={revocation.isPending}
-          onPress={revocation.mutate}
-          {...connectionBlock}
-        />
+        <View style={styles.revokeButton}>
+          <ActionButton
+            compact
+            variant="dangerText"
+            label={t('sharing.invited.revoke')}
+            accessibilityLabel={t('sharing.invited.revokeLabel', { email: invite.email })}
+            loading={revocation.isPending}
+            onPress={revocation.mutate}
+            {...connectionBlock}
+          />
+        </View>
       }
     />
   );

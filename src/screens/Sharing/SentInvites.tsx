@@ -7,14 +7,18 @@ import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { SentInviteRow } from './SentInviteRow';
 
 export function SentInvites({ homeId }: { homeId: string }): ReactNode {
   const t = useTranslation();
+  const isConnected = useIsConnected();
   const { data: invites, error, isPending } = useQuery(getHomeInvitesQuery(homeId));
 
+  // The connection banner already explains why nothing has loaded.
+  if (!invites && !isConnected) return null;
   if (isPending) return <SkeletonBlock height={56} />;
   if (!invites) {
     return (

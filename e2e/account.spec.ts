@@ -1,0 +1,40 @@
+import type { Account } from '@/api/generated';
+
+import { expect, test } from './support/fixtures';
+
+test('the name, a notification switch and the language are stored in the account', async ({
+  user,
+  openPhone,
+}) => {
+  const page = await openPhone(user);
+  await page.getByRole('tab', { name: 'Account' }).click();
+
+  await page.getByRole('button', { name: 'Add your name' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ada');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('switch', { name: 'Frost risk' }).click();
+  await page.getByRole('button', { name: 'Language' }).click();
+  await page.getByRole('radio', { name: 'Italiano' }).click();
+
+  await expect
+    .poll(() => user.callApi<Account>('GET', '/account'))
+    .toMatchObject({ displayName: 'Ada', language: 'it', notifications: { frostRisk: false } });
+});
+
+test('signing out leaves neither the address nor a home on the phone', async ({
+  user,
+  openPhone,
+}) => {
+  const home = await user.createHome();
+  const page = await openPhone(user);
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readStorage).toContain(home.id);
+  await page.getByRole('tab', { name: 'Account' }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out of this phone' }).click();
+
+  await expect(page.getByRole('button', { name: 'E-mail me a code' })).toBeVisible();
+  await expect.poll(readStorage).not.toContain(home.id);
+  await expect.poll(readStorage).not.toContain(user.email);
+});

@@ -1,0 +1,39 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { createEmail, TestUser } from '../support/TestUser';
+
+test('account @main', async ({ user, openPhone, t }) => {
+  const page = await openPhone(user);
+
+  await page.getByRole('tab', { name: t('common.tabs.account') }).click();
+  await page.getByRole('switch', { name: t('account.notifications.kinds.geoAway') }).click();
+  await captureScreen(page, 'account');
+
+  await page.getByRole('button', { name: t('account.name.add') }).click();
+  await page.getByRole('textbox', { name: t('account.name.label') }).fill('Ada');
+  await captureScreen(page, 'account-name');
+  await page.getByRole('button', { name: t('common.save') }).click();
+
+  await page.getByRole('button', { name: t('account.signOut.action') }).click();
+  await captureScreen(page, 'account-sign-out');
+});
+
+test('delete account @main', async ({ stack, user, openPhone, t }) => {
+  const friend = await TestUser.create(stack, createEmail('ada'));
+  await friend.callApi('PATCH', '/account', { displayName: 'Ada' });
+  await user.addMember(await user.createHome(), friend);
+  await user.createHome({ name: 'Mountain cabin' });
+  await friend.addMember(await friend.createHome({ name: 'Lake house' }), user);
+  const page = await openPhone(user);
+  const transferOption = page.getByRole('radio', {
+    name: t('account.deletion.transferTo', { member: 'Ada' }),
+  });
+
+  await page.goto('/delete-account');
+  await transferOption.waitFor();
+  await captureScreen(page, 'delete-account');
+
+  await transferOption.click();
+  await page.getByRole('button', { name: t('account.deletion.action') }).click();
+  await captureScreen(page, 'delete-account-confirmation');
+});
