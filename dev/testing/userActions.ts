@@ -4,12 +4,16 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { advanceTime } from './testEnvironment';
 
-// Longer than a sheet's animation and the setpoint debounce.
-const SETTLE_DURATION_MS = 1000;
+/** Waits 1 s, which also covers the setpoint debounce. */
+async function waitForAnimations(): Promise<void> {
+  // An animation starts only once React has rendered, at the end of an `act` scope.
+  await advanceTime(0);
+  await advanceTime(1000);
+}
 
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(SETTLE_DURATION_MS);
+  await waitForAnimations();
 }
 
 /** Begins a pan at the first of `events`, moves through the others, and ends it in `finalState`. */
@@ -27,5 +31,5 @@ export async function firePanGesture(
       { ...moves.at(-1), state: finalState },
     ]),
   );
-  await advanceTime(SETTLE_DURATION_MS);
+  await waitForAnimations();
 }

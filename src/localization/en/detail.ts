@@ -8,7 +8,7 @@ export const detail = {
   },
   unconfirmed: {
     title: 'Settings not confirmed',
-    message: 'The thermostat has not confirmed its settings, so it may be holding another target.',
+    message: 'The thermostat has not confirmed its settings. It may hold another target.',
   },
   power: {
     label: 'Power',
@@ -79,10 +79,11 @@ export const detail = {
     fromLater: '{{temperature}} from {{start}} until {{end}}',
     unchanged: 'No change: {{state}}',
     notNeeded: 'No change: its warm stage starts later',
-    replacesManual: 'This replaces the manual mode or the plan that is set in {{names}}.',
+    replacesManual: 'This replaces the manual mode, extension or plan that is set in {{names}}.',
     apply: { one: 'Apply to {{count}} room', other: 'Apply to {{count}} rooms' },
     chooseRoom: 'Choose a room',
     scheduledTitle: 'Home late is planned',
+    scheduledReplaced: 'This change replaces the planned Home late in {{name}}.',
     cancelMessage: 'It is set for {{names}}.',
     everyRoom: 'In all these rooms',
     thisRoom: 'Only in {{name}}',
@@ -109,7 +110,6 @@ export const detail = {
     bands: 'Today’s stages',
     band: '{{temperature}} from {{start}} to {{end}}',
     currentBand: 'Now: {{temperature}} until {{end}}',
-    overridden: 'The thermostat is not following these stages right now.',
   },
   links: {
     program: 'Weekly program',

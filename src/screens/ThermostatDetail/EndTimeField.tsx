@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DateTimeRow } from '@/components/DateTimeRow/DateTimeRow';
 import { PillButton } from '@/components/PillButton/PillButton';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 
@@ -15,6 +16,8 @@ const PICKER_STEP_MS = 15 * 60_000;
 
 interface EndTimeFieldProps {
   label: string;
+  /** Whether the presets read "2 h" or "19:00". */
+  presetKind: 'duration' | 'clockTime';
   startTime: Date;
   endTime: Date;
   latestEndTime: Date;
@@ -22,12 +25,13 @@ interface EndTimeFieldProps {
   onChange: (endTime: Date) => void;
 }
 
-function getNextPickerStep(time: Date): Date {
-  return new Date((Math.floor(time.getTime() / PICKER_STEP_MS) + 1) * PICKER_STEP_MS);
+function roundUpToPickerStep(time: Date): Date {
+  return new Date(Math.ceil(time.getTime() / PICKER_STEP_MS) * PICKER_STEP_MS);
 }
 
 export function EndTimeField({
   label,
+  presetKind,
   startTime,
   endTime,
   latestEndTime,
@@ -36,6 +40,12 @@ export function EndTimeField({
 }: EndTimeFieldProps): ReactElement {
   const t = useTranslation();
   const format = useFormatters(timeZone);
+  const presets = PRESET_DURATIONS_MINUTES.map((minutes) => {
+    const time = addMinutes(startTime, minutes);
+    if (presetKind === 'duration') return { time, label: format.formatDuration(minutes) };
+    const roundedTime = roundUpToPickerStep(time);
+    return { time: roundedTime, label: format.formatClockTime(roundedTime) };
+  });
 
   return (
     <>
@@ -45,23 +55,23 @@ export function EndTimeField({
           mode="datetime"
           value={endTime}
           timeZone={timeZone}
-          minimumDate={getNextPickerStep(startTime)}
+          minimumDate={roundUpToPickerStep(addMinutes(startTime, 1))}
           maximumDate={latestEndTime}
           onChange={onChange}
         />
       </SurfacePanel>
       <View role="radiogroup" aria-label={t('detail.endTime.duration')} style={styles.pillRow}>
-        {PRESET_DURATIONS_MINUTES.map((minutes) => (
+        {presets.map((preset) => (
           <PillButton
-            key={minutes}
-            role="radio"
+            key={preset.time.getTime()}
             grow
-            label={format.formatDuration(minutes)}
-            selected={addMinutes(startTime, minutes).getTime() === endTime.getTime()}
-            onPress={() => onChange(addMinutes(startTime, minutes))}
+            label={preset.label}
+            selected={preset.time.getTime() === endTime.getTime()}
+            onPress={() => onChange(preset.time)}
           />
         ))}
       </View>
+      <TimeZoneNotice timeZone={timeZone} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { MODE_ICONS } from '@/utils/thermostatAppearance';
 
+import { warnIfSetbackIsReplaced } from './detailCommands';
 import { TemporaryManualSheet } from './TemporaryManualSheet';
 import { styles } from './ThermostatDetailScreen.styles';
 import { useHeatingControls } from './useHeatingControls';
@@ -29,6 +30,7 @@ export function ModeSelector({ thermostat, home }: LoadedThermostat): ReactEleme
     if (mode === 'tempManual') {
       sheet.open();
     } else if (!isUnchangedByMode(thermostat, mode)) {
+      warnIfSetbackIsReplaced(thermostat);
       void submitCommand(thermostat.id, { kind: 'mode', payload: { mode } });
     }
   }

@@ -12,6 +12,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { getServerTime } from '@/store/useSnapshotStore';
 
 import { addMinutes } from './addMinutes';
+import { warnIfSetbackIsReplaced } from './detailCommands';
 import { EndTimeField } from './EndTimeField';
 import { useHeatingControls } from './useHeatingControls';
 
@@ -37,6 +38,7 @@ export function TemporaryManualSheet({
 
   function submitMode(): void {
     sheetProps.onClose();
+    warnIfSetbackIsReplaced(thermostat);
     void submitCommand(thermostat.id, {
       kind: 'mode',
       payload: { mode: 'tempManual', setpointC, manualUntil: endTime.toISOString() },
@@ -65,6 +67,7 @@ export function TemporaryManualSheet({
         />
       </SurfacePanel>
       <EndTimeField
+        presetKind="duration"
         label={t('detail.endTime.until')}
         startTime={startTime}
         endTime={endTime}

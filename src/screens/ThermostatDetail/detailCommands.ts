@@ -13,6 +13,13 @@ export interface RoomCommand {
   input: CommandInput;
 }
 
+/** A thermostat stores one manual setting, so a step or a mode removes a scheduled setback. */
+export function warnIfSetbackIsReplaced({ name, mode, manualReason }: Thermostat): void {
+  if (manualReason === 'homeLate' && mode !== 'tempManual') {
+    showToast({ message: translate('detail.setback.scheduledReplaced', { name }) });
+  }
+}
+
 /** Sends each room its command. One toast shows at a time, so several failures are combined. */
 export async function submitRoomCommands(commands: RoomCommand[]): Promise<void> {
   const outcomes = await Promise.all(

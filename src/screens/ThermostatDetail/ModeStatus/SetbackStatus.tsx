@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Thermostat } from '@/api/generated';
-import { OptionSheet } from '@/components/OptionSheet/OptionSheet';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
@@ -12,6 +11,7 @@ import { AUTO_MODE_COMMAND, submitRoomCommands } from '../detailCommands';
 import type { Setback } from '../Setback/setbackPlan';
 import { useSetbackFormatter } from '../Setback/useSetbackFormatter';
 import { useHeatingControls } from '../useHeatingControls';
+import { CancelSetbackSheet } from './CancelSetbackSheet';
 import { StatusPanel } from './StatusPanel';
 import { useNextChangeText } from './useNextChangeText';
 
@@ -40,6 +40,7 @@ export function SetbackStatus({
   });
 
   function cancelSetback(rooms: Thermostat[]): void {
+    setIsChoosingRooms(false);
     void submitRoomCommands(rooms.map((room) => ({ thermostat: room, input: AUTO_MODE_COMMAND })));
   }
 
@@ -57,17 +58,12 @@ export function SetbackStatus({
             otherRooms.length > 0 ? setIsChoosingRooms(true) : cancelSetback(allRooms),
         }}
       />
-      <OptionSheet
+      <CancelSetbackSheet
         visible={isChoosingRooms}
         title={cancelLabel}
-        subtitle={t('detail.setback.cancelMessage', {
-          names: format.formatList(allRooms.map(({ name }) => name)),
-        })}
-        options={[
-          { value: 'all', label: t('detail.setback.everyRoom') },
-          { value: 'current', label: t('detail.setback.thisRoom', { name: thermostat.name }) },
-        ]}
-        onSelect={(scope) => cancelSetback(scope === 'all' ? allRooms : [thermostat])}
+        currentRoom={thermostat}
+        allRooms={allRooms}
+        onConfirm={cancelSetback}
         onClose={() => setIsChoosingRooms(false)}
       />
     </>

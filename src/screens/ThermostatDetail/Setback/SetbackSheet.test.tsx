@@ -112,6 +112,14 @@ test('shows a scheduled Home late beside the band in force', async () => {
   expect(screen.getByText('16.0° from 17:00 until 21:00')).toBeOnTheScreen();
 });
 
+test('says that a step replaces a scheduled Home late', async () => {
+  await renderTwoRooms({}, SCHEDULED_HOME_LATE);
+
+  await pressControl('button', 'Increase Target');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/replaces the planned Home late in Living/);
+});
+
 test.each([
   ['In all these rooms', [THERMOSTAT_ID, BEDROOM_ID]],
   ['Only in Living', [THERMOSTAT_ID]],
@@ -119,7 +127,7 @@ test.each([
   const api = await renderTwoRooms(SCHEDULED_HOME_LATE, SCHEDULED_HOME_LATE);
 
   await pressControl('button', 'Cancel Home late');
-  await pressControl('radio', scope);
+  await pressControl('button', scope);
 
   expect(api.commands).toMatchObject(
     thermostatIds.map((thermostatId) => ({ thermostatId, payload: { mode: 'auto' } })),

@@ -79,6 +79,7 @@ export function SetbackSheet({
         />
       </SurfacePanel>
       <EndTimeField
+        presetKind={reason === 'homeLate' ? 'clockTime' : 'duration'}
         label={t(`detail.setback.${reason}.until`)}
         startTime={new Date(values.manualFrom ?? openTime)}
         endTime={new Date(values.manualUntil)}

@@ -41,4 +41,5 @@ export const styles = StyleSheet.create({
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
   },
   disabledKnob: { width: TRACK_WIDTH, height: TRACK_WIDTH },
+  hiddenKnob: { opacity: 0 },
 });

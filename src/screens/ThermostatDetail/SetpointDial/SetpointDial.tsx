@@ -69,7 +69,7 @@ export function SetpointDial({
             valueText={isOff ? t('common.off') : format.formatDegrees(knobC)}
             disabled={disabled}
             onStep={stepSetpoint}
-            style={[styles.knob, disabled && styles.disabledKnob]}
+            style={[styles.knob, disabled && styles.disabledKnob, isOff && styles.hiddenKnob]}
           />
         </Animated.View>
       </GestureDetector>

@@ -8,6 +8,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { playLimitHaptic, playSelectionHaptic } from '@/utils/haptics';
 import { getThermostatGradient } from '@/utils/thermostatAppearance';
 
+import { warnIfSetbackIsReplaced } from '../detailCommands';
 import { SetpointDial } from '../SetpointDial/SetpointDial';
 import { useHeatingControls } from '../useHeatingControls';
 import { HeroReadout } from './HeroReadout';
@@ -28,6 +29,7 @@ export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat
   }
 
   function changeSetpoint(setpointC: number): void {
+    warnIfSetbackIsReplaced(thermostat);
     submitSetpoint(thermostat.id, setpointC);
   }
 

@@ -7,6 +7,13 @@ const CAPSULE_WIDTH = 76;
 const GLOW_MARGIN = 24;
 
 export const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: layoutSizes.gap.md,
+  },
   // The strip scrolls from one screen edge to the other, and must not clip the capsules' glow.
   strip: {
     flexGrow: 0,

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText/AppText';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
@@ -26,12 +26,14 @@ export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement
 
   return (
     <>
-      <SectionTitle large title={t('common.today')} />
-      {!isFollowingProgram && (
-        <AppText variant="secondary" color="textMuted">
-          {t('detail.today.overridden')}
-        </AppText>
-      )}
+      <View style={styles.header}>
+        <SectionTitle large title={t('common.today')} />
+        {!isFollowingProgram && (
+          <AppText variant="secondary" color="textMuted">
+            {t('detail.status.programPaused')}
+          </AppText>
+        )}
+      </View>
       <ScrollView
         ref={scrollRef}
         horizontal

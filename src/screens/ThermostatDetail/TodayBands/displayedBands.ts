@@ -1,32 +1,57 @@
-import type { Thermostat } from '@/api/generated';
+import moment from 'moment';
 
-export type DisplayedBand = Thermostat['todayBands'][number] & {
+import type { BandPeriod, Thermostat } from '@/api/generated';
+
+export interface DisplayedBand extends BandPeriod {
   /** A band is inactive when it is over, or overridden for all of its remaining time. */
   phase: 'inactive' | 'current' | 'upcoming';
-};
+}
+
+interface Interval {
+  startAt: string;
+  endAt: string;
+}
 
 /** Returns when the band or override in force ends, or null if it has no end. */
 function getCurrentSettingEnd(thermostat: Thermostat): string | null {
   if (!thermostat.powered) return null;
   if (thermostat.mode === 'auto') return thermostat.currentBand.endsAt;
   if (thermostat.mode === 'holiday') return thermostat.holiday?.endAt ?? null;
-  return thermostat.mode === 'tempManual' ? thermostat.manualUntil : null;
+  // While a step is pending its end is unknown, and the later bands should not flicker off.
+  return thermostat.mode === 'tempManual'
+    ? (thermostat.manualUntil ?? thermostat.currentBand.endsAt)
+    : null;
 }
 
-/** Returns today's bands, with the start of the next one delayed by an extension or override. */
-export function listDisplayedBands(thermostat: Thermostat): DisplayedBand[] {
-  const { mode, currentBand, todayBands, asOf } = thermostat;
-  const settingEnd = getCurrentSettingEnd(thermostat);
+function listScheduledOverrides({ manualFrom, manualUntil, holiday }: Thermostat): Interval[] {
+  const overrides: Interval[] = [];
+  if (manualFrom && manualUntil) overrides.push({ startAt: manualFrom, endAt: manualUntil });
+  if (holiday?.status === 'scheduled') overrides.push(holiday);
+  return overrides.sort((left, right) => moment(left.startAt).diff(right.startAt));
+}
 
-  return todayBands.map((band, index) => {
+function getDelayedStart(band: BandPeriod, settingEnd: string, overrides: Interval[]): string {
+  let startsAt = moment(band.startsAt).isBefore(settingEnd) ? settingEnd : band.startsAt;
+  for (const { startAt, endAt } of overrides) {
+    if (moment(startsAt).isBetween(startAt, endAt, undefined, '[)')) startsAt = endAt;
+  }
+  return startsAt;
+}
+
+/** Returns today's bands, each starting when the thermostat will in fact follow it. */
+export function listDisplayedBands(thermostat: Thermostat): DisplayedBand[] {
+  const { mode, currentBand, todayBands } = thermostat;
+  const settingEnd = getCurrentSettingEnd(thermostat);
+  const overrides = listScheduledOverrides(thermostat);
+
+  return todayBands.map((band) => {
     if (settingEnd === null) return { ...band, phase: 'inactive' };
-    // After midnight, an extended band of yesterday shares its index with one that has not started.
-    const hasStarted = Date.parse(band.startsAt) <= Date.parse(asOf);
-    if (mode === 'auto' && index === currentBand.index && hasStarted) {
-      return { ...band, setpointC: currentBand.setpointC, endsAt: settingEnd, phase: 'current' };
+    if (mode === 'auto' && moment(band.startsAt).isSame(currentBand.startsAt)) {
+      return { ...currentBand, phase: 'current' };
     }
-    if (Date.parse(band.endsAt) <= Date.parse(settingEnd)) return { ...band, phase: 'inactive' };
-    const isDelayed = Date.parse(band.startsAt) < Date.parse(settingEnd);
-    return { ...band, startsAt: isDelayed ? settingEnd : band.startsAt, phase: 'upcoming' };
+    const startsAt = getDelayedStart(band, settingEnd, overrides);
+    return moment(startsAt).isBefore(band.endsAt)
+      ? { ...band, startsAt, phase: 'upcoming' }
+      : { ...band, phase: 'inactive' };
   });
 }

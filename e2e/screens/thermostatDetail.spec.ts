@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+
+import { backdateDepartures } from '../support/backdateDepartures';
+import { buildHoliday } from '../support/buildHoliday';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { simulateDeviceFault } from '../support/simulateDeviceFault';
+import {
+  captureSheet,
+  getNoonTimeZone,
+  getPoint,
+  openDetail,
+  SIX_BAND_PROGRAM,
+  swipeFinger,
+} from '../support/thermostatScreens';
+
+async function captureRoom(page: Page, thermostatName: string, screenshotName: string) {
+  await openDetail(page, thermostatName);
+  await captureScreen(page, screenshotName);
+  await page.goBack();
+}
+
+test('thermostat detail and its sheets @main', async ({ user, openPhone, t }) => {
+  const home = await user.createHome({ timeZone: getNoonTimeZone() });
+  const { thermostat } = await user.pairThermostat(home);
+  await user.runCommand(thermostat, 'program', SIX_BAND_PROGRAM);
+  await user.pairThermostat(home, 'Bedroom');
+  const page = await openDetail(await openPhone(user, { timezoneId: home.timeZone }));
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+  await captureScreen(page, 'detail');
+
+  await getButton(t('detail.links.settings')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-links');
+
+  await user.runCommand(thermostat, 'extend', { minutes: 60 });
+  await captureSheet(getButton(t('detail.extend.title')), 'detail-extend');
+  await captureSheet(
+    page.getByRole('radio', { name: t('thermostat.modes.tempManual') }),
+    'detail-temporary-sheet',
+  );
+  await captureSheet(page.getByRole('switch'), 'detail-power-confirmation');
+  await captureSheet(getButton(t('detail.setback.leavingEarly.title')), 'detail-leaving-early');
+
+  await getButton(t('detail.setback.homeLate.title')).click();
+  await captureScreen(page, 'detail-home-late');
+  await getButton(t('detail.setback.apply', { count: 2 })).click();
+  await captureSheet(getButton(t('detail.setback.homeLate.cancel')), 'detail-home-late-cancel');
+  await captureScreen(page, 'detail-home-late-scheduled');
+});
+
+test('thermostat detail during a command', async ({ user, openPhone, t }) => {
+  const home = await user.createHome({ timeZone: getNoonTimeZone() });
+  const { device } = await user.pairThermostat(home);
+  const page = await openDetail(await openPhone(user, { timezoneId: home.timeZone }));
+  await device.setControls({ online: false });
+
+  const knob = await getPoint(page.getByRole('slider', { name: t('detail.hero.dial') }));
+  await swipeFinger(page, knob, { x: 80, y: 0 }, () => captureScreen(page, 'detail-dragging'));
+  await captureScreen(page, 'detail-pending');
+
+  await page.getByText(t('detail.unconfirmed.title')).waitFor();
+  await captureScreen(page, 'detail-failed-unconfirmed');
+
+  await page.route(/\/homes$/, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('switch', { disabled: true }).waitFor();
+  await captureScreen(page, 'detail-no-connection');
+
+  await page.addInitScript(() => localStorage.removeItem('tepore.snapshot'));
+  await page.route(/\/homes$/, () => {});
+  await page.reload();
+  await page.getByRole('heading', { name: t('thermostat.title') }).waitFor();
+  await captureScreen(page, 'detail-loading');
+});
+
+test('thermostat detail in each mode @main', async ({ user, openPhone }) => {
+  const home = await user.createHome({ timeZone: 'Europe/London' });
+  const rooms = [
+    ['Bedroom', 'temporary', 'setpoint', { setpointC: 17 }],
+    ['Wohnzimmer im Dachgiebel', 'permanent', 'mode', { mode: 'permManual', setpointC: 35 }],
+    ['Guest room', 'holiday', 'holiday', buildHoliday(-1)],
+    ['Kitchen', 'holiday-scheduled', 'holiday', buildHoliday(2)],
+    ['Cellar', 'power-off', 'power', { powered: false }],
+  ] as const;
+  for (const [name, , kind, payload] of rooms) {
+    await user.runCommand((await user.pairThermostat(home, name)).thermostat, kind, payload);
+  }
+
+  const page = await openPhone(user);
+  for (const [name, state] of rooms) await captureRoom(page, name, `detail-${state}`);
+});
+
+test('thermostat detail when offline, faulty and in geo-away', async ({
+  stack,
+  user,
+  openPhone,
+  t,
+}) => {
+  const home = await user.createHome();
+  await user.pairThermostat(home);
+  await stack.takeDeviceOffline((await user.pairThermostat(home, 'Study')).device);
+  const { device } = await user.pairThermostat(home, 'Bathroom');
+  await simulateDeviceFault(stack, device);
+  await user.callApi('PUT', `/homes/${home.id}`, { lat: 45.4642, lng: 9.19 });
+  await user.callApi('PUT', `/homes/${home.id}/participation`, { participating: true });
+  await user.callApi('POST', `/homes/${home.id}/presence`, { presence: 'away' });
+  await backdateDepartures(stack, home);
+
+  const page = await openPhone(user);
+  await captureRoom(page, 'Study', 'detail-offline');
+  await captureRoom(page, 'Bathroom', 'detail-fault');
+  await openDetail(page);
+  await page.getByText(t('detail.status.awayMessage')).waitFor();
+  await captureScreen(page, 'detail-geo-away');
+});

@@ -1,0 +1,67 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  captureSheet,
+  getPoint,
+  openDetail,
+  SIX_BAND_PROGRAM,
+  swipeFinger,
+} from '../support/thermostatScreens';
+
+test('weekly program and its sheets @main', async ({ user, openPhone, t }) => {
+  const home = await user.createHome();
+  const { thermostat } = await user.pairThermostat(home);
+  await user.runCommand(thermostat, 'program', SIX_BAND_PROGRAM);
+  await user.pairThermostat(home, 'Bedroom');
+  const page = await openDetail(await openPhone(user));
+  await page.getByRole('button', { name: t('detail.links.program') }).click();
+  const monday = page
+    .getByRole('radiogroup', { name: t('program.day'), exact: true })
+    .getByRole('radio')
+    .first();
+  await monday.click();
+  await captureScreen(page, 'program');
+
+  const day = String(await monday.getAttribute('aria-label'));
+  const timeline = page.getByRole('img', { name: t('program.timeline', { day }) });
+  await captureSheet(timeline, 'program-band');
+  await swipeFinger(page, await getPoint(timeline), { x: 26, y: 0 }, () =>
+    captureScreen(page, 'program-dragging'),
+  );
+  await captureSheet(
+    page.getByRole('button', { name: t('program.copy.open', { day }) }),
+    'program-copy',
+  );
+  await captureSheet(
+    page.getByRole('radio', { name: t('program.scenarios.option', { count: 4 }) }),
+    'program-four-scenarios',
+  );
+  await captureSheet(page.getByRole('button', { name: t('program.load.open') }), 'program-load');
+  await captureScreen(page, 'program-week');
+  await captureSheet(page.getByRole('button', { name: t('common.back') }), 'program-discard');
+});
+
+test('weekly program while saving, after a failure and with the power off', async ({
+  user,
+  openPhone,
+  t,
+}) => {
+  const { thermostat, device } = await user.pairThermostat(
+    await user.createHome({ timeZone: 'Europe/London' }),
+  );
+  const page = await openDetail(await openPhone(user, { locale: 'en-US' }));
+  await captureScreen(page, 'detail-fahrenheit');
+  await page.getByRole('button', { name: t('detail.links.program') }).click();
+  await page.getByRole('radio', { name: t('program.scenarios.option', { count: 6 }) }).click();
+
+  await device.setControls({ dropAcks: true });
+  await page.getByRole('button', { name: t('program.save') }).click();
+  await captureScreen(page, 'program-saving');
+  await page.getByText(t('program.status.failed')).waitFor();
+  await captureScreen(page, 'program-failed');
+
+  await device.setControls({ dropAcks: false });
+  await user.runCommand(thermostat, 'program', SIX_BAND_PROGRAM);
+  await user.runCommand(thermostat, 'power', { powered: false });
+  await captureScreen(page, 'program-conflict-power-off');
+});
