@@ -2,8 +2,11 @@ import type { PushMessage, PushRegistration, PushService } from '@/services/Push
 
 /** Delivers push messages on demand. */
 export class FakePushService implements PushService {
-  /** What `register` resolves to. Null by default, so that no made-up token reaches APNs or FCM. */
-  registration: PushRegistration | null = null;
+  /** What `register` resolves to. Set it to null for a refused or failed registration. */
+  registration: PushRegistration | null = {
+    token: `fake-${Math.random().toString(36).slice(2)}`,
+    platform: 'ios',
+  };
   private readonly handlers = new Set<(message: PushMessage) => void>();
   private launchTap: PushMessage | null = null;
 
@@ -20,6 +23,10 @@ export class FakePushService implements PushService {
 
   register(): Promise<PushRegistration | null> {
     return Promise.resolve(this.registration);
+  }
+
+  openSettings(): Promise<void> {
+    return Promise.resolve();
   }
 
   onMessage(handler: (message: PushMessage) => void): () => void {

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { backdateDepartures } from '../support/backdateDepartures';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -8,6 +10,11 @@ import {
   revokeLocationPermission,
 } from '../support/phoneControls';
 import { createEmail, TestUser } from '../support/TestUser';
+
+async function scrollToTop(page: Page) {
+  await page.mouse.move(10, 300);
+  await page.mouse.wheel(0, -2000);
+}
 
 test('geolocation, from the explainer to geo-away @main', async ({ stack, user, openPhone, t }) => {
   const home = await user.createHome();
@@ -36,7 +43,7 @@ test('geolocation, from the explainer to geo-away @main', async ({ stack, user, 
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'geolocation-members');
 
-  await page.getByText(t('geolocation.status.homeDetail')).scrollIntoViewIfNeeded();
+  await scrollToTop(page);
   await movePhone(page, DISTANT_POSITION);
   await captureScreen(page, 'geolocation-countdown');
   await backdateDepartures(stack, home);
@@ -63,7 +70,8 @@ test('geolocation problems', async ({ user, openPhone, t }) => {
   await captureScreen(page, 'geolocation-permission');
 
   await page.getByRole('switch', { name: t('geolocation.homeSwitch.label') }).click();
-  await page.getByText(t('geolocation.status.turnedOff')).scrollIntoViewIfNeeded();
+  await page.getByText(t('geolocation.status.turnedOff')).waitFor();
+  await scrollToTop(page);
   await captureScreen(page, 'geolocation-turned-off');
 
   await getButton(t('geolocation.area.coordinates')).click();

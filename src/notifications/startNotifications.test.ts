@@ -42,6 +42,8 @@ describe('registration', () => {
   });
 
   it('leaves the app working without a token when it fails', async () => {
+    push.registration = null;
+
     const api = await renderWithPush();
 
     expect(listRequestBodies(api, '/push-token')).toEqual([]);
@@ -49,6 +51,7 @@ describe('registration', () => {
   });
 
   it('is repeated on a return to the foreground', async () => {
+    push.registration = null;
     const api = await renderWithPush();
     push.registration = REGISTRATION;
 

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { savePushToken } from '@/api/generated';
 import type { PushMessage } from '@/services/PushService';
 import { getServices } from '@/services/services';
+import { usePushStore } from '@/store/usePushStore';
 import { selectHome } from '@/store/useSnapshotStore';
 import { refreshAllData } from '@/sync/refreshAllData';
 
@@ -32,6 +33,7 @@ function handleMessage({ data, wasTapped }: PushMessage): void {
 
 async function registerPushToken(): Promise<void> {
   const registration = await getServices().push.register();
+  usePushStore.setState({ isUnavailable: !registration });
   // A failed request is repeated on the next return to the foreground.
   if (registration) await Promise.allSettled([savePushToken({ body: registration })]);
 }

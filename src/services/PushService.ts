@@ -13,6 +13,8 @@ export interface PushMessage {
 export interface PushService {
   /** Asks for permission if necessary. Resolves to null if it is refused or registration fails. */
   register(): Promise<PushRegistration | null>;
+  /** Opens the app's page in the phone's settings, where notifications can be allowed. */
+  openSettings(): Promise<void>;
   /** `handler` also receives the tap that launched the app. Returns a function that unsubscribes. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }

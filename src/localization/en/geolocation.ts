@@ -27,7 +27,7 @@ export const geolocation = {
     homeDetail: 'Eco starts 10 min after everyone leaves.',
     countdownDetail: 'Eco starts in {{duration}}, at {{time}}.',
     startingDetail: 'Eco is starting now.',
-    ecoDetail: 'Rooms in Auto are on eco since {{time}}.',
+    ecoDetail: 'Eco since {{time}} for rooms in Auto.',
     resumedDetail: 'The program runs until the next time everyone leaves.',
   },
   presence: {
@@ -53,7 +53,7 @@ export const geolocation = {
     useMyPosition: 'Use my position',
     coordinates: 'Coordinates',
     ownerOnly: 'Only the owner can move the pin or change the radius.',
-    saveHint: 'Hold and drag the pin to adjust it. Every member can see it.',
+    saveHint: 'Hold the pin to drag it. All members see it.',
     save: 'Save location',
     saved: 'Location saved.',
     positionDenied: 'Tepore is not allowed to use your position.',

@@ -23,14 +23,14 @@ export function CoordinatesForm({ pin, radiusM, onSubmit }: CoordinatesFormProps
   const t = useTranslation();
   const connectionBlock = useConnectionBlock();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(geofenceSchema),
+    resolver: zodResolver(geofenceSchema, undefined, { raw: true }),
     defaultValues: {
       lat: String(pin?.lat ?? ''),
       lng: String(pin?.lng ?? ''),
       radiusM: String(radiusM),
     },
   });
-  const submitForm = () => void handleSubmit((values) => onSubmit(values))();
+  const submitForm = () => void handleSubmit((texts) => onSubmit(geofenceSchema.parse(texts)))();
   const degreeFieldProps = {
     control,
     keyboardType: SIGNED_DECIMAL_KEYBOARD,

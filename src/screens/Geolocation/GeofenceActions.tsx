@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton/ActionButton';
-import { AppText } from '@/components/AppText/AppText';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
@@ -49,31 +48,6 @@ export function GeofenceActions({ draft }: { draft: GeofenceDraft }) {
           />
         </View>
       </View>
-      {pin && draft.hasChanges && (
-        <>
-          <AppText variant="caption" color="textMuted" align="center">
-            {t('geolocation.area.saveHint')}
-          </AppText>
-          <View style={styles.buttonRow}>
-            <View style={styles.button}>
-              <ActionButton
-                compact
-                label={t('geolocation.area.save')}
-                loading={draft.isSaving}
-                onPress={() => draft.saveValues({ ...pin, radiusM })}
-                {...connectionBlock}
-              />
-            </View>
-            <ActionButton
-              compact
-              variant="text"
-              label={t('common.cancel')}
-              disabled={draft.isSaving}
-              onPress={draft.discardChanges}
-            />
-          </View>
-        </>
-      )}
       <BottomSheet
         visible={isSheetVisible}
         title={t('geolocation.coordinates.title')}

@@ -12,17 +12,16 @@ import { getServices } from '@/services/services';
 import { GeofenceActions } from './GeofenceActions';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from './geofenceSchema';
 import { styles } from './GeolocationScreen.styles';
-import { useGeofenceDraft } from './useGeofenceDraft';
+import type { GeofenceDraft } from './useGeofenceDraft';
 
 const RADIUS_STEP_M = 50;
 
-export function GeofencePanel({ home }: { home: Home }) {
+export function GeofencePanel({ home, draft }: { home: Home; draft: GeofenceDraft }) {
   const t = useTranslation();
   const format = useFormatters();
   const { HomeMap } = getServices();
   const isOwner = useIsOwner(home);
   const connectionBlock = useConnectionBlock();
-  const draft = useGeofenceDraft(home);
   const { pin, radiusM } = draft;
   const isEditable = isOwner && !connectionBlock.disabled && !draft.isSaving;
   if (!isOwner && !pin) return null;

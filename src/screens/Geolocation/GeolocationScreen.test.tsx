@@ -130,7 +130,7 @@ describe('status', () => {
       { members: [buildParticipant({ ...OTHER_MEMBER, presence: 'unknown' })] },
     ],
     [/^Away\. Eco starts in 7\smin, at 12:07/, COUNTDOWN],
-    [/^Away\. .* since 08:35/, GEO_AWAY],
+    [/^Away\. Eco since 08:35/, GEO_AWAY],
     [/^Away\. The program runs/, { members: AWAY_MEMBERS }],
   ])('reads %s', async (name, fields) => {
     await renderGeolocation(buildPinnedHome(fields));

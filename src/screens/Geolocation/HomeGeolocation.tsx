@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import type { Home } from '@/api/generated';
 import { AppText } from '@/components/AppText/AppText';
@@ -10,14 +11,17 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTranslation } from '@/localization/useTranslation';
+import { usePresenceStore } from '@/store/usePresenceStore';
 
 import { GeofencePanel } from './GeofencePanel';
+import { GeofenceSaveBar } from './GeofenceSaveBar';
 import { styles } from './GeolocationScreen.styles';
 import { GeoStatusPanel } from './GeoStatusPanel';
 import { HomeSwitchPanel } from './HomeSwitchPanel';
 import { PermissionBanner } from './PermissionBanner';
 import { PermissionExplainer } from './PermissionExplainer';
 import { PresencePanel } from './PresencePanel';
+import { useGeofenceDraft } from './useGeofenceDraft';
 import { useParticipation } from './useParticipation';
 
 export function HomeGeolocation({ home }: { home: Home }) {
@@ -25,7 +29,15 @@ export function HomeGeolocation({ home }: { home: Home }) {
   const { timeZoneNotice } = useFormatters(home.timeZone);
   const isOwner = useIsOwner(home);
   const participation = useParticipation(home);
+  const draft = useGeofenceDraft(home);
+  const permissionProblem = usePresenceStore((state) => state.permissionProblem);
   const pullToRefresh = usePullToRefresh();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The switch can be a screen below the banner that explains why it has returned to off.
+  useEffect(() => {
+    if (permissionProblem) scrollRef.current?.scrollTo({ y: 0 });
+  }, [permissionProblem, participation.requestedAt]);
 
   if (participation.isExplainerVisible)
     return <PermissionExplainer onClose={participation.closeExplainer} />;
@@ -39,14 +51,18 @@ export function HomeGeolocation({ home }: { home: Home }) {
     </>
   );
 
+  const footer = draft.unsavedValues && (
+    <GeofenceSaveBar draft={draft} values={draft.unsavedValues} />
+  );
+
   return (
-    <ScreenLayout isTab header={header} {...pullToRefresh}>
+    <ScreenLayout isTab header={header} footer={footer} scrollRef={scrollRef} {...pullToRefresh}>
       <ConnectionBanner />
-      {/* The key discards one home's draft and pending values when another is selected. */}
+      {/* The key discards one home's pending values when another is selected. */}
       <View key={home.id} style={styles.stack}>
         <GeoStatusPanel home={home} />
-        <PermissionBanner />
-        <GeofencePanel home={home} />
+        {permissionProblem && <PermissionBanner problem={permissionProblem} />}
+        <GeofencePanel home={home} draft={draft} />
         <PresencePanel home={home} participation={participation} />
         {isOwner && <HomeSwitchPanel home={home} />}
       </View>

@@ -21,8 +21,19 @@ export function PermissionExplainer({ onClose }: { onClose: (isAccepted: boolean
       ? t('geolocation.explainer.permissionTitleAndroid')
       : t('geolocation.explainer.permissionTitle');
 
+  const footer = (
+    <>
+      <ActionButton
+        label={t('common.continue')}
+        onPress={() => onClose(true)}
+        {...connectionBlock}
+      />
+      <ActionButton variant="text" label={t('common.notNow')} onPress={() => onClose(false)} />
+    </>
+  );
+
   return (
-    <ScreenLayout isTab>
+    <ScreenLayout isTab footer={footer}>
       <ConnectionBanner />
       <EmptyState icon={MapPin} title={t('geolocation.explainer.title')}>
         <SurfacePanel>
@@ -42,12 +53,6 @@ export function PermissionExplainer({ onClose }: { onClose: (isAccepted: boolean
             subtitle={t('geolocation.explainer.permissionDetail')}
           />
         </SurfacePanel>
-        <ActionButton
-          label={t('common.continue')}
-          onPress={() => onClose(true)}
-          {...connectionBlock}
-        />
-        <ActionButton variant="text" label={t('common.notNow')} onPress={() => onClose(false)} />
       </EmptyState>
     </ScreenLayout>
   );

@@ -15,6 +15,11 @@ import type { GeofenceValues } from './geofenceSchema';
 /** About 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
+interface GeofenceEdits {
+  pin?: Coordinates;
+  radiusM?: number;
+}
+
 function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
 }
@@ -23,21 +28,23 @@ function roundDegrees(degrees: number): number {
 export function useGeofenceDraft(home: Home) {
   const t = useTranslation();
   const { location } = getServices();
-  const [draft, setDraft] = useState<{ pin?: Coordinates; radiusM?: number }>({});
-  const pin = draft.pin ?? getHomePin(home);
-  const radiusM = draft.radiusM ?? home.radiusM;
+  const [editsByHomeId, setEditsByHomeId] = useState<Record<string, GeofenceEdits>>({});
+  const pin = editsByHomeId[home.id]?.pin ?? getHomePin(home);
+  const radiusM = editsByHomeId[home.id]?.radiusM ?? home.radiusM;
+  const hasChanges = pin?.lat !== home.lat || pin.lng !== home.lng || radiusM !== home.radiusM;
 
+  const addEdits = (edits: GeofenceEdits) =>
+    setEditsByHomeId((current) => ({ ...current, [home.id]: { ...current[home.id], ...edits } }));
+  const clearEdits = (homeId: string) =>
+    setEditsByHomeId((current) => ({ ...current, [homeId]: {} }));
   const movePin = ({ lat, lng }: Coordinates) =>
-    setDraft((current) => ({
-      ...current,
-      pin: { lat: roundDegrees(lat), lng: roundDegrees(lng) },
-    }));
+    addEdits({ pin: { lat: roundDegrees(lat), lng: roundDegrees(lng) } });
 
   const saveMutation = useMutation({
     mutationFn: (body: GeofenceValues) => updateHome({ path: { homeId: home.id }, body }),
     onSuccess: ({ data }) => {
       applyHome(data);
-      setDraft({});
+      clearEdits(data.id);
       showToast({ tone: 'success', message: t('geolocation.area.saved') });
     },
     onError: showErrorToast,
@@ -59,18 +66,16 @@ export function useGeofenceDraft(home: Home) {
   return {
     pin,
     radiusM,
-    hasChanges:
-      pin !== null && (pin.lat !== home.lat || pin.lng !== home.lng || radiusM !== home.radiusM),
+    unsavedValues: pin && hasChanges ? { ...pin, radiusM } : null,
     isSaving: saveMutation.isPending,
     isLocating: positionMutation.isPending,
     movePin,
     movePinToPhone: () => positionMutation.mutate(),
-    setRadius: (nextRadiusM: number) =>
-      setDraft((current) => ({ ...current, radiusM: nextRadiusM })),
-    discardChanges: () => setDraft({}),
+    setRadius: (nextRadiusM: number) => addEdits({ radiusM: nextRadiusM }),
+    discardChanges: () => clearEdits(home.id),
     /** `values` become the draft first, so that a failed save keeps them. */
     saveValues: (values: GeofenceValues) => {
-      setDraft({ pin: { lat: values.lat, lng: values.lng }, radiusM: values.radiusM });
+      addEdits({ pin: { lat: values.lat, lng: values.lng }, radiusM: values.radiusM });
       saveMutation.mutate(values);
     },
   };

@@ -11,6 +11,8 @@ export interface Participation {
   /** Whether this phone participates, with a pending change overlaid. */
   isParticipating: boolean;
   isPending: boolean;
+  /** When a change was last requested, in epoch milliseconds. */
+  requestedAt: number;
   isExplainerVisible: boolean;
   changeParticipation: (participating: boolean) => Promise<void>;
   closeExplainer: (isAccepted: boolean) => void;
@@ -20,7 +22,7 @@ export function useParticipation(home: Home): Participation {
   const sessionId = useSessionStore((state) => state.sessionId);
   const hasSeenExplainer = usePresenceStore((state) => state.hasSeenExplainer);
   const isStored = findParticipant(home, sessionId) !== undefined;
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending, variables, submittedAt } = useMutation({
     mutationFn: ({ homeId, participating }: { homeId: string; participating: boolean }) =>
       participating ? requestParticipation(homeId) : saveParticipation(homeId, false),
     onError: showErrorToast,
@@ -43,6 +45,7 @@ export function useParticipation(home: Home): Participation {
   return {
     isParticipating: isPending && variables.homeId === home.id ? variables.participating : isStored,
     isPending,
+    requestedAt: submittedAt,
     isExplainerVisible: !hasSeenExplainer,
     changeParticipation,
     closeExplainer,

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { translate } from '@/localization/translate';
 
@@ -46,6 +46,10 @@ export const nativePushService: PushService = {
       // A build without push credentials, or a phone without Google Play services, has no token.
       return null;
     }
+  },
+
+  openSettings() {
+    return Linking.openSettings();
   },
 
   onMessage(handler) {
