@@ -55,7 +55,7 @@ def create_subscription(
             return
         serial, _ = parse_topic(packet.topic)
         try:
-            message = _decode_payload(codec, packet.payload)
+            message = _decode_payload(codec, bytes(packet.payload))
         except ValidationError as error:
             logger.warning("Dropped invalid %s from %.64r: %s", kind, serial, error.messages)
         else:

@@ -16,9 +16,13 @@ from tepore.services.transaction import run_after_commit
 
 
 def store_manual_change(thermostat: Thermostat, config: ThermostatConfig, now: datetime) -> None:
-    """Store `config`. If it ends geo-away for this room, end that for the whole home."""
     store_config(thermostat, config, now)
-    if config.geo_away_since and not is_geo_away_in_force(config, now):
+    propagate_geo_away_end(thermostat, now)
+
+
+def propagate_geo_away_end(thermostat: Thermostat, now: datetime) -> None:
+    """End geo-away for the whole home if a manual change has ended it for `thermostat`."""
+    if thermostat.config.geo_away_since and not is_geo_away_in_force(thermostat.config, now):
         # After the commit, because a home is locked before its thermostats.
         run_after_commit(partial(evaluate_home, thermostat.home_id))
 

@@ -8,6 +8,7 @@ from tepore.clock import get_current_time
 from tepore.models import Membership, Thermostat, UserSession
 from tepore.services.activity import TimedChange, record_holiday_transitions
 from tepore.services.config_sync import lock_thermostats
+from tepore.services.manual_changes import propagate_geo_away_end
 from tepore.services.thermostat_state import build_thermostat_states, emit_thermostat_states
 from tepore.services.transaction import commit, run_after_commit
 
@@ -43,6 +44,7 @@ def _emit_batch(criterion: ColumnElement[bool]) -> int:
     states = build_thermostat_states(thermostats, now)
     for thermostat, state in zip(thermostats, states, strict=True):
         thermostat.next_change_at = state.changes_at
+        propagate_geo_away_end(thermostat, now)
     # No second read is needed, since a state holds nothing that this transaction writes.
     run_after_commit(partial(emit_thermostat_states, states, {}))
     commit()

@@ -1,8 +1,10 @@
 from functools import partial
+from threading import Event
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
+from dev.stack.polling import wait_until
 from tepore.extensions import db, socketio
 from tepore.gateways import mqtt_publisher
 from tepore.models import CommandLog
@@ -141,6 +143,34 @@ def test_read_reports_an_overdue_command_as_failed_without_writing(thermostat, c
 
     assert thermostat.get_command_status(command) == "failed"
     assert db.session.scalar(select(CommandLog.status)) == "pending"
+
+
+def count_lock_waits():
+    query = (
+        "SELECT count(*) FROM pg_stat_activity WHERE wait_event_type = 'Lock' AND datname = :name"
+    )
+    with db.engine.connect() as connection:
+        return connection.scalar(text(query), {"name": db.engine.url.database})
+
+
+def test_read_at_the_deadline_waits_for_an_ack_in_progress(thermostat, command, clock, monkeypatch):
+    deadline_passed = Event()
+
+    def commit_once_the_read_waits():
+        clock.advance(seconds=15)
+        deadline_passed.set()
+        wait_until(count_lock_waits, "the read waits for the lock")
+        db.session.commit()
+
+    def read_status():
+        deadline_passed.wait()
+        return thermostat.get_command_status(command)
+
+    monkeypatch.setattr(command_settlement, "commit", commit_once_the_read_waits)
+
+    _, status = run_concurrently(thermostat.device.exchange_messages, read_status)
+
+    assert status == "acked"
 
 
 def test_rollback_keeps_a_change_made_by_the_server(thermostat, command, home, pass_deadline):
