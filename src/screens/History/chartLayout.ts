@@ -4,7 +4,7 @@ import { colors } from '@/styles/colors';
 import { layoutSizes } from '@/styles/layoutSizes';
 
 export const PANEL_PADDING = layoutSizes.gap.lg;
-export const VALUE_AXIS_WIDTH = 42;
+export const VALUE_AXIS_WIDTH = 38;
 export const LABEL_HEIGHT = 22;
 export const MAX_CHART_FONT_SCALE = 1.2;
 

@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
   // Time runs from left to right in every language, as it does in Arabic and Hebrew graphs.
   frame: {
     ...getDirectionStyle('ltr'),
-    gap: layoutSizes.gap.xxl,
+    gap: 2 * layoutSizes.gap.lg,
     paddingTop: LABEL_HEIGHT + layoutSizes.gap.sm,
     paddingBottom: LABEL_HEIGHT,
     pointerEvents: 'none',

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 
 import { AdjustableValue } from '@/components/AdjustableValue/AdjustableValue';
 import { useTranslation } from '@/localization/useTranslation';
@@ -53,7 +52,7 @@ export function ChartFrame({
   const spokenValues = selection.items.map((item) => t('history.chart.spokenValue', item));
 
   function selectSlot(index: number): void {
-    const clampedIndex = clamp(index, 0, slotCount - 1);
+    const clampedIndex = Math.min(Math.max(index, 0), slotCount - 1);
     if (clampedIndex !== selection.index) onSelect(clampedIndex);
   }
 

@@ -4,20 +4,19 @@ import { colors } from '@/styles/colors';
 
 import { LABEL_HEIGHT, VALUE_AXIS_WIDTH } from '../chartLayout';
 
-const LABEL_GAP = 6;
 // A long label may reach into the panel's padding.
-const LABEL_OVERHANG = 12;
+const LABEL_OVERHANG = 14;
 
 export const styles = StyleSheet.create({
-  plot: { justifyContent: 'space-between' },
-  tick: { height: 1, flexDirection: 'row', alignItems: 'center', gap: LABEL_GAP },
+  plot: { justifyContent: 'space-between', marginLeft: VALUE_AXIS_WIDTH },
+  gridLine: { height: 1, backgroundColor: colors.divider },
   label: {
-    width: VALUE_AXIS_WIDTH - LABEL_GAP + LABEL_OVERHANG,
+    position: 'absolute',
+    top: -LABEL_HEIGHT / 2,
+    right: '100%',
+    width: VALUE_AXIS_WIDTH + LABEL_OVERHANG,
     height: LABEL_HEIGHT,
-    marginLeft: -LABEL_OVERHANG,
-    alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  gridLine: { flex: 1, height: 1, backgroundColor: colors.divider },
-  series: { position: 'absolute', top: 0, left: VALUE_AXIS_WIDTH },
+  series: { position: 'absolute', top: 0, left: 0 },
 });

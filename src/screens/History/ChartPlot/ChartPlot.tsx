@@ -15,11 +15,10 @@ export function ChartPlot({ labels, height, children }: ChartPlotProps) {
   return (
     <View style={[styles.plot, { height }]}>
       {labels.map((label) => (
-        <View key={label} style={styles.tick}>
+        <View key={label} style={styles.gridLine}>
           <View style={styles.label}>
             <AxisLabel>{label}</AxisLabel>
           </View>
-          <View style={styles.gridLine} />
         </View>
       ))}
       <View style={styles.series}>{children}</View>

@@ -4,7 +4,7 @@ import { colors } from '@/styles/colors';
 
 import { seriesColors } from '../chartLayout';
 
-export const PLOT_HEIGHT = 164;
+export const PLOT_HEIGHT = 180;
 const DOT_SIZE = 12;
 
 export const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ function buildShading(yKey: 'heating' | 'offline', fromOpacity: number, toOpacit
 
 const series: LineChartSeries<DayPoint>[] = [
   buildShading('offline', 0.14, 0.14),
-  buildShading('heating', 0.2, 0.6),
+  buildShading('heating', 0.14, 0.5),
   { yKey: 'setpoint', color: seriesColors.setpoint, strokeWidth: 1.5, strokeDasharray: [3, 4] },
   { yKey: 'measured', color: seriesColors.measured, strokeWidth: 2.25 },
 ];

@@ -4,7 +4,7 @@ import { layoutSizes } from '@/styles/layoutSizes';
 
 import { PANEL_PADDING } from '../chartLayout';
 
-export const PANEL_HEIGHT = 330;
+export const PANEL_HEIGHT = 352;
 
 export const styles = StyleSheet.create({
   panel: {

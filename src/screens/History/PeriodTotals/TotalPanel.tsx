@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { AppText } from '@/components/AppText/AppText';
 import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { useTranslation } from '@/localization/useTranslation';
@@ -6,7 +8,7 @@ import type { GradientName } from '@/styles/gradients';
 import { styles } from './PeriodTotals.styles';
 
 // The group makes `split` return the words at its odd indexes.
-const WORD_PATTERN = /(\s*\p{L}[\p{L}\p{M}\p{P}\s]*)/u;
+const WORD_PATTERN = /(\p{L}[\p{L}\p{M}\p{P}\s]*)/u;
 
 interface TotalPanelProps {
   gradient: GradientName;
@@ -28,7 +30,7 @@ export function TotalPanel({ gradient, label, value, detail, caption }: TotalPan
       style={[styles.column, styles.panel]}
     >
       <AppText variant="secondary">{label}</AppText>
-      <AppText variant="title">{value.split(WORD_PATTERN).map(renderValuePart)}</AppText>
+      <View style={styles.value}>{value.split(WORD_PATTERN).map(renderValuePart)}</View>
       {detail && (
         <AppText variant="secondary" weight="medium">
           {detail}
@@ -41,10 +43,10 @@ export function TotalPanel({ gradient, label, value, detail, caption }: TotalPan
 
 /** Sets units smaller than digits, so that "12 h 45 min" fits half of a phone's width. */
 function renderValuePart(part: string, index: number) {
-  if (index % 2 === 0) return part;
-  return (
-    <AppText key={index} variant="title" style={styles.unit}>
-      {part}
+  const isWord = index % 2 === 1;
+  return part === '' ? null : (
+    <AppText key={index} variant={isWord ? 'secondary' : 'title'} weight="medium">
+      {part.trim()}
     </AppText>
   );
 }

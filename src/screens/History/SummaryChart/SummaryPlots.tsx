@@ -14,14 +14,14 @@ import {
 } from '../valueAxis';
 import type { SummaryColumn } from './summaryColumns';
 
-const TEMPERATURE_INTERVAL_COUNT = 2;
+const TEMPERATURE_INTERVAL_COUNT = 3;
 // Tells a measured zero, or a steady temperature, from a column with no data.
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH_RATIO = 0.8;
 
 const plotShapes = {
-  temperatureRange: { height: 56, maxBarWidth: 8 },
-  heating: { height: 92, maxBarWidth: 28 },
+  temperatureRange: { height: 60, maxBarWidth: 8 },
+  heating: { height: 88, maxBarWidth: 28 },
 } as const;
 
 interface RangePlotProps {
