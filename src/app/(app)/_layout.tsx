@@ -12,5 +12,6 @@ export default function SignedInLayout() {
   useEffect(() => startSync(), []);
   useEffect(() => startNotifications(), []);
   useAccountLanguageSync();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // From iOS 26 a swipe anywhere goes back, which would compete with the dial and the sliders.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }

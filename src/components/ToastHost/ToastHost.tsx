@@ -21,8 +21,8 @@ const tones = {
   error: { icon: TriangleAlert, color: 'dangerOnSelected', timeoutMs: 12_000 },
 } as const;
 
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 80;
+/** Clears the tab bar and the tallest footer, which has two buttons. */
+const BOTTOM_OFFSET = 124;
 
 /** Shows the current toast. Each window mounts a host, and only the topmost one renders. */
 export function ToastHost({ edge }: { edge: 'top' | 'bottom' }) {
