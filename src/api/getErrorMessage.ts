@@ -4,5 +4,9 @@ import { toRequestError } from './RequestError';
 
 /** Returns text for the user about any value that a request has thrown. */
 export function getErrorMessage(error: unknown): string {
-  return translate(`errors.codes.${toRequestError(error).code}`);
+  const { code, details } = toRequestError(error);
+  // The server's check of an address is stricter than `emailSchema`.
+  if (code === 'validation_failed' && 'email' in details)
+    return translate('errors.input.emailInvalid');
+  return translate(`errors.codes.${code}`);
 }

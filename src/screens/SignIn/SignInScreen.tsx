@@ -8,7 +8,6 @@ import * as z from 'zod';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { emailSchema } from '@/api/inputSchemas';
-import { toRequestError } from '@/api/RequestError';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { AppText } from '@/components/AppText/AppText';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
@@ -29,12 +28,7 @@ export function SignInScreen(): ReactElement {
   const codeRequest = useMutation({
     mutationFn: sendSignInCode,
     onSuccess: () => router.navigate('/verify-code'),
-    onError: (error) => {
-      const isInvalidEmail = 'email' in toRequestError(error).details;
-      setError('email', {
-        message: isInvalidEmail ? t('errors.input.emailInvalid') : getErrorMessage(error),
-      });
-    },
+    onError: (error) => setError('email', { message: getErrorMessage(error) }),
   });
   const submitForm = handleSubmit(({ email }) => {
     if (!codeRequest.isPending) codeRequest.mutate(email);

@@ -1,0 +1,38 @@
+import { AxiosError } from 'axios';
+
+import { getErrorMessage } from './getErrorMessage';
+
+function buildResponseError(status, data) {
+  return new AxiosError('Request failed', undefined, undefined, undefined, { status, data });
+}
+
+test.each([
+  ['a network failure', new AxiosError('Network Error'), /^No connection/],
+  [
+    'a known code',
+    buildResponseError(429, { code: 'rate_limited', message: '' }),
+    /^Too many attempts/,
+  ],
+  [
+    'an address that only the server refuses',
+    buildResponseError(422, {
+      code: 'validation_failed',
+      message: '',
+      details: { email: ['Invalid.'] },
+    }),
+    /^Enter an e-mail address/,
+  ],
+  [
+    'a code from a newer server',
+    buildResponseError(409, { code: 'new_code', message: '' }),
+    /^Something went wrong/,
+  ],
+  [
+    'an HTML page from a proxy',
+    buildResponseError(502, '<h1>Bad Gateway</h1>'),
+    /^Something went wrong/,
+  ],
+  ['an exception in the app', new TypeError('x is undefined'), /^Something went wrong/],
+])('%s is translated for the user', (_, error, expected) => {
+  expect(getErrorMessage(error)).toMatch(expected);
+});
