@@ -12,13 +12,13 @@ from tepore.domain.activity import (
     decide_home_event_outcome,
     list_holiday_transitions,
 )
+from tepore.domain.command_enums import CommandStatus
 from tepore.domain.commands import DialTurn, decide_changes, decide_dial_turn_changes
 from tepore.domain.effective_setpoint import get_effective_setpoint
 from tepore.domain.history import MAX_READING_INTERVAL, Reading
 from tepore.domain.local_time import get_local_date, resolve_local_time
 from tepore.domain.thermostat_config import apply_changes, create_default_config
 from tepore.models import ActivityEvent, CommandLog
-from tepore.models.command_log import CommandStatus
 from tepore.schemas.command_requests import CommandRequestSchema, ProgramRequestSchema
 from tepore.schemas.device_messages import NO_CONFIG_VERSION
 
@@ -58,6 +58,12 @@ class RoomSimulation:
         instant = self.get_instant(day, clock_time)
         self._run_steps(min(instant, self.ends_at))
         return instant <= self.ends_at
+
+    def run_offline(self, duration: timedelta) -> None:
+        """Advance while the thermostat regulates the room and reports nothing."""
+        reading_count = len(self.readings)
+        self._run_steps(min(self.now + duration, self.ends_at))
+        del self.readings[reading_count:]
 
     def run_to_end(self) -> None:
         self._run_steps(self.ends_at)

@@ -3,8 +3,8 @@ from typing import Any
 from marshmallow import ValidationError, fields, pre_dump, validate
 
 from tepore.domain.activity import ActivityCursor, ActivityOutcome, EventKind
+from tepore.domain.command_enums import CommandKind
 from tepore.domain.thermostat_config import ManualReason, StoredMode
-from tepore.models.command_log import CommandKind
 from tepore.schemas.base import ExtensibleSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.history import DateRangeQuerySchema

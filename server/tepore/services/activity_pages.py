@@ -10,10 +10,10 @@ from sqlalchemy.orm import defer
 
 from tepore.clock import get_current_time
 from tepore.domain.activity import ActivityCursor, ActivityOutcome, EventKind
+from tepore.domain.command_enums import CommandKind, CommandStatus
 from tepore.domain.history_periods import Interval
 from tepore.extensions import db
 from tepore.models import ActivityEvent, CommandLog, User
-from tepore.models.command_log import CommandKind, CommandStatus
 
 OUTCOME_BY_STATUS = {
     CommandStatus.PENDING: ActivityOutcome.PENDING,
