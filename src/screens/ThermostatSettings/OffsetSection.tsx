@@ -75,8 +75,7 @@ export function OffsetSection({
               max={MAX_OFFSET_C}
               step={OFFSET_STEP_C}
               origin={0}
-              onChange={offset.previewValue}
-              onChangeEnd={offset.saveValue}
+              onChange={offset.saveValue}
               {...disabledProps}
             />
           </View>

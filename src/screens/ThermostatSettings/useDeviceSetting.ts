@@ -27,11 +27,6 @@ export function useDeviceSetting(
   return {
     value: draft ?? savedValue,
     isPending: pendingCount > 0,
-    /** Shows `value` without saving it, as during a drag. */
-    previewValue: (value: number) => {
-      submitDraft.cancel();
-      setDraft(value);
-    },
     /** Shows `value` at once. Calls within `DEBOUNCE_MS` of each other become one command. */
     saveValue: (value: number) => {
       setDraft(value);
