@@ -9,8 +9,6 @@ import { useHome } from '@/hooks/useHome';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useTranslation } from '@/localization/useTranslation';
 
-const FROST_RISK_BELOW_C = 5;
-
 interface AlertBannerProps {
   thermostat: Thermostat;
   alert: Alert;
@@ -30,7 +28,6 @@ export function AlertBanner({ thermostat, alert }: AlertBannerProps): ReactEleme
           icon={ThermometerSnowflake}
           title={t('alerts.frostRisk.title', { name })}
           message={t(powered ? 'alerts.frostRisk.message' : 'alerts.frostRisk.poweredOffMessage', {
-            threshold: format.formatCompactDegrees(FROST_RISK_BELOW_C),
             time: format.formatNearbyTime(alert.since, now),
           })}
         />

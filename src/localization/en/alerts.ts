@@ -1,9 +1,9 @@
 export const alerts = {
   frostRisk: {
     title: 'Frost risk in {{name}}',
-    message: 'It fell below {{threshold}} ({{time}}). Heat the room to protect the pipes.',
+    message: 'Near freezing since {{time}}. Heat the room to protect the pipes.',
     poweredOffMessage:
-      'It fell below {{threshold}} ({{time}}) and the thermostat is off. Turn it on to protect the pipes.',
+      'Near freezing since {{time}}, and the thermostat is off. Turn it on to protect the pipes.',
   },
   notWarming: {
     title: '{{name}} is not warming up',

@@ -4,12 +4,12 @@ import { layoutSizes } from '@/styles/layoutSizes';
 
 import { PANEL_PADDING } from '../chartLayout';
 
-export const PANEL_HEIGHT = 352;
+export const PANEL_HEIGHT = 356;
 
 export const styles = StyleSheet.create({
   panel: {
     minHeight: PANEL_HEIGHT,
-    gap: layoutSizes.gap.xs,
+    gap: layoutSizes.gap.sm,
     paddingTop: layoutSizes.gap.xs,
     paddingHorizontal: PANEL_PADDING,
   },
