@@ -20,7 +20,7 @@ from tepore.schemas.device_messages import TelemetryMessage
 from tepore.services.config_repair import needs_repair, repair_thermostats, repair_unpaired_devices
 from tepore.services.config_sync import get_published_config, load_with_pending_commands
 from tepore.services.history_recording import record_telemetry_batch
-from tepore.services.thermostat_state import emit_thermostats_changed
+from tepore.services.thermostat_state import emit_watched_thermostats
 from tepore.services.transaction import commit, run_after_commit
 
 logger = logging.getLogger(__name__)
@@ -60,9 +60,9 @@ def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
     paired_device_ids = {thermostat.device_id for thermostat in thermostats}
     if unpaired_device_ids := reports_by_device.keys() - paired_device_ids:
         run_after_commit(partial(repair_unpaired_devices, unpaired_device_ids))
-    # Also when no value changed: within a minute, this replaces any event that Redis dropped.
+    # Building a state costs more than storing its report, and most have no phone to show them.
     thermostat_ids = [thermostat.id for thermostat in thermostats]
-    run_after_commit(partial(emit_thermostats_changed, thermostat_ids))
+    run_after_commit(partial(emit_watched_thermostats, thermostat_ids))
     commit()
 
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.orm import contains_eager
 
 from tepore.clock import get_current_time
@@ -16,11 +16,17 @@ from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
-from tepore.models import Thermostat
+from tepore.models import Membership, Thermostat, UserSession
 from tepore.schemas.device_messages import DeviceFault
 from tepore.schemas.live_events import EventName
 from tepore.services.alerts import list_open_alerts
 from tepore.services.live_events import LiveEvent, emit_to_homes
+
+HAS_CONNECTED_PHONE = exists().where(
+    Membership.home_id == Thermostat.home_id,
+    UserSession.user_id == Membership.user_id,
+    UserSession.live_socket_id.is_not(None),
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -89,6 +95,12 @@ def emit_thermostats_changed(
     if thermostat_ids:
         states = _read_states(Thermostat.id.in_(thermostat_ids), get_current_time())
         emit_thermostat_states(states, settled_by_thermostat or {})
+
+
+def emit_watched_thermostats(thermostat_ids: Collection[UUID]) -> None:
+    """Emit only to homes with a connected phone. A phone that connects later fetches the state."""
+    criterion = Thermostat.id.in_(thermostat_ids) & HAS_CONNECTED_PHONE
+    emit_thermostat_states(_read_states(criterion, get_current_time()), {})
 
 
 def emit_thermostat_states(

@@ -2,24 +2,22 @@
 
 from functools import partial
 
-from sqlalchemy import ColumnElement, exists
+from sqlalchemy import ColumnElement
 
 from tepore.clock import get_current_time
-from tepore.models import Membership, Thermostat, UserSession
+from tepore.models import Thermostat
 from tepore.services.activity import TimedChange, record_holiday_transitions
 from tepore.services.config_sync import lock_thermostats
 from tepore.services.manual_changes import propagate_geo_away_end
-from tepore.services.thermostat_state import build_thermostat_states, emit_thermostat_states
+from tepore.services.thermostat_state import (
+    HAS_CONNECTED_PHONE,
+    build_thermostat_states,
+    emit_thermostat_states,
+)
 from tepore.services.transaction import commit, run_after_commit
 
 # Small, because a command for one of a batch's thermostats waits for the batch's commit.
 TIMED_CHANGE_BATCH_SIZE = 200
-
-HAS_CONNECTED_PHONE = exists().where(
-    Membership.home_id == Thermostat.home_id,
-    UserSession.user_id == Membership.user_id,
-    UserSession.live_socket_id.is_not(None),
-)
 
 
 def emit_timed_changes() -> None:
