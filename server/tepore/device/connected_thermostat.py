@@ -23,6 +23,13 @@ CYCLE_INTERVAL_SECONDS = 1.0
 logger = logging.getLogger(__name__)
 
 
+def encode_outgoing_message(message: OutgoingMessage) -> tuple[TopicKind, bytes, int]:
+    """Return the topic kind, the payload and the QoS with which to publish message."""
+    if isinstance(message, AckMessage):
+        return TopicKind.ACK, ACK_CODEC.encode_message(message), 1
+    return TopicKind.TELEMETRY, TELEMETRY_CODEC.encode_message(message), 0
+
+
 class ConnectedThermostat:
     """Joins a ThermostatRuntime to the server's broker and to the system clock."""
 
@@ -57,12 +64,8 @@ class ConnectedThermostat:
         self.run_event(self.runtime.run_cycle)
 
     def publish_message(self, message: OutgoingMessage) -> None:
-        if isinstance(message, AckMessage):
-            payload = ACK_CODEC.encode_message(message)
-            self.connection.publish_payload(self._topics[TopicKind.ACK], payload, qos=1)
-        else:
-            payload = TELEMETRY_CODEC.encode_message(message)
-            self.connection.publish_payload(self._topics[TopicKind.TELEMETRY], payload, qos=0)
+        kind, payload, qos = encode_outgoing_message(message)
+        self.connection.publish_payload(self._topics[kind], payload, qos)
 
     def _handle_connection_change(self, is_connected: bool) -> None:
         if is_connected:
