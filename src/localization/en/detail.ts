@@ -4,6 +4,7 @@ export const detail = {
     target: 'Target',
     dial: 'Temperature dial',
     idle: 'Not heating',
+    notResponding: 'Not responding',
     updated: 'Updated {{time}}',
   },
   unconfirmed: {

@@ -51,6 +51,7 @@ test.each([
   ['in geo-away', { mode: 'geoAway', setpointC: 16 }, 'Everyone is away'],
   ['unconfirmed', { configConfirmed: false }, 'Settings not confirmed'],
   ['faulty', { fault: 'notFollowing' }, /not following its target/],
+  ['unreachable', { fault: 'unreachable' }, 'Not responding'],
   ['before a holiday', { holiday: SCHEDULED_HOLIDAY }, /^7.0° from Fri 15 Jan, 08:00 until/],
   ['on holiday', ON_HOLIDAY, 'Holiday until Sun 24 Jan, 18:00'],
 ])('describes a thermostat that is %s', async (_description, fields, expectedText) => {

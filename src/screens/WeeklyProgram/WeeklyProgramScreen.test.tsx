@@ -114,6 +114,21 @@ describe('editing', () => {
     expect(editedDays.map(({ weekday }) => weekday)).toEqual(expectedWeekdays);
   });
 
+  test('copies a day to the other weekdays and saves in five taps from the detail', async () => {
+    const days = buildThermostat().days.with(2, OTHER_PROGRAM.days[2]);
+    const api = await renderApp(`/thermostats/${THERMOSTAT_ID}`, {
+      thermostats: [buildThermostat({ days })],
+    });
+
+    await pressControl('button', 'Weekly program');
+    await pressControl('radio', 'Wednesday');
+    await pressControl('button', 'Copy Wednesday to other days');
+    await pressControl('button', 'Overwrite 4 days');
+    await pressControl('button', 'Save program');
+
+    expect(api.thermostats[0].days).toEqual([...OTHER_PROGRAM.days.slice(0, 5), ...days.slice(5)]);
+  });
+
   test('loads the program of another thermostat, within the range of this one', async () => {
     await renderProgram({ setpointRange: { minC: 7, maxC: 22, stepC: 1 } }, [
       buildThermostat({ id: buildId(10), name: 'Bedroom', ...OTHER_PROGRAM }),

@@ -20,6 +20,9 @@ import { styles } from './ThermostatHero.styles';
 function getBadgeProps(thermostat: Thermostat, t: Translate): ComponentProps<typeof StatusBadge> {
   const { online, powered, heatingActive, mode } = thermostat;
   if (!online) return { icon: WifiOff, label: t('thermostat.offline') };
+  if (thermostat.fault === 'unreachable') {
+    return { icon: WifiOff, iconColor: 'warning', label: t('detail.hero.notResponding') };
+  }
   if (!powered) return { icon: Power, label: t('common.off') };
   if (heatingActive) return { icon: Flame, iconColor: 'warning', label: t('thermostat.heating') };
   if (mode === 'holiday' || mode === 'geoAway') {
@@ -38,9 +41,12 @@ export function HeroStatusRow({ thermostat }: { thermostat: Thermostat }): React
   return (
     <View style={styles.statusRow}>
       <StatusBadge {...getBadgeProps(thermostat, t)} />
-      <AppText variant="caption">
-        {t('detail.hero.updated', { time: format.formatRelativeTime(thermostat.lastSeen, now) })}
-      </AppText>
+      {/* For an unreachable valve, lastSeen is the time of its bridge's report, not of a reading. */}
+      {thermostat.fault !== 'unreachable' && (
+        <AppText variant="caption">
+          {t('detail.hero.updated', { time: format.formatRelativeTime(thermostat.lastSeen, now) })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -16,6 +16,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: layoutSizes.gap.md,
   },
+  // The dragged boundary's tooltip moves across the header.
+  hiddenHeader: { opacity: 0 },
   bandRow: { flexDirection: 'row', alignItems: 'center', gap: layoutSizes.gap.sm, minHeight: 46 },
   swatch: { width: 12, height: 12, marginEnd: layoutSizes.gap.xs, borderRadius: 4 },
   bandTimes: { flex: 1 },

@@ -52,7 +52,7 @@ export function DayEditor({
     <>
       <SurfacePanel style={styles.panel}>
         <View style={styles.chart}>
-          <View style={styles.header}>
+          <View style={[styles.header, draggedBoundary && styles.hiddenHeader]}>
             <AppText role="heading" variant="bodyLarge">
               {dayName}
             </AppText>

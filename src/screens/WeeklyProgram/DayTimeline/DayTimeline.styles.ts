@@ -7,6 +7,7 @@ import { MAX_BAR_HEIGHT } from './timelineGeometry';
 
 const HANDLE_SIZE = 14;
 const TOOLTIP_WIDTH = 96;
+const TOOLTIP_CLEARANCE = 32;
 
 export const styles = StyleSheet.create({
   chart: { flexDirection: 'row', height: MAX_BAR_HEIGHT + HANDLE_SIZE, paddingBottom: HANDLE_SIZE },
@@ -17,6 +18,7 @@ export const styles = StyleSheet.create({
     zIndex: 1,
     width: TOOLTIP_WIDTH,
     marginHorizontal: -TOOLTIP_WIDTH / 2,
+    marginTop: -TOOLTIP_CLEARANCE,
     marginBottom: -HANDLE_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'flex-end',
