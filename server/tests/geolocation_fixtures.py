@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from tepore.tasks.geolocation import evaluate_geo_away
+from tepore.tasks.geolocation import evaluate_geo_away, repair_geo_away
 from tests.support.clock import START_TIME
 from tests.support.devices import run_service
 
@@ -14,7 +14,7 @@ def parse_local_time(clock_time):
 
 
 class GeolocatedHome:
-    """The geolocation routes of one home, and the scheduled task that evaluates it."""
+    """The geolocation routes of one home, and the scheduled tasks that evaluate it."""
 
     def __init__(self, home_id, owner, clock):
         self.id = home_id
@@ -31,6 +31,7 @@ class GeolocatedHome:
     def advance_to(self, clock_time):
         self._clock.move_to(parse_local_time(clock_time))
         run_service(evaluate_geo_away)
+        run_service(repair_geo_away)
 
     def start_geo_away(self):
         """The owner leaves now, and geo-away starts 10 minutes later."""

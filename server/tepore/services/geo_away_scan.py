@@ -7,9 +7,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, DateTime, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, DateTime, and_, func, or_, select
 
-from tepore.clock import get_current_time
 from tepore.domain.geo_away import GEO_AWAY_DELAY, Presence
 from tepore.extensions import db
 from tepore.models import Home, Membership, Thermostat
@@ -24,18 +23,9 @@ _DEPARTURES = (
 )
 
 
-def list_due_home_ids() -> Sequence[UUID]:
-    """List homes that may end geo-away before those that may start it: a late end is felt."""
-    now = get_current_time()
-    return [
-        *db.session.scalars(_select_ending_homes(now)),
-        *db.session.scalars(_select_starting_homes(now)),
-    ]
-
-
-def _select_starting_homes(now: datetime) -> Select[UUID]:
+def list_starting_home_ids(now: datetime) -> Sequence[UUID]:
     departed_at = _DEPARTURES.c.departed_at
-    return (
+    return db.session.scalars(
         select(Home.id)
         .join(_DEPARTURES, _DEPARTURES.c.home_id == Home.id)
         .where(
@@ -44,10 +34,11 @@ def _select_starting_homes(now: datetime) -> Select[UUID]:
             departed_at <= now - GEO_AWAY_DELAY,
             or_(Home.geo_away_resumed_at.is_(None), Home.geo_away_resumed_at <= departed_at),
         )
-    )
+        .order_by(departed_at)
+    ).all()
 
 
-def _select_ending_homes(now: datetime) -> CompoundSelect[UUID]:
+def list_ending_home_ids(now: datetime) -> Sequence[UUID]:
     occupied_homes = (
         select(Home.id)
         .outerjoin(_DEPARTURES, _DEPARTURES.c.home_id == Home.id)
@@ -65,7 +56,7 @@ def _select_ending_homes(now: datetime) -> CompoundSelect[UUID]:
             ),
         )
     )
-    return occupied_homes.union(changed_homes)
+    return db.session.scalars(occupied_homes.union(changed_homes)).all()
 
 
 def _extract_config_instant(*path: str) -> ColumnElement[datetime]:

@@ -23,8 +23,8 @@ logger = logging.getLogger(__name__)
 # FCM asks for at least a minute after a 429. Each further retry waits twice as long.
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 8
-# Bounds one run, so that a backlog does not keep a worker from the other scheduled tasks.
-MAX_RUN_DURATION = timedelta(seconds=2)
+# Bounds one run, so that a backlog does not delay a worker's shutdown.
+MAX_RUN_DURATION = timedelta(seconds=5)
 
 
 @dataclass(frozen=True)

@@ -1,31 +1,47 @@
 """Scheduled work for geolocation."""
 
 import logging
-from datetime import timedelta
+from collections.abc import Callable, Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
 
 from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.services.geo_away import evaluate_home
-from tepore.services.geo_away_scan import list_due_home_ids
+from tepore.services.geo_away_scan import list_ending_home_ids, list_starting_home_ids
 from tepore.tasks.schedule import Schedule
 
 logger = logging.getLogger(__name__)
 
-SCAN_INTERVAL = timedelta(seconds=3)
+EVALUATION_INTERVAL = timedelta(seconds=3)
+# Longer, because this scan reads the config of every thermostat that is in geo-away.
+REPAIR_INTERVAL = timedelta(minutes=1)
 
 
 def evaluate_geo_away() -> None:
-    """Apply due transitions. What remains after `SCAN_INTERVAL` is left to the next run."""
-    deadline = get_current_time() + SCAN_INTERVAL
-    for home_id in list_due_home_ids():
+    """Start geo-away in the homes whose countdown has elapsed."""
+    _evaluate_homes(list_starting_home_ids, EVALUATION_INTERVAL)
+
+
+def repair_geo_away() -> None:
+    """End geo-away in the homes where a process failed between a change and its evaluation."""
+    _evaluate_homes(list_ending_home_ids, REPAIR_INTERVAL)
+
+
+def _evaluate_homes(
+    list_home_ids: Callable[[datetime], Sequence[UUID]], time_limit: timedelta
+) -> None:
+    """Homes that remain after `time_limit` are left to the next run."""
+    started_at = get_current_time()
+    for home_id in list_home_ids(started_at):
         try:
             evaluate_home(home_id)
         except Exception:
             # The same home would otherwise block the homes after it on every run.
             logger.exception("Geo-away evaluation failed: home_id=%s", home_id)
             db.session.rollback()
-        if get_current_time() >= deadline:
+        if get_current_time() - started_at >= time_limit:
             return
 
 
-SCHEDULE: Schedule = {evaluate_geo_away: SCAN_INTERVAL}
+SCHEDULE: Schedule = {evaluate_geo_away: EVALUATION_INTERVAL, repair_geo_away: REPAIR_INTERVAL}

@@ -6,7 +6,8 @@ from uuid import uuid4
 import pytest
 
 from tepore.services import geo_away
-from tepore.services.geo_away_scan import list_due_home_ids
+from tepore.services.geo_away_scan import list_ending_home_ids, list_starting_home_ids
+from tepore.services.timed_changes import emit_timed_changes
 from tepore.tasks import geolocation
 from tests.geolocation_fixtures import parse_local_time
 from tests.support.devices import run_service
@@ -144,11 +145,15 @@ def test_dial_turn_without_a_connection_survives_the_reconnect(geo_home, room, o
     assert (get_heating(room), get_heating(other_room)) == (("tempManual", 21), ("auto", 18))
 
 
-def test_program_runs_when_a_holiday_ends_with_everyone_still_away(geo_home, room, other_room):
+@pytest.mark.parametrize("task", [emit_timed_changes, geolocation.repair_geo_away])
+def test_program_runs_when_a_holiday_ends_with_everyone_still_away(
+    geo_home, room, other_room, clock, task
+):
     start_holiday(room, "18:00")
     geo_home.start_geo_away()
 
-    geo_home.advance_to("18:00")
+    clock.move_to(parse_local_time("18:00"))
+    run_service(task)
 
     assert (get_heating(room), get_heating(other_room)) == (("auto", 20), ("auto", 20))
 
@@ -265,7 +270,7 @@ def test_scan_repairs_a_failed_evaluation_after_a_manual_change(geo_home, room):
 def test_scan_continues_after_a_home_that_fails(geo_home):
     home_ids = [uuid4(), uuid4()]
     with (
-        patch.object(geolocation, "list_due_home_ids", return_value=home_ids),
+        patch.object(geolocation, "list_starting_home_ids", return_value=home_ids),
         patch.object(geolocation, "evaluate_home", side_effect=ValueError) as evaluate_home,
     ):
         run_service(geolocation.evaluate_geo_away)
@@ -274,9 +279,9 @@ def test_scan_continues_after_a_home_that_fails(geo_home):
 
 
 @pytest.mark.parametrize("is_resumed", [False, True])
-def test_scan_does_not_list_a_settled_home(geo_home, room, owner, is_resumed):
+def test_scan_does_not_list_a_settled_home(geo_home, room, owner, clock, is_resumed):
     geo_home.start_geo_away()
     if is_resumed:
         owner.post(f"{geo_home.url}/resume-program")
 
-    assert run_service(list_due_home_ids) == []
+    assert [*list_starting_home_ids(clock.now), *list_ending_home_ids(clock.now)] == []
