@@ -47,6 +47,8 @@ export function ListRow({
   accessibilityLabel = [title, value, subtitle].filter(Boolean).join(', '),
   ...disabledProps
 }: ListRowProps) {
+  // A disabled row is dimmed, and muted text would then be unreadable.
+  const valueColor = disabledProps.disabled ? 'text' : 'textMuted';
   const content = (
     <>
       {leading}
@@ -67,7 +69,7 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <AppText color="textMuted" selectable={!onPress} style={styles.titles}>
+          <AppText color={valueColor} selectable={!onPress} style={styles.titles}>
             {value}
           </AppText>
         ) : null}

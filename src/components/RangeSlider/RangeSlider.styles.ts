@@ -5,7 +5,7 @@ import { layoutSizes } from '@/styles/layoutSizes';
 
 export const styles = StyleSheet.create({
   touchTarget: { justifyContent: 'center', height: layoutSizes.touchTarget },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.5 },
   track: {
     position: 'absolute',
     flexDirection: 'row',

@@ -20,7 +20,6 @@ interface RangeSliderProps extends DisabledProps {
   /** The value from which the track is filled. */
   origin?: number;
   onChange: (value: number) => void;
-  onChangeEnd?: (value: number) => void;
 }
 
 const THUMB_SIZE = 28;
@@ -32,7 +31,6 @@ export function RangeSlider({
   step,
   origin = min,
   onChange,
-  onChangeEnd,
   ...adjustableProps
 }: RangeSliderProps) {
   const isRightToLeft = useIsRightToLeft();
@@ -54,7 +52,6 @@ export function RangeSlider({
     const index = stepIndex + direction;
     if (index < 0 || index > stepCount) return playLimitHaptic();
     moveToIndex(index);
-    onChangeEnd?.(getStepValue(index));
   }
 
   return (
@@ -85,7 +82,6 @@ export function RangeSlider({
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           onValueChange={(index) => moveToIndex(Math.round(index))}
-          onSlidingComplete={(index) => onChangeEnd?.(getStepValue(Math.round(index)))}
         />
       </View>
     </AdjustableValue>

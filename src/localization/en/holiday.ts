@@ -22,6 +22,7 @@ export const holiday = {
   antifreeze: 'Antifreeze',
   antifreezeTemperature: 'Antifreeze temperature',
   antifreezeRange: '{{minimum}} to {{maximum}}',
+  lowestSetpoint: 'The lowest this thermostat can hold',
   noFrostProtection: 'With the heating off there is no frost protection, and pipes can freeze.',
   everyRoom: 'Apply to every room',
   replacesHolidays: 'Replaces the holiday set for {{names}}.',

@@ -23,6 +23,10 @@ export function ActionFields({ form, setpointRange, ...disabledProps }: ActionFi
   const { draft, setDraft } = form;
   const minC = fitSetpointToRange(MIN_ANTIFREEZE_C, setpointRange);
   const maxC = fitSetpointToRange(MAX_ANTIFREEZE_C, setpointRange);
+  const rangeCaption = t('holiday.antifreezeRange', {
+    minimum: formatCompactDegrees(minC),
+    maximum: formatCompactDegrees(maxC),
+  });
 
   return (
     <>
@@ -43,10 +47,7 @@ export function ActionFields({ form, setpointRange, ...disabledProps }: ActionFi
         <SurfacePanel padded>
           <TemperatureStepper
             label={t('holiday.antifreezeTemperature')}
-            caption={t('holiday.antifreezeRange', {
-              minimum: formatCompactDegrees(minC),
-              maximum: formatCompactDegrees(maxC),
-            })}
+            caption={minC === maxC ? t('holiday.lowestSetpoint') : rangeCaption}
             valueC={fitSetpointToRange(draft.antifreezeC, setpointRange)}
             minC={minC}
             maxC={maxC}

@@ -79,6 +79,13 @@ describe('saving', () => {
     expect(api.commands).toMatchObject([{ payload: { action: 'off' } }]);
   });
 
+  test('a device whose minimum is above 10 is still sent a valid antifreeze setpoint', async () => {
+    const api = await renderHoliday({ setpointRange: { minC: 18, maxC: 30, stepC: 1 } });
+    expect(screen.getByText('The lowest this thermostat can hold')).toBeOnTheScreen();
+    await pressControl('button', 'Save');
+    expect(api.commands[0].payload.antifreezeC).toBe(7);
+  });
+
   test('a failed save keeps the draft', async () => {
     const api = await renderHoliday();
     api.dropAcks = true;
