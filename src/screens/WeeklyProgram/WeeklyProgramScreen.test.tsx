@@ -37,7 +37,7 @@ async function dragTimeline(startHour, endHour) {
   await firePanGesture('timeline-pan', [{ x: startHour * 10 }, { x: endHour * 10 }]);
 }
 
-afterEach(() => act(() => usePreferenceStore.setState(usePreferenceStore.getInitialState())));
+afterEach(() => act(() => usePreferenceStore.setState(usePreferenceStore.getInitialState(), true)));
 
 describe('editing', () => {
   test('opens on the current day of the home', async () => {

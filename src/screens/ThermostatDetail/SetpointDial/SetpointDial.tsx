@@ -36,7 +36,7 @@ export function SetpointDial({
   const { range, disabled, isDragging, onChange } = options;
   const isOff = setpointC === null;
   const knobC = setpointC ?? range.minC;
-  const { gesture, angle } = useDialGesture({ ...options, setpointC: knobC });
+  const { gesture, angle, allowsScroll } = useDialGesture({ ...options, setpointC: knobC });
   const fillOpacity = disabled ? 0.3 : 0.75;
 
   const knobStyle = useAnimatedStyle(() => {
@@ -60,7 +60,7 @@ export function SetpointDial({
         fillOpacity={isOff ? 0 : fillOpacity}
       />
       <View style={styles.readout}>{children}</View>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={gesture} touchAction={allowsScroll ? 'pan-y' : 'none'}>
         <Animated.View style={[styles.knobTouchArea, knobStyle]}>
           <AdjustableValue
             label={t('detail.hero.dial')}

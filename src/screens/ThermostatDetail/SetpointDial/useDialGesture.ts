@@ -32,11 +32,12 @@ export interface DialGestureOptions {
 interface DialGesture {
   gesture: PanGesture;
   angle: SharedValue<number>;
+  allowsScroll: boolean;
 }
 
 /** Where the track is horizontal, a vertical swipe that starts on the knob scrolls the screen. */
-function createPanGesture(knobAngle: number): PanGesture {
-  if (Math.abs(knobAngle) > MAX_HORIZONTAL_TRACK_ANGLE) {
+function createPanGesture(isTrackHorizontal: boolean): PanGesture {
+  if (!isTrackHorizontal) {
     return Gesture.Pan().minDistance(ACTIVATION_DISTANCE);
   }
   return Gesture.Pan()
@@ -48,6 +49,7 @@ function createPanGesture(knobAngle: number): PanGesture {
 export function useDialGesture(options: DialGestureOptions): DialGesture {
   const { setpointC, range, disabled, isDragging, onPreview, onChange } = options;
   const setpointAngle = convertTemperatureToAngle(setpointC, range);
+  const isTrackHorizontal = Math.abs(setpointAngle) <= MAX_HORIZONTAL_TRACK_ANGLE;
   const angle = useSharedValue(setpointAngle);
   const startAngle = useSharedValue(setpointAngle);
 
@@ -55,7 +57,7 @@ export function useDialGesture(options: DialGestureOptions): DialGesture {
     if (!isDragging) angle.set(withTiming(setpointAngle, { duration: motionDurations.control }));
   }, [angle, isDragging, setpointAngle]);
 
-  const gesture = createPanGesture(setpointAngle)
+  const gesture = createPanGesture(isTrackHorizontal)
     .withTestId('setpoint-dial')
     .enabled(!disabled)
     .onStart(() => {
@@ -81,5 +83,5 @@ export function useDialGesture(options: DialGestureOptions): DialGesture {
       scheduleOnRN(onPreview, null);
     });
 
-  return { gesture, angle };
+  return { gesture, angle, allowsScroll: disabled || isTrackHorizontal };
 }
