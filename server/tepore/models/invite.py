@@ -1,20 +1,12 @@
 from datetime import datetime
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tepore.domain.sharing import InviteStatus
 from tepore.models.base import Base, UuidPrimaryKey
 from tepore.models.home import Home
-
-
-class InviteStatus(StrEnum):
-    PENDING = "pending"
-    ACCEPTED = "accepted"
-    DECLINED = "declined"
-    REVOKED = "revoked"
-    EXPIRED = "expired"
 
 
 class Invite(Base):

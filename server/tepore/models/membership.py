@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
@@ -7,16 +6,12 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tepore.domain.geo_away import Presence
+from tepore.domain.sharing import Role
 from tepore.models.base import Base
 from tepore.models.user import User
 
 if TYPE_CHECKING:
     from tepore.models.home import Home
-
-
-class Role(StrEnum):
-    OWNER = "owner"
-    MEMBER = "member"
 
 
 class Membership(Base):

@@ -1,17 +1,12 @@
 from datetime import datetime
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tepore.domain.accounts import PushPlatform
 from tepore.models.base import Base, UuidPrimaryKey
 from tepore.models.user import User
-
-
-class PushPlatform(StrEnum):
-    IOS = "ios"
-    ANDROID = "android"
 
 
 class UserSession(Base):

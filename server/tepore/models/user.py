@@ -1,21 +1,12 @@
 from datetime import datetime
-from enum import StrEnum
 
 from sqlalchemy import Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tepore.domain.accounts import NotificationKind
 from tepore.localization.languages import Language
 from tepore.models.base import Base, UuidPrimaryKey
-
-
-class NotificationKind(StrEnum):
-    INVITE = "invite"
-    OFFLINE = "offline"
-    BACK_ONLINE = "backOnline"
-    FROST_RISK = "frostRisk"
-    NOT_WARMING = "notWarming"
-    GEO_AWAY = "geoAway"
 
 
 class User(Base):

@@ -1,8 +1,8 @@
 from marshmallow import fields, validate
 
+from tepore.domain.accounts import NotificationKind
 from tepore.limits import MAX_HOMES_PER_USER
 from tepore.localization.languages import Language
-from tepore.models.user import NotificationKind
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.fields import Instant, StrictBoolean
 from tepore.schemas.text_fields import Name

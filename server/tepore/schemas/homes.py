@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from tepore.domain.geo_away import Presence
-from tepore.models.membership import Role
+from tepore.domain.sharing import Role
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.fields import Instant, StrictBoolean, StrictFloat, StrictInteger, TimeZone
 from tepore.schemas.text_fields import Name

@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tepore.models.invite import InviteStatus
+from tepore.domain.sharing import InviteStatus
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.text_fields import EmailAddress

@@ -6,11 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from tepore.domain.accounts import NotificationKind
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.localization.languages import Language
 from tepore.models import Home, Invite, SignInCode, User, UserSession
-from tepore.models.user import NotificationKind
 from tepore.schemas.live_events import EventName
 from tepore.services.home_state import list_home_ids
 from tepore.services.homes import delete_home_rows

@@ -11,11 +11,11 @@ from sqlalchemy.orm import joinedload
 
 from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.domain.notification_event import NotificationEvent
+from tepore.domain.sharing import InviteStatus
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.limits import MAX_PENDING_INVITES_PER_HOME
 from tepore.models import Home, Invite, User
-from tepore.models.invite import InviteStatus
 from tepore.schemas.live_events import EventName
 from tepore.services.live_events import LiveEvent, emit_to_users
 from tepore.services.members import add_membership, check_member_limit

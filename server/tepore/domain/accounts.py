@@ -1,0 +1,17 @@
+"""The notification settings of an account and of its phones."""
+
+from enum import StrEnum
+
+
+class NotificationKind(StrEnum):
+    INVITE = "invite"
+    OFFLINE = "offline"
+    BACK_ONLINE = "backOnline"
+    FROST_RISK = "frostRisk"
+    NOT_WARMING = "notWarming"
+    GEO_AWAY = "geoAway"
+
+
+class PushPlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
