@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { isRightToLeft } from '@/localization/languages';
 import { useLanguage } from '@/localization/useLanguage';
 import { startApp } from '@/startApp';
 
@@ -12,6 +13,8 @@ function BrowserLanguage({ children }: PropsWithChildren) {
   const lang = useLanguage();
   useEffect(() => {
     document.documentElement.lang = lang;
+    // Sheets are portals, which inherit their direction from the document.
+    document.documentElement.dir = isRightToLeft(lang) ? 'rtl' : 'ltr';
   }, [lang]);
   return (
     <View style={{ flex: 1 }} {...{ lang }}>

@@ -12,6 +12,7 @@ import { useControlBlock } from '@/hooks/useControlBlock';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useTranslation } from '@/localization/useTranslation';
 import { layoutSizes } from '@/styles/layoutSizes';
+import { isolateText } from '@/utils/bidirectionalText';
 
 import { EcoSection } from './EcoSection';
 import { NameSection } from './NameSection';
@@ -53,7 +54,7 @@ function SettingsSections({ thermostat, home }: LoadedThermostat) {
         <ListRow title={t('settings.device.serial')} value={thermostat.serial} />
         <ListRow
           title={t('settings.device.firmware')}
-          value={thermostat.firmwareVersion || t('settings.device.unknownFirmware')}
+          value={isolateText(thermostat.firmwareVersion || t('settings.device.unknownFirmware'))}
         />
       </SurfacePanel>
       {isOwner && <UnpairButton thermostat={thermostat} />}
