@@ -51,6 +51,8 @@ test.each([
 ])('after picking a time zone, "%s" leaves the home in %s', async (button, expectedTimeZone) => {
   const api = await openMenu([buildHome({ timeZone: 'Asia/Tokyo' })]);
   await pressControl('button', 'Time zone, Tokyo');
+  // The picker starts to slide in only after the menu has closed.
+  await advanceTime(1000);
   await pressControl('radio', /^Rome/);
 
   await pressControl('button', button);
