@@ -24,11 +24,11 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
       'Tepore abbassa il riscaldamento quando sono tutti fuori, anche ad app chiusa. Invia solo «a casa» o «fuori casa», mai la tua posizione.',
   },
   de: {
-    camera: 'Tepore liest mit der Kamera den Kopplungscode auf dem Etikett des Thermostats.',
+    camera: 'Tepore liest mit der Kamera den Kopplungscode auf dem Etikett deines Thermostats.',
     locationWhenInUse:
-      'Tepore nutzt den Standort, um das Zuhause auf der Karte zu markieren und die Anwesenheit zu erkennen.',
+      'Tepore nutzt deinen Standort, um dein Zuhause auf der Karte zu markieren und zu erkennen, ob du dort bist.',
     locationAlways:
-      'Tepore senkt die Temperatur, wenn niemand zu Hause ist, auch bei geschlossener App. Gesendet wird nur „zu Hause“ oder „abwesend“, nie der Standort.',
+      'Tepore senkt die Temperatur, wenn niemand zu Hause ist, auch bei geschlossener App. Gesendet wird nur „zu Hause“ oder „abwesend“, nie dein Standort.',
   },
   fr: {
     camera:
@@ -50,7 +50,7 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
     camera: 'Tepore 使用相机读取温控器标签上的配对码。',
     locationWhenInUse: 'Tepore 使用你的位置在地图上标记你的家，并判断你是否在家。',
     locationAlways:
-      '所有人外出时，即使 App 已关闭，Tepore 也会调低供暖温度。它只发送“在家”或“外出”状态，绝不发送你的位置。',
+      '所有人外出时，即使应用已关闭，Tepore 也会调低供暖温度。它只发送“在家”或“外出”状态，绝不发送你的位置。',
   },
   ar: {
     camera: 'يستخدم Tepore الكاميرا لقراءة رمز الاقتران على ملصق منظم الحرارة.',

@@ -7,7 +7,7 @@ import { catalogs } from './catalogs';
 import { isRightToLeft, languages, type Language } from './languages';
 import type { Translate } from './types';
 
-const i18n = new I18n(catalogs, { enableFallback: true });
+const i18n = new I18n(catalogs);
 
 // Hermes has no Intl.PluralRules.
 for (const language of languages) {

@@ -1,0 +1,25 @@
+import type { Catalog } from '../types';
+
+export const thermostat: Catalog<'ar'>['thermostat'] = {
+  title: 'منظم الحرارة',
+  modes: {
+    auto: 'تلقائي',
+    tempManual: 'مؤقت',
+    permManual: 'دائم',
+    holiday: 'عطلة',
+    geoAway: 'غياب',
+  },
+  heating: 'تدفئة',
+  online: 'متصل',
+  offline: 'غير متصل',
+  noReading: 'لا قراءة',
+  faults: {
+    notFollowing: 'الجهاز لا يتبع الدرجة المطلوبة.',
+    unreachable: 'الجهاز لا يستجيب. تحقق من البطاريات والإشارة.',
+  },
+  offlineTitle: 'منظم الحرارة غير متصل',
+  offlineMessage: 'آخر اتصال {{time}}. تحقق من الكهرباء وشبكة Wi-Fi.',
+  removedTitle: 'لم يعد منظم الحرارة هذا موجودًا',
+  removedMessage: 'أُلغي اقترانه أو لم يعد منزله مشارَكًا معك.',
+  backToHomes: 'العودة إلى المنازل',
+};

@@ -1,0 +1,63 @@
+import type { Catalog } from '../types';
+
+export const errors: Catalog<'es'>['errors'] = {
+  codes: {
+    no_connection: 'Sin conexión. Revisa tu red y vuelve a intentarlo.',
+    session_ended: 'Se ha cerrado tu sesión.',
+    unexpected_response: 'Algo ha salido mal. Vuelve a intentarlo en un momento.',
+    bad_request: 'Tepore no ha podido leer la solicitud. Actualiza la app y vuelve a intentarlo.',
+    unauthorized: 'Tu sesión ha caducado. Vuelve a iniciarla.',
+    owner_required: 'Solo puede hacerlo el propietario de esta casa.',
+    not_found: 'Ya no está disponible. Puede que se haya eliminado.',
+    method_not_allowed:
+      'Esta versión de la app no puede hacerlo. Actualízala y vuelve a intentarlo.',
+    conflict: 'Otra persona lo ha cambiado a la vez. Revísalo y vuelve a intentarlo.',
+    payload_too_large: 'Es demasiado largo. Acórtalo y vuelve a intentarlo.',
+    validation_failed: 'Uno de los valores no es válido. Revísalo y vuelve a intentarlo.',
+    rate_limited: 'Demasiados intentos. Espera unos minutos y prueba de nuevo.',
+    internal_error: 'Hemos tenido un problema. Vuelve a intentarlo en un momento.',
+    service_unavailable: 'Tepore no está disponible ahora. Vuelve a intentarlo en un momento.',
+    sign_in_code_invalid: 'El código no es correcto. Mira el último correo o pide uno nuevo.',
+    sign_in_code_expired: 'El código ya no es válido. Pide uno nuevo.',
+    mail_unavailable: 'No hemos podido enviar el correo. Vuelve a intentarlo en un momento.',
+    home_limit_reached: 'La cuenta no admite más casas. Abandona o elimina una primero.',
+    member_limit_reached: 'Esta casa no admite más miembros.',
+    invite_limit_reached: 'Esta casa tiene demasiadas invitaciones pendientes. Anula una primero.',
+    already_member: 'Esta persona ya es miembro de la casa.',
+    invite_expired: 'La invitación ha caducado. Pide otra al propietario.',
+    invite_revoked: 'El propietario ha anulado esta invitación.',
+    invite_already_answered: 'Esta invitación ya se ha respondido.',
+    owner_cannot_leave: 'Antes de abandonar esta casa, transfiérela a otro miembro o elimínala.',
+    new_owner_not_member: 'Esa persona ya no es miembro de esta casa.',
+    owned_home_undecided: 'Elige qué hacer con cada casa de tu propiedad.',
+    code_unknown: 'Ningún termostato tiene este código. Revisa la etiqueta y vuelve a intentarlo.',
+    already_claimed:
+      'Este termostato ya está vinculado. Si no está en una de tus casas, su propietario debe desvincularlo primero.',
+    device_offline:
+      'Este termostato está sin conexión. Revisa la alimentación y el wifi, y vuelve a intentarlo.',
+    thermostat_offline: 'Termostato sin conexión. Revisa la alimentación y el wifi.',
+    command_id_conflict: 'No se ha podido enviar el cambio. Hazlo de nuevo.',
+    thermostat_limit_reached: 'Esta casa no admite más termostatos.',
+    powered_off: 'Este termostato está apagado. Enciéndelo primero.',
+    holiday_active: 'Hay unas vacaciones en curso. Cancélalas para ajustar la calefacción.',
+    extension_limit_exceeded: 'Un tramo se puede ampliar 3 horas como máximo.',
+    auto_mode_required: 'Un tramo solo se puede ampliar en Auto.',
+    not_participating: 'La geolocalización no está activada en este teléfono.',
+  },
+  input: {
+    nameBlank: 'Escribe un nombre.',
+    nameTooLong: 'El nombre puede tener hasta 24 caracteres.',
+    nameControlCharacter:
+      'El nombre no puede contener tabulaciones, saltos de línea ni otros caracteres de control.',
+    emailInvalid: 'Escribe un correo como nombre@example.com.',
+    signInCodeInvalid: 'Introduce los 6 dígitos del correo.',
+    pairingCodeLength: 'El código de vinculación tiene 12 letras y números.',
+    pairingCodeCharacters: 'El código de vinculación solo tiene letras y números, y nunca una U.',
+  },
+  connection: {
+    noConnection: 'Sin conexión',
+    serverUnavailable: 'Tepore no responde',
+    lastUpdated: 'Última actualización: {{time}}. Tus termostatos siguen con sus ajustes.',
+    loadFailed: 'No se han podido cargar tus casas',
+  },
+};

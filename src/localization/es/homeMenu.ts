@@ -1,0 +1,32 @@
+import type { Catalog } from '../types';
+
+export const homeMenu: Catalog<'es'>['homeMenu'] = {
+  open: 'Opciones de {{home}}',
+  ownedBy: '{{owner}} la comparte contigo',
+  memberCount: {
+    one: '{{count}} miembro',
+    other: '{{count}} miembros',
+  },
+  rename: 'Cambiar nombre',
+  nameLabel: 'Nombre de la casa',
+  timeZone: {
+    title: '¿Cambiar a la hora de {{zone}}?',
+    message:
+      'Todos los programas de esta casa seguirán la hora de {{zone}}, donde son las {{time}}.',
+    confirm: 'Cambiar zona horaria',
+  },
+  leave: {
+    action: 'Abandonar casa',
+    title: '¿Abandonar «{{home}}»?',
+    message:
+      'Ya no podrás ver ni controlar sus termostatos. Para volver necesitarás otra invitación.',
+    done: 'Has abandonado «{{home}}».',
+  },
+  delete: {
+    action: 'Eliminar casa',
+    title: '¿Eliminar «{{home}}»?',
+    message:
+      'Todos los miembros pierden esta casa. Sus termostatos se desvinculan, pierden sus programas y su historial, y seguirán el programa predeterminado. No se puede deshacer.',
+    done: 'Se ha eliminado «{{home}}».',
+  },
+};

@@ -1,0 +1,61 @@
+import type { Catalog } from '../types';
+
+export const program: Catalog<'es'>['program'] = {
+  title: 'Programa',
+  scenarios: {
+    label: 'Tramos por día',
+    option: {
+      one: '{{count}} tramo',
+      other: '{{count}} tramos',
+    },
+    reduceTitle: '¿Cambiar a 4 tramos?',
+    reduceMessage:
+      'Cada día conserva sus cuatro primeros tramos y el cuarto dura hasta medianoche. Nada cambia en el termostato hasta que guardes.',
+    reduce: 'Conservar los 4 primeros',
+  },
+  day: 'Día',
+  editDay: 'Editar el {{day}}',
+  timeline: 'Horario del {{day}}',
+  dragHint: 'Arrastra un punto para cambiar la hora',
+  band: {
+    title: '{{day}}, tramo {{number}}',
+    label: 'Tramo {{number}}: {{temperature}} de {{start}} a {{end}}',
+    temperature: 'Temperatura',
+    start: 'Inicio',
+    end: 'Fin',
+    alwaysMidnight: 'Siempre a medianoche',
+    limits:
+      'Puede ir de {{earliest}} a {{latest}}. Para alargarlo más, mueve antes los tramos contiguos.',
+  },
+  copy: {
+    open: 'Copiar el {{day}}',
+    title: 'Copiar el {{day}} a',
+    presets: 'Grupos de días',
+    weekdays: 'Lun–vie',
+    weekend: 'Sáb–dom',
+    allDays: 'Todos',
+    confirm: {
+      one: 'Sobrescribir {{count}} día',
+      other: 'Sobrescribir {{count}} días',
+    },
+    chooseDay: 'Elige un día',
+  },
+  load: {
+    open: 'Cargar de otro termostato',
+    message: 'Su semana sustituye a la que ves aquí. Nada cambia hasta que guardes.',
+    loaded: 'Programa de «{{name}}» cargado. Guárdalo para usarlo.',
+  },
+  save: 'Guardar programa',
+  status: {
+    saved: 'Este es el programa del termostato',
+    confirmed: 'Guardado y confirmado por el termostato',
+    unsaved: 'Tienes cambios sin guardar',
+    saving: 'Esperando la confirmación…',
+    failed: 'Sin confirmar. Tus cambios siguen aquí.',
+  },
+  conflict: {
+    message:
+      'Alguien ha cambiado este programa mientras lo editabas. Si guardas, sustituirás sus cambios.',
+    discard: 'Descartar los míos',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Catalog } from '../types';
+
+export const thermostat: Catalog<'es'>['thermostat'] = {
+  title: 'Termostato',
+  modes: {
+    auto: 'Auto',
+    tempManual: 'Temporal',
+    permManual: 'Fijo',
+    holiday: 'Vacaciones',
+    geoAway: 'Fuera',
+  },
+  heating: 'Calentando',
+  online: 'En línea',
+  offline: 'Sin conexión',
+  noReading: 'Sin lectura',
+  faults: {
+    notFollowing: 'El dispositivo no sigue su objetivo.',
+    unreachable: 'El dispositivo no responde. Revisa las pilas y la señal.',
+  },
+  offlineTitle: 'Termostato sin conexión',
+  offlineMessage: 'Última conexión: {{time}}. Revisa la alimentación y el wifi.',
+  removedTitle: 'Este termostato ya no está aquí',
+  removedMessage: 'Se ha desvinculado o su casa ya no se comparte contigo.',
+  backToHomes: 'Volver a Casas',
+};

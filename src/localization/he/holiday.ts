@@ -1,0 +1,63 @@
+import type { Catalog } from '../types';
+
+export const holiday: Catalog<'he'>['holiday'] = {
+  title: 'חופשה',
+  summary: {
+    active: 'פעילה',
+    scheduled: 'מתוכננת',
+    unplannedTitle: 'נוסעים?',
+    unplannedMessage: 'אפשר להנמיך את החימום בזמן הנסיעה. הוא יחזור לפעול מעצמו.',
+    daysLeft: {
+      one: 'נותר יום אחד',
+      two: 'נותרו יומיים',
+      other: 'נותרו {{count}} ימים',
+    },
+    timeLeft: 'עוד {{duration}}',
+    startsInDays: {
+      one: 'מתחילה בעוד יום',
+      two: 'מתחילה בעוד יומיים',
+      other: 'מתחילה בעוד {{count}} ימים',
+    },
+    startsInTime: 'מתחילה בעוד {{duration}}',
+    resumes: 'חזרה למצב {{mode}}: {{day}}, בשעה {{time}}.',
+    poweredOff: 'כשהתרמוסטט כבוי, החופשה לא מגינה מקיפאון והחימום לא מתחדש.',
+  },
+  starts: 'התחלה',
+  ends: 'סיום',
+  startsNow: 'החופשה תתחיל מיד עם השמירה.',
+  endBeforeStart: 'הסיום חייב להיות אחרי ההתחלה.',
+  endInPast: 'הסיום חייב להיות בעתיד.',
+  action: 'בהיעדרך',
+  antifreeze: 'מניעת קיפאון',
+  antifreezeTemperature: 'טמפרטורה למניעת קיפאון',
+  antifreezeRange: '{{minimum}} עד {{maximum}}',
+  lowestSetpoint: 'המינימום של התרמוסטט הזה',
+  noFrostProtection: 'כשהחימום כבוי אין הגנה מקיפאון, והצנרת עלולה לקפוא.',
+  everyRoom: 'החלה על כל החדרים',
+  replacesHolidays: 'תחליף את החופשה שנקבעה עבור {{names}}.',
+  unchanged: 'החופשה הזו כבר נשמרה.',
+  offTitle: 'לכבות את החימום?',
+  confirmOff: 'שמירה ללא הגנה מקיפאון',
+  cancel: 'ביטול החופשה',
+  cancelTitle: 'לבטל את החופשה?',
+  cancelMessage: 'החימום של {{names}} יפעל כרגיל.',
+  confirmCancel: 'כן, לבטל',
+  keep: 'השארת החופשה',
+  results: {
+    title: 'התוצאה בכל חדר',
+    waiting: 'בהמתנה לתרמוסטט…',
+    holiday: {
+      succeeded: 'החופשה נשמרה',
+      failed: 'החופשה לא אושרה עבור {{names}}.',
+    },
+    cancelHoliday: {
+      succeeded: 'החופשה בוטלה',
+      failed: 'הביטול לא אושר עבור {{names}}.',
+    },
+    retry: {
+      one: 'ניסיון חוזר בחדר אחד',
+      two: 'ניסיון חוזר בשני חדרים',
+      other: 'ניסיון חוזר ב־{{count}} חדרים',
+    },
+  },
+};

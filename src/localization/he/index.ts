@@ -1,0 +1,44 @@
+import type { Catalog } from '../types';
+import { account } from './account';
+import { addThermostat } from './addThermostat';
+import { alerts } from './alerts';
+import { commands } from './commands';
+import { common } from './common';
+import { detail } from './detail';
+import { errors } from './errors';
+import { geolocation } from './geolocation';
+import { history } from './history';
+import { holiday } from './holiday';
+import { homeList } from './homeList';
+import { homeMenu } from './homeMenu';
+import { invites } from './invites';
+import { notifications } from './notifications';
+import { preferences } from './preferences';
+import { program } from './program';
+import { settings } from './settings';
+import { sharing } from './sharing';
+import { signIn } from './signIn';
+import { thermostat } from './thermostat';
+
+export const he: Catalog<'he'> = {
+  account,
+  addThermostat,
+  alerts,
+  commands,
+  common,
+  detail,
+  errors,
+  geolocation,
+  history,
+  holiday,
+  homeList,
+  homeMenu,
+  invites,
+  notifications,
+  preferences,
+  program,
+  settings,
+  sharing,
+  signIn,
+  thermostat,
+};

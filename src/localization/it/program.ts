@@ -1,0 +1,61 @@
+import type { Catalog } from '../types';
+
+export const program: Catalog<'it'>['program'] = {
+  title: 'Programma',
+  scenarios: {
+    label: 'Fasce al giorno',
+    option: {
+      one: '{{count}} fascia',
+      other: '{{count}} fasce',
+    },
+    reduceTitle: 'Passare a 4 fasce?',
+    reduceMessage:
+      'Ogni giorno mantiene le prime quattro fasce e la quarta dura fino a mezzanotte. Sul termostato non cambia nulla finché non salvi.',
+    reduce: 'Tieni le prime quattro',
+  },
+  day: 'Giorno',
+  editDay: 'Modifica {{day}}',
+  timeline: 'Fasce orarie di {{day}}',
+  dragHint: 'Trascina un punto per cambiare orario',
+  band: {
+    title: '{{day}}, fascia {{number}}',
+    label: 'Fascia {{number}}: {{temperature}} dalle {{start}} alle {{end}}',
+    temperature: 'Temperatura',
+    start: 'Inizio',
+    end: 'Fine',
+    alwaysMidnight: 'Sempre a mezzanotte',
+    limits:
+      'Può andare dalle {{earliest}} alle {{latest}}. Per allargarla, sposta prima le fasce vicine.',
+  },
+  copy: {
+    open: 'Copia {{day}} su altri giorni',
+    title: 'Copia {{day}} su',
+    presets: 'Gruppi di giorni',
+    weekdays: 'Lun–ven',
+    weekend: 'Weekend',
+    allDays: 'Tutti',
+    confirm: {
+      one: 'Sovrascrivi {{count}} giorno',
+      other: 'Sovrascrivi {{count}} giorni',
+    },
+    chooseDay: 'Scegli un giorno',
+  },
+  load: {
+    open: 'Carica da un altro termostato',
+    message: 'La sua settimana sostituisce quella mostrata qui. Non cambia nulla finché non salvi.',
+    loaded: 'Programma di «{{name}}» caricato. Salva per usarlo.',
+  },
+  save: 'Salva programma',
+  status: {
+    saved: 'Questo è il programma sul termostato',
+    confirmed: 'Salvato e confermato dal termostato',
+    unsaved: 'Hai modifiche non salvate',
+    saving: 'In attesa di conferma dal termostato…',
+    failed: 'Non confermato. Le tue modifiche sono ancora qui.',
+  },
+  conflict: {
+    message:
+      'Qualcuno ha cambiato il programma nel frattempo. Salvando sostituisci le sue modifiche.',
+    discard: 'Scarta le mie',
+  },
+};

@@ -1,0 +1,72 @@
+import type { Catalog } from '../types';
+
+export const common: Catalog<'zh'>['common'] = {
+  appName: 'Tepore',
+  back: '返回',
+  cancel: '取消',
+  close: '关闭',
+  continue: '继续',
+  done: '完成',
+  loading: '正在加载',
+  notNow: '暂不',
+  off: '关闭',
+  retry: '重试',
+  save: '保存',
+  search: '搜索',
+  today: '今天',
+  tomorrow: '明天',
+  tryAgain: '重试',
+  yesterday: '昨天',
+  you: '你',
+  increase: '调高{{label}}',
+  decrease: '调低{{label}}',
+  atMinimum: '已是最低值。',
+  atMaximum: '已是最高值。',
+  timeZone: '时区',
+  timesInZone: '以 {{zone}} 时间显示',
+  noTimeZoneFound: '没有匹配的时区。请试试附近大城市的英文名称。',
+  discardTitle: '要放弃更改吗？',
+  discardMessage: '你在此处的更改尚未保存。',
+  discard: '放弃更改',
+  keepEditing: '继续编辑',
+  tabs: {
+    homes: '家庭',
+    geolocation: '定位',
+    account: '账户',
+  },
+  units: {
+    minutes: '{{minutes}}分钟',
+    hours: '{{hours}}小时',
+    hoursAndMinutes: '{{hours}}小时{{minutes}}分',
+    meters: '{{distance}}米',
+    kilometers: '{{distance}}公里',
+  },
+  relativeTime: {
+    justNow: '刚刚',
+    minutesAgo: {
+      other: '{{count}}分钟前',
+    },
+    hoursAgo: {
+      other: '{{count}}小时前',
+    },
+    daysAgo: {
+      other: '{{count}}天前',
+    },
+  },
+  list: {
+    separator: '、',
+    withLastItem: '{{items}}和{{lastItem}}',
+  },
+  dayAndTime: '{{day}} {{time}}',
+  camera: {
+    title: '允许使用相机',
+    message: 'Tepore 仅使用相机读取温控器标签上的配对码。',
+    openSettings: '打开设置',
+    unavailableTitle: '相机未能启动',
+    unavailableMessage: '请返回并输入标签上的配对码。',
+  },
+  crash: {
+    title: '出了点问题',
+    message: '供暖不受影响，各温控器仍按原有设置运行。',
+  },
+};
