@@ -5,10 +5,10 @@ from pathlib import Path
 from typing import Any
 
 from tepore.config import ConfigError
+from tepore.domain.accounts import PushPlatform
 from tepore.gateways.apns import ApnsSender
 from tepore.gateways.fcm import FcmSender
 from tepore.gateways.push import PushSender
-from tepore.models.session import PushPlatform
 
 APNS_CREDENTIAL_SETTINGS = ("APNS_KEY_FILE", "APNS_KEY_ID", "APNS_TEAM_ID", "APNS_TOPIC")
 

@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from tepore.models.session import PushPlatform
+from tepore.domain.accounts import PushPlatform
 from tepore.schemas.base import BaseSchema
 
 # Neither platform fixes a length; both issue tokens of under 200 characters today.

@@ -9,12 +9,12 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from tepore.clock import DATABASE_TIME, get_current_time
+from tepore.domain.accounts import PushPlatform
 from tepore.extensions import db
 from tepore.gateways.push import PushMessage, PushResult, PushSender, PushStatus
 from tepore.localization.catalogs import translate_message
 from tepore.localization.languages import Language
 from tepore.models import Home, Notification, Thermostat, User, UserSession
-from tepore.models.session import PushPlatform
 from tepore.services.push_tokens import remove_push_token
 from tepore.services.transaction import commit
 

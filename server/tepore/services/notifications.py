@@ -8,10 +8,10 @@ from sqlalchemy import Select, Uuid, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tepore.clock import DATABASE_TIME
+from tepore.domain.accounts import NotificationKind
 from tepore.domain.notification_event import NotificationEvent, get_collapse_group
 from tepore.extensions import db
 from tepore.models import Membership, Notification, Thermostat, User, UserSession
-from tepore.models.user import NotificationKind
 
 KIND_BY_EVENT = {
     NotificationEvent.INVITE: NotificationKind.INVITE,

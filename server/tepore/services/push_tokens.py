@@ -2,9 +2,9 @@
 
 from sqlalchemy import update
 
+from tepore.domain.accounts import PushPlatform
 from tepore.extensions import db
 from tepore.models import UserSession
-from tepore.models.session import PushPlatform
 from tepore.services.transaction import commit
 
 
