@@ -33,10 +33,10 @@ class FakeDriver:
     def get_setpoint_range(self, offset_c):
         return self.setpoint_range
 
-    def hold_setpoint(self, setpoint_c, offset_c, now):
+    def hold_setpoint(self, setpoint_c, offset_c):
         pass
 
-    def get_reading(self, now):
+    def get_reading(self):
         return DriverReading(self.measured_raw_c, self.heating_active, self.fault)
 
 
