@@ -40,6 +40,7 @@ class SimulatedValve:
         }.copy
     )
     is_asleep: bool = False
+    unpublished_properties: set[str] = field(default_factory=set)
     queued_requests: list[dict[str, Any]] = field(default_factory=list)
     received_writes: list[dict[str, Any]] = field(default_factory=list)
 
@@ -77,8 +78,10 @@ class SimulatedZigbee2Mqtt:
 
     def report_state(self, valve: SimulatedValve, **changes: Any) -> None:
         valve.state |= changes
+        names = valve.state.keys() - valve.unpublished_properties
+        published_state = {name: valve.state[name] for name in names}
         # Retained, as with the device option `retain: true`.
-        self.publish_json(valve.friendly_name, valve.state, retain=True)
+        self.publish_json(valve.friendly_name, published_state, retain=True)
 
     def turn_valve(self, valve: SimulatedValve, setpoint_c: float) -> None:
         self.report_state(valve, **{SETPOINT_PROPERTY: setpoint_c})

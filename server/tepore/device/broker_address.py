@@ -1,5 +1,7 @@
 import socket
+import ssl
 from dataclasses import dataclass, field
+from functools import cache
 from typing import Any
 from urllib.parse import unquote, urlsplit
 
@@ -46,8 +48,14 @@ def create_mqtt_client(address: BrokerAddress) -> Client:
     client.username_pw_set(address.username, address.password)
     client.on_socket_open = _disable_nagle_algorithm
     if address.use_tls:
-        client.tls_set(ca_certs=address.ca_file)
+        client.tls_set_context(load_tls_context(address.ca_file))
     return client
+
+
+@cache
+def load_tls_context(ca_file: str | None) -> ssl.SSLContext:
+    """Shared between clients, because each context holds its own copy of the CA certificates."""
+    return ssl.create_default_context(cafile=ca_file)
 
 
 def _disable_nagle_algorithm(_client: Client, _userdata: Any, client_socket: Any) -> None:

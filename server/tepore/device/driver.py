@@ -1,5 +1,4 @@
 from dataclasses import dataclass
-from datetime import datetime
 from typing import Protocol
 
 from tepore.domain.setpoint_range import SetpointRange
@@ -18,9 +17,10 @@ class HeatingDriver(Protocol):
 
     firmware_version: str
 
-    def get_setpoint_range(self, offset_c: float) -> SetpointRange: ...
+    def get_setpoint_range(self, offset_c: float) -> SetpointRange | None:
+        """Return None while the hardware has not been identified."""
 
-    def hold_setpoint(self, setpoint_c: float | None, offset_c: float, now: datetime) -> None:
+    def hold_setpoint(self, setpoint_c: float | None, offset_c: float) -> None:
         """Regulate to setpoint_c, or stop heating if it is None. Called on every cycle."""
 
-    def get_reading(self, now: datetime) -> DriverReading: ...
+    def get_reading(self) -> DriverReading: ...

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Protocol
 
 from tepore.device.driver import DriverReading
@@ -25,11 +24,11 @@ class RelayDriver:
     def get_setpoint_range(self, offset_c: float) -> SetpointRange:
         return FULL_SETPOINT_RANGE
 
-    def hold_setpoint(self, setpoint_c: float | None, offset_c: float, now: datetime) -> None:
+    def hold_setpoint(self, setpoint_c: float | None, offset_c: float) -> None:
         raw_c = self._hardware.read_temperature()
         measured_c = None if raw_c is None else correct_temperature(raw_c, offset_c)
         self._is_heating = decide_heating(measured_c, setpoint_c, self._is_heating)
         self._hardware.set_relay(self._is_heating)
 
-    def get_reading(self, now: datetime) -> DriverReading:
+    def get_reading(self) -> DriverReading:
         return DriverReading(self._hardware.read_temperature(), self._is_heating)

@@ -6,7 +6,7 @@ from tepore.device.driver import HeatingDriver
 from tepore.device.state_store import DeviceState, StateStore
 from tepore.domain.commands import DialTurn, decide_dial_turn_changes
 from tepore.domain.effective_setpoint import EffectiveSetpoint, get_effective_setpoint
-from tepore.domain.setpoint_range import SetpointRange
+from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import apply_changes
 from tepore.schemas.device_messages import (
     NO_CONFIG_VERSION,
@@ -45,7 +45,7 @@ class ThermostatRuntime:
         config = self._state.config
         if self._state.dial_turn:
             config = apply_changes(config, decide_dial_turn_changes(config, self._state.dial_turn))
-        return get_effective_setpoint(config, now, self._get_setpoint_range())
+        return get_effective_setpoint(config, now, self._get_setpoint_range(config.offset_c))
 
     def handle_connect(self, now: datetime) -> list[OutgoingMessage]:
         self._last_report = None
@@ -59,7 +59,8 @@ class ThermostatRuntime:
             return []
         # A superseded turn is kept, because it counts again if this config is rolled back.
         dial_turn = self._state.dial_turn if self._state else None
-        state = DeviceState(message.config_version, message.config, dial_turn)
+        setpoint_range = self._get_setpoint_range(message.config.offset_c)
+        state = DeviceState(message.config_version, message.config, dial_turn, setpoint_range)
         self._store.save_state(state)
         self._state = state
         return [AckMessage(message.config_version), *self.run_cycle(now)]
@@ -69,7 +70,8 @@ class ThermostatRuntime:
             return []
         # The turn must outrank the config even if this clock is behind the server's.
         turned_at = max(now, self._state.config.mode_changed_at + timedelta(milliseconds=1))
-        dial_turn = DialTurn(self._get_setpoint_range().fit_setpoint(setpoint_c), turned_at)
+        setpoint_range = self._get_setpoint_range(self._get_offset())
+        dial_turn = DialTurn(setpoint_range.fit_setpoint(setpoint_c), turned_at)
         self._state = replace(self._state, dial_turn=dial_turn)
         self._store.save_state(self._state)
         return self.run_cycle(now)
@@ -77,8 +79,8 @@ class ThermostatRuntime:
     def run_cycle(self, now: datetime) -> list[OutgoingMessage]:
         """Regulate, and report if anything has changed or TELEMETRY_INTERVAL has passed."""
         if effective := self.get_setpoint(now):
-            self._driver.hold_setpoint(effective.setpoint_c, self._get_offset(), now)
-        telemetry = self._build_telemetry(now)
+            self._driver.hold_setpoint(effective.setpoint_c, self._get_offset())
+        telemetry = self._build_telemetry()
         if not self._is_report_due(telemetry, now):
             return []
         self._last_report = (telemetry, now)
@@ -87,18 +89,19 @@ class ThermostatRuntime:
     def _get_offset(self) -> float:
         return self._state.config.offset_c if self._state else 0.0
 
-    def _get_setpoint_range(self) -> SetpointRange:
-        return self._driver.get_setpoint_range(self._get_offset())
+    def _get_setpoint_range(self, offset_c: float) -> SetpointRange:
+        stored_range = self._state.setpoint_range if self._state else FULL_SETPOINT_RANGE
+        return self._driver.get_setpoint_range(offset_c) or stored_range
 
-    def _build_telemetry(self, now: datetime) -> TelemetryMessage:
-        reading = self._driver.get_reading(now)
+    def _build_telemetry(self) -> TelemetryMessage:
+        reading = self._driver.get_reading()
         return TelemetryMessage(
             config_version=self.config_version,
             measured_raw_c=reading.measured_raw_c,
             heating_active=reading.heating_active,
             firmware_version=self._driver.firmware_version,
             dial_turn=self._state.dial_turn if self._state else None,
-            setpoint_range=self._get_setpoint_range(),
+            setpoint_range=self._get_setpoint_range(self._get_offset()),
             fault=reading.fault,
         )
 

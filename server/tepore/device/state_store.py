@@ -7,8 +7,14 @@ from typing import Protocol
 from marshmallow import ValidationError, fields
 
 from tepore.domain.commands import DialTurn
+from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
-from tepore.schemas.device_messages import DialTurnSchema, JsonCodec, VersionedMessageSchema
+from tepore.schemas.device_messages import (
+    DialTurnSchema,
+    JsonCodec,
+    SetpointRangeSchema,
+    VersionedMessageSchema,
+)
 from tepore.schemas.thermostat_config import ThermostatConfigSchema
 
 logger = logging.getLogger(__name__)
@@ -16,16 +22,21 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class DeviceState:
-    """What a thermostat keeps across a power cut. config is as the server sent it."""
+    """What a thermostat keeps across a power cut.
+
+    config is as the server sent it. setpoint_range applies until the driver knows its hardware.
+    """
 
     config_version: int
     config: ThermostatConfig
     dial_turn: DialTurn | None
+    setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
 
 
 class DeviceStateSchema(VersionedMessageSchema):
     config = fields.Nested(ThermostatConfigSchema, required=True)
     dial_turn = fields.Nested(DialTurnSchema, required=True, allow_none=True)
+    setpoint_range = fields.Nested(SetpointRangeSchema)
 
 
 STATE_CODEC = JsonCodec(DeviceState, DeviceStateSchema())

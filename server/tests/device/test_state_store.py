@@ -4,9 +4,10 @@ import pytest
 
 from tepore.device.state_store import DeviceState, FileStateStore
 from tepore.domain.commands import DialTurn
+from tepore.domain.setpoint_range import SetpointRange
 from tests.support.configs import build_config, parse_time
 
-STATE = DeviceState(7, build_config(), DialTurn(21, parse_time("12:00")))
+STATE = DeviceState(7, build_config(), DialTurn(21, parse_time("12:00")), SetpointRange(7, 30, 1))
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 import logging
 import threading
 import time
-from datetime import UTC, datetime
+from datetime import datetime
 from functools import partial
 
 from paho.mqtt.client import MQTTMessage
@@ -34,7 +34,7 @@ class Bridge:
             self._handle_zigbee_connection_change,
         )
         addresses = [device.address for device in config.devices]
-        self._network = ZigbeeNetwork(addresses, self._publish_to_zigbee)
+        self._network = ZigbeeNetwork(addresses, self._publish_to_zigbee, time.monotonic)
         self._thermostats = {
             device.address: self._create_thermostat(device) for device in config.devices
         }
@@ -52,7 +52,7 @@ class Bridge:
 
     def _run_cycle(self) -> None:
         with self._lock:
-            self._network.run_cycle(datetime.now(UTC))
+            self._network.run_cycle()
         for address, thermostat in self._thermostats.items():
             driver = self._network.drivers[address]
             try:
@@ -79,7 +79,7 @@ class Bridge:
     def _handle_zigbee_message(self, message: MQTTMessage) -> None:
         topic = message.topic.removeprefix(f"{self._config.base_topic}/")
         with self._lock:
-            self._network.handle_message(topic, message.payload, datetime.now(UTC), message.retain)
+            self._network.handle_message(topic, message.payload, message.retain)
         if topic == DEVICE_LIST_TOPIC:
             self._has_device_list.set()
 
@@ -87,6 +87,6 @@ class Bridge:
 def run_valve_cycle(
     runtime: ThermostatRuntime, driver: ValveDriver, now: datetime
 ) -> list[OutgoingMessage]:
-    setpoint_c = driver.take_turn(now)
+    setpoint_c = driver.take_turn()
     turn_messages = [] if setpoint_c is None else runtime.turn_dial(setpoint_c, now)
     return turn_messages + runtime.run_cycle(now)

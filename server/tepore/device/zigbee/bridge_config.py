@@ -1,6 +1,5 @@
 """The bridge's TOML config file."""
 
-import ssl
 import tomllib
 from dataclasses import dataclass, replace
 from pathlib import Path
@@ -8,7 +7,7 @@ from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
-from tepore.device.broker_address import BrokerAddress, parse_mqtt_url
+from tepore.device.broker_address import BrokerAddress, load_tls_context, parse_mqtt_url
 from tepore.device.zigbee.device_list import DEFAULT_BASE_TOPIC, ValveAddress
 from tepore.schemas.base import flatten_messages
 from tepore.schemas.device_messages import DEFAULT_TOPIC_PREFIX, SERIAL_PATTERN
@@ -54,7 +53,7 @@ class IeeeAddress(fields.String):
 
 def validate_ca_file(path: str) -> None:
     try:
-        ssl.create_default_context(cafile=path)
+        load_tls_context(path)
     except OSError as error:
         raise ValidationError(f"Cannot load certificates from {path}: {error}") from error
 
@@ -86,7 +85,10 @@ class DeviceSchema(Schema):
             SERIAL_PATTERN, error="Must be the serial that provisioning printed."
         ),
     )
-    password = fields.String(load_default=None)
+    password = fields.String(
+        load_default=None,
+        validate=validate.Length(1, error="Must be the broker password that provisioning printed."),
+    )
 
 
 class BridgeConfigSchema(Schema):

@@ -1,6 +1,7 @@
 import logging
 import queue
 import tempfile
+from dataclasses import replace
 from pathlib import Path
 
 import click
@@ -10,7 +11,11 @@ from paho.mqtt.client import MQTTMessage
 from tepore.device.broker_address import BrokerAddress, parse_mqtt_url
 from tepore.device.mqtt_connection import MqttConnection
 from tepore.device.zigbee.bridge import DEVICE_LIST_TIMEOUT_SECONDS, Bridge
-from tepore.device.zigbee.bridge_config import BridgeConfigError, load_bridge_config
+from tepore.device.zigbee.bridge_config import (
+    BridgeConfigError,
+    load_bridge_config,
+    validate_ca_file,
+)
 from tepore.device.zigbee.device_list import (
     DEFAULT_BASE_TOPIC,
     DEVICE_LIST_TOPIC,
@@ -27,7 +32,8 @@ def command_line() -> None:
 @command_line.command("list")
 @click.argument("url", envvar="ZIGBEE2MQTT_URL")
 @click.option("--base-topic", default=DEFAULT_BASE_TOPIC, show_default=True)
-def list_devices(url: str, base_topic: str) -> None:
+@click.option("--ca-file", help="A private certificate authority, for an mqtts:// URL.")
+def list_devices(url: str, base_topic: str, ca_file: str | None) -> None:
     """List the climate devices, as entries for the config file.
 
     URL is that of Zigbee2MQTT's broker: mqtt[s]://[username:password@]host[:port].
@@ -36,7 +42,12 @@ def list_devices(url: str, base_topic: str) -> None:
         address = parse_mqtt_url(url)
     except ValueError as error:
         raise click.BadParameter(str(error), param_hint="URL") from error
-    devices = _fetch_devices(address, f"{base_topic}/{DEVICE_LIST_TOPIC}")
+    if ca_file:
+        try:
+            validate_ca_file(ca_file)
+        except ValidationError as error:
+            raise click.BadParameter(str(error), param_hint="--ca-file") from error
+    devices = _fetch_devices(replace(address, ca_file=ca_file), f"{base_topic}/{DEVICE_LIST_TOPIC}")
     if not devices:
         raise click.ClickException("Zigbee2MQTT lists no device with a heating setpoint.")
     click.echo("\n\n".join(map(_format_device, devices)))

@@ -2,7 +2,6 @@ import json
 import logging
 from collections import defaultdict
 from collections.abc import Callable, Iterable
-from datetime import datetime, timedelta
 from functools import partial
 from typing import Any
 
@@ -18,7 +17,7 @@ AVAILABILITY_SUFFIX = "/availability"
 RESPONSE_SUFFIX = "/response/set"
 # Zigbee2MQTT announces itself before it takes requests. It then publishes its saved states,
 # which are minutes old after a crash.
-STARTUP_DURATION = timedelta(seconds=5)
+STARTUP_SECONDS = 5
 
 logger = logging.getLogger(__name__)
 
@@ -27,19 +26,24 @@ class ZigbeeNetwork:
     """Routes Zigbee2MQTT's messages to the drivers. Topics are relative to its base topic."""
 
     def __init__(
-        self, addresses: Iterable[ValveAddress], publish_payload: Callable[[str, bytes], None]
+        self,
+        addresses: Iterable[ValveAddress],
+        publish_payload: Callable[[str, bytes], None],
+        get_monotonic_time: Callable[[], float],
     ) -> None:
         self.drivers = {
-            address: ValveDriver(partial(self._publish_request, address)) for address in addresses
+            address: ValveDriver(partial(self._publish_request, address), get_monotonic_time)
+            for address in addresses
         }
         self._publish_payload = publish_payload
+        self._get_monotonic_time = get_monotonic_time
         self._names: dict[ValveAddress, str] = {}
         self._valves_by_name: dict[str, list[Valve]] = {}
         self._offline_topics: set[str] = set()
         # Retained messages arrive in no fixed order, so a state can precede the device list.
         self._states_awaiting_list: dict[str, bytes | bytearray] = {}
         self._is_connected = False
-        self._started_at: datetime | None = None
+        self._started_at: float | None = None
 
     def handle_connection_change(self, is_connected: bool) -> None:
         self._is_connected = is_connected
@@ -48,28 +52,29 @@ class ZigbeeNetwork:
         self._update_reachability()
 
     def handle_message(
-        self, topic: str, payload: bytes | bytearray, now: datetime, is_retained: bool = False
+        self, topic: str, payload: bytes | bytearray, is_retained: bool = False
     ) -> None:
         try:
             if topic == DEVICE_LIST_TOPIC:
-                self._handle_device_list(payload, now)
+                self._handle_device_list(payload)
             elif topic in self._valves_by_name:
-                self._handle_state(topic, _parse_object(payload), now)
+                self._handle_state(topic, _parse_object(payload), is_retained)
             elif topic.removesuffix(RESPONSE_SUFFIX) in self._valves_by_name:
                 self._handle_response(topic.removesuffix(RESPONSE_SUFFIX), _parse_object(payload))
             elif topic == BRIDGE_STATE_TOPIC or topic.endswith(AVAILABILITY_SUFFIX):
-                self._handle_availability(topic, payload, now, is_retained)
+                self._handle_availability(topic, payload, is_retained)
             elif is_retained and not topic.startswith("bridge/"):
                 self._states_awaiting_list[topic] = payload
         except ValidationError as error:
             logger.warning("Ignored a malformed message on %s: %s", topic, error)
 
-    def run_cycle(self, now: datetime) -> None:
-        if self._started_at and abs(now - self._started_at) >= STARTUP_DURATION:
+    def run_cycle(self) -> None:
+        now = self._get_monotonic_time()
+        if self._started_at is not None and now - self._started_at >= STARTUP_SECONDS:
             self._started_at = None
             self._update_reachability()
 
-    def _handle_device_list(self, payload: bytes | bytearray, now: datetime) -> None:
+    def _handle_device_list(self, payload: bytes | bytearray) -> None:
         devices = {device.address: device for device in parse_device_list(payload)}
         self._names = {}
         self._valves_by_name = defaultdict(list)
@@ -81,12 +86,15 @@ class ZigbeeNetwork:
             valve = driver.attach_valve(device.capabilities)
             self._valves_by_name[device.friendly_name].append(valve)
         self._update_reachability()
-        while self._states_awaiting_list:
-            self.handle_message(*self._states_awaiting_list.popitem(), now)
+        for name in self._states_awaiting_list.keys() & self._valves_by_name.keys():
+            self.handle_message(name, self._states_awaiting_list[name], is_retained=True)
+        self._states_awaiting_list.clear()
 
-    def _handle_state(self, name: str, state: dict[str, Any], now: datetime) -> None:
+    def _handle_state(self, name: str, state: dict[str, Any], is_retained: bool) -> None:
+        # After a crash, a broker restores the retained states of its last save.
+        is_replay = is_retained or self._started_at is not None
         for valve in self._valves_by_name[name]:
-            valve.handle_state(state, now, is_replay=self._started_at is not None)
+            valve.handle_state(state, self._get_monotonic_time(), is_replay)
 
     def _handle_response(self, name: str, response: dict[str, Any]) -> None:
         if response.get("status") != "ok":
@@ -96,7 +104,7 @@ class ZigbeeNetwork:
             valve.confirm_write(response.get("transaction"))
 
     def _handle_availability(
-        self, topic: str, payload: bytes | bytearray, now: datetime, is_retained: bool
+        self, topic: str, payload: bytes | bytearray, is_retained: bool
     ) -> None:
         state = _parse_object(payload).get("state")
         if state == "offline":
@@ -104,7 +112,7 @@ class ZigbeeNetwork:
         if state == "online" or not payload:
             self._offline_topics.discard(topic)
         if state == "online" and topic == BRIDGE_STATE_TOPIC and not is_retained:
-            self._started_at = now
+            self._started_at = self._get_monotonic_time()
         self._update_reachability()
 
     def _update_reachability(self) -> None:

@@ -1,11 +1,9 @@
-from datetime import datetime, timedelta
-
 from tepore.device.zigbee.capabilities import PropertyValues, ValveCapabilities
 
 # Both windows start at the valve's first message after the writes are confirmed, because a
 # sleeping valve can publish its old setpoint long after Zigbee2MQTT has echoed the new one.
-STALE_VALUE_WINDOW = timedelta(minutes=2)
-SIDE_EFFECT_WINDOW = timedelta(seconds=15)
+STALE_VALUE_WINDOW_SECONDS = 120
+SIDE_EFFECT_WINDOW_SECONDS = 15
 
 
 class TurnDetector:
@@ -17,11 +15,9 @@ class TurnDetector:
         self._recent_values: set[tuple[str, float | str]] = set()
         self._expects_side_effects = False
         self._may_have_missed_reports = False
-        self._first_report_at: datetime | None = None
+        self._first_report_at: float | None = None
 
-    def record_writes(
-        self, writes: PropertyValues, reported: PropertyValues, now: datetime
-    ) -> None:
+    def record_writes(self, writes: PropertyValues, reported: PropertyValues, now: float) -> None:
         self._expire_windows(now)
         self._recent_values |= {*reported.items(), *writes.items()}
         # After a mode change, or with the old setpoint unknown, any value may come back.
@@ -31,8 +27,9 @@ class TurnDetector:
             self._expects_side_effects = True
         self._first_report_at = None
 
-    def record_confirmed_report(self, now: datetime) -> None:
-        self._first_report_at = self._first_report_at or now
+    def record_confirmed_report(self, now: float) -> None:
+        if self._first_report_at is None:
+            self._first_report_at = now
         self._may_have_missed_reports = False
 
     def record_outage(self) -> None:
@@ -42,7 +39,7 @@ class TurnDetector:
         self._previous = dict(reported)
 
     def detect_turn(
-        self, reported: PropertyValues, target: PropertyValues, changed_at: datetime
+        self, reported: PropertyValues, target: PropertyValues, changed_at: float
     ) -> float | None:
         """Return the valve setpoint that a person chose, if that explains the changed values."""
         self._expire_windows(changed_at)
@@ -54,7 +51,7 @@ class TurnDetector:
         setpoint_c = self._interpret_change(reported, target, changed_properties)
         had_followed = self._first_report_at is not None and target.items() <= previous.items()
         if setpoint_c is not None and had_followed:
-            # No write is still on its way, so a turn back must count too.
+            # No write is still pending, so a turn back must count too.
             self._recent_values.clear()
         return setpoint_c
 
@@ -69,12 +66,14 @@ class TurnDetector:
             if name in changed_properties and reported[name] != value:
                 return None
         setpoint_c = reported.get(capabilities.setpoint_property)
-        return None if setpoint_c is None else float(setpoint_c)
+        # Unless the range includes it, 0 is the value of an uninitialized attribute.
+        is_uninitialized = setpoint_c == 0 and capabilities.valve_range.min_c > 0
+        return None if setpoint_c is None or is_uninitialized else float(setpoint_c)
 
-    def _expire_windows(self, now: datetime) -> None:
+    def _expire_windows(self, now: float) -> None:
         if self._first_report_at is None:
             return
-        if now - self._first_report_at >= SIDE_EFFECT_WINDOW:
+        if now - self._first_report_at >= SIDE_EFFECT_WINDOW_SECONDS:
             self._expects_side_effects = False
-        if now - self._first_report_at >= STALE_VALUE_WINDOW:
+        if now - self._first_report_at >= STALE_VALUE_WINDOW_SECONDS:
             self._recent_values.clear()

@@ -1,11 +1,10 @@
-from datetime import datetime, timedelta
 from uuid import uuid4
 
 from tepore.device.zigbee.capabilities import PropertyValues
 
-FOLLOW_TIMEOUT = timedelta(minutes=10)
-MIN_RETRY_DELAY = timedelta(minutes=1)
-MAX_RETRY_DELAY = timedelta(minutes=10)
+FOLLOW_TIMEOUT_SECONDS = 600
+MIN_RETRY_DELAY_SECONDS = 60
+MAX_RETRY_DELAY_SECONDS = 600
 
 
 class WriteTracker:
@@ -19,8 +18,8 @@ class WriteTracker:
         self.target: PropertyValues = {}
         self.reported: PropertyValues = {}
         self._unconfirmed_transactions: dict[str, str] = {}
-        self._pending_since: datetime | None = None
-        self._written_at: datetime | None = None
+        self._pending_since: float | None = None
+        self._written_at: float | None = None
 
     def set_target(self, target: PropertyValues) -> None:
         if target == self.target:
@@ -33,18 +32,20 @@ class WriteTracker:
     def skip_retry_delay(self) -> None:
         self._written_at = None
 
-    def take_due_writes(self, now: datetime) -> PropertyValues:
+    def take_due_writes(self, now: float) -> PropertyValues:
         pending_properties = self._list_pending_properties()
         if not pending_properties:
-            # A valve that accepts each write and then reverts must still run out of time.
-            if self._written_at is None or now - self._written_at >= MIN_RETRY_DELAY:
+            # A valve that accepts each write and then reverts must still time out.
+            if self._written_at is None or now - self._written_at >= MIN_RETRY_DELAY_SECONDS:
                 self._pending_since = None
             return {}
-        self._pending_since = self._pending_since or now
+        if self._pending_since is None:
+            self._pending_since = now
         if self._written_at is not None:
             # The delay doubles with each attempt, to spare the battery.
             delay = min(
-                max(self._written_at - self._pending_since, MIN_RETRY_DELAY), MAX_RETRY_DELAY
+                max(self._written_at - self._pending_since, MIN_RETRY_DELAY_SECONDS),
+                MAX_RETRY_DELAY_SECONDS,
             )
             if now - self._written_at < delay:
                 return {}
@@ -68,10 +69,10 @@ class WriteTracker:
     def has_unconfirmed_writes(self) -> bool:
         return any(name in self._unconfirmed_transactions for name in self.target)
 
-    def is_overdue(self, now: datetime) -> bool:
+    def is_overdue(self, now: float) -> bool:
         if self._pending_since is None or not self._list_pending_properties():
             return False
-        return now - self._pending_since >= FOLLOW_TIMEOUT
+        return now - self._pending_since >= FOLLOW_TIMEOUT_SECONDS
 
     def _list_pending_properties(self) -> list[str]:
         return [

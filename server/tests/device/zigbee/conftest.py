@@ -1,5 +1,6 @@
 """The bridge's runtimes and drivers with a simulated Zigbee2MQTT, without a broker or a clock."""
 
+import json
 from collections import deque
 from datetime import timedelta
 
@@ -18,17 +19,30 @@ from tests.support.configs import build_config, parse_time
 class BridgeHarness:
     def __init__(self, valve):
         self.now = parse_time("10:00")
+        self._uptime_seconds = 0
         self._requests = deque()
-        address = ValveAddress(valve.ieee_address, None)
-        self.network = ZigbeeNetwork([address], lambda *request: self._requests.append(request))
-        self.zigbee = SimulatedZigbee2Mqtt([valve], self.deliver_message)
-        self._driver = self.network.drivers[address]
-        self._runtime = ThermostatRuntime(self._driver, MemoryStateStore())
-        self.network.handle_connection_change(True)
+        self._address = ValveAddress(valve.ieee_address, None)
+        self._store = MemoryStateStore()
+        # A broker clears the retain flag on a message to an existing subscription.
+        self.zigbee = SimulatedZigbee2Mqtt(
+            [valve], lambda topic, payload, _retain: self.network.handle_message(topic, payload)
+        )
+        self.restart_process()
         self.zigbee.publish_device_list()
 
-    def deliver_message(self, topic, payload, retain=False):
-        self.network.handle_message(topic, payload, self.now, retain)
+    def restart_process(self):
+        self.network = ZigbeeNetwork(
+            [self._address],
+            lambda *request: self._requests.append(request),
+            lambda: self._uptime_seconds,
+        )
+        self._driver = self.network.drivers[self._address]
+        self._runtime = ThermostatRuntime(self._driver, self._store)
+        self.network.handle_connection_change(True)
+
+    def deliver_retained_state(self, valve, **changes):
+        payload = json.dumps(valve.state | changes).encode()
+        self.network.handle_message(valve.friendly_name, payload, is_retained=True)
 
     def send_config(self, **fields):
         config = build_config(mode_changed_at=self.now, **fields)
@@ -44,7 +58,8 @@ class BridgeHarness:
         end = self.now + timedelta(**duration)
         while self.now < end:
             self.now += timedelta(seconds=1)
-            self.network.run_cycle(self.now)
+            self._uptime_seconds += 1
+            self.network.run_cycle()
             run_valve_cycle(self._runtime, self._driver, self.now)
             self._deliver_requests()
 

@@ -48,6 +48,7 @@ def test_state_is_kept_beside_the_config_file_by_default(load_text, tmp_path):
         ("[zigbee2mqtt]", "[zigbee]", "zigbee2mqtt: Missing"),
         ("[zigbee2mqtt]", '[zigbee2mqtt]\nbase_topic = "z/#"', "zigbee2mqtt.base_topic: Must"),
         ("password", "pasword", "devices.0.pasword: Unknown"),
+        ("secret", "", "devices.0.password: Must"),
         ("0x00158D", "", "devices.0.ieee_address: Must"),
         ("TP-1", "", "devices.0.serial: Must"),
         ("TP-1", "../TP-1", "devices.0.serial: Must"),

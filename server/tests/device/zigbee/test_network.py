@@ -1,6 +1,7 @@
 import pytest
 
 from dev.zigbee_simulator import SETPOINT_PROPERTY, SimulatedValve
+from tepore.domain.setpoint_range import SetpointRange
 
 AVAILABILITY_TOPICS = ["valves/0/availability", "bridge/state"]
 
@@ -63,6 +64,12 @@ def test_removed_valve_is_unreachable(bridge):
     assert bridge.get_telemetry().fault == "unreachable"
 
 
+def test_range_survives_a_restart_without_the_device_list(bridge):
+    bridge.restart_process()
+
+    assert bridge.get_telemetry().setpoint_range == SetpointRange(7, 30, 1)
+
+
 def test_valve_that_joins_again_gets_the_current_setpoint(bridge, valve):
     bridge.zigbee.publish_json("bridge/devices", [])
     bridge.send_setpoint(22)
@@ -80,7 +87,7 @@ def test_valve_that_joins_again_gets_the_current_setpoint(bridge, valve):
 def test_malformed_message_changes_nothing(bridge, topic, payload):
     telemetry_before = bridge.get_telemetry()
 
-    bridge.deliver_message(topic, payload)
+    bridge.network.handle_message(topic, payload)
 
     assert bridge.get_telemetry() == telemetry_before
 
@@ -95,7 +102,7 @@ def test_malformed_device_entry_affects_no_other_device(bridge):
 
 def test_retained_state_that_precedes_the_device_list_is_used(new_bridge, valve):
     valve.friendly_name = "attic"
-    new_bridge.zigbee.report_state(valve, local_temperature=12)
+    new_bridge.deliver_retained_state(valve, local_temperature=12)
 
     new_bridge.zigbee.publish_device_list()
 

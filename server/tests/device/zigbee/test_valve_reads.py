@@ -5,7 +5,6 @@ import pytest
 from tepore.device.zigbee.capabilities import ValveCapabilities
 from tepore.device.zigbee.valve import Valve
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
-from tests.support.configs import parse_time
 
 CAPABILITIES = ValveCapabilities(
     setpoint_property="setpoint",
@@ -35,7 +34,7 @@ def test_state_is_read_when_the_valve_becomes_reachable(gettable_valve, sent_req
 
 
 def test_confirmed_write_is_read_back(gettable_valve, sent_requests):
-    gettable_valve.hold_setpoint(21, offset_c=0, now=parse_time("12:00"))
+    gettable_valve.hold_setpoint(21, offset_c=0, now=0)
     _topic, write = sent_requests.pop()
 
     gettable_valve.confirm_write(write["transaction"])

@@ -1,3 +1,7 @@
+from datetime import timedelta
+
+import pytest
+
 from dev.zigbee_simulator import SETPOINT_PROPERTY
 from tests.support.configs import build_holiday
 
@@ -20,6 +24,28 @@ def test_turn_through_several_values_causes_no_write(bridge, valve):
 
     assert bridge.get_outcome() == ("tempManual", 22)
     assert valve.received_writes == []
+
+
+@pytest.mark.parametrize(("setpoint_c", "expected_c"), [(4, 7), (35, 30)])
+def test_turn_past_the_range_counts_as_a_turn_to_its_limit(bridge, valve, setpoint_c, expected_c):
+    bridge.zigbee.turn_valve(valve, setpoint_c)
+
+    assert bridge.get_outcome() == ("tempManual", expected_c)
+    assert valve.state[SETPOINT_PROPERTY] == expected_c
+
+
+def test_setpoint_reset_to_zero_is_overwritten(bridge, valve):
+    report_setpoint(bridge, valve, 0)
+
+    assert bridge.get_outcome() == ("auto", 18)
+    assert valve.state[SETPOINT_PROPERTY] == 18
+
+
+@pytest.mark.parametrize("setpoint_c", [-327.68, 255])
+def test_sentinel_setpoint_is_not_a_turn(bridge, valve, setpoint_c):
+    report_setpoint(bridge, valve, setpoint_c)
+
+    assert bridge.get_outcome() == ("auto", 18)
 
 
 def test_offset_is_added_back_to_a_turn(bridge, valve):
@@ -101,6 +127,24 @@ def test_unknown_old_setpoint_after_a_restart_is_not_a_turn(new_bridge, valve):
     report_setpoint(new_bridge, valve, 26)
 
     assert new_bridge.get_outcome() == ("auto", 18)
+
+
+def test_stale_setpoint_after_a_forward_clock_step_is_not_a_turn(new_bridge, valve):
+    new_bridge.send_config()
+    new_bridge.now += timedelta(hours=3)
+
+    report_setpoint(new_bridge, valve, 26)
+
+    assert new_bridge.get_outcome() == ("auto", 18)
+
+
+def test_retained_state_from_a_restarted_broker_is_not_a_turn(bridge, valve):
+    bridge.network.handle_connection_change(False)
+    bridge.network.handle_connection_change(True)
+
+    bridge.deliver_retained_state(valve, **{SETPOINT_PROPERTY: 26})
+
+    assert bridge.get_outcome() == ("auto", 18)
 
 
 def test_state_replayed_by_a_restarted_zigbee2mqtt_is_not_a_turn(bridge, valve):

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from dev.zigbee_simulator import SETPOINT_PROPERTY, build_feature
@@ -70,6 +72,27 @@ def test_write_is_repeated_with_growing_delays(bridge, valve, minutes, write_cou
     assert len(valve.received_writes) == write_count
 
 
+def test_write_is_repeated_after_a_backward_clock_step(bridge, valve):
+    valve.is_asleep = True
+    bridge.send_setpoint(22)
+
+    bridge.now -= timedelta(hours=3)
+    bridge.advance_time(minutes=1)
+
+    assert len(valve.received_writes) == 2
+
+
+def test_mode_that_is_confirmed_but_never_published_is_written_once(new_bridge, valve):
+    valve.unpublished_properties = {"system_mode"}
+    new_bridge.send_config()
+    valve.received_writes.clear()
+
+    new_bridge.send_config(powered=False)
+    new_bridge.advance_time(minutes=5)
+
+    assert valve.received_writes == [{"system_mode": "off"}]
+
+
 def test_cached_match_does_not_hide_a_queued_write(bridge, valve):
     valve.is_asleep = True
     bridge.send_setpoint(22)
@@ -88,6 +111,15 @@ def test_valve_that_has_not_followed_in_ten_minutes_is_a_fault(bridge, valve, se
     bridge.advance_time(seconds=seconds)
 
     assert bridge.get_telemetry().fault == fault
+
+
+def test_forward_clock_step_is_not_a_fault(bridge, valve):
+    valve.is_asleep = True
+    bridge.send_setpoint(22)
+
+    bridge.now += timedelta(hours=3)
+
+    assert bridge.get_telemetry().fault is None
 
 
 def test_new_setpoint_does_not_clear_the_fault(bridge, valve):
