@@ -35,6 +35,7 @@ class TopicKind(StrEnum):
 class DeviceFault(StrEnum):
     NOT_FOLLOWING = "notFollowing"
     UNREACHABLE = "unreachable"
+    WRONG_CLOCK = "wrongClock"
 
 
 @dataclass(frozen=True)

@@ -15,8 +15,9 @@ from tepore.domain.history import Reading
 from tepore.domain.temperature import correct_temperature
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Thermostat
+from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.models.device_telemetry import OutageStage
-from tepore.schemas.device_messages import TelemetryMessage
+from tepore.schemas.device_messages import DeviceFault, TelemetryMessage
 from tepore.services.config_repair import needs_repair, repair_thermostats, repair_unpaired_devices
 from tepore.services.config_sync import get_published_config, load_with_pending_commands
 from tepore.services.history_recording import record_telemetry_batch
@@ -27,6 +28,8 @@ logger = logging.getLogger(__name__)
 
 # A report that seems older than one received this long before it comes from a clock stepped back.
 MAX_REORDERING_DELAY = timedelta(seconds=30)
+# Longer than any queueing delay, which looks the same as a device clock that is behind.
+MAX_CLOCK_LAG = timedelta(minutes=5)
 
 
 @dataclass(frozen=True)
@@ -38,6 +41,12 @@ class TelemetryReport:
     @property
     def sent_at(self) -> datetime:
         return self.message.sent_at or self.received_at
+
+    @property
+    def fault(self) -> DeviceFault | None:
+        # A device that is ahead by COMMAND_TIMEOUT discards every command as expired.
+        is_clock_correct = -MAX_CLOCK_LAG <= self.sent_at - self.received_at < COMMAND_TIMEOUT
+        return self.message.fault or (None if is_clock_correct else DeviceFault.WRONG_CLOCK)
 
 
 def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
@@ -111,7 +120,7 @@ def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, 
         "firmware_version": message.firmware_version,
         "measured_raw_c": message.measured_raw_c,
         "heating_active": message.heating_active,
-        "fault": message.fault,
+        "fault": report.fault,
         "min_setpoint_c": message.setpoint_range.min_c,
         "max_setpoint_c": message.setpoint_range.max_c,
         "setpoint_step_c": message.setpoint_range.step_c,

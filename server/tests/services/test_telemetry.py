@@ -53,6 +53,20 @@ def test_reports_still_count_after_the_device_clock_is_stepped_back(thermostat, 
     assert thermostat.get_state()["measuredC"] == 22
 
 
+@pytest.mark.parametrize(
+    ("skew_seconds", "expected_fault"),
+    [(-301, "wrongClock"), (-300, None), (14, None), (15, "wrongClock")],
+)
+def test_device_clock_skew_is_a_fault(thermostat, clock, skew_seconds, expected_fault):
+    clock.advance(minutes=1)
+    sent_at = clock.now + timedelta(seconds=skew_seconds)
+    message = replace(thermostat.device.build_report().message, sent_at=sent_at)
+
+    thermostat.device.send_messages([message])
+
+    assert thermostat.get_state()["fault"] == expected_fault
+
+
 def test_unknown_serial_is_logged_and_dropped_alone(thermostat, caplog):
     report = thermostat.device.build_report(measured_raw_c=22.0)
 

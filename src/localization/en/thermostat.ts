@@ -14,6 +14,7 @@ export const thermostat = {
   faults: {
     notFollowing: 'The device is not following its target.',
     unreachable: 'The device is not responding. Check its batteries and signal.',
+    wrongClock: 'The device’s clock is wrong, so the heating may not match what you see here.',
   },
   offlineTitle: 'Thermostat offline',
   offlineMessage: 'Last seen {{time}}. Check its power and Wi-Fi.',
