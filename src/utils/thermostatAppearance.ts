@@ -16,13 +16,18 @@ export const MODE_ICONS: Record<Thermostat['mode'], LucideIcon> = {
   geoAway: Leaf,
 };
 
+/** A bridge stays online while the valve behind it is unreachable. */
+export function isResponding({ online, fault }: Thermostat): boolean {
+  return online && fault !== 'unreachable';
+}
+
 /** `heatingActive` alone is only the last report of a thermostat that may since have gone off. */
 export function isHeating({ online, powered, heatingActive }: Thermostat): boolean {
   return online && powered && heatingActive === true;
 }
 
 export function getThermostatGradient(thermostat: Thermostat): GradientName {
-  if (!thermostat.online || !thermostat.powered) return 'flat';
+  if (!isResponding(thermostat) || !thermostat.powered) return 'flat';
   if (thermostat.mode === 'holiday') return 'holiday';
   return isHeating(thermostat) ? 'heating' : 'idle';
 }

@@ -4,5 +4,5 @@ import { layoutSizes } from '@/styles/layoutSizes';
 
 export const styles = StyleSheet.create({
   list: { flexGrow: 0 },
-  pills: { gap: layoutSizes.gap.sm },
+  pills: { alignItems: 'center', gap: layoutSizes.gap.sm },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import type { Home } from '@/api/generated';
 import { PillButton } from '@/components/PillButton/PillButton';
@@ -10,6 +10,9 @@ import { selectHome, useSnapshotStore } from '@/store/useSnapshotStore';
 import { needsAttention } from '@/utils/thermostatAppearance';
 
 import { styles } from './HomePills.styles';
+
+/** A longer name wraps, so that its pill and the start of the next one both fit. */
+const MAX_PILL_SCREEN_FRACTION = 0.6;
 
 function HomePill({
   home: { id, name },
@@ -40,6 +43,7 @@ export function HomePills(): ReactElement {
   const homes = useHomes();
   const selectedHome = useSelectedHome();
   const selectedIndex = homes.findIndex((home) => home === selectedHome);
+  const maxWidth = useWindowDimensions().width * MAX_PILL_SCREEN_FRACTION;
   const listRef = useRef<FlatList<Home>>(null);
   const [contentWidth, setContentWidth] = useState(0);
 
@@ -57,7 +61,11 @@ export function HomePills(): ReactElement {
       aria-label={t('homeList.title')}
       data={homes}
       initialNumToRender={homes.length}
-      renderItem={({ item }) => <HomePill home={item} selected={item === selectedHome} />}
+      renderItem={({ item }) => (
+        <View style={{ maxWidth }}>
+          <HomePill home={item} selected={item === selectedHome} />
+        </View>
+      )}
       onContentSizeChange={(width) => setContentWidth(width)}
       onScrollToIndexFailed={() => listRef.current?.scrollToEnd()}
       showsHorizontalScrollIndicator={false}

@@ -55,6 +55,7 @@ describe('cards', () => {
       { online: false, heatingActive: true, lastSeen: '2027-01-11T10:48:00Z' },
       'inside, Offline, Set to 18.0°, seen 12 min ago',
     ],
+    ['unreachable behind its bridge', { fault: 'unreachable' }, '19.4 °C inside, Auto'],
     ['faulty', { fault: 'notFollowing' }, 'The device is not following its target.'],
     [
       'awaiting a holiday',

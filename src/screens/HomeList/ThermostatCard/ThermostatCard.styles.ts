@@ -8,7 +8,8 @@ const { gap, radius } = layoutSizes;
 export const styles = StyleSheet.create({
   panel: { gap: gap.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  header: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  identity: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   wrappingText: { flexShrink: 1 },
   // The offline dot is hollow, so that colour is not the only difference.
   dot: {
@@ -20,7 +21,12 @@ export const styles = StyleSheet.create({
   },
   onlineDot: { borderColor: colors.success, backgroundColor: colors.success },
   values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
-  reading: { flexDirection: 'row', alignItems: 'baseline', gap: gap.xs },
+  inlineReading: { flexDirection: 'row', alignItems: 'baseline', gap: gap.xs },
   setpoint: { flexGrow: 1, flexShrink: 1, flexBasis: 112, alignItems: 'flex-end' },
-  footnote: { paddingTop: gap.md, borderTopWidth: 1, borderTopColor: colors.lightOverlay },
+  footnote: {
+    marginTop: gap.xs,
+    paddingTop: gap.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.lightOverlay,
+  },
 });

@@ -13,7 +13,7 @@ import { useServerTime } from '@/hooks/useServerTime';
 import { useThermostat } from '@/hooks/useThermostat';
 import { useTranslation } from '@/localization/useTranslation';
 import { layoutSizes } from '@/styles/layoutSizes';
-import { getThermostatGradient, isHeating } from '@/utils/thermostatAppearance';
+import { getThermostatGradient, isHeating, isResponding } from '@/utils/thermostatAppearance';
 
 import { getCardContent } from './cardContent';
 import { MeasuredTemperature } from './MeasuredTemperature';
@@ -43,12 +43,12 @@ export const ThermostatCard = memo(function ThermostatCard({
       onPress={() => router.navigate(`/thermostats/${thermostatId}`)}
     >
       <GradientPanel gradient={getThermostatGradient(thermostat)} style={styles.panel}>
-        <View style={styles.row}>
+        <View style={[styles.row, styles.header]}>
           <View style={styles.identity}>
             <AppText variant="bodyLarge" color={color} style={styles.wrappingText}>
               {thermostat.name}
             </AppText>
-            <View style={[styles.dot, thermostat.online && styles.onlineDot]} />
+            <View style={[styles.dot, isResponding(thermostat) && styles.onlineDot]} />
           </View>
           <StatusBadge {...content.badge} color={color} />
         </View>

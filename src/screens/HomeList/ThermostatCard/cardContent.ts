@@ -7,7 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Formatters } from '@/hooks/useFormatters';
 import type { DisplayedThermostat } from '@/hooks/useThermostat';
 import type { Translate } from '@/localization/types';
-import { isHeating, MODE_ICONS } from '@/utils/thermostatAppearance';
+import { isHeating, isResponding, MODE_ICONS } from '@/utils/thermostatAppearance';
 
 interface CardContext {
   thermostat: DisplayedThermostat;
@@ -65,13 +65,13 @@ function getFootnote({ thermostat: { fault, holiday }, t, format }: CardContext)
 }
 
 function describeRoom({ thermostat, t, format }: CardContext): string[] {
-  const { name, online, measuredC } = thermostat;
+  const { name, measuredC } = thermostat;
   return [
     name,
     measuredC === null
       ? t('thermostat.noReading')
       : t('homeList.card.inside', { temperature: format.formatDegreesWithUnit(measuredC) }),
-    ...(online ? [t('thermostat.online')] : []),
+    ...(isResponding(thermostat) ? [t('thermostat.online')] : []),
     ...(isHeating(thermostat) ? [t('thermostat.heating')] : []),
   ];
 }
