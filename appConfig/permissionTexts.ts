@@ -21,7 +21,7 @@ export const permissionTexts: Record<Language, PermissionTexts> = {
     locationWhenInUse:
       'Tepore usa la tua posizione per collocare la casa sulla mappa e capire se sei a casa.',
     locationAlways:
-      'Tepore abbassa il riscaldamento quando sono tutti fuori, anche ad app chiusa. Invia solo «a casa» o «fuori casa», mai la tua posizione.',
+      'Tepore abbassa il riscaldamento quando sono tutti fuori, anche ad app chiusa. Invia solo «a casa» o «fuori», mai la tua posizione.',
   },
   de: {
     camera: 'Tepore liest mit der Kamera den Kopplungscode auf dem Etikett deines Thermostats.',

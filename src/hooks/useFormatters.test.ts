@@ -61,6 +61,14 @@ describe('times', () => {
     expect(createFormatters().formatNearbyTime(instant, NOW)).toBe(expected);
   });
 
+  test.each([
+    ['it', '00:15 di mar'],
+    ['es', '00:15 del mar'],
+  ])('in %s the time precedes its weekday', (language, expected) => {
+    const { formatNearbyTime } = createFormatters({ language });
+    expect(formatNearbyTime('2027-01-11T23:15:00Z', NOW)).toBe(expected);
+  });
+
   test('weekday 0 is Monday', () => {
     expect(createFormatters({ language: 'de' }).formatWeekday(0)).toBe('Montag');
   });

@@ -73,6 +73,10 @@ export const common: Catalog<'ar'>['common'] = {
     withLastItem: '{{items}} و{{lastItem}}',
   },
   dayAndTime: '{{day}}، {{time}}',
+  nearbyTime: {
+    withWeekday: '{{weekday}} {{time}}',
+    withDate: '{{day}}، {{time}}',
+  },
   camera: {
     title: 'اسمح باستخدام الكاميرا',
     message: 'يستخدم Tepore الكاميرا فقط لقراءة الرمز على ملصق منظم الحرارة.',

@@ -24,7 +24,7 @@ export const history: Catalog<'ar'>['history'] = {
   noEarlierPeriod: 'يبدأ السجل من هنا.',
   noLaterPeriod: 'هذه أحدث مدة.',
   dateRange: '{{start}} – {{end}}',
-  temperatureRange: 'من {{min}} إلى {{max}}',
+  temperatureRange: '{{min}} إلى {{max}}',
   noData: 'لا بيانات',
   loadFailed: 'تعذّر تحميل السجل',
   refreshFailed: 'تعذّر تحديث السجل. يُعرض كما كان الساعة {{time}}.',

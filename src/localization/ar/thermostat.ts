@@ -1,26 +1,26 @@
 import type { Catalog } from '../types';
 
 export const thermostat: Catalog<'ar'>['thermostat'] = {
-  "title": "منظم الحرارة",
-  "modes": {
-    "auto": "تلقائي",
-    "tempManual": "مؤقت",
-    "permManual": "دائم",
-    "holiday": "عطلة",
-    "geoAway": "غياب"
+  title: 'منظم الحرارة',
+  modes: {
+    auto: 'تلقائي',
+    tempManual: 'مؤقت',
+    permManual: 'دائم',
+    holiday: 'عطلة',
+    geoAway: 'غياب',
   },
-  "heating": "تدفئة",
-  "online": "متصل",
-  "offline": "غير متصل",
-  "noReading": "لا قراءة",
-  "faults": {
-    "notFollowing": "الجهاز لا يتبع الدرجة المطلوبة.",
-    "unreachable": "الجهاز لا يستجيب. تحقق من البطاريات والإشارة.",
-    "wrongClock": "ساعة الجهاز غير مضبوطة، لذا قد لا تطابق التدفئة ما تراه هنا."
+  heating: 'تدفئة',
+  online: 'متصل',
+  offline: 'غير متصل',
+  noReading: 'لا قراءة',
+  faults: {
+    notFollowing: 'الجهاز لا يتبع الدرجة المطلوبة.',
+    unreachable: 'الجهاز لا يستجيب. تحقق من البطاريات والإشارة.',
+    wrongClock: 'ساعة الجهاز غير مضبوطة، لذا قد لا تطابق التدفئة ما تراه هنا.',
   },
-  "offlineTitle": "منظم الحرارة غير متصل",
-  "offlineMessage": "آخر اتصال {{time}}. تحقق من الكهرباء وشبكة Wi-Fi.",
-  "removedTitle": "لم يعد منظم الحرارة هذا موجودًا",
-  "removedMessage": "أُلغي اقترانه أو لم يعد منزله مشارَكًا معك.",
-  "backToHomes": "العودة إلى المنازل"
+  offlineTitle: 'منظم الحرارة غير متصل',
+  offlineMessage: 'آخر اتصال {{time}}. تحقق من الكهرباء وشبكة Wi-Fi.',
+  removedTitle: 'لم يعد منظم الحرارة هذا موجودًا',
+  removedMessage: 'أُلغي اقترانه أو لم يعد منزله مشارَكًا معك.',
+  backToHomes: 'العودة إلى المنازل',
 };

@@ -61,6 +61,10 @@ export const common: Catalog<'de'>['common'] = {
     withLastItem: '{{items}} und {{lastItem}}',
   },
   dayAndTime: '{{day}}, {{time}}',
+  nearbyTime: {
+    withWeekday: '{{weekday}} {{time}}',
+    withDate: '{{day}}, {{time}}',
+  },
   camera: {
     title: 'Kamera erlauben',
     message:

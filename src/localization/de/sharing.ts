@@ -25,7 +25,7 @@ export const sharing: Catalog<'de'>['sharing'] = {
       one: 'Gilt noch {{count}} Tag',
       other: 'Gilt noch {{count}} Tage',
     },
-    expiresSoon: 'Gilt keinen ganzen Tag mehr',
+    expiresSoon: 'Läuft in unter 24 h ab',
     expired: 'Abgelaufen',
     declined: 'Abgelehnt',
     revoke: 'Widerrufen',

@@ -1,26 +1,27 @@
 import type { Catalog } from '../types';
 
 export const thermostat: Catalog<'de'>['thermostat'] = {
-  "title": "Thermostat",
-  "modes": {
-    "auto": "Auto",
-    "tempManual": "Befristet",
-    "permManual": "Dauerhaft",
-    "holiday": "Urlaub",
-    "geoAway": "Abwesend"
+  title: 'Thermostat',
+  modes: {
+    auto: 'Auto',
+    tempManual: 'Befristet',
+    permManual: 'Dauerhaft',
+    holiday: 'Urlaub',
+    geoAway: 'Abwesend',
   },
-  "heating": "Heizt",
-  "online": "Online",
-  "offline": "Offline",
-  "noReading": "Kein Messwert",
-  "faults": {
-    "notFollowing": "Das Gerät folgt seinem Sollwert nicht.",
-    "unreachable": "Das Gerät antwortet nicht. Prüfe Batterien und Empfang.",
-    "wrongClock": "Die Uhr des Geräts geht falsch. Die Heizung kann daher von dieser Anzeige abweichen."
+  heating: 'Heizt',
+  online: 'Online',
+  offline: 'Offline',
+  noReading: 'Kein Messwert',
+  faults: {
+    notFollowing: 'Das Gerät folgt seinem Sollwert nicht.',
+    unreachable: 'Das Gerät antwortet nicht. Prüfe Batterien und Empfang.',
+    wrongClock:
+      'Die Uhr des Geräts geht falsch. Die Heizung kann daher von dieser Anzeige abweichen.',
   },
-  "offlineTitle": "Thermostat offline",
-  "offlineMessage": "Zuletzt online: {{time}}. Prüfe Stromversorgung und WLAN.",
-  "removedTitle": "Dieses Thermostat ist nicht mehr da",
-  "removedMessage": "Es wurde entkoppelt, oder sein Zuhause wird nicht mehr mit dir geteilt.",
-  "backToHomes": "Zur Übersicht"
+  offlineTitle: 'Thermostat offline',
+  offlineMessage: 'Zuletzt online: {{time}}. Prüfe Stromversorgung und WLAN.',
+  removedTitle: 'Dieses Thermostat ist nicht mehr da',
+  removedMessage: 'Es wurde entkoppelt, oder sein Zuhause wird nicht mehr mit dir geteilt.',
+  backToHomes: 'Zur Übersicht',
 };

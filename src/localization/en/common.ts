@@ -50,6 +50,11 @@ export const common = {
     withLastItem: '{{items}} and {{lastItem}}',
   },
   dayAndTime: '{{day}}, {{time}}',
+  // These follow "until", "from" or "since", in sentences that also take a bare clock time.
+  nearbyTime: {
+    withWeekday: '{{weekday}} {{time}}',
+    withDate: '{{day}}, {{time}}',
+  },
   camera: {
     title: 'Allow the camera',
     message: 'Tepore uses the camera only to read the code on your thermostat’s label.',

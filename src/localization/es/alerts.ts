@@ -4,9 +4,9 @@ export const alerts: Catalog<'es'>['alerts'] = {
   frostRisk: {
     title: 'Riesgo de helada: {{name}}',
     message:
-      'Cerca del punto de congelación (inicio: {{time}}). Calienta la habitación para proteger las tuberías.',
+      'Cerca del punto de congelación desde las {{time}}. Calienta la habitación para proteger las tuberías.',
     poweredOffMessage:
-      'Cerca del punto de congelación (inicio: {{time}}) y con el termostato apagado. Enciéndelo para proteger las tuberías.',
+      'Cerca del punto de congelación desde las {{time}} y con el termostato apagado. Enciéndelo para proteger las tuberías.',
   },
   notWarming: {
     title: '{{name}} no se calienta',

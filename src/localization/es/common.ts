@@ -62,6 +62,10 @@ export const common: Catalog<'es'>['common'] = {
     withLastItem: '{{items}} y {{lastItem}}',
   },
   dayAndTime: '{{day}}, {{time}}',
+  nearbyTime: {
+    withWeekday: '{{time}} del {{weekday}}',
+    withDate: '{{time}} del {{day}}',
+  },
   camera: {
     title: 'Permite usar la cámara',
     message: 'Tepore solo usa la cámara para leer el código de la etiqueta del termostato.',

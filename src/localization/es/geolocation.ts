@@ -29,7 +29,7 @@ export const geolocation: Catalog<'es'>['geolocation'] = {
     homeDetail: 'Eco empieza 10 min después de salir todos.',
     countdownDetail: 'Eco empieza en {{duration}}, a las {{time}}.',
     startingDetail: 'Eco está empezando.',
-    ecoDetail: 'Habitaciones en Auto bajadas a Eco ({{time}}).',
+    ecoDetail: 'Eco desde las {{time}} en las habitaciones en Auto.',
     resumedDetail: 'El programa sigue hasta la próxima vez que salgan todos.',
   },
   presence: {
@@ -37,7 +37,7 @@ export const geolocation: Catalog<'es'>['geolocation'] = {
     away: 'Fuera',
     unknown: 'Sin datos',
     notCounted: 'No cuenta',
-    reported: 'inicio: {{time}} · actualizado {{relativeTime}}',
+    reported: 'desde las {{time}} · actualizado {{relativeTime}}',
     notReported: 'Aún sin datos',
   },
   participation: {

@@ -14,10 +14,10 @@ export const homeList: Catalog<'es'>['homeList'] = {
     setTo: 'Objetivo {{temperature}}',
     heatingOff: 'Apagado',
     noFrostProtection: 'sin antihielo',
-    until: 'hasta {{time}}',
+    until: 'hasta las {{time}}',
     untilChanged: 'hasta que lo cambies',
     untilReturn: 'hasta que vuelva alguien',
     lastSeen: 'visto {{time}}',
-    holidayScheduled: 'Inicio de vacaciones: {{time}}',
+    holidayScheduled: 'Vacaciones desde el {{time}}',
   },
 };

@@ -1,26 +1,27 @@
 import type { Catalog } from '../types';
 
 export const thermostat: Catalog<'es'>['thermostat'] = {
-  "title": "Termostato",
-  "modes": {
-    "auto": "Auto",
-    "tempManual": "Temporal",
-    "permManual": "Fijo",
-    "holiday": "Vacaciones",
-    "geoAway": "Fuera"
+  title: 'Termostato',
+  modes: {
+    auto: 'Auto',
+    tempManual: 'Temporal',
+    permManual: 'Fijo',
+    holiday: 'Vacaciones',
+    geoAway: 'Fuera',
   },
-  "heating": "Calentando",
-  "online": "En línea",
-  "offline": "Sin conexión",
-  "noReading": "Sin lectura",
-  "faults": {
-    "notFollowing": "El dispositivo no sigue su objetivo.",
-    "unreachable": "El dispositivo no responde. Revisa las pilas y la señal.",
-    "wrongClock": "La hora del dispositivo es incorrecta, así que la calefacción puede no coincidir con lo que ves aquí."
+  heating: 'Calentando',
+  online: 'En línea',
+  offline: 'Sin conexión',
+  noReading: 'Sin lectura',
+  faults: {
+    notFollowing: 'El dispositivo no sigue su objetivo.',
+    unreachable: 'El dispositivo no responde. Revisa las pilas y la señal.',
+    wrongClock:
+      'La hora del dispositivo es incorrecta, así que la calefacción puede no coincidir con lo que ves aquí.',
   },
-  "offlineTitle": "Termostato sin conexión",
-  "offlineMessage": "Última conexión: {{time}}. Revisa la alimentación y el wifi.",
-  "removedTitle": "Este termostato ya no está aquí",
-  "removedMessage": "Se ha desvinculado o su casa ya no se comparte contigo.",
-  "backToHomes": "Volver a Casas"
+  offlineTitle: 'Termostato sin conexión',
+  offlineMessage: 'Última conexión: {{time}}. Revisa la alimentación y el wifi.',
+  removedTitle: 'Este termostato ya no está aquí',
+  removedMessage: 'Se ha desvinculado o su casa ya no se comparte contigo.',
+  backToHomes: 'Volver a Casas',
 };

@@ -71,9 +71,12 @@ export function createDateFormatters(settings: PhoneSettings, timeZone: string) 
     const dayDistance = Math.abs(moment.tz(instant, timeZone).startOf('day').diff(today, 'days'));
     // On a Saturday, "Sun 00:00" would read as Sunday night.
     const isComingMidnight = today.clone().add(1, 'day').isSame(instant);
-    if (dayDistance === 0 || isComingMidnight) return formatClockTime(instant);
-    if (dayDistance >= DAYS_PER_WEEK) return formatDateTime(instant, 'short');
-    return `${formatDate(instant, { weekday: 'short' })} ${formatClockTime(instant)}`;
+    const time = formatClockTime(instant);
+    if (dayDistance === 0 || isComingMidnight) return time;
+    if (dayDistance >= DAYS_PER_WEEK)
+      return t('common.nearbyTime.withDate', { day: formatDay(instant, 'short'), time });
+    const weekday = formatDate(instant, { weekday: 'short' });
+    return t('common.nearbyTime.withWeekday', { weekday, time });
   }
 
   /** `weekday` 0 is Monday. */

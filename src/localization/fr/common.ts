@@ -62,6 +62,10 @@ export const common: Catalog<'fr'>['common'] = {
     withLastItem: '{{items}} et {{lastItem}}',
   },
   dayAndTime: '{{day}}, {{time}}',
+  nearbyTime: {
+    withWeekday: '{{weekday}} {{time}}',
+    withDate: '{{time}} le {{day}}',
+  },
   camera: {
     title: 'Autorisez l’appareil photo',
     message:

@@ -98,9 +98,9 @@ export const detail: Catalog<'fr'>['detail'] = {
   roomsFailed: 'Échec ou absence de confirmation pour {{names}}.',
   holiday: {
     scheduledTitle: 'Vacances prévues',
-    scheduledAntifreeze: '{{temperature}} ({{start}} – {{end}}).',
-    scheduledOff: 'Arrêt sans protection contre le gel ({{start}} – {{end}}).',
-    activeTitle: 'Fin des vacances : {{time}}',
+    scheduledAntifreeze: '{{temperature}} du {{start}} au {{end}}.',
+    scheduledOff: 'Arrêt du {{start}} au {{end}}, sans protection contre le gel.',
+    activeTitle: 'Vacances jusqu’au {{time}}',
     activeAntifreeze: 'Le hors-gel est actif. Annulez les vacances pour régler le chauffage.',
     activeOff: 'Aucune protection contre le gel. Annulez les vacances pour régler le chauffage.',
     blocked: 'Annulez les vacances pour régler le chauffage.',

@@ -18,6 +18,6 @@ export const homeList: Catalog<'fr'>['homeList'] = {
     untilChanged: 'jusqu’à nouvel ordre',
     untilReturn: 'jusqu’au premier retour',
     lastSeen: 'vu {{time}}',
-    holidayScheduled: 'Début des vacances : {{time}}',
+    holidayScheduled: 'Vacances dès le {{time}}',
   },
 };

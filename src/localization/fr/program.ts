@@ -56,6 +56,6 @@ export const program: Catalog<'fr'>['program'] = {
   conflict: {
     message:
       'Quelqu’un a modifié ce programme entre-temps. Enregistrer remplacera ses modifications.',
-    discard: 'Garder les siennes',
+    discard: 'Annuler les miennes',
   },
 };

@@ -63,6 +63,10 @@ export const common: Catalog<'he'>['common'] = {
     withLastItem: '{{items}} ו{{lastItem}}',
   },
   dayAndTime: '{{day}}, {{time}}',
+  nearbyTime: {
+    withWeekday: '{{weekday}} {{time}}',
+    withDate: '{{day}}, {{time}}',
+  },
   camera: {
     title: 'אישור גישה למצלמה',
     message: 'המצלמה משמשת את Tepore רק לקריאת הקוד שעל תווית התרמוסטט.',

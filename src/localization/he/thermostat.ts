@@ -1,26 +1,26 @@
 import type { Catalog } from '../types';
 
 export const thermostat: Catalog<'he'>['thermostat'] = {
-  "title": "תרמוסטט",
-  "modes": {
-    "auto": "אוטומטי",
-    "tempManual": "זמני",
-    "permManual": "קבוע",
-    "holiday": "חופשה",
-    "geoAway": "בחוץ"
+  title: 'תרמוסטט',
+  modes: {
+    auto: 'אוטומטי',
+    tempManual: 'זמני',
+    permManual: 'קבוע',
+    holiday: 'חופשה',
+    geoAway: 'בחוץ',
   },
-  "heating": "מחמם",
-  "online": "מחובר",
-  "offline": "מנותק",
-  "noReading": "אין מדידה",
-  "faults": {
-    "notFollowing": "המכשיר לא פועל לפי היעד שלו.",
-    "unreachable": "המכשיר לא מגיב. כדאי לבדוק את הסוללות ואת הקליטה.",
-    "wrongClock": "השעון של המכשיר שגוי, ולכן ייתכן שהחימום לא תואם למה שמוצג כאן."
+  heating: 'מחמם',
+  online: 'מחובר',
+  offline: 'מנותק',
+  noReading: 'אין מדידה',
+  faults: {
+    notFollowing: 'המכשיר לא פועל לפי היעד שלו.',
+    unreachable: 'המכשיר לא מגיב. כדאי לבדוק את הסוללות ואת הקליטה.',
+    wrongClock: 'השעון של המכשיר שגוי, ולכן ייתכן שהחימום לא תואם למה שמוצג כאן.',
   },
-  "offlineTitle": "התרמוסטט מנותק",
-  "offlineMessage": "נראה לאחרונה {{time}}. כדאי לבדוק את החשמל ואת ה־Wi-Fi.",
-  "removedTitle": "התרמוסטט הזה כבר לא כאן",
-  "removedMessage": "הצימוד שלו בוטל, או שהבית שלו כבר לא משותף איתך.",
-  "backToHomes": "חזרה לבתים"
+  offlineTitle: 'התרמוסטט מנותק',
+  offlineMessage: 'נראה לאחרונה {{time}}. כדאי לבדוק את החשמל ואת ה־Wi-Fi.',
+  removedTitle: 'התרמוסטט הזה כבר לא כאן',
+  removedMessage: 'הצימוד שלו בוטל, או שהבית שלו כבר לא משותף איתך.',
+  backToHomes: 'חזרה לבתים',
 };

@@ -3,10 +3,9 @@ import type { Catalog } from '../types';
 export const alerts: Catalog<'it'>['alerts'] = {
   frostRisk: {
     title: 'Rischio di gelo: {{name}}',
-    message:
-      'Temperatura vicina al gelo (inizio: {{time}}). Scalda la stanza per proteggere i tubi.',
+    message: 'Temperatura vicina al gelo dalle {{time}}. Scalda la stanza per proteggere i tubi.',
     poweredOffMessage:
-      'Temperatura vicina al gelo (inizio: {{time}}) e termostato spento. Accendilo per proteggere i tubi.',
+      'Temperatura vicina al gelo dalle {{time}} e termostato spento. Accendilo per proteggere i tubi.',
   },
   notWarming: {
     title: '{{name}} non si scalda',

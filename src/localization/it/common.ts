@@ -62,6 +62,10 @@ export const common: Catalog<'it'>['common'] = {
     withLastItem: '{{items}} e {{lastItem}}',
   },
   dayAndTime: '{{day}}, {{time}}',
+  nearbyTime: {
+    withWeekday: '{{time}} di {{weekday}}',
+    withDate: '{{time}} ({{day}})',
+  },
   camera: {
     title: 'Consenti la fotocamera',
     message: 'Tepore usa la fotocamera solo per leggere il codice sull’etichetta del termostato.',

@@ -14,10 +14,10 @@ export const homeList: Catalog<'it'>['homeList'] = {
     setTo: 'Impostata a {{temperature}}',
     heatingOff: 'Spento',
     noFrostProtection: 'senza antigelo',
-    until: 'fino a {{time}}',
+    until: 'fino alle {{time}}',
     untilChanged: 'finché non la cambi',
     untilReturn: 'fino al primo rientro',
     lastSeen: 'visto {{time}}',
-    holidayScheduled: 'Inizio vacanza: {{time}}',
+    holidayScheduled: 'Vacanza da {{time}}',
   },
 };

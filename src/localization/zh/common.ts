@@ -58,6 +58,10 @@ export const common: Catalog<'zh'>['common'] = {
     withLastItem: '{{items}}和{{lastItem}}',
   },
   dayAndTime: '{{day}} {{time}}',
+  nearbyTime: {
+    withWeekday: '{{weekday}} {{time}}',
+    withDate: '{{day}} {{time}}',
+  },
   camera: {
     title: '允许使用相机',
     message: 'Tepore 仅使用相机读取温控器标签上的配对码。',
