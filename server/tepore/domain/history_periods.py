@@ -95,10 +95,16 @@ def find_compared_intervals(
 def calculate_heating_change(
     intervals: ComparedIntervals, current: Totals, previous: Totals
 ) -> int | None:
-    """Return the change in heating seconds, or None if too much of a side is unmeasured."""
-    if _is_covered(intervals.current, current) and _is_covered(intervals.previous, previous):
-        return current.heating_seconds - previous.heating_seconds
-    return None
+    """Return the change in heating seconds, or None if unmeasured time could explain it."""
+    if not (_is_covered(intervals.current, current) and _is_covered(intervals.previous, previous)):
+        return None
+    change_seconds = current.heating_seconds - previous.heating_seconds
+    # A thermostat also heats while offline, so the lower side may be short by its unmeasured time.
+    if change_seconds < 0:
+        unmeasured_seconds = intervals.current.seconds - current.reported_seconds
+    else:
+        unmeasured_seconds = intervals.previous.seconds - previous.reported_seconds
+    return None if 0 < abs(change_seconds) <= unmeasured_seconds else change_seconds
 
 
 def _is_covered(interval: Interval, totals: Totals) -> bool:

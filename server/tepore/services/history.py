@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
-from uuid import UUID
 
 from tepore.clock import get_current_time
 from tepore.domain.history import Totals, sum_totals
@@ -13,6 +12,7 @@ from tepore.domain.history_periods import (
     Resolution,
     calculate_heating_change,
     find_compared_intervals,
+    get_day_start,
     get_detail_start,
     get_interval,
 )
@@ -48,6 +48,7 @@ def read_history(thermostat: Thermostat, dates: DateRange, resolution: Resolutio
     now = get_current_time()
     time_zone = thermostat.config.time_zone
     interval = get_interval(dates, time_zone)
+    first_date = get_local_date(max(thermostat.created_at, now - DAY_RETENTION), time_zone)
     unit = "month" if resolution == Resolution.MONTH else "day"
     totals_by_date = read_totals(thermostat.id, dates, unit)
     segments = []
@@ -59,22 +60,24 @@ def read_history(thermostat: Thermostat, dates: DateRange, resolution: Resolutio
         as_of=now,
         starts_at=interval.starts_at,
         ends_at=interval.ends_at,
-        first_date=get_local_date(max(thermostat.created_at, now - DAY_RETENTION), time_zone),
+        first_date=first_date,
         totals=sum_totals(totals_by_date.values()),
-        heating_change_seconds=_read_heating_change(thermostat.id, dates, time_zone, now),
+        heating_change_seconds=_read_heating_change(thermostat, dates, first_date, now),
         summaries=[HistorySummary(day, totals_by_date[day]) for day in sorted(totals_by_date)],
         segments=segments,
     )
 
 
 def _read_heating_change(
-    thermostat_id: UUID, dates: DateRange, time_zone: str, now: datetime
+    thermostat: Thermostat, dates: DateRange, first_date: date, now: datetime
 ) -> int | None:
+    """Compare dates with the period before, unless that period starts before first_date."""
+    time_zone = thermostat.config.time_zone
     intervals = find_compared_intervals(dates, time_zone, now)
-    if intervals is None:
+    if intervals is None or intervals.previous.starts_at < get_day_start(first_date, time_zone):
         return None
     return calculate_heating_change(
         intervals,
-        current=read_heating_time(thermostat_id, intervals.current, time_zone),
-        previous=read_heating_time(thermostat_id, intervals.previous, time_zone),
+        current=read_heating_time(thermostat.id, intervals.current, time_zone),
+        previous=read_heating_time(thermostat.id, intervals.previous, time_zone),
     )

@@ -151,6 +151,17 @@ def test_day_is_not_compared_with_a_half_measured_day(thermostat, move_clock):
     assert get_history(thermostat, "2027-01-12")["heatingChangeSeconds"] is None
 
 
+@pytest.mark.parametrize(
+    ("now", "expected"), [("2029-01-12T12:00Z", -24 * HOUR), ("2029-01-13T12:00Z", None)]
+)
+def test_period_before_must_start_within_the_retention(thermostat, move_clock, now, expected):
+    record_heating(thermostat, "2027-01-12T00:00+01:00", "2027-01-13T00:00+01:00")
+    record_period(thermostat, "2027-01-13T00:00+01:00", "2027-01-14T00:00+01:00")
+    move_clock(now)
+
+    assert get_history(thermostat, "2027-01-13")["heatingChangeSeconds"] == expected
+
+
 def test_day_older_than_the_detail_retention_has_only_totals(thermostat, move_clock):
     record_heating(thermostat, "2027-01-11T11:00Z", "2027-01-11T12:00Z")
     move_clock("2027-04-12T00:00+02:00")

@@ -98,3 +98,18 @@ def test_comparison_needs_nine_tenths_of_the_interval_measured(previous_idle_sec
     previous = Totals(heating_seconds=1000, idle_seconds=previous_idle_seconds)
 
     assert calculate_heating_change(intervals, current, previous) == expected
+
+
+@pytest.mark.parametrize(
+    ("current", "previous", "expected"),
+    [
+        (Totals(600, 33_600), Totals(2400, 33_600), None),
+        (Totals(600, 33_601), Totals(2400, 33_600), -1800),
+        (Totals(2400, 33_600), Totals(600, 33_600), None),
+        (Totals(2400, 33_600), Totals(600, 33_601), 1800),
+    ],
+)
+def test_change_must_exceed_the_unmeasured_time_of_the_lower_side(current, previous, expected):
+    ten_hours = find_intervals("2027-01-08/2027-01-08", "2027-01-08 10:00")
+
+    assert calculate_heating_change(ten_hours, current, previous) == expected
