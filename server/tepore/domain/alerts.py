@@ -61,7 +61,7 @@ def advance_alert_state(
     state: AlertState, previous: Reading | None, reading: Reading
 ) -> AlertState:
     state = _advance_back_online(state, reading.reported_at)
-    if state.not_warming_since is None and not _has_kept_heating(previous, reading):
+    if state.not_warming_since is None and not _continues_heating_run(previous, reading):
         state = replace(state, baseline_at=None, baseline_c=None)
     if reading.measured_c is None:
         return state
@@ -87,10 +87,15 @@ def _advance_frost_risk(state: AlertState, reading: Reading, measured_c: float) 
     return state
 
 
-def _has_kept_heating(previous: Reading | None, reading: Reading) -> bool:
-    return (
-        previous is not None and is_continuous(previous, reading) and bool(reading.heating_active)
+def _continues_heating_run(previous: Reading | None, reading: Reading) -> bool:
+    if previous is None or not is_continuous(previous, reading) or not reading.heating_active:
+        return False
+    # A valve heats for hours to hold its setpoint. That time does not count towards a new one.
+    was_holding = (
+        previous.measured_c is not None
+        and _get_shortfall_c(previous, previous.measured_c) <= NOT_WARMING_SHORTFALL_C
     )
+    return reading.setpoint_c == previous.setpoint_c or not was_holding
 
 
 def _detect_not_warming(state: AlertState, reading: Reading, measured_c: float) -> AlertState:

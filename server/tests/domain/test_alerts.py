@@ -88,6 +88,19 @@ def test_offline_period_restarts_the_two_hours():
     assert list_episodes(readings) == [("notWarming", 220)]
 
 
+def test_time_spent_holding_a_lower_setpoint_does_not_count():
+    holding = build_readings([16.8] * 180, heating_active=True, setpoint_c=17.0)
+    readings = holding + build_heating_run([16.8] * 130, first_minute=180)
+
+    assert list_episodes(readings) == [("notWarming", 300)]
+
+
+def test_raising_the_setpoint_of_a_cold_room_does_not_restart_the_two_hours():
+    raised = build_readings([17.0] * 70, first_minute=60, heating_active=True, setpoint_c=24.0)
+
+    assert list_episodes(build_heating_run([17.0] * 60) + raised) == [("notWarming", 120)]
+
+
 def test_shortfall_that_hovers_at_one_degree_is_one_episode():
     readings = build_heating_run(([18.9] * 150 + [19.1] * 10) * 3)
 
