@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { setPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
+
 import { buildHome, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
 import { buildHistory } from '../../../dev/inMemoryApi/historyRoutes';
 import { RouteError } from '../../../dev/inMemoryApi/route';
@@ -18,6 +20,8 @@ function stepChart(actionName: 'increment' | 'decrement') {
 function failRequest(): never {
   throw new RouteError(500, 'internal_error');
 }
+
+afterEach(() => act(() => usePreferenceStore.setState(usePreferenceStore.getInitialState(), true)));
 
 describe('charts', () => {
   test('the day chart starts on the latest reading', async () => {
@@ -51,6 +55,18 @@ describe('charts', () => {
 
     expect(getChart()).toHaveAccessibilityValue({ text: /^10:55/ });
     expect(screen.getByText('Times are in London time')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ temperatureScale: 'fahrenheit' }, /Measured: 67\.3°, Target: 69\.8°/, '70°'],
+    [{ hourCycle: 12 }, /^11:55\sam/i, /^6\spm$/i],
+  ] as const)('the readout and the axis follow %j', async (preferences, readout, axisLabel) => {
+    await renderHistory();
+
+    act(() => setPreferences(preferences));
+
+    expect(getChart()).toHaveAccessibilityValue({ text: readout });
+    expect(screen.getByText(axisLabel, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('a bar reads as its temperature range and heating time', async () => {
@@ -121,15 +137,50 @@ describe('totals', () => {
 
     expect(screen.getByLabelText(`Heating time: ${expected}`)).toBeOnTheScreen();
   });
+});
 
-  test('a report from the thermostat updates them', async () => {
+describe('updates', () => {
+  const laterHistory = buildHistory({ totals: { ...NO_TOTALS, heatingSeconds: 480 } });
+
+  test('a report from the thermostat updates the totals', async () => {
     const { api, getHistory } = await renderHistory();
-    getHistory.mockReturnValue(buildHistory({ totals: { ...NO_TOTALS, heatingSeconds: 480 } }));
+    getHistory.mockReturnValue(laterHistory);
 
     act(() => void api.updateThermostat(THERMOSTAT_ID, { measuredC: 19.7 }));
     await settleQueries();
 
     expect(screen.getByLabelText('Heating time: 8 min')).toBeOnTheScreen();
+  });
+
+  test('a report that arrives during a request is fetched after it', async () => {
+    const { api, getHistory } = await renderHistory();
+    api.responseDelayMs = 400;
+    act(() => void api.updateThermostat(THERMOSTAT_ID, { measuredC: 19.7 }));
+    await advanceTime(200);
+    getHistory.mockReturnValue(laterHistory);
+
+    act(() => void api.updateThermostat(THERMOSTAT_ID, { measuredC: 19.8 }));
+    await settleQueries();
+
+    expect(screen.getByLabelText('Heating time: 8 min')).toBeOnTheScreen();
+  });
+
+  test('the totals update each minute with no live event', async () => {
+    const { getHistory } = await renderHistory();
+    getHistory.mockReturnValue(laterHistory);
+
+    await advanceTime(60_000);
+
+    expect(screen.getByLabelText('Heating time: 8 min')).toBeOnTheScreen();
+  });
+
+  test('the screen moves to the new day at midnight', async () => {
+    await renderHistory();
+
+    jest.setSystemTime(new Date('2027-01-11T23:59:30+01:00'));
+    await advanceTime(60_000);
+
+    expect(screen.getByRole('heading', { name: 'Tuesday 12 January' })).toBeOnTheScreen();
   });
 });
 

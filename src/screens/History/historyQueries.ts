@@ -46,22 +46,29 @@ export function useActivityQuery(thermostatId: string, { startDate, endDate }: H
   });
 }
 
+async function refetchQueries(thermostatId: string): Promise<void> {
+  const queryKey = getQueryKey(thermostatId);
+  // Cancelling would drop an activity page that the user has just asked for.
+  const options = { cancelRefetch: false };
+  // A request in flight may predate the change, so the new one is sent after it.
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
+  await queryClient.invalidateQueries({ queryKey }, options);
+}
+
 /** Refetches both queries on each report or settled command, and each minute without any. */
 export function useLiveRefetch(thermostatId: string, enabled: boolean): void {
   useEffect(() => {
     if (!enabled) return undefined;
-    let timer = setTimeout(refetchQueries, REPORT_INTERVAL_MS);
+    let timer = setTimeout(refetchAndResetTimer, REPORT_INTERVAL_MS);
 
-    function refetchQueries(): void {
+    function refetchAndResetTimer(): void {
       clearTimeout(timer);
-      timer = setTimeout(refetchQueries, REPORT_INTERVAL_MS);
-      // Cancelling would drop an activity page that the user has just asked for.
-      const filters = { queryKey: getQueryKey(thermostatId) };
-      void queryClient.invalidateQueries(filters, { cancelRefetch: false });
+      timer = setTimeout(refetchAndResetTimer, REPORT_INTERVAL_MS);
+      void refetchQueries(thermostatId);
     }
 
     const unsubscribe = subscribeToLiveEvent('thermostatChanged', ({ thermostat }) => {
-      if (thermostat.id === thermostatId) refetchQueries();
+      if (thermostat.id === thermostatId) refetchAndResetTimer();
     });
     return () => {
       clearTimeout(timer);

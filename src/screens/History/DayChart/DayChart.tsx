@@ -14,15 +14,10 @@ import { useMeasurementFormatters } from '../useMeasurementFormatters';
 import { buildTemperatureAxis, getAxisFraction } from '../valueAxis';
 import { PLOT_HEIGHT, styles } from './DayChart.styles';
 import { DayLines } from './DayLines';
-import {
-  getSlotStart,
-  listDaySlots,
-  listHourMarks,
-  SLOTS_PER_HALF_HOUR,
-  type DaySample,
-} from './daySeries';
+import { getSlotStart, listDaySlots, listHourMarks, type DaySample } from './daySeries';
 
 const AXIS_INTERVAL_COUNT = 4;
+const SLOTS_PER_HALF_HOUR = 6;
 
 export function DayChart({ history, timeZone }: { history: History; timeZone: string }) {
   const t = useTranslation();

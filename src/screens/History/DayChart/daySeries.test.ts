@@ -47,13 +47,19 @@ test('only the time between two segments is marked as offline', () => {
 });
 
 test.each([
-  [23, '2027-03-27T23:00:00Z', '2027-03-28T22:00:00Z', [0, 5, 11, 17]],
-  [25, '2027-10-30T22:00:00Z', '2027-10-31T23:00:00Z', [0, 7, 13, 19]],
-])('a %i-hour day is labelled by wall clock', (hourCount, startsAt, endsAt, elapsedHours) => {
-  const history = buildHistory({ startsAt, endsAt, segments: [] });
+  [23, 'Europe/Rome', '2027-03-27T23:00:00Z', '2027-03-28T22:00:00Z', [0, 5, 11, 17]],
+  [25, 'Europe/Rome', '2027-10-30T22:00:00Z', '2027-10-31T23:00:00Z', [0, 7, 13, 19]],
+  // The Azores skip and repeat the hour that starts at midnight.
+  [23, 'Atlantic/Azores', '2027-03-28T01:00:00Z', '2027-03-29T00:00:00Z', [0, 5, 11, 17]],
+  [25, 'Atlantic/Azores', '2027-10-31T00:00:00Z', '2027-11-01T01:00:00Z', [0, 7, 13, 19]],
+])(
+  'a %i-hour day in %s is labelled by wall clock',
+  (hourCount, timeZone, startsAt, endsAt, elapsedHours) => {
+    const history = buildHistory({ startsAt, endsAt, segments: [] });
 
-  const marks = listHourMarks(history, 'Europe/Rome');
+    const marks = listHourMarks(history, timeZone);
 
-  expect(listDaySlots(history)).toHaveLength(hourCount * 12);
-  expect(marks.map(({ slotIndex }) => slotIndex / 12)).toEqual(elapsedHours);
-});
+    expect(listDaySlots(history)).toHaveLength(hourCount * 12);
+    expect(marks.map(({ slotIndex }) => slotIndex / 12)).toEqual(elapsedHours);
+  },
+);

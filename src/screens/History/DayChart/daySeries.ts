@@ -5,8 +5,7 @@ import type { History } from '@/api/generated';
 import { getAxisFraction, type ValueAxis } from '../valueAxis';
 
 const SLOT_DURATION_MS = 5 * 60_000;
-export const SLOTS_PER_HALF_HOUR = 6;
-const LABELLED_HOUR_INTERVAL = 6;
+const LABELLED_HOURS = [0, 6, 12, 18];
 
 export interface DaySample {
   measuredC: number | null;
@@ -51,14 +50,10 @@ export function listDaySlots(history: History): DaySlots {
 
 /** Finds the labelled hours by wall clock, since DST moves them off their usual slots. */
 export function listHourMarks(history: History, timeZone: string) {
-  const halfHourCount = getSlotIndex(history, history.endsAt) / SLOTS_PER_HALF_HOUR;
-  return Array.from({ length: halfHourCount }, (_, index) => index * SLOTS_PER_HALF_HOUR)
-    .map((slotIndex) => ({
-      slotIndex,
-      time: moment.tz(getSlotStart(history, slotIndex), timeZone),
-    }))
-    .filter(({ time }) => time.minute() === 0 && time.hour() % LABELLED_HOUR_INTERVAL === 0)
-    .map(({ slotIndex, time }) => ({ slotIndex, hour: time.hour() }));
+  return LABELLED_HOURS.map((hour) => {
+    const time = moment.tz(history.startsAt, timeZone).hour(hour);
+    return { slotIndex: getSlotIndex(history, time.toISOString()), hour: time.hour() };
+  });
 }
 
 /** Gives each slot a point at both edges, so that setpoint and heating change in vertical steps. */
