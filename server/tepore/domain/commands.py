@@ -68,16 +68,21 @@ def decide_changes(
             return ConfigChanges(program=request.program)
 
 
-def decide_dial_turn_changes(config: ThermostatConfig, turn: DialTurn) -> ConfigChanges:
+def decide_dial_turn_changes(
+    config: ThermostatConfig, turn: DialTurn, server_time: datetime | None = None
+) -> ConfigChanges:
     """Return the changes of a step at turn.at, or none if config already supersedes the turn.
 
-    The result does not depend on the current time, so device and server reach the same config.
+    A turn.at after server_time comes from a wrong device clock. It still orders the turn, but the
+    step counts from server_time, or Temporary Manual would last as long as the clock's error.
     """
     if turn.at <= config.mode_changed_at:
         return ConfigChanges()
-    changes = decide_step_changes(config, turn.setpoint_c, turn.at)
-    if config.holiday and is_holiday_active(config, turn.at):
-        resume_at = turn.at + DEFAULT_MANUAL_DURATION
+    turned_at = min(turn.at, server_time or turn.at)
+    changes = decide_step_changes(config, turn.setpoint_c, turned_at)
+    changes["mode_changed_at"] = turn.at
+    if config.holiday and is_holiday_active(config, turned_at):
+        resume_at = turned_at + DEFAULT_MANUAL_DURATION
         changes["holiday"] = postpone_holiday(config.holiday, resume_at)
         if changes["mode"] == StoredMode.TEMP_MANUAL:
             changes["manual_until"] = resume_at

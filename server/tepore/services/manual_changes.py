@@ -41,9 +41,9 @@ def store_dial_turns(thermostats: Sequence[Thermostat], now: datetime) -> list[U
     for thermostat in thermostats:
         turn = find_unstored_dial_turn(thermostat)
         if turn and not thermostat.pending_commands:
-            changes = decide_dial_turn_changes(thermostat.config, turn)
+            changes = decide_dial_turn_changes(thermostat.config, turn, server_time=now)
             store_manual_change(thermostat, apply_changes(thermostat.config, changes), now)
             publish_new_version(thermostat, now)
-            stored_turns[thermostat.id] = turn
+            stored_turns[thermostat.id] = DialTurn(turn.setpoint_c, min(turn.at, now))
     record_dial_turns(stored_turns)
     return list(stored_turns)

@@ -1,9 +1,13 @@
 from datetime import timedelta
 
+import pytest
+
 from tepore.domain.thermostat_config import ConfigChanges
+from tepore.schemas.fields import MAX_INSTANT
 from tepore.services.command_settlement import expire_pending_commands
 from tepore.services.config_sync import change_home_configs
 from tepore.services.transaction import commit
+from tests.support.clock import START_TIME
 from tests.support.devices import run_service
 
 
@@ -63,6 +67,31 @@ def test_command_supersedes_a_turn_stamped_by_a_clock_that_is_ahead(thermostat, 
     device.send_messages(device.runtime.turn_dial(21, clock.now + timedelta(seconds=10)))
 
     thermostat.apply_command("mode", mode="auto")
+
+    assert get_agreed_setpoint(thermostat) == 18
+
+
+@pytest.mark.parametrize("device_time", [START_TIME + timedelta(days=30), MAX_INSTANT])
+def test_dial_turn_stamped_in_the_future_ends_two_hours_after_its_report(
+    thermostat, clock, device_time
+):
+    device = thermostat.device
+    device.send_messages(device.runtime.turn_dial(21, device_time))
+
+    clock.advance(hours=2)
+
+    assert get_agreed_setpoint(thermostat) == 18
+
+
+def test_dial_turn_lasts_two_hours_after_the_device_clock_is_corrected(thermostat, clock):
+    device = thermostat.device
+    device.send_messages(device.runtime.turn_dial(21, clock.now + timedelta(days=30)))
+    device.exchange_messages()
+    clock.advance(days=1)
+    device.turn_dial(23)
+    assert get_agreed_setpoint(thermostat) == 23
+
+    clock.advance(hours=2)
 
     assert get_agreed_setpoint(thermostat) == 18
 
