@@ -31,6 +31,7 @@ def run_bridge(
     home_broker = _create_home_broker(port, directory)
     config_path = directory / "bridge.toml"
     process = stack.create_process("bridge", ["tepore.device.zigbee", "run", str(config_path)])
+    process.log_path = log_path = directory / "bridge.log"
     with ExitStack() as cleanup:
         home_broker.start()
         cleanup.callback(home_broker.kill)
@@ -40,6 +41,10 @@ def run_bridge(
         config_path.write_text(_format_config(stack, zigbee, devices))
         process.start()
         cleanup.callback(process.kill)
+        wait_until(lambda: devices[0]["serial"] in log_path.read_text(), "the bridge connects")
+        # The bridge treats a retained state as stale, so each valve also reports live.
+        for valve in valves:
+            zigbee.report_state(valve)
         pairing_codes = [device["pairingCode"] for device in devices]
         yield RunningBridge(process, home_broker, zigbee, pairing_codes)
 

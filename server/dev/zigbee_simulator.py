@@ -19,6 +19,10 @@ def build_feature(name: str, access: int, **attributes: Any) -> dict[str, Any]:
     return {"type": feature_type, "name": name, "property": name, "access": access, **attributes}
 
 
+def build_binary(name: str, value_on: Any = True, value_off: Any = False) -> dict[str, Any]:
+    return build_feature(name, 3, type="binary", value_on=value_on, value_off=value_off)
+
+
 # As on most battery valves, nothing can be read on demand and there is no running state.
 VALVE_FEATURES = [
     build_feature(SETPOINT_PROPERTY, 3, unit="°C", value_min=7, value_max=30, value_step=1),

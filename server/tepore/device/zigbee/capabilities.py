@@ -3,8 +3,8 @@ from dataclasses import dataclass
 
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange, round_to_step
 
-# Zigbee2MQTT property names with their values: a number for the setpoint, a string for a mode.
-PropertyValues = dict[str, float | str]
+# Zigbee2MQTT property names with their values. The setpoint is the only number.
+PropertyValues = dict[str, float | str | bool]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -19,7 +19,7 @@ class ValveCapabilities:
     manual_modes: PropertyValues
     """The modes in which the valve holds the written setpoint and ignores its own schedule."""
     off_modes: PropertyValues
-    """The mode that switches the valve off. Empty if there is none."""
+    """The modes that switch the valve off. Empty if it has none."""
 
     def get_setpoint_range(self, offset_c: float) -> SetpointRange:
         """Return the corrected setpoints that both the valve and the app can hold."""

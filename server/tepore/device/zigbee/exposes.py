@@ -23,7 +23,9 @@ SCHEDULE_SWITCH_NAMES = (
     "mode_state",
     "mode",
 )
-MANUAL_VALUES = ("manual", "setpoint", "permanent_override")
+MANUAL_VALUES = ("manual", "setpoint", "hold", "permanent_override")
+# Binary switches that do the same, each with the state that disables the schedule.
+MANUAL_BINARY_STATES = {"manual_mode": True, "schedule_mode": False}
 
 
 class Access(IntFlag):
@@ -47,6 +49,8 @@ class Expose:
     value_max: float = FULL_SETPOINT_RANGE.max_c
     value_step: float = FULL_SETPOINT_RANGE.step_c
     values: Sequence[Any] = ()
+    value_on: Any = None
+    value_off: Any = None
     features: Sequence["Expose"] = ()
 
     def find_value(self, *candidates: str) -> str | None:
@@ -70,6 +74,8 @@ class ExposeSchema(Schema):
     value_max = fields.Float()
     value_step = fields.Float()
     values = fields.List(fields.Raw(allow_none=True))
+    value_on = fields.Raw(allow_none=True)
+    value_off = fields.Raw(allow_none=True)
     features = fields.List(fields.Nested(lambda: ExposeSchema()))
 
     @post_load
@@ -86,7 +92,7 @@ def derive_capabilities(climate: Expose, exposes: Sequence[Expose]) -> ValveCapa
     features = [*climate.features, *siblings]
     temperature = _find_feature(features, ["local_temperature"], Access.PUBLISHED)
     running_state = _find_feature(climate.features, ["running_state"], Access.PUBLISHED)
-    manual_modes = _choose_system_mode(features) | _choose_schedule_mode(features)
+    manual_modes, off_modes = _choose_modes(features)
     used_properties = {
         *manual_modes,
         *(feature.property for feature in (setpoint, temperature, running_state) if feature),
@@ -99,7 +105,7 @@ def derive_capabilities(climate: Expose, exposes: Sequence[Expose]) -> ValveCapa
         running_state_property=running_state.property if running_state else None,
         gettable_properties=tuple(sorted(used_properties & gettable)),
         manual_modes=manual_modes,
-        off_modes=_choose_off_mode(features, manual_modes),
+        off_modes=off_modes,
     )
     usable_range = capabilities.get_setpoint_range(offset_c=0)
     return capabilities if usable_range.min_c < usable_range.max_c else None
@@ -110,6 +116,21 @@ def _find_feature(
 ) -> Expose | None:
     matches = (feature for feature in features if feature.name in names and feature.access & access)
     return next(matches, None)
+
+
+def _choose_modes(features: Sequence[Expose]) -> tuple[PropertyValues, PropertyValues]:
+    """Return the manual modes and the off modes."""
+    schedule_mode = _choose_schedule_mode(features) or _choose_binary_schedule_mode(features)
+    manual_modes = _choose_system_mode(features) | schedule_mode
+    off_modes = _choose_off_mode(features, manual_modes)
+    # A hold that has a duration overrides the schedule. One without it only prevents changes.
+    hold = _find_feature(features, ["temperature_setpoint_hold"], Access.SETTABLE)
+    duration = _find_feature(features, ["temperature_setpoint_hold_duration"], Access.SETTABLE)
+    if hold and duration and not schedule_mode:
+        manual_modes[hold.property] = hold.value_on
+        if off_modes:
+            off_modes[hold.property] = hold.value_off
+    return manual_modes, off_modes
 
 
 def _choose_system_mode(features: Sequence[Expose]) -> PropertyValues:
@@ -131,11 +152,19 @@ def _choose_schedule_mode(features: Sequence[Expose]) -> PropertyValues:
         if switch is None:
             continue
         value = switch.find_value(*MANUAL_VALUES)
-        if value is None and switch.find_value("auto", "schedule"):
+        if value is None and switch.find_value("auto", "schedule", "program"):
             # With no manual value, only a fixed level leaves the schedule.
-            value = switch.find_value("heat", "user", "comfort")
+            value = switch.find_value("heat", "thermostat", "user", "comfort")
         if value:
             return {switch.property: value}
+    return {}
+
+
+def _choose_binary_schedule_mode(features: Sequence[Expose]) -> PropertyValues:
+    for name, is_on in MANUAL_BINARY_STATES.items():
+        switch = _find_feature(features, [name], Access.SETTABLE)
+        if switch and switch.type == "binary":
+            return {switch.property: switch.value_on if is_on else switch.value_off}
     return {}
 
 

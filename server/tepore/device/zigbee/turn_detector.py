@@ -12,7 +12,7 @@ class TurnDetector:
     def __init__(self, capabilities: ValveCapabilities) -> None:
         self._capabilities = capabilities
         self._previous: PropertyValues = {}
-        self._recent_values: set[tuple[str, float | str]] = set()
+        self._recent_values: set[tuple[str, float | str | bool]] = set()
         self._expects_side_effects = False
         self._may_have_missed_reports = False
         self._first_report_at: float | None = None
@@ -59,7 +59,7 @@ class TurnDetector:
         self, reported: PropertyValues, target: PropertyValues, changed_properties: set[str]
     ) -> float | None:
         capabilities = self._capabilities
-        if capabilities.off_modes.items() & reported.items():
+        if capabilities.off_modes and capabilities.off_modes.items() <= reported.items():
             return None if target == capabilities.off_modes else capabilities.valve_range.min_c
         # In another mode the setpoint comes from the valve's own schedule or preset.
         for name, value in capabilities.manual_modes.items():

@@ -60,7 +60,7 @@ class Valve:
             return
         # Some valves accept a mode but never publish it.
         value = self._writes.target.get(name)
-        if isinstance(value, str) and name not in self._published_properties:
+        if isinstance(value, str | bool) and name not in self._published_properties:
             self._writes.reported[name] = value
         # What came before the response was Zigbee2MQTT's echo, not the valve's own report.
         if name in self.capabilities.gettable_properties:
@@ -99,8 +99,11 @@ class Valve:
             self._heating_active = state[name] == "heat"
 
     def _read_controls(self, state: dict[str, Any]) -> PropertyValues:
-        mode_properties = self.capabilities.manual_modes
-        values = {name: state[name] for name in mode_properties if isinstance(state.get(name), str)}
+        values = {
+            name: state[name]
+            for name in self.capabilities.manual_modes
+            if isinstance(state.get(name), str | bool)
+        }
         # Not valve_range: some dials turn past the range that Zigbee2MQTT can write.
         name = self.capabilities.setpoint_property
         if _is_in_range(state.get(name), -MAX_REPORTED_SETPOINT_C, MAX_REPORTED_SETPOINT_C):

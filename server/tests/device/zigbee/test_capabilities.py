@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from dev.zigbee_simulator import build_feature
+from dev.zigbee_simulator import build_binary, build_feature
 from tepore.device.zigbee.device_list import parse_device_list
 from tepore.domain.setpoint_range import SetpointRange
 
@@ -43,6 +43,11 @@ def parse_capabilities(*features, siblings=()):
         ([build_enum("preset", "Program Manual")], {"preset": "Manual"}),
         ([build_enum("preset", "off eco comfort auto on")], {"preset": "comfort"}),
         ([build_enum("preset", "eco comfort boost")], {}),
+        ([build_enum("preset", "hold program")], {"preset": "hold"}),
+        ([build_enum("preset", "comfort program thermostat")], {"preset": "thermostat"}),
+        ([build_binary("manual_mode")], {"manual_mode": True}),
+        ([build_binary("schedule_mode", "ON", "OFF")], {"schedule_mode": "OFF"}),
+        ([build_binary("temperature_setpoint_hold")], {}),
     ],
 )
 def test_target_disables_the_own_schedule(enums, expected_modes):
@@ -60,6 +65,17 @@ def test_schedule_switch_beside_the_climate_expose_is_used():
     capabilities = parse_capabilities(build_setpoint(), siblings=siblings)
 
     assert capabilities.manual_modes == {"programming_operation_mode": "setpoint"}
+
+
+@pytest.mark.parametrize(("setpoint_c", "expected_hold"), [(20, True), (None, False)])
+def test_timed_setpoint_hold_is_set_unless_the_valve_is_off(setpoint_c, expected_hold):
+    hold = build_binary("temperature_setpoint_hold")
+    duration = build_feature("temperature_setpoint_hold_duration", 3)
+    system_mode = build_enum("system_mode", "off auto heat")
+
+    capabilities = parse_capabilities(build_setpoint(), system_mode, siblings=[hold, duration])
+
+    assert capabilities.build_target(setpoint_c, 0)["temperature_setpoint_hold"] is expected_hold
 
 
 def test_heat_mode_that_forces_the_valve_open_is_avoided():

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from dev.zigbee_simulator import SETPOINT_PROPERTY
+from dev.zigbee_simulator import SETPOINT_PROPERTY, build_binary
 from tests.support.configs import build_holiday
 
 
@@ -160,6 +160,17 @@ def test_setpoint_from_the_own_schedule_is_overwritten(bridge, valve):
 
     assert bridge.get_outcome() == ("auto", 18)
     assert valve.received_writes == [{"system_mode": "heat"}, {SETPOINT_PROPERTY: 18}]
+
+
+def test_binary_schedule_switch_is_restored(bridge, valve):
+    valve.features.append(build_binary("manual_mode"))
+    bridge.zigbee.publish_device_list()
+    bridge.advance_time(minutes=5)
+
+    bridge.zigbee.report_state(valve, manual_mode=False, **{SETPOINT_PROPERTY: 26})
+
+    assert bridge.get_outcome() == ("auto", 18)
+    assert valve.state["manual_mode"] is True
 
 
 def test_switching_the_valve_off_counts_as_a_turn_to_its_minimum(bridge, valve):
