@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { renderScreenSheetHost } from '@/components/BottomSheet/ScreenSheetHost';
 import { useAccountLanguageSync } from '@/hooks/useAccountLanguageSync';
 import { startNotifications } from '@/notifications/startNotifications';
 import { startSync } from '@/sync/startSync';
@@ -13,5 +14,10 @@ export default function SignedInLayout() {
   useEffect(() => startNotifications(), []);
   useAccountLanguageSync();
   // From iOS 26 a swipe anywhere goes back, which would compete with the dial and the sliders.
-  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
+  return (
+    <Stack
+      screenLayout={renderScreenSheetHost}
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    />
+  );
 }

@@ -3,6 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 
+import { renderScreenSheetHost } from '@/components/BottomSheet/ScreenSheetHost';
 import { TabBar } from '@/components/TabBar/TabBar';
 import { useTranslation } from '@/localization/useTranslation';
 
@@ -15,7 +16,11 @@ const tabs = [
 export default function TabLayout() {
   const t = useTranslation();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenLayout={renderScreenSheetHost}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabs.map(({ name, titleKey, Icon }) => (
         <Tabs.Screen
           key={name}
