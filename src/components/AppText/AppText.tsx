@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 
 import { useLayoutDirection } from '@/localization/useLanguage';
 import { colors, type ColorName } from '@/styles/colors';
@@ -11,8 +11,13 @@ export interface AppTextProps extends TextProps {
   align?: 'start' | 'center' | 'end';
 }
 
-// React Native mirrors `right` in a right-to-left layout.
-const textAlignments = { start: undefined, center: 'center', end: 'right' } as const;
+// React Native mirrors `left` and `right` in a right-to-left layout. On iOS it leaves an unset
+// alignment to the system.
+const textAlignments = {
+  start: Platform.OS === 'ios' ? 'left' : undefined,
+  center: 'center',
+  end: 'right',
+} as const;
 
 // Text that is already large grows less with the phone's font size, as in the system's own apps.
 const maxFontScales: Partial<Record<TextVariant, number>> = { hero: 1.1, reading: 1.2, title: 1.3 };
@@ -34,7 +39,6 @@ export function AppText({
         textStyles[variant],
         {
           color: colors[color],
-          fontVariant: ['tabular-nums'],
           textAlign: textAlignments[align],
           writingDirection,
         },

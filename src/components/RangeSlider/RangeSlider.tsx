@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { View } from 'react-native';
+import { I18nManager, Platform, View } from 'react-native';
 
 import { AdjustableValue } from '@/components/AdjustableValue/AdjustableValue';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
@@ -34,6 +34,8 @@ export function RangeSlider({
   ...adjustableProps
 }: RangeSliderProps) {
   const isRightToLeft = useIsRightToLeft();
+  // UISlider follows the phone's language, whatever the `direction` of its parent.
+  const isMirroredBySystem = Platform.OS === 'ios' && I18nManager.isRTL;
   // The native slider counts whole steps, since its 32-bit floats cannot hold a value such as 0.1.
   const getStepIndex = (stepValue: number) => Math.round((stepValue - min) / step);
   const getStepValue = (index: number) => Math.round((min + index * step) * 1000) / 1000;
@@ -72,8 +74,8 @@ export function RangeSlider({
           value={stepIndex}
           maximumValue={stepCount}
           step={1}
-          inverted={isRightToLeft}
-          // `inverted` does the mirroring, so the native slider must not also do its own.
+          inverted={isRightToLeft !== isMirroredBySystem}
+          // `inverted` does the mirroring, so Android's slider must not also do its own.
           style={getDirectionStyle('ltr')}
           disabled={adjustableProps.disabled}
           tapToSeek

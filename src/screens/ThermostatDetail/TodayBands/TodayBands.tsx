@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/AppText/AppText';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
+import { useIsRightToLeft } from '@/localization/useLanguage';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { BandCapsule } from './BandCapsule';
@@ -15,12 +16,17 @@ const MIN_VISIBLE_BAND_COUNT = 3;
 
 export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement {
   const t = useTranslation();
+  const isRightToLeft = useIsRightToLeft();
   const scrollRef = useRef<ScrollView>(null);
   const isFollowingProgram = thermostat.powered && thermostat.mode === 'auto';
 
-  function revealCurrentBand(): void {
+  function revealCurrentBand(contentWidth: number): void {
     if (thermostat.currentBand.index >= MIN_VISIBLE_BAND_COUNT) {
-      scrollRef.current?.scrollToEnd({ animated: false });
+      // `scrollToEnd` goes to the right edge, which is the start of a right-to-left strip.
+      scrollRef.current?.scrollTo({
+        x: isRightToLeft ? -contentWidth : contentWidth,
+        animated: false,
+      });
     }
   }
 
