@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { AppIcon } from '@/components/AppIcon/AppIcon';
@@ -26,6 +27,8 @@ interface NoticeBannerProps {
   title?: string;
   tone?: keyof typeof tones;
   icon?: LucideIcon;
+  /** For the result of the user's action. iOS has no live regions, so it would stay silent. */
+  announced?: boolean;
   action?: { label: string; onPress: () => void; loading?: boolean } & DisabledProps;
 }
 
@@ -34,12 +37,23 @@ export function NoticeBanner({
   title,
   tone = 'info',
   icon = tones[tone].icon,
+  announced = false,
   action,
 }: NoticeBannerProps) {
   const { color } = tones[tone];
+
+  useEffect(() => {
+    if (announced) AccessibilityInfo.announceForAccessibility(message);
+  }, [announced, message]);
+
   return (
     <View style={[styles.banner, { borderColor: colors[color] + BORDER_ALPHA_HEX }]}>
-      <View accessible role="status" aria-live="polite" style={styles.notice}>
+      <View
+        accessible
+        role="status"
+        aria-live={announced ? undefined : 'polite'}
+        style={styles.notice}
+      >
         <AppIcon icon={icon} color={color} />
         <View style={styles.texts}>
           {title ? (

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/AppText/AppText';
 import { PressableSurface } from '@/components/PressableSurface/PressableSurface';
@@ -8,10 +8,14 @@ import { layoutSizes } from '@/styles/layoutSizes';
 
 import { styles } from './TabBar.styles';
 
+// iOS has no trait for `tab` or `tablist`, so VoiceOver would read each tab as plain text.
+const tabBarRoleProps: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 /** Unlike the default bar, this one has no fixed height, so its labels follow the font size. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...tabBarRoleProps} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
         const focused = index === state.index;

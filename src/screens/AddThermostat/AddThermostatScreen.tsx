@@ -34,7 +34,7 @@ export function AddThermostatScreen(): ReactElement {
       footer={
         <>
           {errors.root?.message !== undefined && (
-            <NoticeBanner tone="danger" message={errors.root.message} />
+            <NoticeBanner announced tone="danger" message={errors.root.message} />
           )}
           <ActionButton
             label={t(status === 'error' ? 'common.tryAgain' : 'addThermostat.submit')}

@@ -48,7 +48,7 @@ export function ScanLabelScreen(): ReactElement {
         <QrScanner onScan={handleScan} />
       </View>
       {hasUnrecognizedScan && (
-        <NoticeBanner tone="warning" message={t('addThermostat.scanUnrecognized')} />
+        <NoticeBanner announced tone="warning" message={t('addThermostat.scanUnrecognized')} />
       )}
       <AppText color="textMuted" align="center">
         {t('addThermostat.scanInstruction')}
