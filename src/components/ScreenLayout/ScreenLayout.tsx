@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '@/styles/colors';
+import { refreshControlColors } from '@/styles/refreshControlColors';
 
 import { styles } from './ScreenLayout.styles';
 
@@ -32,7 +32,7 @@ export function ScreenLayout({
 }: ScreenLayoutProps) {
   const insets = useSafeAreaInsets();
   const refreshControl = onRefresh && (
-    <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colors.textMuted} />
+    <RefreshControl refreshing={refreshing} onRefresh={onRefresh} {...refreshControlColors} />
   );
   return (
     <View

@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Home } from '@/api/generated';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
-import { colors } from '@/styles/colors';
+import { refreshControlColors } from '@/styles/refreshControlColors';
 
 import { styles } from './HomeListScreen.styles';
 import { HomeNotices } from './HomeNotices';
@@ -33,7 +33,7 @@ export function ThermostatList({ home }: { home: Home }): ReactElement {
       ListHeaderComponent={<HomeNotices home={home} />}
       // The default keeps the first card in position, which would hide a new banner above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.textMuted} />}
+      refreshControl={<RefreshControl {...pullToRefresh} {...refreshControlColors} />}
       contentContainerStyle={styles.list}
     />
   );
