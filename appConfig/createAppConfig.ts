@@ -4,6 +4,7 @@ import { version } from '../package.json';
 import { languages, type Language } from '../src/localization/languages';
 import { colors } from '../src/styles/colors';
 import { permissionTexts } from './permissionTexts';
+import { withAndroidAccentColor } from './withAndroidAccentColor';
 
 // The two variants can be installed side by side.
 const variants = {
@@ -80,7 +81,7 @@ function listPlugins(variant: AppVariant, assetDirectory: string): ExpoConfig['p
 /** `assetDirectory` is the path of assets/ from the Expo project root that uses the config. */
 export function createAppConfig(variant: AppVariant, assetDirectory: string): ExpoConfig {
   const { name, id, scheme } = variants[variant];
-  return {
+  const config: ExpoConfig = {
     name,
     scheme,
     version,
@@ -100,7 +101,11 @@ export function createAppConfig(variant: AppVariant, assetDirectory: string): Ex
     ios: {
       bundleIdentifier: id,
       config: { usesNonExemptEncryption: false },
-      infoPlist: getUsageDescriptions('en'),
+      infoPlist: {
+        ...getUsageDescriptions('en'),
+        // Metro and the dev server speak cleartext HTTP on the local network.
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: variant === 'development' },
+      },
     },
     android: {
       package: id,
@@ -120,4 +125,5 @@ export function createAppConfig(variant: AppVariant, assetDirectory: string): Ex
       },
     },
   };
+  return withAndroidAccentColor(config, colors.accentOnDark);
 }

@@ -107,6 +107,22 @@ for (const { variant, name, id, scheme } of EXPECTED_VARIANTS) {
       assert.deepEqual(permissions?.sort(), EXPECTED_ANDROID_PERMISSIONS);
     });
 
+    it('allows cleartext HTTP only for development', () => {
+      assert.deepEqual(
+        { ...readInfoPlist().NSAppTransportSecurity },
+        { NSAllowsLocalNetworking: variant === 'development' },
+      );
+      assert.doesNotMatch(readFileSync(manifestPath, 'utf8'), /usesCleartextTraffic/);
+      assertFileContains(
+        join(androidMain, '../debug/AndroidManifest.xml'),
+        'usesCleartextTraffic="true"',
+      );
+    });
+
+    it("has an accent colour for Android's dialogs", () => {
+      assertFileContains(join(androidMain, 'res/values/styles.xml'), '<item name="colorAccent">');
+    });
+
     it('allows right-to-left layout on Android', () => {
       assertFileContains(manifestPath, 'android:supportsRtl="true"');
     });
