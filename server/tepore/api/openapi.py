@@ -51,8 +51,8 @@ class SchemaConverter(OpenAPIConverter):
     def schema2jsonschema(self, schema: Schema) -> dict[str, Any]:
         """Document a schema that has `variants` as their union."""
         if variants := getattr(schema, "variants", None):
-            return {"oneOf": [self.resolve_nested_schema(item) for item in variants.values()]}
-        json_schema: dict[str, Any] = super().schema2jsonschema(schema)
+            return {"oneOf": [self.resolve_nested_schema(item) for item in variants.values()]}  # type: ignore[no-untyped-call]
+        json_schema: dict[str, Any] = super().schema2jsonschema(schema)  # type: ignore[no-untyped-call]
         return json_schema
 
 
