@@ -6,6 +6,8 @@ x-server: &server
     dockerfile: ../deploy/Dockerfile
   restart: unless-stopped
   init: true
+  # Unlike the default driver, this one rotates its files.
+  logging: &logging { driver: local }
   env_file: .env
   environment:
     DATABASE_URL: postgresql://tepore:${POSTGRES_PASSWORD:?}@postgres/tepore
@@ -73,6 +75,7 @@ services:
   mosquitto:
     image: eclipse-mosquitto:2.0
     restart: unless-stopped
+    logging: *logging
     working_dir: /mosquitto/config
     environment:
       MQTT_SERVER_PASSWORD: ${MQTT_SERVER_PASSWORD:?}
@@ -80,9 +83,11 @@ services:
       - sh
       - -ec
       - |
+        umask 077
+        rm -f secrets/server-passwords
         mosquitto_passwd -b -c secrets/server-passwords server "$$MQTT_SERVER_PASSWORD"
         touch secrets/device-passwords
-        chown -R mosquitto secrets
+        chown -R mosquitto:mosquitto secrets
         exec mosquitto -c mosquitto.conf
     ports: ['8883:8883']
     volumes:
