@@ -8,6 +8,7 @@ from urllib.parse import unquote, urlsplit
 from jwt import Key
 from limits import parse_many
 
+from tepore.device.broker_address import parse_mqtt_url
 from tepore.limits import MAX_BODY_BYTES
 
 REQUIRED_SETTINGS = (
@@ -67,9 +68,18 @@ def _validate_settings(settings: Mapping[str, Any]) -> None:
     proxy_count = str(settings["TRUSTED_PROXY_COUNT"])
     if not proxy_count.isdecimal():
         raise ConfigError(f"TRUSTED_PROXY_COUNT must be an integer >= 0, got {proxy_count!r}.")
+    _validate_mqtt_url(settings["MQTT_URL"])
     for name, value in settings.items():
         if name.startswith("RATE_LIMIT_"):
             _validate_rate_limit(name, value)
+
+
+def _validate_mqtt_url(url: str) -> None:
+    # The API connects on first use, and would accept commands that it can never publish.
+    try:
+        parse_mqtt_url(url)
+    except ValueError as error:
+        raise ConfigError(f"MQTT_URL is invalid. {error}") from error
 
 
 def _validate_rate_limit(name: str, value: str) -> None:

@@ -8,6 +8,7 @@ def environment(monkeypatch):
     for name in REQUIRED_SETTINGS:
         monkeypatch.setenv(name, "x" * 32)
     monkeypatch.setenv("SMTP_URL", "smtp://localhost")
+    monkeypatch.setenv("MQTT_URL", "mqtt://localhost")
 
 
 @pytest.mark.parametrize("name", REQUIRED_SETTINGS)
@@ -23,6 +24,7 @@ def test_missing_setting_is_named(monkeypatch, name):
     [
         ("SECRET_KEY", "x" * 31),
         ("SMTP_URL", "mail.example.com"),
+        ("MQTT_URL", "localhost:1883"),
         ("TRUSTED_PROXY_COUNT", "-1"),
         ("RATE_LIMIT_CODES_PER_ADDRESS", "five an hour"),
     ],

@@ -1,6 +1,7 @@
 """Sends configs to devices."""
 
 import logging
+import time
 from functools import cache
 
 from flask import current_app
@@ -15,6 +16,8 @@ logger = logging.getLogger(__name__)
 MAX_QUEUED_MESSAGES = 10_000
 # Well below a command's deadline, so that a command outlasts a restart of the broker.
 MAX_RECONNECT_DELAY_SECONDS = 1
+CONNECT_TIMEOUT_SECONDS = 2
+CONNECT_POLL_INTERVAL_SECONDS = 0.02
 
 
 def publish_config(serial: str, message: ConfigMessage) -> None:
@@ -31,7 +34,12 @@ def publish_config(serial: str, message: ConfigMessage) -> None:
 
 
 def is_broker_connected() -> bool:
-    return _get_client(current_app.config["MQTT_URL"]).is_connected()
+    """Wait up to CONNECT_TIMEOUT_SECONDS, since this call may be the one that starts connecting."""
+    client = _get_client(current_app.config["MQTT_URL"])
+    deadline = time.monotonic() + CONNECT_TIMEOUT_SECONDS
+    while not client.is_connected() and time.monotonic() < deadline:
+        time.sleep(CONNECT_POLL_INTERVAL_SECONDS)
+    return client.is_connected()
 
 
 @cache

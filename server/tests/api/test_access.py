@@ -5,9 +5,6 @@ from uuid import uuid4
 
 import pytest
 
-from dev.stack.polling import wait_until
-from tepore.gateways.mqtt_publisher import is_broker_connected
-
 ROLES = ("owner", "member", "stranger", "anonymous")
 
 # The status with which each rule refuses a role. A role that is not listed is allowed.
@@ -72,11 +69,6 @@ ROUTES = {
     "history.get_history": Route(MEMBERS, 200, query={**DATE_RANGE, "resolution": "day"}),
     "history.list_activity": Route(MEMBERS, 200, query=DATE_RANGE),
 }
-
-
-@pytest.fixture(autouse=True)
-def connected_broker(app):
-    wait_until(is_broker_connected, "the MQTT connection that /ready checks is open")
 
 
 @pytest.fixture

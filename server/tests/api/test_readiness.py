@@ -1,12 +1,11 @@
 import pytest
 
 from dev.stack.addresses import LOOPBACK_HOST, find_free_port
-from dev.stack.polling import wait_until
 
 
 @pytest.mark.usefixtures("broker")
-def test_process_is_ready_once_it_reaches_every_service(anonymous):
-    assert wait_until(lambda: anonymous.get("/ready").status_code == 200, "the API is ready")
+def test_first_request_is_ready_when_every_service_is_up(anonymous):
+    assert anonymous.get("/ready").status_code == 200
 
 
 @pytest.mark.parametrize(
