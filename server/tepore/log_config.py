@@ -21,5 +21,11 @@ def build_log_config(level: str) -> dict[str, Any]:
         },
         "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
         "root": {"level": "WARNING", "handlers": ["stderr"]},
-        "loggers": {"tepore": {"level": level.upper()}},
+        "loggers": {
+            "tepore": {"level": level.upper()},
+            # Unless they are configured here, these write plain text through handlers of their own.
+            "gunicorn.error": {"level": "WARNING", "propagate": True},
+            "socketio.server": {"level": "ERROR"},
+            "engineio.server": {"level": "ERROR"},
+        },
     }

@@ -26,6 +26,11 @@ def test_request_is_logged_as_json_under_its_route(log_stream, owner, home):
     assert entry.items() >= {"route": "/homes/<uuid:home_id>", "status": 200}.items()
 
 
+@pytest.mark.parametrize("logger_name", ["socketio.server", "engineio.server"])
+def test_socket_library_adds_no_plain_text_handler(app, logger_name):
+    assert logging.getLogger(logger_name).handlers == []
+
+
 def test_sign_in_logs_no_address_code_or_token(log_stream, anonymous, sent_mail):
     email = "private@example.com"
     anonymous.post("/auth/request-code", json={"email": email})
