@@ -9,9 +9,11 @@ from flask_jwt_extended import jwt_required
 from flask_smorest import Blueprint
 from marshmallow import RAISE, Schema, ValidationError
 from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from tepore.api.rate_limits import limit_requests_per_user
 from tepore.errors import ErrorCode, RequestError
+from tepore.limits import MAX_BODY_BYTES
 from tepore.schemas.base import convert_to_camel_case
 
 View = TypeVar("View", bound=Callable[..., object])
@@ -20,6 +22,9 @@ View = TypeVar("View", bound=Callable[..., object])
 class RequestParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
         """Refuse a missing or malformed body, which webargs would read as `{}` or answer 500."""
+        # Werkzeug refuses a Content-Length over the limit, but silently truncates a chunked body.
+        if req.content_length is None and len(req.get_data()) >= MAX_BODY_BYTES:
+            raise RequestEntityTooLarge
         try:
             return req.get_json()
         except RecursionError as error:

@@ -39,6 +39,18 @@ def test_body_is_limited_to_64_kilobytes(owner, byte_count, expected_status):
     assert response.status_code == expected_status
 
 
+def test_chunked_body_over_the_limit_is_refused(owner):
+    response = owner.patch(
+        "/account",
+        data="{}".ljust(65_537),
+        content_type="application/json",
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
 def test_details_name_a_nested_field_by_its_path(owner):
     response = owner.delete("/account", json={"ownedHomes": [{"homeId": "x", "newOwnerId": None}]})
 
