@@ -85,6 +85,13 @@ def test_invite_counts_once_against_each_of_its_limits(home, owner, allow_one_re
     assert [response.status_code for response in responses] == [201, 429]
 
 
+def test_commands_are_rate_limited(thermostat, allow_one_request):
+    allow_one_request("RATE_LIMIT_COMMANDS_PER_USER")
+    thermostat.send_command("setpoint", setpointC=21)
+
+    assert thermostat.send_command("setpoint", setpointC=22).status_code == 429
+
+
 def test_refusal_says_when_to_retry(owner, allow_one_request):
     allow_one_request("RATE_LIMIT_REQUESTS_PER_USER")
     owner.get("/account")
