@@ -14,7 +14,7 @@ import pytest
 from sqlalchemy import select
 
 from tepore.extensions import db
-from tepore.models import CommandLog
+from tepore.models import CommandLog, Thermostat
 from tepore.schemas.device_messages import ConfigMessage
 from tepore.services.command_settlement import expire_pending_commands
 from tests.support.clock import START_TIME
@@ -154,10 +154,11 @@ class ProtocolSimulation:
     def check_agreement(self):
         self.check_outcomes()
         state = self.thermostat.get_state()
+        assert all(command.status != "pending" for command in self.commands)
         assert state["configConfirmed"]
         assert state["manualSetpointC"] == self.list_unsuperseded_setpoints()[-1]
         assert self.device.get_setpoint() == state["setpointC"]
-        assert self.device.store.state.config.offset_c == state["offsetC"]
+        assert self.device.store.state.config == db.session.scalar(select(Thermostat.config))
         assert self.live.list_events("thermostatChanged")[-1]["thermostat"] == state
 
     def post_as_any_member(self, body):
