@@ -77,17 +77,25 @@ def _select_by_priority(config: ThermostatConfig, now: datetime) -> tuple[Mode, 
     if config.holiday and is_holiday_active(config, now):
         return Mode.HOLIDAY, config.holiday.setpoint_c
     if is_manual_in_force(config, now):
-        return Mode(config.mode), config.manual_setpoint_c
+        return Mode(config.mode), _get_manual_setpoint(config, now)
     if is_geo_away_in_force(config, now):
         return Mode.GEO_AWAY, get_setback_setpoint(config, now)
     return Mode.AUTO, get_current_band(config, now).setpoint_c
+
+
+def _get_manual_setpoint(config: ThermostatConfig, now: datetime) -> float | None:
+    """Return manual_setpoint_c. A setback is capped at the band's, so that it never adds heat."""
+    if config.manual_reason is None or config.manual_setpoint_c is None:
+        return config.manual_setpoint_c
+    return min(config.manual_setpoint_c, get_current_band(config, now).setpoint_c)
 
 
 def _iterate_change_candidates(
     config: ThermostatConfig, mode: Mode, now: datetime
 ) -> Iterable[datetime]:
     boundaries = list_override_boundaries(config, now)
-    if mode not in (Mode.AUTO, Mode.GEO_AWAY):
+    is_setback = mode == Mode.TEMP_MANUAL and config.manual_reason is not None
+    if mode not in (Mode.AUTO, Mode.GEO_AWAY) and not is_setback:
         return boundaries
     periods = iterate_periods(config.program, config.time_zone, now, now + PROGRAM_SEARCH_DURATION)
     return heapq.merge(boundaries, (period.ends_at for period in periods))

@@ -16,6 +16,13 @@ TEMPORARY = {"mode": "tempManual", "manual_setpoint_c": 22, "manual_until": pars
 PERMANENT = {"mode": "permManual", "manual_setpoint_c": 21}
 HOLIDAY = {"holiday": build_holiday()}
 FLAT_PROGRAM = build_program({"00:00": 8, "06:00": 8, "12:00": 8, "18:00": 8})
+ACROSS_COOL_BAND = {
+    "program": build_program({"00:00": 17, "06:00": 20, "13:00": 14, "15:00": 20}),
+    "mode": "tempManual",
+    "manual_setpoint_c": 16,
+    "manual_until": parse_time("18:00"),
+}
+SETBACK = ACROSS_COOL_BAND | {"manual_reason": "leavingEarly"}
 
 
 @pytest.mark.parametrize(
@@ -50,6 +57,15 @@ def test_geo_away_keeps_a_band_that_is_below_eco():
     assert get_outcome(build_config(program=FLAT_PROGRAM, **GEO_AWAY), NOON) == ("geoAway", 8)
 
 
+@pytest.mark.parametrize(("clock_time", "expected"), [("12:59", 16), ("13:00", 14), ("15:00", 16)])
+def test_setback_never_exceeds_the_band(clock_time, expected):
+    assert get_outcome(build_config(**SETBACK), parse_time(clock_time)) == ("tempManual", expected)
+
+
+def test_ordinary_temporary_manual_holds_over_a_cooler_band():
+    assert get_outcome(build_config(**ACROSS_COOL_BAND), parse_time("13:00")) == ("tempManual", 16)
+
+
 def test_eco_below_five_acts_as_five():
     assert get_outcome(build_config(eco_setpoint_c=0, **GEO_AWAY), NOON) == ("geoAway", 5)
 
@@ -69,6 +85,7 @@ def test_holiday_that_ended_before_the_departure_does_not_end_geo_away():
     [
         ({}, NextChange(parse_time("17:00"), "auto", 20)),
         (TEMPORARY, NextChange(parse_time("14:00"), "auto", 18)),
+        (SETBACK, NextChange(parse_time("13:00"), "tempManual", 14)),
         (PERMANENT | HOLIDAY, NextChange(parse_time("18:00"), "permManual", 21)),
         ({"holiday": build_holiday("13:00")}, NextChange(parse_time("13:00"), "holiday", 7)),
     ],
