@@ -6,7 +6,7 @@ import {
   signInCodeSchema,
 } from './inputSchemas';
 
-test.each([' You@Example.COM ', '\u202Ayou@example.com\u202C'])(
+test.each([' You@Example.COM ', '\u202Ayou@example.com\u202C', 'you＠example．com'])(
   'e-mail %j is normalized',
   (text) => {
     expect(emailSchema.parse(text)).toBe('you@example.com');
@@ -62,6 +62,7 @@ test.each(["Camera dell'ospite 🔥", '<b>Den</b>', 'غرفة', '🔥'.repeat(24
 
 test.each([
   ['   ', /Enter a name/],
+  ['\u200F ', /Enter a name/],
   ['a'.repeat(25), /24 characters/],
   ['Den\tTwo', /control characters/],
 ])('name %j is rejected with its cause', (text, expected) => {

@@ -12,15 +12,20 @@ const CONTROL_CHARACTER = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
 const CROCKFORD_BASE_32 = /^[0-9A-HJKMNP-TV-Z]*$/;
 // Text copied from a right-to-left message carries invisible direction marks (category Cf).
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
-const CODE_SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
+const CODE_SEPARATORS = /[\s\p{Pd}]/gu;
 
 /** Counts code points after trimming, as the server does. */
 export function countNameCharacters(name: string): number {
   return Array.from(name.trim()).length;
 }
 
+/** The server's `typed_text.py` applies the same rules. */
+function normalizeText(text: string): string {
+  return text.normalize('NFKC').replace(FORMAT_CHARACTERS, '').trim();
+}
+
 function normalizeCode(text: string): string {
-  return normalizeDigits(text).replace(CODE_SEPARATORS, '');
+  return normalizeDigits(normalizeText(text)).replace(CODE_SEPARATORS, '');
 }
 
 function normalizePairingCode(text: string): string {
@@ -33,7 +38,9 @@ export const setpointSchema = z.number().min(5).max(35).multipleOf(0.5);
 export const nameSchema = z
   .string()
   .trim()
-  .min(1, { error: () => translate('errors.input.nameBlank') })
+  .refine((name) => normalizeText(name) !== '', {
+    error: () => translate('errors.input.nameBlank'),
+  })
   .refine((name) => countNameCharacters(name) <= MAX_NAME_LENGTH, {
     error: () => translate('errors.input.nameTooLong'),
   })
@@ -43,8 +50,7 @@ export const nameSchema = z
 
 export const emailSchema = z
   .string()
-  .overwrite((text) => text.replace(FORMAT_CHARACTERS, ''))
-  .trim()
+  .overwrite(normalizeText)
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, { abort: true, error: () => translate('errors.input.emailInvalid') })
   .regex(/^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/, {

@@ -2,15 +2,14 @@
 
 import re
 import secrets
-import unicodedata
+
+from tepore.domain.typed_text import normalize_typed_code
 
 PAIRING_CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 PAIRING_CODE_LENGTH = 12
 
 _PAIRING_CODE_PATTERN = re.compile(f"[{PAIRING_CODE_ALPHABET}]{{{PAIRING_CODE_LENGTH}}}")
 _AMBIGUOUS_LETTERS = str.maketrans("OIL", "011")
-# Dashes, and the invisible direction marks that come with text pasted from a right-to-left app.
-_SEPARATOR_CATEGORIES = ("Pd", "Cf")
 
 
 def generate_pairing_code() -> str:
@@ -19,12 +18,7 @@ def generate_pairing_code() -> str:
 
 def parse_pairing_code(text: str) -> str:
     """Return the canonical form of a typed code, or raise ValueError."""
-    characters = [
-        character
-        for character in unicodedata.normalize("NFKC", text)
-        if not character.isspace() and unicodedata.category(character) not in _SEPARATOR_CATEGORIES
-    ]
-    code = "".join(characters).upper().translate(_AMBIGUOUS_LETTERS)
+    code = normalize_typed_code(text).upper().translate(_AMBIGUOUS_LETTERS)
     if not _PAIRING_CODE_PATTERN.fullmatch(code):
         raise ValueError(f"Must be {PAIRING_CODE_LENGTH} digits and letters other than U.")
     return code

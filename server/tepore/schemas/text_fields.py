@@ -1,11 +1,12 @@
 """Fields for text as people type it."""
 
-import re
 import unicodedata
 from typing import Any
 
 from email_validator import EmailNotValidError, validate_email
 from marshmallow import ValidationError, fields, validate
+
+from tepore.domain.typed_text import normalize_typed_code, normalize_typed_text
 
 MAX_NAME_LENGTH = 24
 MAX_EMAIL_LENGTH = 254
@@ -27,14 +28,15 @@ class Name(fields.String):
         name = super()._deserialize(value, *args, **kwargs).strip()
         if any(unicodedata.category(character) in FORBIDDEN_NAME_CATEGORIES for character in name):
             raise ValidationError("Must not contain control characters.")
-        return name
+        is_invisible = not normalize_typed_text(name).strip()
+        return "" if is_invisible else name
 
 
 class EmailAddress(fields.String):
     """An address in the one form in which it is stored: trimmed, lowercase and ASCII."""
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
-        address = super()._deserialize(value, *args, **kwargs).strip()
+        address = normalize_typed_text(super()._deserialize(value, *args, **kwargs)).strip()
         validate.Length(max=MAX_EMAIL_LENGTH)(address)
         try:
             parsed = validate_email(address, allow_smtputf8=False, check_deliverability=False)
@@ -50,7 +52,7 @@ class OneTimeCode(fields.String):
     """A sign-in code, typed with any spaces or hyphens and in the digits of any script."""
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
-        digits = re.sub(r"[\s-]", "", super()._deserialize(value, *args, **kwargs))
+        digits = normalize_typed_code(super()._deserialize(value, *args, **kwargs))
         if len(digits) != SIGN_IN_CODE_LENGTH or not digits.isdecimal():
             raise ValidationError(f"Must have {SIGN_IN_CODE_LENGTH} digits.")
-        return "".join(str(unicodedata.decimal(digit)) for digit in digits)
+        return digits
