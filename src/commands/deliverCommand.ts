@@ -26,7 +26,7 @@ function waitForRetryInterval(): Promise<void> {
 function waitForEarlierCommands(command: PendingCommand): Promise<void> {
   return new Promise((resolve) => {
     const resolveIfFirst = (): void => {
-      if (listEarlierCommands(command).some(({ phase }) => phase !== 'accepted')) return;
+      if (listEarlierCommands(command).some(({ phase }) => phase !== 'sent')) return;
       unsubscribe();
       resolve();
     };
@@ -91,7 +91,7 @@ async function sendAndPoll(command: PendingCommand): Promise<CommandOutcome> {
         command,
         Math.max(deadline - Date.now(), RETRY_INTERVAL_MS),
       );
-      updatePendingCommand(command.id, { phase: 'accepted' });
+      updatePendingCommand(command.id, { phase: 'sent' });
       // A repeated request can find the command settled, in which case no live event follows.
       return await pollOutcome(command, status === 'pending' ? deadline : Date.now());
     } catch (cause) {
@@ -100,6 +100,7 @@ async function sendAndPoll(command: PendingCommand): Promise<CommandOutcome> {
       await waitForRetryInterval();
     }
   }
+  updatePendingCommand(command.id, { phase: 'sent' });
   // Only the response may have been lost.
   return pollOutcome(command, deadline);
 }

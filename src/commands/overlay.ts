@@ -22,9 +22,11 @@ function createModeOverlay(thermostat: Thermostat, payload: ModePayload): Overla
   if (mode === 'auto') return { ...NO_OVERRIDE, ...autoOverlay, storedMode: mode };
 
   const setpointC = payload.setpointC ?? thermostat.setpointC;
+  // Scheduling a setback does not end geo-away.
+  const overlayBeforeStart = thermostat.mode === 'geoAway' ? {} : autoOverlay;
   return {
     ...NO_OVERRIDE,
-    ...(manualFrom === null ? { mode, setpointC } : autoOverlay),
+    ...(manualFrom === null ? { mode, setpointC } : overlayBeforeStart),
     storedMode: mode,
     manualSetpointC: setpointC,
     manualFrom,

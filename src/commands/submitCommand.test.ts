@@ -83,6 +83,18 @@ describe('pending values', () => {
     });
   });
 
+  test('a pending Home late keeps the geo-away setpoint until its start', async () => {
+    act(() => void api.updateThermostat(THERMOSTAT_ID, { mode: 'geoAway', setpointC: 16 }));
+    api.ackDelayMs = 3000;
+    const payload = {
+      mode: 'tempManual',
+      manualReason: 'homeLate',
+      manualFrom: '2027-01-11T16:00:00Z',
+    };
+    await submitAndWait({ kind: 'mode', payload }, 0);
+    expect(displayed.current).toMatchObject({ mode: 'geoAway', setpointC: 16, isPending: true });
+  });
+
   test('a pending offset corrects the displayed temperature', async () => {
     api.ackDelayMs = 3000;
     await submitAndWait({ kind: 'offset', payload: { offsetC: -1.5 } }, 0);
@@ -181,6 +193,32 @@ describe('outcomes', () => {
     await submitAndWait(SET_22, 18_000);
     expect(displayed.current).toMatchObject({ setpointC: 20, isPending: false });
     expect(getToast().message).toMatch(/^Result unknown/);
+  });
+
+  test('the timeouts of four unanswered steps do not add up', async () => {
+    api.isReachable = false;
+    for (let stepCount = 0; stepCount < 4; stepCount += 1) await stepUpAndWait(600);
+    await advanceTime(19_000);
+    expect(displayed.current).toMatchObject({ setpointC: 20, isPending: false });
+  });
+
+  test.each([
+    ['just before', 14_900],
+    ['after', 15_000],
+  ])('a step that succeeds, made %s a failure, leaves no failure toast', async (_, delayMs) => {
+    api.dropAcks = true;
+    await submitAndWait(SET_22, delayMs);
+    api.dropAcks = false;
+    await stepUpAndWait(1000);
+    expect(api.commands).toMatchObject([{ status: 'failed' }, { status: 'acked' }]);
+    expect(getToast()).toBeNull();
+  });
+
+  test('a step keeps the failure toast of another kind of command', async () => {
+    api.dropAcks = true;
+    await submitAndWait(EXTEND_ONE_HOUR, 15_000);
+    await stepUpAndWait(1000);
+    expect(getToast().message).toMatch(/^Change failed/);
   });
 
   test('Retry after a failure sends a new command', async () => {

@@ -14,7 +14,7 @@ import {
   type PendingCommand,
 } from '@/store/usePendingCommandStore';
 import { findThermostat, useSnapshotStore } from '@/store/useSnapshotStore';
-import { showToast } from '@/store/useToastStore';
+import { dismissTaggedToast, showToast } from '@/store/useToastStore';
 
 import { isValidCommand, type CommandInput } from './commandInput';
 import { getOutcomeMessage, type CommandOutcome } from './commandOutcome';
@@ -70,7 +70,13 @@ function enqueueCommand(fields: Omit<PendingCommand, 'overlay'>): PendingCommand
       : {};
   const command = { ...fields, overlay };
   addPendingCommand(command);
+  // An earlier failure would read as this command's result, and its Retry would undo it.
+  dismissTaggedToast(getToastTag(command));
   return command;
+}
+
+function getToastTag({ thermostatId, input }: PendingCommand): string {
+  return `${thermostatId}:${input.kind}`;
 }
 
 async function executeCommand(
@@ -83,9 +89,18 @@ async function executeCommand(
   if (!findPendingCommand(command.id)) return { status: 'cancelled' };
 
   if (outcome.status === 'acked' || outcome.status === 'failed') supersedeEarlierCommands(command);
+  if (!silent && !isReplacedByLaterSetpoint(command)) reportOutcome(command, outcome);
   removePendingCommand(command.id);
-  if (!silent) reportOutcome(command, outcome);
   return outcome;
+}
+
+function isSetpointCommand({ input }: PendingCommand): boolean {
+  return input.kind === 'setpoint';
+}
+
+function isReplacedByLaterSetpoint(command: PendingCommand): boolean {
+  const latest = listPendingCommands(command.thermostatId).findLast(isSetpointCommand);
+  return isSetpointCommand(command) && latest?.id !== command.id;
 }
 
 /**
@@ -94,9 +109,9 @@ async function executeCommand(
  * earlier setpoint would undo them.
  */
 function supersedeEarlierCommands(command: PendingCommand): void {
-  for (const { id, input } of listEarlierCommands(command)) {
-    if (input.kind === 'setpoint' && command.input.kind === 'setpoint') removePendingCommand(id);
-    else updatePendingCommand(id, { overlay: {} });
+  for (const earlier of listEarlierCommands(command)) {
+    if (isSetpointCommand(earlier) && isSetpointCommand(command)) removePendingCommand(earlier.id);
+    else updatePendingCommand(earlier.id, { overlay: {} });
   }
 }
 
@@ -117,6 +132,7 @@ function reportOutcome(command: PendingCommand, outcome: CommandOutcome): void {
     tone: 'error',
     message,
     action: outcome.status === 'rejected' ? undefined : retryAction,
+    tag: getToastTag(command),
   });
 }
 

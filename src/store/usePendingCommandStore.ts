@@ -9,7 +9,8 @@ export interface PendingCommand {
   input: CommandInput;
   /** Absolute values shown over the snapshot until the command has a result. */
   overlay: Partial<Thermostat>;
-  phase: 'debouncing' | 'sending' | 'accepted';
+  /** A command is `sent` once it has a response, or its request is no longer repeated. */
+  phase: 'debouncing' | 'sending' | 'sent';
 }
 
 interface PendingCommandState {

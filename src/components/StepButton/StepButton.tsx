@@ -29,17 +29,22 @@ export function StepButton({ icon, label, onStep, compact, ...disabledProps }: S
 
   useEffect(() => {
     if (!isHeld) return;
-    repeatStep();
     const timer = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isHeld]);
+
+  // A long press suppresses `onPress`, and its release can arrive before the effect has run.
+  function startHold() {
+    onStep();
+    setIsHeld(true);
+  }
 
   return (
     <PressableSurface
       aria-label={label}
       delayLongPress={HOLD_DELAY_MS}
       onPress={() => onStep()}
-      onLongPress={() => setIsHeld(true)}
+      onLongPress={startHold}
       onPressOut={() => setIsHeld(false)}
       style={[styles.button, compact && styles.compact]}
       {...disabledProps}

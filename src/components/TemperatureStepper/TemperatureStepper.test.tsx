@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { playLimitHaptic } from '@/utils/haptics';
@@ -34,6 +34,15 @@ test('holding a button repeats its step until the release', async () => {
   fireEvent(getIncreaseButton(), 'pressOut');
   await advanceRepeats(3);
   expect(getValue()).toHaveAccessibilityValue({ text: '22.0°' });
+});
+
+test('a long press that is released before the next render steps once', () => {
+  render(<StatefulStepper initialC={20} />);
+  act(() => {
+    fireEvent(getIncreaseButton(), 'longPress');
+    fireEvent(getIncreaseButton(), 'pressOut');
+  });
+  expect(getValue()).toHaveAccessibilityValue({ text: '20.5°' });
 });
 
 test('holding stops at the limit with one haptic', async () => {
