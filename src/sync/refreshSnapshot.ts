@@ -12,7 +12,11 @@ export async function refreshSnapshot(): Promise<void> {
 
   try {
     applyHomeList((await listHomes()).data);
-    useConnectionStore.setState({ isServerReachable: true, refreshError: null });
+    useConnectionStore.setState({
+      isServerReachable: true,
+      refreshError: null,
+      isRefreshOverdue: false,
+    });
   } catch (error) {
     const isSuperseded =
       useSessionStore.getState().token !== token || useSnapshotStore.getState().asOf !== asOf;

@@ -11,13 +11,18 @@ import { refreshSnapshot } from './refreshSnapshot';
 
 const POLL_INTERVAL_MS = 10_000;
 const MAX_SNAPSHOT_AGE_MS = 60_000;
+const INITIAL_REFRESH_TIMEOUT_MS = 2_000;
+
+function isSnapshotExpired(): boolean {
+  const { asOf } = useSnapshotStore.getState();
+  return asOf !== null && getServerTime() - Date.parse(asOf) >= MAX_SNAPSHOT_AGE_MS;
+}
 
 /** A connected socket can still miss events: the server drops them while Redis is down. */
 function isRefreshDue(): boolean {
   const { isSocketConnected, refreshError } = useConnectionStore.getState();
   const { asOf } = useSnapshotStore.getState();
-  if (!isSocketConnected || refreshError !== null || asOf === null) return true;
-  return getServerTime() - Date.parse(asOf) >= MAX_SNAPSHOT_AGE_MS;
+  return !isSocketConnected || refreshError !== null || asOf === null || isSnapshotExpired();
 }
 
 /** Opens the socket, and polls while it is down. Returns a function that stops both. */
@@ -42,8 +47,14 @@ export function startLiveUpdates(): () => void {
     void refreshInvites();
   }, POLL_INTERVAL_MS);
   void refreshSnapshot();
+  // Otherwise setpoints from hours ago would look current until the request times out.
+  const overdueTimer = setTimeout(
+    () => useConnectionStore.setState({ isRefreshOverdue: isSnapshotExpired() }),
+    INITIAL_REFRESH_TIMEOUT_MS,
+  );
 
   return () => {
+    clearTimeout(overdueTimer);
     clearInterval(pollTimer);
     socket.disconnect();
     unsubscribeStores();

@@ -94,6 +94,29 @@ test('a slow refresh that fails after a later one succeeded is ignored', async (
   expect(result.current).toBe(true);
 });
 
+test('an old snapshot counts as cached data from 2 s into a slow refresh until its response', async () => {
+  const { api, result } = await renderWithSync(useIsConnected);
+  await setAppState('background');
+  await advanceTime(60_000);
+  api.responseDelayMs = 5000;
+  await setAppState('active');
+  await advanceTime(1999);
+  expect(result.current).toBe(true);
+  await advanceTime(1);
+  expect(result.current).toBe(false);
+  await advanceTime(3000);
+  expect(result.current).toBe(true);
+});
+
+test('a recent snapshot stays current during a slow refresh', async () => {
+  const { api, result } = await renderWithSync(useIsConnected);
+  await setAppState('background');
+  api.responseDelayMs = 5000;
+  await setAppState('active');
+  await advanceTime(2000);
+  expect(result.current).toBe(true);
+});
+
 test('an invalid response leaves the snapshot unchanged', async () => {
   const { api, result } = await renderWithSync(useMeasuredTemperature);
   api.thermostats[0].measuredC = 'warm';
