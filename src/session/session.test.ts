@@ -71,11 +71,11 @@ describe('ending', () => {
     expect(result.current).toBe('signedOut');
   });
 
-  test('sign-out ends the session without a connection', async () => {
+  test('a sign-out that does not reach the server keeps the session', async () => {
     const { api, result } = await renderWithSync(useSessionStatus);
     api.isReachable = false;
-    await act(signOutOfAccount);
-    expect(result.current).toBe('signedOut');
+    await expect(signOutOfAccount()).rejects.toMatchObject({ code: 'no_connection' });
+    expect(result.current).toBe('signedIn');
   });
 
   test('a response that arrives after sign-out is not stored', async () => {

@@ -1,11 +1,22 @@
 import { signOut } from '@/api/generated';
+import { toRequestError } from '@/api/RequestError';
 
 import { endSession } from './endSession';
 
-const REVOCATION_TIMEOUT_MS = 5_000;
-
-/** Revokes the session. The phone is cleared even if the server cannot be reached. */
-export async function signOutOfAccount(): Promise<void> {
-  await Promise.allSettled([signOut({ timeout: REVOCATION_TIMEOUT_MS })]);
+/**
+ * Clears the phone once `revocation` has succeeded, and not before: a session left on the server
+ * would keep its last presence, which can hold a home in geo-away, and its notifications.
+ */
+export async function endSessionAfter(revocation: Promise<unknown>): Promise<void> {
+  try {
+    await revocation;
+  } catch (error) {
+    // The `sessionRevoked` event can end the session before the response arrives.
+    if (toRequestError(error).code !== 'session_ended') throw error;
+  }
   await endSession();
+}
+
+export function signOutOfAccount(): Promise<void> {
+  return endSessionAfter(signOut());
 }

@@ -11,7 +11,7 @@ from tepore.services.transaction import commit
 def save_push_token(session: UserSession, token: str, platform: PushPlatform) -> None:
     if (session.push_token, session.push_platform) == (token, platform):
         return
-    # A phone that signed out while offline left a session behind, possibly another user's.
+    # A phone that lost its stored session left that session behind, possibly another user's.
     remove_push_token(token)
     session.push_token = token
     session.push_platform = platform

@@ -6,15 +6,12 @@ import type { ReactElement } from 'react';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
-import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { signOutOfAccount } from '@/session/signOut';
 
 export function AccountActions(): ReactElement {
   const t = useTranslation();
-  // A session that the server has not ended would keep its notifications and its last presence.
-  const connectionBlock = useConnectionBlock();
   const signOutSheet = useSheetState();
 
   return (
@@ -25,7 +22,6 @@ export function AccountActions(): ReactElement {
           title={t('account.signOut.action')}
           showChevron={false}
           onPress={signOutSheet.open}
-          {...connectionBlock}
         />
         <ListRow
           destructive

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { translate } from '@/localization/translate';
 import { setPreferences } from '@/store/usePreferenceStore';
 
 import { buildAccount } from '../../../dev/inMemoryApi/fixtures';
@@ -127,12 +128,14 @@ describe('account language', () => {
   });
 });
 
-test('signing out waits for a connection', async () => {
+test('signing out without a connection shows the cause of its failure', async () => {
   const api = await renderApp('/account');
-
   await setNetworkConnected(api, false);
+  await pressControl('button', 'Sign out');
 
-  expect(screen.getByRole('button', { name: 'Sign out' })).toBeDisabled();
+  await pressControl('button', 'Sign out of this phone');
+
+  expect(screen.getByText(translate('errors.codes.no_connection'))).toBeOnTheScreen();
 });
 
 test('signing out revokes the session and returns to Sign-in', async () => {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { deleteAccount, type OwnedHomeDecision } from '@/api/generated';
-import { toRequestError } from '@/api/RequestError';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { AppText } from '@/components/AppText/AppText';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
-import { endSession } from '@/session/endSession';
+import { endSessionAfter } from '@/session/signOut';
 import { showToast } from '@/store/useToastStore';
 
 interface DeleteAccountButtonProps {
@@ -30,13 +29,7 @@ export function DeleteAccountButton({
     : connectionBlock.disabledReason;
 
   async function deleteAndSignOut(): Promise<void> {
-    try {
-      await deleteAccount({ body: { ownedHomes: decisions } });
-    } catch (error) {
-      // The deletion's `sessionRevoked` event can end the session before the response arrives.
-      if (toRequestError(error).code !== 'session_ended') throw error;
-    }
-    await endSession();
+    await endSessionAfter(deleteAccount({ body: { ownedHomes: decisions } }));
     showToast({ message: t('account.deletion.done') });
   }
 
