@@ -1,5 +1,5 @@
 import { reportPresence } from '@/api/generated';
-import { toRequestError } from '@/api/RequestError';
+import { toRequestError, type RequestErrorCode } from '@/api/RequestError';
 import type { ReportedPresence } from '@/services/LocationService';
 import { usePresenceStore } from '@/store/usePresenceStore';
 import { applyHome } from '@/store/useSnapshotStore';
@@ -8,11 +8,14 @@ import { refreshSnapshot } from '@/sync/refreshSnapshot';
 import { serializeCalls } from './serializeCalls';
 
 const RETRY_DELAY_MS = 10_000;
+/** Their sum is below the 10 s or so for which iOS runs the app after a geofence event. */
+const AWAITED_RETRY_DELAYS_MS = [2_000, 5_000];
+const PARTICIPATION_ENDED_CODES: RequestErrorCode[] = ['not_participating', 'not_found'];
 
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Replaces any unsent presence for the home, so that a stale value is never sent. */
-export function enqueuePresence(homeId: string, presence: ReportedPresence): void {
+function enqueuePresence(homeId: string, presence: ReportedPresence): void {
   usePresenceStore.setState(({ unsentPresence }) => ({
     unsentPresence: { ...unsentPresence, [homeId]: presence },
   }));
@@ -29,10 +32,9 @@ async function sendPresence(homeId: string): Promise<void> {
   if (!presence) return;
   try {
     applyHome((await reportPresence({ path: { homeId }, body: { presence } })).data);
-  } catch (cause) {
-    const error = toRequestError(cause);
-    if (!error.isRejection || error.code === 'rate_limited') return;
-    // This phone no longer participates. The refreshed snapshot removes its geofence.
+  } catch (error) {
+    if (!PARTICIPATION_ENDED_CODES.includes(toRequestError(error).code)) return;
+    // The refreshed snapshot removes the geofence.
     await refreshSnapshot();
   }
   dequeuePresence(homeId, presence);
@@ -49,3 +51,14 @@ export const sendUnsentPresence = serializeCalls(async () => {
   if (listUnsentHomeIds().length > 0)
     retryTimer = setTimeout(() => void sendUnsentPresence(), RETRY_DELAY_MS);
 });
+
+/** Awaits the first retries, because a closed app's timers stop once its event handler resolves. */
+export async function deliverPresence(homeId: string, presence: ReportedPresence): Promise<void> {
+  enqueuePresence(homeId, presence);
+  await sendUnsentPresence();
+  for (const delayMs of AWAITED_RETRY_DELAYS_MS) {
+    if (usePresenceStore.getState().unsentPresence[homeId] !== presence) return;
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    await sendUnsentPresence();
+  }
+}

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
+import { getServices } from '@/services/services';
 import { endSession } from '@/session/endSession';
 import { restoreSession } from '@/session/restoreSession';
 import { useConnectionStore } from '@/store/useConnectionStore';
 import { usePresenceStore } from '@/store/usePresenceStore';
 import { useSessionStore } from '@/store/useSessionStore';
-import { applyHome } from '@/store/useSnapshotStore';
+import { applyHome, useSnapshotStore } from '@/store/useSnapshotStore';
+import { refreshSnapshot } from '@/sync/refreshSnapshot';
 
 import { buildMember, HOME_ID } from '../../dev/inMemoryApi/fixtures';
 import { geolocationRoutes } from '../../dev/inMemoryApi/geolocationRoutes';
@@ -89,7 +92,7 @@ describe('a "home" report that failed', () => {
     await location.setPosition(DISTANT_POSITION);
     api.isReachable = false;
     useConnectionStore.setState({ isServerReachable: false });
-    await location.setPosition(INITIAL_POSITION);
+    await Promise.all([location.setPosition(INITIAL_POSITION), advanceTime(7000)]);
     api.isReachable = true;
     // The OS gets no new position, so only the stored value can be sent.
     jest.spyOn(location, 'setGeofences').mockResolvedValue();
@@ -131,16 +134,29 @@ describe('delivery', () => {
     expect(listReports()).toEqual([{ presence: 'away' }, { presence: 'home' }]);
   });
 
+  it('retries a failed report before the event handler resolves', async () => {
+    api.isReachable = false;
+    const memberAtResolution = location.setPosition(DISTANT_POSITION).then(getStoredMember);
+    await advanceTime(3000);
+
+    api.isReachable = true;
+    await advanceTime(4000);
+
+    expect((await memberAtResolution)?.presence).toBe('away');
+  });
+
   it.each([
     [409, 'not_participating', 1],
-    [429, 'rate_limited', 2],
-    [503, 'service_unavailable', 2],
+    [404, 'not_found', 1],
+    [400, 'bad_request', 3],
+    [429, 'rate_limited', 3],
+    [503, 'service_unavailable', 3],
   ] as const)(
     'after a %i %s, has made %i attempts in 10 s',
     async (status, code, expectedCount) => {
       api.routes.unshift(defineFailingRoute('post', '/homes/{homeId}/presence', status, code));
 
-      await location.setPosition(DISTANT_POSITION);
+      void location.setPosition(DISTANT_POSITION);
       await advanceTime(10_000);
 
       expect(listReports()).toHaveLength(expectedCount);
@@ -203,6 +219,59 @@ describe('registration', () => {
     await advanceTime(0);
 
     expect(location.geofences).toMatchObject([{ radiusM: 900 }]);
+  });
+});
+
+describe('a start with an unreadable token', () => {
+  const initialAppState = AppState.currentState;
+
+  beforeEach(async () => {
+    await location.setPosition(DISTANT_POSITION);
+    await restartProcess();
+    jest
+      .spyOn(getServices().tokenStorage, 'readToken')
+      .mockRejectedValueOnce(new Error('The keychain is locked'));
+  });
+
+  afterEach(() => {
+    AppState.currentState = initialAppState;
+  });
+
+  it('in the background still reports the next arrival', async () => {
+    AppState.currentState = 'background';
+    await location.runBackgroundRefresh();
+
+    await location.setPosition(INITIAL_POSITION);
+
+    expect(getStoredMember()?.presence).toBe('home');
+  });
+
+  it('in the foreground ends the session', async () => {
+    AppState.currentState = 'active';
+
+    await restoreSession();
+
+    expect(useSessionStore.getState().status).toBe('signedOut');
+  });
+});
+
+describe('a start with a discarded snapshot', () => {
+  beforeEach(async () => {
+    await restartProcess();
+    useSnapshotStore.setState(useSnapshotStore.getInitialState());
+    await restoreSession();
+    await advanceTime(0);
+  });
+
+  it('keeps the geofences', () => {
+    expect(location.geofences).toMatchObject([{ homeId: HOME_ID }]);
+  });
+
+  it('reports once the homes have loaded', async () => {
+    await refreshSnapshot();
+    await advanceTime(0);
+
+    expect(listReports()).toEqual([{ presence: 'home' }]);
   });
 });
 

@@ -11,7 +11,7 @@ import { useSnapshotStore } from '@/store/useSnapshotStore';
 import { refreshSnapshot } from '@/sync/refreshSnapshot';
 
 import { findParticipant } from './participation';
-import { enqueuePresence, sendUnsentPresence } from './presenceReports';
+import { deliverPresence, sendUnsentPresence } from './presenceReports';
 import { syncGeofences } from './syncGeofences';
 
 function isSignedIn(): boolean {
@@ -20,8 +20,7 @@ function isSignedIn(): boolean {
 
 async function handlePresence(homeId: string, presence: ReportedPresence): Promise<void> {
   await restoreSession();
-  if (isSignedIn()) enqueuePresence(homeId, presence);
-  await sendUnsentPresence();
+  if (isSignedIn()) await deliverPresence(homeId, presence);
   // The response may carry a moved pin, which must be registered before the OS suspends the app.
   await syncGeofences({ forceReport: false });
 }
@@ -53,7 +52,7 @@ function subscribeToStores(): (() => void)[] {
     useSnapshotStore.subscribe(({ homes }, previous) => {
       if (homes === previous.homes || !isSignedIn()) return;
       const wasPresenceReset = countUnknownPresences(homes) > countUnknownPresences(previous.homes);
-      void syncGeofences({ forceReport: wasPresenceReset });
+      void syncGeofences({ forceReport: wasPresenceReset || previous.asOf === null });
     }),
     useConnectionStore.subscribe(({ isServerReachable }, previous) => {
       if (isServerReachable && !previous.isServerReachable) void refreshPresence();

@@ -8,6 +8,13 @@ import { useSnapshotStore } from '@/store/useSnapshotStore';
 import { findParticipant, getHomePin, saveParticipation } from './participation';
 import { serializeCalls } from './serializeCalls';
 
+/** False until the session and its homes have loaded. An app update can discard the cached homes. */
+function isParticipationKnown(): boolean {
+  const { status } = useSessionStore.getState();
+  if (status === 'restoring') return false;
+  return status === 'signedOut' || useSnapshotStore.getState().asOf !== null;
+}
+
 function listParticipatingHomes(): Home[] {
   const { sessionId } = useSessionStore.getState();
   return useSnapshotStore.getState().homes.filter((home) => findParticipant(home, sessionId));
@@ -46,6 +53,8 @@ async function withdrawParticipation(
 export const syncGeofences = serializeCalls(async ({ forceReport }: { forceReport: boolean }) => {
   try {
     const permission = await getServices().location.getPermission();
+    // Removing the geofences by mistake would lose the next arrival.
+    if (!isParticipationKnown()) return;
     const homes = listParticipatingHomes();
     if (permission === 'always') {
       usePresenceStore.setState({ permissionProblem: null });

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { getServices } from '@/services/services';
 import { usePresenceStore } from '@/store/usePresenceStore';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -8,15 +10,16 @@ import { endSession } from './endSession';
 let restoration: Promise<void> | null = null;
 
 async function loadStoredSession(): Promise<void> {
-  const [token] = await Promise.all([
-    // An unreadable keystore entry, as after a backup is restored, counts as no token.
-    getServices()
-      .tokenStorage.readToken()
-      .catch(() => null),
+  const [tokenRead] = await Promise.allSettled([
+    getServices().tokenStorage.readToken(),
     useSessionStore.persist.rehydrate(),
     useSnapshotStore.persist.rehydrate(),
     usePresenceStore.persist.rehydrate(),
   ]);
+  // The keychain is locked from a reboot until the first unlock, so the next call reads it again.
+  if (tokenRead.status === 'rejected' && AppState.currentState === 'background') return;
+  // In the foreground an unreadable entry is lost, as after a backup is restored.
+  const token = tokenRead.status === 'fulfilled' ? tokenRead.value : null;
   // The iOS keychain outlives an uninstall, so a token alone is not a session.
   if (token === null || useSessionStore.getState().sessionId === null) await endSession();
   else useSessionStore.setState({ status: 'signedIn', token });
@@ -24,7 +27,7 @@ async function loadStoredSession(): Promise<void> {
 
 /**
  * Loads the token and the cached data, without a request. The root layout and background tasks may
- * both call it: the stores are loaded once.
+ * both call it: the stores are loaded once. In the background, `status` may remain `restoring`.
  */
 export async function restoreSession(): Promise<void> {
   if (useSessionStore.getState().status !== 'restoring') return;
