@@ -100,13 +100,20 @@ class TimeZone(fields.String):
 
 
 class BoundedList(fields.List[Any]):
-    """Refuses an oversized list before loading its items, so that the error stays short."""
+    """Refuses an oversized list before loading its items, so that the error stays short.
 
-    def __init__(self, item_field: fields.Field[Any], max_length: int, **kwargs: Any) -> None:
+    Up to surplus_count items beyond max_length are loaded, for a schema validator that refuses
+    them with a more exact error.
+    """
+
+    def __init__(
+        self, item_field: fields.Field[Any], max_length: int, surplus_count: int = 0, **kwargs: Any
+    ) -> None:
         super().__init__(item_field, metadata={"maxItems": max_length}, **kwargs)
         self.max_length = max_length
+        self.surplus_count = surplus_count
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
-        if isinstance(value, list) and len(value) > self.max_length:
+        if isinstance(value, list) and len(value) > self.max_length + self.surplus_count:
             raise ValidationError(f"Must have at most {self.max_length} items, not {len(value)}.")
         return super()._deserialize(value, *args, **kwargs)

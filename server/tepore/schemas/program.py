@@ -91,7 +91,9 @@ class ProgramFieldsSchema(BaseSchema):
     """A program's fields and rules, for a schema that adds fields of its own."""
 
     scenario_count = StrictInteger(required=True, validate=validate.OneOf(SCENARIO_COUNTS))
-    days = BoundedList(fields.Nested(DayProgramSchema), len(WEEKDAYS), required=True)
+    days = BoundedList(
+        fields.Nested(DayProgramSchema), len(WEEKDAYS), surplus_count=len(WEEKDAYS), required=True
+    )
 
     @validates_schema
     def validate_weekdays(self, data: dict[str, Any], **kwargs: Any) -> None:

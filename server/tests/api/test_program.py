@@ -39,12 +39,14 @@ def test_device_follows_a_saved_program(thermostat):
     ("sunday", "expected_field"),
     [
         ([build_day(6, STARTS[:4])], "days.6.bands"),
+        ([build_day(6, [*STARTS, "23:00"])], "days.6.bands"),
         ([build_day(6, [*STARTS[:5], "14:00"])], "days.6.bands.5.start"),
         ([build_day(6, ["00:15", *STARTS[1:]])], "days.6.bands.0.start"),
         ([build_day(6, [*STARTS[:5], "22:20"])], "days.6.bands.5.start"),
         ([build_day(6, setpoint_c=35.5)], "days.6.bands.0.setpointC"),
         ([], "days"),
         ([build_day(5)], "days"),
+        ([build_day(6), build_day(6)], "days"),
     ],
 )
 def test_invalid_program_names_the_day_and_field_and_is_not_sent(
@@ -54,6 +56,16 @@ def test_invalid_program_names_the_day_and_field_and_is_not_sent(
 
     assert response.json["details"][expected_field][-1].startswith("Sunday: ")
     assert thermostat.device.inbox == []
+
+
+def test_invalid_program_keeps_the_stored_one(thermostat):
+    save_program(thermostat, WEEK)
+    thermostat.device.exchange_messages()
+
+    response = save_program(thermostat, [build_day(0, setpoint_c=10)])
+    thermostat.device.exchange_messages()
+
+    assert (response.status_code, thermostat.get_state()["days"]) == (422, WEEK)
 
 
 def test_program_is_refused_while_powered_off(thermostat):

@@ -1,7 +1,8 @@
-"""Properties of any config that commands can produce, around the clock changes of odd zones."""
+"""Properties of any config that commands can produce, in any zone and around clock changes."""
 
 from contextlib import suppress
-from datetime import datetime, time, timedelta
+from datetime import UTC, datetime, time, timedelta
+from zoneinfo import available_timezones
 
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
@@ -30,6 +31,7 @@ CLOCK_CHANGES = [
     ("Australia/Lord_Howe", "2027-10-02T15:30Z"),
     ("Asia/Kathmandu", "2027-12-31T18:15Z"),
 ]
+TIME_ZONES = sorted(name for name in available_timezones() if "/" in name)
 # Every generated instant and band start lies on this grid, so a scan of it misses no change.
 GRID_STEP = timedelta(minutes=15)
 
@@ -79,9 +81,20 @@ def generate_request(now):
 
 
 @st.composite
-def generate_scenario(draw):
+def generate_time_near_clock_change(draw):
     time_zone, clock_change = draw(st.sampled_from(CLOCK_CHANGES))
-    now = draw(generate_instant(datetime.fromisoformat(clock_change), -100, 8))
+    return time_zone, draw(generate_instant(datetime.fromisoformat(clock_change), -100, 8))
+
+
+def generate_time_in_any_zone():
+    step_count = timedelta(days=365) // GRID_STEP
+    instants = generate_instant(datetime(2027, 1, 1, tzinfo=UTC), 0, step_count)
+    return st.tuples(st.sampled_from(TIME_ZONES), instants)
+
+
+@st.composite
+def generate_scenario(draw):
+    time_zone, now = draw(generate_time_near_clock_change() | generate_time_in_any_zone())
     config = build_config(
         time_zone=time_zone,
         program=draw(generate_program()),
