@@ -26,7 +26,7 @@ test('acceptance 8: a holiday holds 7.0, and Cancel brings back the previous mod
   expect(await device.getState()).toMatchObject({ mode: 'permManual', setpointC: 21 });
 });
 
-test('a holiday for every room names the room that is offline', async ({
+test('a holiday for every room names the rooms that are offline or off', async ({
   stack,
   user,
   openPhone,
@@ -35,13 +35,17 @@ test('a holiday for every room names the room that is offline', async ({
   const living = await user.pairThermostat(home);
   const bedroom = await user.pairThermostat(home, 'Bedroom');
   await stack.takeDeviceOffline((await user.pairThermostat(home, 'Study')).device);
+  const { thermostat: utility } = await user.pairThermostat(home, 'Utility');
+  await user.runCommand(utility, 'power', { powered: false });
   const page = await openPhone(user);
   await page.goto(`/thermostats/${living.thermostat.id}/holiday`);
 
   await page.getByRole('switch', { name: 'Apply to every room' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByText('The holiday was not confirmed for Study.')).toBeVisible();
+  await expect(
+    page.getByText('The holiday was not confirmed for Study and Utility.'),
+  ).toBeVisible();
   expect(await living.device.getState()).toMatchObject({ mode: 'holiday' });
   expect(await bedroom.device.getState()).toMatchObject({ mode: 'holiday' });
 });

@@ -29,7 +29,9 @@ function acceptCommand(
 ): Api.Command {
   const repeatedCommand = api.commands.find((command) => command.id === id);
   if (repeatedCommand) return repeatedCommand;
-  if (!api.getThermostat(thermostatId).online) throw new RouteError(409, 'thermostat_offline');
+  const { online, powered } = api.getThermostat(thermostatId);
+  if (!online) throw new RouteError(409, 'thermostat_offline');
+  if (!powered && input.kind !== 'power') throw new RouteError(409, 'powered_off');
 
   const sentAt = new Date().toISOString();
   const command: Api.Command = {

@@ -82,6 +82,7 @@ export const detail: Catalog<'ar'>['detail'] = {
     fromLater: '{{temperature}} من {{start}} حتى {{end}}',
     unchanged: 'لا تغيير: {{state}}',
     notNeeded: 'لا تغيير: تبدأ فترة التدفئة لاحقًا',
+    coolerBands: 'تحتفظ الفترة الأبرد بدرجتها المطلوبة.',
     replacesManual: 'يحل هذا محل الوضع اليدوي أو التمديد أو الخطة في {{names}}.',
     apply: {
       zero: 'لم تُحدَّد غرف',
@@ -107,13 +108,7 @@ export const detail: Catalog<'ar'>['detail'] = {
     activeAntifreeze: 'منع التجمد مفعّل. ألغِ العطلة لتغيير التدفئة.',
     activeOff: 'لا حماية من التجمد. ألغِ العطلة لتغيير التدفئة.',
     blocked: 'ألغِ العطلة لتغيير التدفئة.',
-    cancel: 'إلغاء العطلة',
-    cancelTitle: 'إلغاء العطلة؟',
     cancelMessage: 'ستعمل التدفئة في {{name}} كالمعتاد. تبقى عطلات الغرف الأخرى كما هي.',
-    confirmCancel: 'نعم، ألغِها',
-    keep: 'إبقاء العطلة',
-    active: 'جارية',
-    scheduled: 'مجدولة',
   },
   today: {
     now: 'الآن',

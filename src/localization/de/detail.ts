@@ -85,6 +85,7 @@ export const detail: Catalog<'de'>['detail'] = {
     fromLater: '{{temperature}} von {{start}} bis {{end}}',
     unchanged: 'Keine Änderung: {{state}}',
     notNeeded: 'Keine Änderung: Die Heizphase beginnt später',
+    coolerBands: 'Eine kühlere Phase behält ihren eigenen Sollwert.',
     replacesManual:
       'Das ersetzt den manuellen Modus, die Verlängerung oder den Plan für {{names}}.',
     apply: {
@@ -107,13 +108,7 @@ export const detail: Catalog<'de'>['detail'] = {
     activeAntifreeze: 'Frostschutz ist an. Hebe den Urlaub auf, um die Heizung zu steuern.',
     activeOff: 'Kein Frostschutz. Hebe den Urlaub auf, um die Heizung zu steuern.',
     blocked: 'Hebe den Urlaub auf, um die Heizung zu steuern.',
-    cancel: 'Urlaub aufheben',
-    cancelTitle: 'Urlaub aufheben?',
     cancelMessage: '{{name}} heizt dann wie ohne Urlaub. Für andere Räume bleibt er bestehen.',
-    confirmCancel: 'Ja, aufheben',
-    keep: 'Urlaub behalten',
-    active: 'Aktiv',
-    scheduled: 'Geplant',
   },
   today: {
     now: 'Jetzt',

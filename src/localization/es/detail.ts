@@ -83,6 +83,7 @@ export const detail: Catalog<'es'>['detail'] = {
     fromLater: '{{temperature}} desde las {{start}} hasta las {{end}}',
     unchanged: 'Sin cambios: {{state}}',
     notNeeded: 'Sin cambios: su tramo de calor empieza más tarde',
+    coolerBands: 'Un tramo más fresco mantiene su propio objetivo.',
     replacesManual: 'Sustituye el modo manual, la ampliación o el plan de {{names}}.',
     apply: {
       one: 'Aplicar a {{count}} habitación',
@@ -105,14 +106,8 @@ export const detail: Catalog<'es'>['detail'] = {
       'El antihielo está activo. Cancela las vacaciones para ajustar la calefacción.',
     activeOff: 'Sin protección antihielo. Cancela las vacaciones para ajustar la calefacción.',
     blocked: 'Cancela las vacaciones para ajustar la calefacción.',
-    cancel: 'Cancelar vacaciones',
-    cancelTitle: '¿Cancelar las vacaciones?',
     cancelMessage:
       '{{name}} se calentará como de costumbre. Las demás habitaciones mantienen las suyas.',
-    confirmCancel: 'Sí, cancelarlas',
-    keep: 'Mantener vacaciones',
-    active: 'En curso',
-    scheduled: 'Previstas',
   },
   today: {
     now: 'Ahora',

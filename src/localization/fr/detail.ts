@@ -83,6 +83,7 @@ export const detail: Catalog<'fr'>['detail'] = {
     fromLater: '{{temperature}} de {{start}} à {{end}}',
     unchanged: 'Inchangé : {{state}}',
     notNeeded: 'Inchangé : sa plage de chauffe commence plus tard',
+    coolerBands: 'Une plage plus fraîche garde sa propre consigne.',
     replacesManual: 'Remplace le mode manuel, la prolongation ou ce qui est prévu pour {{names}}.',
     apply: {
       one: 'Appliquer à {{count}} pièce',
@@ -104,13 +105,7 @@ export const detail: Catalog<'fr'>['detail'] = {
     activeAntifreeze: 'Le hors-gel est actif. Annulez les vacances pour régler le chauffage.',
     activeOff: 'Aucune protection contre le gel. Annulez les vacances pour régler le chauffage.',
     blocked: 'Annulez les vacances pour régler le chauffage.',
-    cancel: 'Annuler les vacances',
-    cancelTitle: 'Annuler les vacances ?',
     cancelMessage: '{{name}} chauffera comme d’habitude. Les autres pièces restent en vacances.',
-    confirmCancel: 'Oui, annuler',
-    keep: 'Garder les vacances',
-    active: 'En cours',
-    scheduled: 'Prévues',
   },
   today: {
     now: 'Actuel',

@@ -82,6 +82,7 @@ export const detail: Catalog<'he'>['detail'] = {
     fromLater: '{{temperature}} מ־{{start}} עד {{end}}',
     unchanged: 'ללא שינוי: {{state}}',
     notNeeded: 'ללא שינוי: שלב החימום מתחיל מאוחר יותר',
+    coolerBands: 'שלב קריר יותר שומר על היעד שלו.',
     replacesManual: 'הפעולה תחליף את המצב הידני, ההארכה או התכנון של {{names}}.',
     apply: {
       one: 'החלה על חדר אחד',
@@ -104,13 +105,7 @@ export const detail: Catalog<'he'>['detail'] = {
     activeAntifreeze: 'מניעת הקיפאון פועלת. כדי לשנות את החימום, יש לבטל את החופשה.',
     activeOff: 'אין הגנה מקיפאון. כדי לשנות את החימום, יש לבטל את החופשה.',
     blocked: 'כדי לשנות את החימום, יש לבטל את החופשה.',
-    cancel: 'ביטול החופשה',
-    cancelTitle: 'לבטל את החופשה?',
     cancelMessage: 'החדר {{name}} יחומם כרגיל. החופשה בשאר החדרים תישאר.',
-    confirmCancel: 'כן, לבטל',
-    keep: 'השארת החופשה',
-    active: 'פעילה',
-    scheduled: 'מתוכננת',
   },
   today: {
     now: 'עכשיו',

@@ -84,6 +84,7 @@ export const detail: Catalog<'it'>['detail'] = {
     fromLater: '{{temperature}} dalle {{start}} alle {{end}}',
     unchanged: 'Nessuna modifica: {{state}}',
     notNeeded: 'Nessuna modifica: la fascia calda inizia dopo',
+    coolerBands: 'Una fascia più fresca mantiene la propria temperatura.',
     replacesManual:
       'Sostituisce la modalità manuale, il prolungamento o il piano impostato per {{names}}.',
     apply: {
@@ -106,14 +107,8 @@ export const detail: Catalog<'it'>['detail'] = {
     activeAntifreeze: 'L’antigelo è attivo. Annulla la vacanza per regolare il riscaldamento.',
     activeOff: 'Nessuna protezione antigelo. Annulla la vacanza per regolare il riscaldamento.',
     blocked: 'Annulla la vacanza per regolare il riscaldamento.',
-    cancel: 'Annulla vacanza',
-    cancelTitle: 'Annullare la vacanza?',
     cancelMessage:
       '{{name}} tornerà a scaldare come al solito. Nelle altre stanze la vacanza resta.',
-    confirmCancel: 'Sì, annullala',
-    keep: 'Mantieni vacanza',
-    active: 'In corso',
-    scheduled: 'Prevista',
   },
   today: {
     now: 'Ora',

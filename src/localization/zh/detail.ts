@@ -82,6 +82,7 @@ export const detail: Catalog<'zh'>['detail'] = {
     fromLater: '{{start}} 至 {{end}} 保持 {{temperature}}',
     unchanged: '不变：{{state}}',
     notNeeded: '不变：供暖时段稍后才开始',
+    coolerBands: '温度更低的时段仍保持原有目标温度。',
     replacesManual: '这将替换{{names}}已设置的手动模式、延长或安排。',
     apply: {
       other: '应用到 {{count}} 个房间',
@@ -102,13 +103,7 @@ export const detail: Catalog<'zh'>['detail'] = {
     activeAntifreeze: '防冻已开启。取消假期后才能调节供暖。',
     activeOff: '没有防冻保护。取消假期后才能调节供暖。',
     blocked: '取消假期后才能调节供暖。',
-    cancel: '取消假期',
-    cancelTitle: '要取消假期吗？',
     cancelMessage: '“{{name}}”将恢复平时的供暖，其他房间的假期不变。',
-    confirmCancel: '确认取消',
-    keep: '保留假期',
-    active: '进行中',
-    scheduled: '已安排',
   },
   today: {
     now: '现在',

@@ -4,8 +4,8 @@ import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
+import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
-import { getOpenHoliday } from './holidayDraft';
 import type { HolidayForm } from './useHolidayForm';
 
 export function EveryRoomSwitch({ form, ...disabledProps }: { form: HolidayForm } & DisabledProps) {

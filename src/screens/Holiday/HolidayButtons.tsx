@@ -1,13 +1,14 @@
 import type { Thermostat } from '@/api/generated';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { CancelHolidaySheet } from '@/components/CancelHolidaySheet/CancelHolidaySheet';
 import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
+import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
 import { BatchResultSheet } from './BatchResultSheet';
-import { getOpenHoliday } from './holidayDraft';
 import type { HolidayCommand } from './useHolidayCommands';
 import type { HolidayForm } from './useHolidayForm';
 
@@ -62,15 +63,11 @@ export function HolidayButtons({ form, ...disabledProps }: { form: HolidayForm }
         destructive
         onConfirm={saveHoliday}
       />
-      <ConfirmSheet
+      <CancelHolidaySheet
         {...cancelSheet.props}
-        title={t('holiday.cancelTitle')}
         message={t('holiday.cancelMessage', {
           names: formatList(cancellableThermostats.map(({ name }) => name)),
         })}
-        confirmLabel={t('holiday.confirmCancel')}
-        cancelLabel={t('holiday.keep')}
-        destructive
         onConfirm={cancelHoliday}
       />
       {form.batch && (

@@ -86,6 +86,18 @@ describe('saving', () => {
     expect(api.commands[0].payload.antifreezeC).toBe(7);
   });
 
+  test('a holiday reported at a device minimum above 10 is resent with a valid setpoint', async () => {
+    const api = await renderHoliday({
+      setpointRange: { minC: 18, maxC: 30, stepC: 1 },
+      holiday: { ...ACTIVE_HOLIDAY, antifreezeC: 18 },
+    });
+    await pressControl('button', /^Ends/);
+    await pressControl('button', 'Next day');
+    await pressControl('button', 'Done');
+    await pressControl('button', 'Save');
+    expect(api.commands[0].payload.antifreezeC).toBe(7);
+  });
+
   test('a failed save keeps the draft', async () => {
     const api = await renderHoliday();
     api.dropAcks = true;
@@ -114,6 +126,14 @@ describe('draft', () => {
     await act(async () => api.updateThermostat(THERMOSTAT_ID, { holiday: ACTIVE_HOLIDAY }));
     expect(screen.getByText('Active')).toBeOnTheScreen();
     expect(getStepper()).toHaveAccessibilityValue({ text: '6.5°' });
+  });
+
+  test('an undone edit does not hide a live update', async () => {
+    const api = await renderHoliday();
+    await pressControl('radio', 'Off');
+    await pressControl('radio', 'Antifreeze');
+    await act(async () => api.updateThermostat(THERMOSTAT_ID, { holiday: ACTIVE_HOLIDAY }));
+    expect(screen.getByRole('button', { name: 'Ends, Sun 17 Jan, 18:00' })).toBeOnTheScreen();
   });
 
   test('leaving with a draft needs a confirmation', async () => {
@@ -154,12 +174,15 @@ describe('summary', () => {
 });
 
 describe('every room', () => {
-  test('the room that refuses the holiday is named', async () => {
-    await renderEveryRoom({}, { online: false });
+  test.each([
+    [{ online: false }, /Thermostat offline/],
+    [{ powered: false }, /This thermostat is off/],
+  ])('a room with %j is named with its reason', async (studyFields, expectedReason) => {
+    await renderEveryRoom({}, studyFields);
     await pressControl('button', 'Save');
     const [livingResult, studyResult] = screen.getAllByRole('listitem');
     expect(livingResult).toHaveTextContent(/Holiday saved/);
-    expect(studyResult).toHaveTextContent(/offline/);
+    expect(studyResult).toHaveTextContent(expectedReason);
     expect(screen.getByText('The holiday was not confirmed for Study.')).toBeOnTheScreen();
   });
 

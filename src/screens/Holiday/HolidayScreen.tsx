@@ -1,5 +1,5 @@
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardChangesGuard';
-import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { PoweredOffBanner } from '@/components/PoweredOffBanner/PoweredOffBanner';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import {
   ThermostatLoader,
@@ -50,7 +50,7 @@ function HolidayEditor({ thermostat, home }: LoadedThermostat) {
       title={t('holiday.title')}
       footer={<HolidayButtons form={form} {...disabledProps} />}
     >
-      {block?.reason === 'poweredOff' && <NoticeBanner message={block.message} />}
+      <PoweredOffBanner block={block} />
       <HolidaySummary thermostat={thermostat} timeZone={home.timeZone} now={form.now} />
       <PeriodFields form={form} timeZone={home.timeZone} {...disabledProps} />
       <ActionFields form={form} setpointRange={thermostat.setpointRange} {...disabledProps} />

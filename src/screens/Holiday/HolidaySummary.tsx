@@ -11,9 +11,9 @@ import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { StatusBadge } from '@/components/StatusBadge/StatusBadge';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
+import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
 import { styles } from './Holiday.styles';
-import { getOpenHoliday } from './holidayDraft';
 
 interface HolidaySummaryProps {
   thermostat: Thermostat;

@@ -30,7 +30,7 @@ export function PeriodFields({ form, ...rowProps }: PeriodFieldsProps) {
           label={t('holiday.starts')}
           mode="datetime"
           value={new Date(draft.startAt)}
-          onChange={(start) => setDraft(moveStart(draft, start))}
+          onChange={(start) => setDraft(moveStart(draft, start, rowProps.timeZone))}
           {...rowProps}
         />
         <DateTimeRow

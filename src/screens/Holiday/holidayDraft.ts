@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import type { Holiday, HolidayPayload, Thermostat } from '@/api/generated';
+import type { Holiday, HolidayPayload } from '@/api/generated';
 
 export type HolidayDraft = Required<HolidayPayload>;
 
@@ -11,11 +11,6 @@ const DEFAULT_ANTIFREEZE_C = 7;
 const DEFAULT_DAY_COUNT = 7;
 const DEFAULT_END_HOUR = 18;
 const TIME_STEP_MS = 15 * 60_000;
-
-/** Returns the thermostat's holiday unless it has ended or been cancelled. */
-export function getOpenHoliday({ holiday }: Thermostat): Holiday | null {
-  return holiday?.status === 'scheduled' || holiday?.status === 'active' ? holiday : null;
-}
 
 export function createDraft(holiday: Holiday | null, now: number, timeZone: string): HolidayDraft {
   const defaultStart = now - (now % TIME_STEP_MS);
@@ -28,17 +23,22 @@ export function createDraft(holiday: Holiday | null, now: number, timeZone: stri
     startAt: moment(holiday?.startAt ?? defaultStart).toISOString(),
     endAt: moment(holiday?.endAt ?? defaultEnd).toISOString(),
     action: holiday?.action ?? 'antifreeze',
-    antifreezeC: holiday?.antifreezeC ?? DEFAULT_ANTIFREEZE_C,
+    // The server reports antifreezeC raised to the device's minimum, which it may refuse as input.
+    antifreezeC:
+      holiday && holiday.antifreezeC <= MAX_ANTIFREEZE_C
+        ? holiday.antifreezeC
+        : DEFAULT_ANTIFREEZE_C,
   };
 }
 
-/** A `start` at or after the end moves the end too, keeping the duration. */
-export function moveStart(draft: HolidayDraft, start: Date): HolidayDraft {
-  const durationMs = moment(draft.endAt).diff(draft.startAt);
-  const endAt = moment(start).isBefore(draft.endAt)
-    ? draft.endAt
-    : moment(start).add(durationMs).toISOString();
-  return { ...draft, startAt: start.toISOString(), endAt };
+/** A `start` that reaches the end moves it by whole days, keeping its clock time in `timeZone`. */
+export function moveStart(draft: HolidayDraft, start: Date, timeZone: string): HolidayDraft {
+  const end = moment.tz(draft.endAt, timeZone);
+  if (end.isAfter(draft.startAt) && end.isSameOrBefore(start)) {
+    const dayCount = moment.tz(start, timeZone).diff(draft.startAt, 'days', true);
+    end.add(Math.ceil(dayCount), 'days');
+  }
+  return { ...draft, startAt: start.toISOString(), endAt: end.toISOString() };
 }
 
 export function findPeriodError(

@@ -4,8 +4,9 @@ import { shallow } from 'zustand/shallow';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 import { useServerTime } from '@/hooks/useServerTime';
+import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
-import { createDraft, findPeriodError, getOpenHoliday, type HolidayDraft } from './holidayDraft';
+import { createDraft, findPeriodError, type HolidayDraft } from './holidayDraft';
 import { useHolidayCommands } from './useHolidayCommands';
 
 export type HolidayForm = ReturnType<typeof useHolidayForm>;
@@ -23,6 +24,8 @@ export function useHolidayForm({ thermostat, home }: LoadedThermostat) {
   const savedHoliday = getOpenHoliday(thermostat);
   const initialDraft = createDraft(savedHoliday, now, home.timeZone);
   const draft = editedDraft ?? initialDraft;
+  // An undone edit would otherwise hide live updates.
+  if (shallow(editedDraft, initialDraft)) setDraft(null);
 
   return {
     ...commands,
@@ -30,7 +33,7 @@ export function useHolidayForm({ thermostat, home }: LoadedThermostat) {
     savedHoliday,
     draft,
     setDraft,
-    hasChanges: !shallow(draft, initialDraft),
+    hasChanges: editedDraft !== null,
     periodError: findPeriodError(draft, now),
     otherThermostats: homeThermostats.filter(({ id }) => id !== thermostat.id),
     targetThermostats: appliesToEveryRoom ? homeThermostats : [thermostat],

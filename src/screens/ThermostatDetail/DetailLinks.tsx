@@ -7,18 +7,19 @@ import type { Thermostat } from '@/api/generated';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useTranslation } from '@/localization/useTranslation';
+import { getOpenHoliday } from '@/utils/getOpenHoliday';
 import { MODE_ICONS } from '@/utils/thermostatAppearance';
 
 export function DetailLinks({ thermostat }: { thermostat: Thermostat }): ReactElement {
   const t = useTranslation();
-  const holidayStatus = thermostat.holiday?.status;
-  const hasHoliday = holidayStatus === 'scheduled' || holidayStatus === 'active';
+  const holiday = getOpenHoliday(thermostat);
+  const holidayStatus = holiday?.status === 'active' ? 'active' : 'scheduled';
   const links = [
     { route: 'program', icon: MODE_ICONS.auto, value: undefined },
     {
       route: 'holiday',
       icon: MODE_ICONS.holiday,
-      value: hasHoliday ? t(`detail.holiday.${holidayStatus}`) : undefined,
+      value: holiday ? t(`holiday.summary.${holidayStatus}`) : undefined,
     },
     { route: 'history', icon: ChartLine, value: undefined },
     { route: 'settings', icon: Settings, value: undefined },

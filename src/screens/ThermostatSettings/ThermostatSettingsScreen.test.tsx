@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { setPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
+
 import {
   buildHome,
   buildId,
@@ -25,6 +27,8 @@ const getOffsetSlider = () => screen.getByRole('adjustable', { name: 'Temperatur
 const getButton = (name) => screen.getByRole('button', { name });
 const typeName = (name) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Name'), name));
+
+afterEach(() => act(() => usePreferenceStore.setState(usePreferenceStore.getInitialState(), true)));
 
 describe('name', () => {
   test('a name is saved trimmed', async () => {
@@ -58,6 +62,7 @@ describe('name', () => {
     await act(async () => api.updateThermostat(THERMOSTAT_ID, { name: 'Lounge' }));
     expect(screen.getByText('Lounge')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Den');
+    expect(getButton('Save name')).toBeOnTheScreen();
   });
 
   test('leaving with an unsaved name asks first', async () => {
@@ -77,6 +82,14 @@ describe('offset', () => {
     await advanceTime(500);
     expect(screen.getByText('Sensor 20.0° · shown as 18.5°')).toBeOnTheScreen();
     expect(api.commands).toEqual([]);
+  });
+
+  test('in Fahrenheit an offset is shown as a difference and sent in Celsius', async () => {
+    const api = await renderSettings();
+    act(() => setPreferences({ temperatureScale: 'fahrenheit' }));
+    await pressControl('button', 'Increase Temperature correction');
+    expect(getOffsetSlider()).toHaveAccessibilityValue({ text: '+0.2°' });
+    expect(api.commands).toMatchObject([{ payload: { offsetC: 0.1 } }]);
   });
 
   test('a drag sends an exact tenth', async () => {

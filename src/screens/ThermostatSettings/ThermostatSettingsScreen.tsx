@@ -1,5 +1,5 @@
 import { ListRow } from '@/components/ListRow/ListRow';
-import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { PoweredOffBanner } from '@/components/PoweredOffBanner/PoweredOffBanner';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
@@ -45,7 +45,7 @@ function SettingsSections({ thermostat, home }: LoadedThermostat) {
 
   return (
     <ThermostatScreenLayout thermostat={thermostat} title={t('settings.title')}>
-      {block?.reason === 'poweredOff' && <NoticeBanner message={block.message} />}
+      <PoweredOffBanner block={block} />
       <NameSection thermostat={thermostat} />
       <OffsetSection thermostat={thermostat} {...disabledProps} />
       <EcoSection thermostat={thermostat} {...disabledProps} />

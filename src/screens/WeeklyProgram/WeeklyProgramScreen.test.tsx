@@ -8,6 +8,7 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { advanceTime } from '../../../dev/testing/testEnvironment';
 import { firePanGesture, pressControl } from '../../../dev/testing/userActions';
 import * as daySummary from './DaySummary/DaySummary';
+import { changeScenarioCount } from './editing/scenarioCount';
 
 const OTHER_PROGRAM = buildProgram({ '00:00': 15, '07:00': 22.5, '09:00': 16, '18:00': 21 });
 const EDITED_BAND = 'Stage 2: 20.5° from 06:30 to 08:30';
@@ -26,6 +27,15 @@ async function raiseSecondBand() {
   await pressControl('button', /^Stage 2:/);
   await pressControl('button', 'Increase Temperature');
   await pressControl('button', 'Done');
+}
+
+async function editDuringPendingSave() {
+  const api = await renderProgram();
+  api.ackDelayMs = 8000;
+  await raiseSecondBand();
+  await pressControl('button', 'Save program');
+  await raiseSecondBand();
+  await advanceTime(8000);
 }
 
 /** Drags across a timeline that is 10 points wide per hour. */
@@ -140,6 +150,17 @@ describe('editing', () => {
     expect(getButton('Stage 2: 22.0° from 07:00 to 09:00')).toBeOnTheScreen();
   });
 
+  test('the sheet of a band that a live update removes stays closed', async () => {
+    const api = await renderProgram(changeScenarioCount(OTHER_PROGRAM, 6));
+    await pressControl('button', /^Stage 6:/);
+
+    act(() => api.updateThermostat(THERMOSTAT_ID, OTHER_PROGRAM));
+    await advanceTime(1000);
+    await pressControl('radio', '6 scenarios');
+
+    expect(screen.queryByText(/^Monday, stage/)).toBeNull();
+  });
+
   test.each([{ online: false }, { powered: false }])('is disabled with %o', async (fields) => {
     await renderProgram(fields);
 
@@ -180,6 +201,35 @@ describe('draft', () => {
 
     expect(screen.getByText(/Your changes are still here/)).toBeOnTheScreen();
     expect(getButton(EDITED_BAND)).toBeOnTheScreen();
+  });
+
+  test('saving again removes the Retry that would send the older program', async () => {
+    const api = await renderProgram();
+    api.dropAcks = true;
+    await raiseSecondBand();
+    await pressControl('button', 'Save program');
+    await advanceTime(15_000);
+    expect(getButton('Retry')).toBeOnTheScreen();
+
+    await raiseSecondBand();
+    await pressControl('button', 'Save program');
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  test('keeps an edit made during a pending save', async () => {
+    await editDuringPendingSave();
+
+    expect(getButton(/^Stage 2: 21.0°/)).toBeOnTheScreen();
+    expect(screen.getByText('You have unsaved changes')).toBeOnTheScreen();
+  });
+
+  test("does not report the user's own earlier save as a conflict", async () => {
+    await editDuringPendingSave();
+
+    await pressControl('button', 'Save program');
+
+    expect(screen.queryByText(/^Someone changed this program/)).toBeNull();
   });
 
   test('survives a live update of the program, with a warning', async () => {
@@ -225,5 +275,17 @@ describe('draft', () => {
     await pressControl('button', answer);
 
     expect(getButton(expectedButton)).toBeOnTheScreen();
+  });
+
+  test('is not offered for discarding once it has been sent', async () => {
+    const api = await renderApp(`/thermostats/${THERMOSTAT_ID}`);
+    api.ackDelayMs = 8000;
+    await pressControl('button', 'Weekly program');
+    await raiseSecondBand();
+    await pressControl('button', 'Save program');
+
+    await pressControl('button', 'Back');
+
+    expect(getButton('Extend stage')).toBeOnTheScreen();
   });
 });

@@ -1,10 +1,10 @@
-import Power from 'lucide-react-native/icons/power';
 import moment from 'moment-timezone';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardChangesGuard';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { PoweredOffBanner } from '@/components/PoweredOffBanner/PoweredOffBanner';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import {
   type LoadedThermostat,
@@ -44,7 +44,7 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
   const [weekday, setWeekday] = useState(
     () => moment.tz(getServerTime(), home.timeZone).isoWeekday() - 1,
   );
-  const { program, status, hasChanges, hasConflict, editProgram, discardDraft, saveDraft } =
+  const { program, status, hasUnsentChanges, hasConflict, editProgram, discardDraft, saveDraft } =
     useProgramDraft(thermostat);
   const controls = { disabled: block !== null, disabledReason: block?.message };
   const editorProps = { ...controls, program, onChange: editProgram };
@@ -63,7 +63,7 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
       trailing={<CopyDayButton {...editorProps} sourceDay={day} />}
       footer={<SaveFooter {...controls} status={status} onSave={() => void saveDraft()} />}
     >
-      {block?.reason === 'poweredOff' && <NoticeBanner icon={Power} message={block.message} />}
+      <PoweredOffBanner block={block} />
       {hasConflict && (
         <NoticeBanner
           tone="warning"
@@ -87,7 +87,7 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
           <CollapsedDay key={otherDay.weekday} day={otherDay} onExpand={expandDay} />
         ))}
       <LoadProgramButton {...controls} thermostat={thermostat} onLoad={editProgram} />
-      <DiscardChangesGuard hasChanges={hasChanges} />
+      <DiscardChangesGuard hasChanges={hasUnsentChanges} />
     </ThermostatScreenLayout>
   );
 }

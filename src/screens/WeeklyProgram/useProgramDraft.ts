@@ -4,6 +4,7 @@ import type { Thermostat } from '@/api/generated';
 import type { Program } from '@/api/programSchema';
 import { submitCommand } from '@/commands/submitCommand';
 import { listPendingCommands, usePendingCommandStore } from '@/store/usePendingCommandStore';
+import { dismissToast } from '@/store/useToastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 import { fitProgramToRange, isSameProgram } from './editing/programEditing';
@@ -20,7 +21,8 @@ interface ProgramDraft {
   /** The draft, or the saved program while there is none. */
   program: Program;
   status: DraftStatus;
-  hasChanges: boolean;
+  /** False while the draft is being saved, since discarding it would not stop that save. */
+  hasUnsentChanges: boolean;
   /** Whether another program has been saved since the edits started. */
   hasConflict: boolean;
   editProgram: (program: Program) => void;
@@ -52,7 +54,14 @@ export function useProgramDraft(thermostat: Thermostat): ProgramDraft {
     return submittedProgram !== null && isSameProgram(candidate, submittedProgram);
   }
 
+  const hasConflict =
+    hasChanges && !isSameProgram(draft.baseProgram, savedProgram) && !wasSubmitted(savedProgram);
+
   async function saveDraft(): Promise<void> {
+    // The Retry of an earlier failure would overwrite this program with the older one.
+    dismissToast();
+    // An earlier save from this draft must not count as a conflict once submittedProgram changes.
+    if (!hasConflict) setDraft({ program, baseProgram: savedProgram });
     setSubmittedProgram(program);
     const { status } = await submitCommand(thermostat.id, { kind: 'program', payload: program });
     if (status === 'acked') playSuccessHaptic();
@@ -61,9 +70,8 @@ export function useProgramDraft(thermostat: Thermostat): ProgramDraft {
   return {
     program,
     status: getStatus(hasChanges, isSaving, wasSubmitted(program)),
-    hasChanges,
-    hasConflict:
-      hasChanges && !isSameProgram(draft.baseProgram, savedProgram) && !wasSubmitted(savedProgram),
+    hasUnsentChanges: hasChanges && !(isSaving && wasSubmitted(program)),
+    hasConflict,
     editProgram: (editedProgram) =>
       setDraft({ program: editedProgram, baseProgram: draft?.baseProgram ?? savedProgram }),
     discardDraft: () => setDraft(null),

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { Holiday } from '@/api/generated';
 import { submitCommand } from '@/commands/submitCommand';
-import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
+import { CancelHolidaySheet } from '@/components/CancelHolidaySheet/CancelHolidaySheet';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { type Formatters, useFormatters } from '@/hooks/useFormatters';
@@ -58,20 +58,16 @@ export function HolidayStatus({
         {...describeHoliday(holiday, t, format)}
         action={{
           variant: 'outline',
-          label: t('detail.holiday.cancel'),
+          label: t('holiday.cancel'),
           loading: isCancelling,
           disabled: block !== null,
           disabledReason: block?.message,
           onPress: () => setIsConfirming(true),
         }}
       />
-      <ConfirmSheet
+      <CancelHolidaySheet
         visible={isConfirming}
-        title={t('detail.holiday.cancelTitle')}
         message={t('detail.holiday.cancelMessage', { name: thermostat.name })}
-        confirmLabel={t('detail.holiday.confirmCancel')}
-        cancelLabel={t('detail.holiday.keep')}
-        destructive
         onConfirm={() => void cancelHoliday()}
         onClose={() => setIsConfirming(false)}
       />

@@ -6,6 +6,7 @@ import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatL
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { useTranslation } from '@/localization/useTranslation';
+import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
 import { AUTO_MODE_COMMAND } from '../detailCommands';
 import { getStoredSetback } from '../Setback/setbackPlan';
@@ -74,9 +75,9 @@ function CurrentModeStatus(props: LoadedThermostat): ReactElement | null {
 
 /** Says what determines the setpoint now, and what is scheduled to override it. */
 export function ModeStatus(props: LoadedThermostat): ReactElement {
-  const { powered, holiday } = props.thermostat;
+  const { powered } = props.thermostat;
   const setback = getStoredSetback(props.thermostat);
-  const hasHoliday = holiday?.status === 'scheduled' || holiday?.status === 'active';
+  const holiday = getOpenHoliday(props.thermostat);
 
   return (
     <>
@@ -84,7 +85,7 @@ export function ModeStatus(props: LoadedThermostat): ReactElement {
       {powered && setback && holiday?.status !== 'active' && (
         <SetbackStatus {...props} setback={setback} />
       )}
-      {powered && hasHoliday && <HolidayStatus {...props} holiday={holiday} />}
+      {powered && holiday && <HolidayStatus {...props} holiday={holiday} />}
       <TimeZoneNotice timeZone={props.home.timeZone} />
     </>
   );

@@ -17,6 +17,8 @@ import { BandRow } from './BandRow';
 import { BandSheet } from './BandSheet';
 import { styles } from './DayEditor.styles';
 
+const CLOSED_SHEET = { visible: false, bandIndex: 0 };
+
 interface DayEditorProps extends DisabledProps {
   day: DayProgram;
   setpointRange: SetpointRange;
@@ -33,7 +35,9 @@ export function DayEditor({
   const t = useTranslation();
   const { formatWeekday } = useFormatters();
   const [draggedBoundary, setDraggedBoundary] = useState<Boundary | null>(null);
-  const [sheet, setSheet] = useState({ visible: false, bandIndex: 0 });
+  const [sheet, setSheet] = useState(CLOSED_SHEET);
+  // A live update from 6 to 4 bands can remove the band that the sheet shows.
+  if (sheet.bandIndex >= day.bands.length) setSheet(CLOSED_SHEET);
   const bands = draggedBoundary
     ? moveBoundary(day.bands, draggedBoundary.index, draggedBoundary.minute)
     : day.bands;
