@@ -10,7 +10,14 @@ import {
   SESSION_TOKEN,
   SIGN_IN_CODE,
 } from './fixtures';
+import type { InMemoryApi } from './InMemoryApi';
 import { defineRoute, RouteError, type Route } from './route';
+
+function addHome(api: InMemoryApi, fields: Api.CreateHomeRequest): Api.Home {
+  const id = randomUUID();
+  api.homes = [...api.homes, buildHome({ id, createdAt: new Date().toISOString() })];
+  return api.updateHome(id, fields);
+}
 
 /** Sign-in, the list of homes, and pairing. */
 export const coreRoutes: Route[] = [
@@ -38,23 +45,22 @@ export const coreRoutes: Route[] = [
     thermostats: api.thermostats.map(({ id }) => api.getThermostat(id)),
   })),
 
-  defineRoute<Api.CreateHomeData, Api.Home>('post', '/homes', ({ body }, api) => {
-    const id = randomUUID();
-    api.homes = [...api.homes, buildHome({ id, createdAt: new Date().toISOString() })];
-    return api.updateHome(id, body);
-  }),
+  defineRoute<Api.CreateHomeData, Api.Home>('post', '/homes', ({ body }, api) =>
+    addHome(api, body),
+  ),
 
   defineRoute<Api.ClaimThermostatData, Api.Thermostat>(
     'post',
     '/thermostats/claim',
-    ({ body: { code, ...fields } }, api) => {
-      if (code !== PAIRING_CODE) throw new RouteError(422, 'code_unknown');
+    ({ body: { code, newHome, ...fields } }, api) => {
+      if (code !== PAIRING_CODE) throw new RouteError(404, 'code_unknown');
+      const homeId = newHome ? addHome(api, newHome).id : fields.homeId;
       const id = randomUUID();
       api.thermostats = [
         ...api.thermostats,
         buildThermostat({ id, createdAt: new Date().toISOString() }),
       ];
-      return api.updateThermostat(id, fields);
+      return api.updateThermostat(id, { ...fields, homeId });
     },
   ),
 ];

@@ -2,11 +2,12 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from tepore.api.access import load_member_thermostat, load_owned_home
+from tepore.api.access import get_current_session, load_member_thermostat, load_owned_home
 from tepore.api.blueprint import ApiBlueprint
 from tepore.api.rate_limits import limit_claims_per_user
-from tepore.schemas.thermostats import ClaimRequestSchema, RenameRequestSchema, ThermostatSchema
-from tepore.services import pairing
+from tepore.schemas.pairing import ClaimRequestSchema
+from tepore.schemas.thermostats import RenameRequestSchema, ThermostatSchema
+from tepore.services import homes, pairing
 from tepore.services.thermostat_state import ThermostatState
 
 blueprint = ApiBlueprint("thermostats", __name__)
@@ -21,8 +22,11 @@ blueprint = ApiBlueprint("thermostats", __name__)
 )
 @limit_claims_per_user
 def claim_thermostat(body: dict[str, Any]) -> ThermostatState:
-    """Pair a device to a home that the caller owns."""
-    home = load_owned_home(body["home_id"], lock=True)
+    """Pair a device to a home that the caller owns, or to a new one. A refusal creates no home."""
+    if "new_home" in body:
+        home = homes.add_home_rows(get_current_session().user_id, **body["new_home"])
+    else:
+        home = load_owned_home(body["home_id"], lock=True)
     return pairing.claim_thermostat(home, body["code"], body["name"])
 
 

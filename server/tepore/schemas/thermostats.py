@@ -1,9 +1,6 @@
-from typing import Any
-
-from marshmallow import ValidationError, fields, validate
+from marshmallow import fields, validate
 
 from tepore.domain.effective_setpoint import Mode
-from tepore.domain.pairing_code import parse_pairing_code
 from tepore.domain.program import SCENARIO_COUNTS
 from tepore.domain.thermostat_config import ManualReason, StoredMode
 from tepore.schemas.alerts import AlertSchema
@@ -14,20 +11,6 @@ from tepore.schemas.holiday import HolidaySchema
 from tepore.schemas.program import DayProgramSchema
 from tepore.schemas.text_fields import Name
 from tepore.schemas.thermostat_config import BandPeriodSchema
-
-
-class PairingCode(fields.String):
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
-        try:
-            return parse_pairing_code(super()._deserialize(value, *args, **kwargs))
-        except ValueError as error:
-            raise ValidationError(str(error)) from error
-
-
-class ClaimRequestSchema(BaseSchema):
-    code = PairingCode(required=True)
-    name = Name(required=True)
-    home_id = fields.UUID(required=True)
 
 
 class RenameRequestSchema(BaseSchema):

@@ -23,13 +23,18 @@ GEOFENCE_FIELDS = {"lat", "lng", "radius_m", "geo_enabled"}
 
 
 def create_home(owner_id: UUID, name: str, time_zone: str) -> Home:
+    home = add_home_rows(owner_id, name, time_zone)
+    commit()
+    return home
+
+
+def add_home_rows(owner_id: UUID, name: str, time_zone: str) -> Home:
     owner = lock_user(owner_id)
     now = get_current_time()
     home = Home(name=name, owner=owner, time_zone=time_zone, created_at=now)
     db.session.add(home)
     db.session.flush()
     add_membership(home, owner, now)
-    commit()
     return home
 
 

@@ -9,6 +9,7 @@ from tepore.services import pairing
 from tests.support.clients import get_error, run_concurrently
 
 PAIRING_CODE = "7KQ2M9XD41T0"
+NEW_HOME = {"name": "Lake house", "timeZone": "Europe/Lisbon"}
 
 
 @pytest.fixture
@@ -20,6 +21,11 @@ def device(create_device):
 
 def send_claim(client, home_id, code=PAIRING_CODE, name="Living"):
     body = {"code": code, "name": name, "homeId": str(home_id)}
+    return client.post("/thermostats/claim", json=body)
+
+
+def send_claim_with_fields(client, **home_fields):
+    body = {"code": PAIRING_CODE, "name": "Living", **home_fields}
     return client.post("/thermostats/claim", json=body)
 
 
@@ -59,6 +65,30 @@ def test_claim_reaches_other_members_live(claim_code, device, member):
     claim_code()
 
     assert live.list_events("thermostatChanged")[0]["thermostat"]["name"] == "Living"
+
+
+def test_claim_creates_the_new_home(owner, device):
+    thermostat = send_claim_with_fields(owner, newHome=NEW_HOME).json
+
+    [home] = owner.get("/homes").json["homes"]
+    assert home.items() >= {"id": thermostat["homeId"], **NEW_HOME}.items()
+
+
+def test_refused_claim_creates_no_home(owner):
+    response = send_claim_with_fields(owner, newHome=NEW_HOME)
+
+    assert get_error(response) == (404, "code_unknown")
+    assert owner.get("/homes").json["homes"] == []
+
+
+def test_claim_without_a_home_is_refused_by_field(owner):
+    assert list(send_claim_with_fields(owner).json["details"]) == ["homeId"]
+
+
+def test_claim_with_two_homes_is_refused_by_field(owner, home):
+    response = send_claim_with_fields(owner, homeId=str(home.id), newHome=NEW_HOME)
+
+    assert list(response.json["details"]) == ["homeId"]
 
 
 def test_thermostat_claimed_during_geo_away_joins_it(claim_code, device, home, clock):

@@ -23,11 +23,7 @@ async function scanText(text) {
 }
 
 async function openForm(options) {
-  const api = await renderApp('/', {
-    thermostats: [],
-
-    ...options,
-  });
+  const api = await renderApp('/', { thermostats: [], ...options });
   await pressButton('Add thermostat');
   await enterText('Name', 'Study');
   return api;
@@ -92,12 +88,11 @@ test('a retry after a failed claim creates no second home', async () => {
   expect(api.homes).toMatchObject([{ id: api.thermostats[0].homeId }]);
 });
 
-test('choosing the same new home again after a failed claim creates no second home', async () => {
+test('a failed claim creates no home, and its name can still be edited', async () => {
   const api = await openForm({ homes: [] });
   await submitCode('0000-0000-0000');
-  fireEvent.press(screen.getByRole('radio', { name: 'New home' }));
-  await submitCode(PAIRING_CODE, 'Try again');
-  expect(api.homes).toMatchObject([{ id: api.thermostats[0].homeId }]);
+  expect(api.homes).toEqual([]);
+  expect(screen.getByLabelText('Home name')).toHaveDisplayValue('My home');
 });
 
 test('pairing is disabled without a connection', async () => {

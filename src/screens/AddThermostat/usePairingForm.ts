@@ -13,12 +13,7 @@ import { showToast } from '@/store/useToastStore';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 import { getPhoneTimeZone } from '@/utils/timeZones';
 
-import {
-  findOrCreateHome,
-  pairingFormSchema,
-  pairThermostat,
-  type PairingForm,
-} from './pairThermostat';
+import { pairingFormSchema, pairThermostat, type PairingForm } from './pairThermostat';
 import { useOwnedHomes } from './useOwnedHomes';
 
 const PAIRING_CODE_ERRORS: RequestErrorCode[] = [
@@ -64,12 +59,7 @@ export function usePairingForm(): PairingFormState {
   }, [scannedCode, setValue]);
 
   const { mutate, status } = useMutation({
-    mutationFn: async (values: PairingForm) => {
-      const homeId = values.homeId ?? (await findOrCreateHome(values.homeName, values.timeZone));
-      // If the claim fails, the next attempt uses this home and creates no other.
-      setValue('homeId', homeId);
-      return pairThermostat(values.code, values.name, homeId);
-    },
+    mutationFn: pairThermostat,
     onSuccess: ({ homeId, name }) => {
       selectHome(homeId);
       playSuccessHaptic();
