@@ -86,8 +86,20 @@ test('sends nothing to a room that the user clears', async () => {
   expect(api.commands).toMatchObject([{ thermostatId: THERMOSTAT_ID }]);
 });
 
-test('warns before it replaces another manual setting', async () => {
-  await renderTwoRooms({}, SCHEDULED_HOME_LATE);
+test('says that cooler stages still apply when the end is moved later', async () => {
+  await renderTwoRooms();
+
+  await pressControl('button', 'Home late');
+  await pressControl('radio', '21:00');
+
+  expect(screen.getByText('A cooler stage keeps its own target.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a scheduled Home late', SCHEDULED_HOME_LATE],
+  ['an extension', { extendUntil: '2027-01-11T17:00:00Z' }],
+])('warns before it replaces %s', async (_description, fields) => {
+  await renderTwoRooms({}, fields);
 
   await pressControl('button', 'Leaving early');
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { ManualReason, SetbackProposal } from '@/api/generated';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
+import { AppText } from '@/components/AppText/AppText';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
@@ -41,8 +42,10 @@ export function SetbackSheet({
   );
   const values = { ...proposal, ...adjustments };
   const replacedNames = commands
-    .filter((command) => hasOtherManualSetting(command.thermostat, reason))
-    .map((command) => command.thermostat.name);
+    .map((command) => command.thermostat)
+    .filter((room) => hasOtherManualSetting(room, reason) || room.extendUntil !== null)
+    .map((room) => room.name);
+  const isLengthened = Date.parse(values.manualUntil) > Date.parse(proposal.manualUntil);
 
   function submitSetbacks(): void {
     sheetProps.onClose();
@@ -97,6 +100,11 @@ export function SetbackSheet({
           />
         ))}
       </SurfacePanel>
+      {isLengthened && (
+        <AppText variant="secondary" color="textMuted">
+          {t('detail.setback.coolerBands')}
+        </AppText>
+      )}
       {replacedNames.length > 0 && (
         <NoticeBanner
           message={t('detail.setback.replacesManual', { names: format.formatList(replacedNames) })}
