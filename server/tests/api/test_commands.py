@@ -1,5 +1,6 @@
 """Accepting and refusing commands. The clock starts on a Monday at noon in Europe/Rome."""
 
+import time
 from datetime import datetime, timedelta
 from functools import partial
 from uuid import uuid4
@@ -139,6 +140,16 @@ def test_manual_end_chosen_on_sunday_night_is_limited_to_tuesday_midnight(
     assert response.status_code == expected
 
 
+@pytest.fixture
+def denver_process_time_zone():
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setenv("TZ", "America/Denver")
+        time.tzset()
+        yield
+    time.tzset()
+
+
+@pytest.mark.usefixtures("denver_process_time_zone")
 def test_extension_follows_the_time_zone_of_the_home(thermostat, owner, home):
     owner.put(f"/homes/{home.id}", json={"timeZone": "Europe/London"})
 

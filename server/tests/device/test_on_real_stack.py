@@ -75,6 +75,22 @@ def test_thermostat_ends_a_holiday_and_follows_its_program_without_the_server(en
     assert requests.get(device_url).json()["setpointC"] == 28
 
 
+def test_holiday_cancelled_after_a_server_restart_returns_to_permanent_manual(environment, phone):
+    [thermostat] = phone.pair_thermostats(phone.create_home(), 1)
+    manual_mode = {"mode": "permManual", "setpointC": 21}
+    apply_command(phone, thermostat, "POST", "commands", kind="mode", payload=manual_mode)
+    start_at = datetime.now(UTC)
+    period = {"startAt": start_at.isoformat(), "endAt": (start_at + timedelta(days=1)).isoformat()}
+    holiday = {**period, "action": "antifreeze", "antifreezeC": 7}
+    apply_command(phone, thermostat, "POST", "commands", kind="holiday", payload=holiday)
+    environment.stack.stop()
+    environment.stack.start()
+
+    apply_command(phone, thermostat, "POST", "commands", kind="cancelHoliday", payload={})
+
+    wait_for_state(phone, mode="permManual", setpointC=21)
+
+
 class TestBridge:
     @pytest.fixture
     def valve(self):
