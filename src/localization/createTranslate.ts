@@ -1,7 +1,7 @@
 import { I18n } from 'i18n-js';
 import * as pluralRules from 'make-plural/cardinals';
 
-import { isolateText } from '@/utils/bidirectionalText';
+import { isolateText, markRightToLeft } from '@/utils/bidirectionalText';
 
 import { catalogs } from './catalogs';
 import { isRightToLeft, languages, type Language } from './languages';
@@ -15,10 +15,12 @@ for (const language of languages) {
 }
 
 // The default runs one pass per placeholder, and so would expand "{{time}}" in a room's name.
-i18n.interpolate = (_, message, { locale, values }) =>
-  message.replace(/{{(\w+)}}/g, (_placeholder, name) =>
+i18n.interpolate = (_, message, { locale, values }) => {
+  const text = message.replace(/{{(\w+)}}/g, (_placeholder, name) =>
     isRightToLeft(locale) ? isolateText(String(values[name])) : String(values[name]),
   );
+  return isRightToLeft(locale) ? markRightToLeft(text) : text;
+};
 
 export function createTranslate(language: Language): Translate {
   return (key: string, values?: { count?: number }) =>
