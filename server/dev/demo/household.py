@@ -29,7 +29,7 @@ def simulate_living_room(simulation: RoomSimulation, users: DemoUsers) -> None:
     simulation.send_command(users.member_id, "program", scenarioCount=len(bands), days=days)
     for day in simulation.list_remaining_dates():
         if day.day % 4 == 0 and simulation.run_until(day, "02:10"):
-            simulation.run_offline(timedelta(minutes=80))
+            simulation.run_offline(timedelta(minutes=35))
         _simulate_commute(simulation, day)
         if day.day % 2 == 0 and simulation.run_until(day, "19:40"):
             simulation.send_command(users.member_id, "setpoint", setpointC=22, is_acked=False)
