@@ -43,3 +43,14 @@ class Thermostat(Base):
         order_by=CommandLog.config_version,
         viewonly=True,
     )
+
+    def has_overdue_command(self, now: datetime) -> bool:
+        return any(command.is_overdue(now) for command in self.pending_commands)
+
+    def is_config_confirmed(self, now: datetime) -> bool:
+        """Return False if the device may be running another config than the stored one."""
+        # An online device is normally behind for the moment that a new version is in transit.
+        is_online = self.telemetry.is_online(now)
+        required_version = self.rollback_version if is_online else self.device.config_version
+        has_required_version = self.telemetry.config_version >= required_version
+        return has_required_version and not self.has_overdue_command(now)

@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from functools import partial, reduce
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -52,18 +53,16 @@ def expire_pending_commands() -> None:
             return
 
 
-def fail_overdue_commands(thermostats: Sequence[Thermostat], now: datetime) -> None:
-    """Roll back the locked thermostats that have an overdue command.
+def fail_overdue_commands(thermostats: Sequence[Thermostat], now: datetime) -> list[UUID]:
+    """Roll back the locked thermostats that have an overdue command, and return their ids.
 
     All their pending commands fail, since each was decided on top of the earlier ones.
     """
     overdue_thermostats = [
-        thermostat
-        for thermostat in thermostats
-        if any(command.is_overdue(now) for command in thermostat.pending_commands)
+        thermostat for thermostat in thermostats if thermostat.has_overdue_command(now)
     ]
     if not overdue_thermostats:
-        return
+        return []
     settled_by_thermostat = {}
     for thermostat in overdue_thermostats:
         settled = _settle_commands(thermostat, thermostat.pending_commands, CommandStatus.FAILED)
@@ -71,6 +70,7 @@ def fail_overdue_commands(thermostats: Sequence[Thermostat], now: datetime) -> N
         publish_rollback(thermostat, now)
     changed_ids = {*settled_by_thermostat, *store_dial_turns(overdue_thermostats, now)}
     run_after_commit(partial(emit_thermostats_changed, changed_ids, settled_by_thermostat))
+    return list(settled_by_thermostat)
 
 
 def _list_applied_commands(thermostat: Thermostat, acked_version: int) -> list[CommandLog]:

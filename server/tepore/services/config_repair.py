@@ -1,6 +1,7 @@
 """Brings a device and the server back into agreement after a report that shows a difference."""
 
 from collections.abc import Collection
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -9,6 +10,7 @@ from sqlalchemy.orm import undefer
 from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Thermostat
+from tepore.services.command_settlement import fail_overdue_commands
 from tepore.services.config_sync import (
     advance_config_version,
     lock_thermostats,
@@ -20,14 +22,18 @@ from tepore.services.manual_changes import find_unstored_dial_turn, store_dial_t
 from tepore.services.transaction import commit
 
 
-def needs_repair(thermostat: Thermostat) -> bool:
-    has_other_version = thermostat.telemetry.config_version != thermostat.device.config_version
-    return has_other_version or find_unstored_dial_turn(thermostat) is not None
+def needs_repair(thermostat: Thermostat, now: datetime) -> bool:
+    return (
+        thermostat.telemetry.config_version != thermostat.device.config_version
+        or thermostat.has_overdue_command(now)
+        or find_unstored_dial_turn(thermostat) is not None
+    )
 
 
 def repair_thermostats(thermostat_ids: Collection[UUID]) -> None:
     thermostats, now = lock_thermostats(Thermostat.id.in_(thermostat_ids))
-    republished_ids = store_dial_turns(thermostats, now)
+    rolled_back_ids = fail_overdue_commands(thermostats, now)
+    republished_ids = {*rolled_back_ids, *store_dial_turns(thermostats, now)}
     for thermostat in thermostats:
         reported_version = thermostat.telemetry.config_version
         current_version = thermostat.device.config_version

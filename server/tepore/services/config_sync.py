@@ -9,7 +9,6 @@ from functools import partial, reduce
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import flag_modified
 
 from tepore.clock import get_current_time
@@ -19,7 +18,7 @@ from tepore.extensions import db
 from tepore.gateways import mqtt_publisher
 from tepore.models import Device, Thermostat
 from tepore.schemas.device_messages import ConfigMessage
-from tepore.services.thermostat_state import emit_thermostats_changed, select_thermostats
+from tepore.services.thermostat_state import emit_thermostats_changed, load_thermostats
 from tepore.services.transaction import run_after_commit
 
 
@@ -38,12 +37,7 @@ def lock_thermostats(
     if not locked_ids:
         return [], now
     # A second statement, because one that waited for a lock reads joined rows from before the wait.
-    return load_with_pending_commands(Thermostat.id.in_(locked_ids)), now
-
-
-def load_with_pending_commands(criterion: ColumnElement[bool]) -> Sequence[Thermostat]:
-    query = select_thermostats(criterion).options(joinedload(Thermostat.pending_commands))
-    return db.session.scalars(query).unique().all()
+    return load_thermostats(Thermostat.id.in_(locked_ids)), now
 
 
 def change_home_configs(home_id: UUID, decide: Callable[[ThermostatConfig], ConfigChanges]) -> None:

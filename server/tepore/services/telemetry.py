@@ -19,9 +19,9 @@ from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.models.device_telemetry import OutageStage
 from tepore.schemas.device_messages import DeviceFault, TelemetryMessage
 from tepore.services.config_repair import needs_repair, repair_thermostats, repair_unpaired_devices
-from tepore.services.config_sync import get_published_config, load_with_pending_commands
+from tepore.services.config_sync import get_published_config
 from tepore.services.history_recording import record_telemetry_batch
-from tepore.services.thermostat_state import emit_watched_thermostats
+from tepore.services.thermostat_state import emit_watched_thermostats, load_thermostats
 from tepore.services.transaction import commit, run_after_commit
 
 logger = logging.getLogger(__name__)
@@ -55,7 +55,7 @@ def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
     if not reports_by_device:
         return
     _store_latest_reports(reports_by_device)
-    thermostats = load_with_pending_commands(Thermostat.device_id.in_(reports_by_device))
+    thermostats = load_thermostats(Thermostat.device_id.in_(reports_by_device))
     record_telemetry_batch(
         [
             _build_reading(thermostat, report)
@@ -64,7 +64,8 @@ def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
         ]
     )
 
-    if repair_ids := [thermostat.id for thermostat in thermostats if needs_repair(thermostat)]:
+    now = max(report.received_at for report in reports)
+    if repair_ids := [thermostat.id for thermostat in thermostats if needs_repair(thermostat, now)]:
         run_after_commit(partial(repair_thermostats, repair_ids))
     paired_device_ids = {thermostat.device_id for thermostat in thermostats}
     if unpaired_device_ids := reports_by_device.keys() - paired_device_ids:

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.orm import contains_eager, joinedload
 
 from tepore.clock import get_current_time
 from tepore.domain.alerts import Alert
@@ -64,16 +64,22 @@ class ThermostatNotFoundError(RequestError):
         super().__init__(ErrorCode.NOT_FOUND, f"Thermostat {thermostat_id} not found.")
 
 
-def select_thermostats(*criteria: ColumnElement[bool]) -> Select[Thermostat]:
-    """Build a query that reloads thermostats with their device and telemetry."""
-    return (
+def load_thermostats(criterion: ColumnElement[bool]) -> Sequence[Thermostat]:
+    """Reload thermostats, oldest first, with their device, telemetry and pending commands."""
+    query = (
         select(Thermostat)
         .join(Thermostat.device)
         .join(Thermostat.telemetry)
-        .where(*criteria)
-        .options(contains_eager(Thermostat.device), contains_eager(Thermostat.telemetry))
+        .where(criterion)
+        .order_by(Thermostat.created_at, Thermostat.id)
+        .options(
+            contains_eager(Thermostat.device),
+            contains_eager(Thermostat.telemetry),
+            joinedload(Thermostat.pending_commands),
+        )
         .execution_options(populate_existing=True)
     )
+    return db.session.scalars(query).unique().all()
 
 
 def list_thermostat_states(home_ids: Collection[UUID], now: datetime) -> list[ThermostatState]:
@@ -124,8 +130,7 @@ def build_thermostat_states(
 
 
 def _read_states(criterion: ColumnElement[bool], now: datetime) -> list[ThermostatState]:
-    query = select_thermostats(criterion).order_by(Thermostat.created_at, Thermostat.id)
-    return build_thermostat_states(db.session.scalars(query).all(), now)
+    return build_thermostat_states(load_thermostats(criterion), now)
 
 
 def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime) -> ThermostatState:
@@ -145,7 +150,7 @@ def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime)
         measured_raw_c=raw_c,
         measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
         heating_active=telemetry.heating_active,
-        config_confirmed=telemetry.config_version >= thermostat.rollback_version,
+        config_confirmed=thermostat.is_config_confirmed(now),
         fault=telemetry.fault,
         alerts=alerts,
         powered=config.powered,

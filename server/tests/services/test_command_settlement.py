@@ -120,6 +120,38 @@ def test_config_is_unconfirmed_until_the_rollback_is_reported(thermostat, comman
     assert thermostat.get_state()["configConfirmed"]
 
 
+@pytest.mark.parametrize(("delay_seconds", "expected"), [(14.999, True), (15, False)])
+def test_overdue_command_reads_as_unconfirmed_without_the_worker(
+    thermostat, command, clock, delay_seconds, expected
+):
+    clock.advance(seconds=delay_seconds)
+
+    assert thermostat.get_state()["configConfirmed"] is expected
+
+
+def test_next_report_rolls_back_a_lost_ack_without_the_worker(thermostat, command, clock):
+    thermostat.device.receive_configs()
+    clock.advance(seconds=15)
+
+    thermostat.device.send_report()
+    thermostat.device.exchange_messages()
+
+    assert (thermostat.device.get_setpoint(), thermostat.get_state()["configConfirmed"]) == (
+        18,
+        True,
+    )
+
+
+def test_report_publishes_one_rollback_while_redis_is_down(thermostat, command, clock, monkeypatch):
+    thermostat.device.receive_configs()
+    clock.advance(seconds=15)
+    monkeypatch.setattr(socketio, "emit", raise_connection_error)
+
+    thermostat.device.send_report()
+
+    assert len(thermostat.device.inbox) == 1
+
+
 def test_later_commands_fail_with_an_overdue_one(thermostat, command, clock, pass_deadline):
     clock.advance(seconds=14)
     later_command = thermostat.send_command("offset", offsetC=1)

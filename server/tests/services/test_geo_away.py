@@ -285,3 +285,30 @@ def test_scan_does_not_list_a_settled_home(geo_home, room, owner, clock, is_resu
         owner.post(f"{geo_home.url}/resume-program")
 
     assert [*list_starting_home_ids(clock.now), *list_ending_home_ids(clock.now)] == []
+
+
+def test_offline_room_that_missed_the_start_is_unconfirmed(geo_home, room):
+    geo_home.start_geo_away()
+
+    assert (room.get_state()["online"], room.get_state()["configConfirmed"]) == (False, False)
+
+
+def test_offline_room_that_missed_the_end_is_unconfirmed(geo_home, room, owner, clock):
+    geo_home.start_geo_away()
+    room.device.exchange_messages()
+    clock.advance(minutes=6)
+    assert room.get_state()["configConfirmed"]
+
+    geo_home.report_presence(owner, "home")
+
+    assert not room.get_state()["configConfirmed"]
+
+
+def test_online_room_stays_confirmed_while_the_end_is_in_transit(geo_home, room, owner):
+    geo_home.start_geo_away()
+    room.device.exchange_messages()
+
+    geo_home.report_presence(owner, "home")
+
+    assert room.device.inbox
+    assert room.get_state()["configConfirmed"]
