@@ -6,6 +6,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
+// jest-expo's mock of the native module lacks Android's `performHapticsAsync`.
+jest.mock('expo-haptics');
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 

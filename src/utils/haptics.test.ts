@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 
 import { playSelectionHaptic } from './haptics';
 
-jest.mock('expo-haptics');
-
 test("a step plays the platform's own tick", () => {
   playSelectionHaptic();
   const expectedFunction = Platform.select({
