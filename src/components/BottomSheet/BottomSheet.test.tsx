@@ -1,4 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ToastHost/ToastHost';
@@ -13,12 +14,22 @@ const METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-function Sheets({ first = false, second = false, nested = false, onClose = () => {}, onClosed }) {
+function Sheets({
+  hasFirst = true,
+  first = false,
+  second = false,
+  nested = false,
+  onClose = () => {},
+  onCloseNested = () => {},
+  onClosed,
+}) {
   return (
     <SafeAreaProvider initialMetrics={METRICS}>
-      <BottomSheet title="First" visible={first} onClose={onClose} onClosed={onClosed}>
-        <BottomSheet title="Nested" visible={nested} onClose={onClose} />
-      </BottomSheet>
+      {hasFirst && (
+        <BottomSheet title="First" visible={first} onClose={onClose} onClosed={onClosed}>
+          <BottomSheet title="Nested" visible={nested} onClose={onCloseNested} />
+        </BottomSheet>
+      )}
       <BottomSheet title="Second" visible={second} onClose={onClose} />
       <ToastHost edge="bottom" />
     </SafeAreaProvider>
@@ -76,10 +87,43 @@ test('a sheet that a sibling replaced returns after it', async () => {
   expect(await recordTransition({ first: true })).toEqual(['Second', 'First']);
 });
 
-test('a sheet closes only after the sheet nested in it', async () => {
-  await renderSheets({ first: true });
-  await recordTransition({ first: true, nested: true });
-  expect(await recordTransition({ nested: true })).toEqual(['First+Nested', 'First', '']);
+describe('a nested sheet', () => {
+  async function openNestedSheet(props = {}) {
+    await renderSheets({ first: true });
+    await recordTransition({ first: true, nested: true, ...props });
+  }
+
+  const listNativeModals = () =>
+    screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+
+  test('has no native modal of its own', async () => {
+    await openNestedSheet();
+    expect(screen.getByRole('heading')).toHaveTextContent('Nested');
+    expect(listNativeModals()).toHaveLength(1);
+  });
+
+  test('uncovers its parent when it closes', async () => {
+    await openNestedSheet();
+    expect(await recordTransition({ first: true })).toEqual(['First+Nested', 'First']);
+  });
+
+  test('closes with its parent', async () => {
+    await openNestedSheet();
+    expect(await recordTransition({ nested: true })).toEqual(['Nested', '']);
+  });
+
+  test('does not block the next sheet after its parent is unmounted', async () => {
+    await openNestedSheet();
+    expect(await recordTransition({ hasFirst: false, second: true })).toEqual(['Second']);
+  });
+
+  test('is the one that the back button closes', async () => {
+    const [onClose, onCloseNested] = [jest.fn(), jest.fn()];
+    await openNestedSheet({ onClose, onCloseNested });
+    fireEvent(listNativeModals()[0], 'requestClose');
+    expect(onCloseNested).toHaveBeenCalledTimes(1);
+    expect(onClose).not.toHaveBeenCalled();
+  });
 });
 
 test('a toast shows once over a sheet, and stays when the sheet closes', async () => {

@@ -1,17 +1,14 @@
-import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, use, useLayoutEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
 
 import { ToastHost } from '@/components/ToastHost/ToastHost';
 import { WindowRoot } from '@/components/WindowRoot/WindowRoot';
-import { useTranslation } from '@/localization/useTranslation';
-import { layoutSizes } from '@/styles/layoutSizes';
-import { motionDurations } from '@/styles/motion';
 
 import { styles } from './BottomSheet.styles';
-import { SheetPanel, type SheetPanelProps } from './SheetPanel';
-import { SheetHostContext, useSheetPresentation } from './sheetStack';
+import { SheetLayer } from './SheetLayer';
+import type { SheetPanelProps } from './SheetPanel';
+import { useSheetPresentation } from './sheetStack';
+import { SlidingModal } from './SlidingModal';
 
 interface BottomSheetProps extends SheetPanelProps {
   visible: boolean;
@@ -19,12 +16,29 @@ interface BottomSheetProps extends SheetPanelProps {
   onClosed?: () => void;
 }
 
-export function BottomSheet({ visible, onClosed, ...panelProps }: BottomSheetProps) {
-  const t = useTranslation();
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const { isShown, nestedHost, reportDismissal } = useSheetPresentation(visible);
+const SetNestedSheetContext = createContext<((props: BottomSheetProps) => void) | null>(null);
+
+/**
+ * A sheet inside another one is drawn in that one's native modal. On iOS, React Native dismisses an
+ * unmounted modal through the modal's own view controller. If that is presenting a second modal,
+ * UIKit dismisses only the second, and the first stays on screen and blocks every touch.
+ */
+export function BottomSheet(props: BottomSheetProps) {
+  const setNestedSheet = use(SetNestedSheetContext);
+
+  useLayoutEffect(() => {
+    if (!setNestedSheet || !props.visible) return;
+    setNestedSheet(props);
+    return () => setNestedSheet({ ...props, visible: false });
+  }, [props, setNestedSheet]);
+
+  return setNestedSheet ? null : <NativeModalSheet {...props} />;
+}
+
+function NativeModalSheet({ onClosed, ...layerProps }: BottomSheetProps) {
+  const { visible, title, onClose } = layerProps;
+  const { isShown, reportDismissal } = useSheetPresentation(visible);
+  const [nestedSheet, setNestedSheet] = useState<BottomSheetProps | null>(null);
 
   function handleDismissal() {
     reportDismissal();
@@ -36,41 +50,37 @@ export function BottomSheet({ visible, onClosed, ...panelProps }: BottomSheetPro
     Platform.OS === 'ios' ? { onDismiss: handleDismissal } : { onModalHide: handleDismissal };
 
   return (
-    <Modal
-      aria-label={panelProps.title}
+    <SlidingModal
+      aria-label={title}
       isVisible={isShown}
-      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
-      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
-      animationInTiming={motionDurations.sheet}
-      animationOutTiming={motionDurations.sheet}
-      customBackdrop={<View style={styles.backdrop} />}
-      backdropTransitionOutTiming={motionDurations.sheet}
-      deviceHeight={frame.height}
-      deviceWidth={frame.width}
-      onBackButtonPress={panelProps.onClose}
+      onBackButtonPress={nestedSheet?.visible ? nestedSheet.onClose : onClose}
       statusBarTranslucent
-      useNativeDriver
-      style={styles.modal}
       {...dismissalProps}
     >
-      <SheetHostContext value={nestedHost}>
-        <WindowRoot>
-          <KeyboardAvoidingView
-            behavior="padding"
-            onAccessibilityEscape={panelProps.onClose}
-            style={[styles.window, !visible && styles.closingWindow]}
-          >
-            <Pressable
-              role="button"
-              aria-label={t('common.close')}
-              onPress={() => panelProps.onClose()}
-              style={[styles.closingArea, { minHeight: insets.top + layoutSizes.gap.xxl }]}
-            />
-            <SheetPanel {...panelProps} />
-          </KeyboardAvoidingView>
-          <ToastHost edge="top" />
-        </WindowRoot>
-      </SheetHostContext>
-    </Modal>
+      <WindowRoot>
+        {/* A stacking context, which keeps the nested sheet's zIndex below the toast. */}
+        <View collapsable={false} style={styles.window}>
+          <SetNestedSheetContext value={setNestedSheet}>
+            <SheetLayer {...layerProps} covered={nestedSheet?.visible} />
+          </SetNestedSheetContext>
+          {nestedSheet && <NestedSheet key={nestedSheet.title} {...nestedSheet} />}
+        </View>
+        <ToastHost edge="top" />
+      </WindowRoot>
+    </SlidingModal>
+  );
+}
+
+function NestedSheet({ onClosed, ...layerProps }: BottomSheetProps) {
+  return (
+    <SlidingModal
+      role="dialog"
+      aria-label={layerProps.title}
+      coverScreen={false}
+      isVisible={layerProps.visible}
+      onModalHide={onClosed}
+    >
+      <SheetLayer {...layerProps} />
+    </SlidingModal>
   );
 }

@@ -1,13 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
-import { SheetHostContext } from './sheetStack';
+import { IsScreenFocusedContext } from './sheetStack';
 
 function ScreenSheetHost({ children }: PropsWithChildren) {
-  const { stack } = use(SheetHostContext);
-  const isActive = useIsFocused();
-  const host = useMemo(() => ({ stack, isActive }), [stack, isActive]);
-  return <SheetHostContext value={host}>{children}</SheetHostContext>;
+  const isFocused = useIsFocused();
+  return <IsScreenFocusedContext value={isFocused}>{children}</IsScreenFocusedContext>;
 }
 
 /**

@@ -1,5 +1,5 @@
-import { createContext, use, useId, useLayoutEffect, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createContext, use, useId, useLayoutEffect } from 'react';
+import { create } from 'zustand';
 
 interface SheetStackState {
   /** The sheets whose `visible` is true, oldest first. Only the last one is shown. */
@@ -8,54 +8,45 @@ interface SheetStackState {
   presentedId: string | null;
 }
 
-function createSheetStack() {
-  return createStore<SheetStackState>(() => ({ requestedIds: [], presentedId: null }));
-}
+const useSheetStack = create<SheetStackState>(() => ({ requestedIds: [], presentedId: null }));
 
-/** iOS lets each window present one modal at a time, so the app and each sheet have a stack. */
-export const SheetHostContext = createContext({ stack: createSheetStack(), isActive: true });
+export const IsScreenFocusedContext = createContext(true);
 
-/** Returns whether a sheet covers the calling component's window. */
-export function useIsCoveredBySheet(): boolean {
-  return useStore(use(SheetHostContext).stack, (state) => state.presentedId !== null);
+export function useIsSheetPresented(): boolean {
+  return useSheetStack((state) => state.presentedId !== null);
 }
 
 /**
- * Decides when a sheet's modal is shown. It opens only after its sibling has been dismissed, and
- * closes only after a sheet nested in it has been: iOS ignores or freezes on any other order.
+ * Decides when a sheet's native modal is shown. It opens only after the previous one has been
+ * dismissed, since iOS presents one modal at a time.
  */
 export function useSheetPresentation(visible: boolean) {
   const id = useId();
-  const { stack, isActive: isHostActive } = use(SheetHostContext);
-  const [nestedStack] = useState(createSheetStack);
-  const isRequested = visible && isHostActive;
-  const isLastRequested = useStore(stack, (state) => state.requestedIds.at(-1) === id);
-  const presentedId = useStore(stack, (state) => state.presentedId);
-  const hasNestedSheet = useStore(nestedStack, (state) => state.presentedId !== null);
-  const isActive = isRequested && isLastRequested && (presentedId ?? id) === id;
+  const isRequested = use(IsScreenFocusedContext) && visible;
+  const isLastRequested = useSheetStack((state) => state.requestedIds.at(-1) === id);
+  const presentedId = useSheetStack((state) => state.presentedId);
+  const isShown = isRequested && isLastRequested && (presentedId ?? id) === id;
 
   useLayoutEffect(() => {
     if (!isRequested) return;
-    stack.setState(({ requestedIds }) => ({ requestedIds: [...requestedIds, id] }));
+    useSheetStack.setState(({ requestedIds }) => ({ requestedIds: [...requestedIds, id] }));
     return () =>
-      stack.setState(({ requestedIds }) => ({
+      useSheetStack.setState(({ requestedIds }) => ({
         requestedIds: requestedIds.filter((requestedId) => requestedId !== id),
       }));
-  }, [id, isRequested, stack]);
+  }, [id, isRequested]);
 
   useLayoutEffect(() => {
-    if (isActive && presentedId === null) stack.setState({ presentedId: id });
-  }, [id, isActive, presentedId, stack]);
+    if (isShown && presentedId === null) useSheetStack.setState({ presentedId: id });
+  }, [id, isShown, presentedId]);
 
-  useLayoutEffect(() => () => releaseStack(stack, id), [id, stack]);
+  useLayoutEffect(() => () => releaseStack(id), [id]);
 
-  return {
-    isShown: isActive || hasNestedSheet,
-    nestedHost: { stack: nestedStack, isActive },
-    reportDismissal: () => releaseStack(stack, id),
-  };
+  return { isShown, reportDismissal: () => releaseStack(id) };
 }
 
-function releaseStack(stack: ReturnType<typeof createSheetStack>, sheetId: string): void {
-  if (stack.getState().presentedId === sheetId) stack.setState({ presentedId: null });
+function releaseStack(sheetId: string): void {
+  if (useSheetStack.getState().presentedId === sheetId) {
+    useSheetStack.setState({ presentedId: null });
+  }
 }

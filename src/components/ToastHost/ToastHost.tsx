@@ -8,11 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIcon } from '@/components/AppIcon/AppIcon';
 import { AppText } from '@/components/AppText/AppText';
-import { useIsCoveredBySheet } from '@/components/BottomSheet/sheetStack';
+import { useIsSheetPresented } from '@/components/BottomSheet/sheetStack';
 import { PressableSurface } from '@/components/PressableSurface/PressableSurface';
 import { dismissToast, useToastStore } from '@/store/useToastStore';
 import { layoutSizes } from '@/styles/layoutSizes';
 
+import { useToastClearance } from './ToastClearance';
 import { styles } from './ToastHost.styles';
 
 const tones = {
@@ -21,14 +22,12 @@ const tones = {
   error: { icon: TriangleAlert, color: 'dangerOnSelected', timeoutMs: 12_000 },
 } as const;
 
-/** Clears the tab bar and the tallest footer, which has two buttons. */
-const BOTTOM_OFFSET = 124;
-
-/** Shows the current toast. Each window mounts a host, and only the topmost one renders. */
+/** Shows the current toast. It is at the top of an open sheet's window, or else at the app's bottom. */
 export function ToastHost({ edge }: { edge: 'top' | 'bottom' }) {
   const toast = useToastStore((state) => state.toast);
-  const isCovered = useIsCoveredBySheet();
+  const isCovered = useIsSheetPresented() && edge === 'bottom';
   const insets = useSafeAreaInsets();
+  const bottomClearance = useToastClearance();
   const { icon, color, timeoutMs } = tones[toast?.tone ?? 'info'];
 
   useEffect(() => {
@@ -39,7 +38,7 @@ export function ToastHost({ edge }: { edge: 'top' | 'bottom' }) {
 
   if (!toast || isCovered) return null;
   const { message, action } = toast;
-  const offset = insets[edge] + (edge === 'top' ? layoutSizes.gap.md : BOTTOM_OFFSET);
+  const offset = insets[edge] + layoutSizes.gap.md + (edge === 'bottom' ? bottomClearance : 0);
   return (
     <Animated.View
       key={message}
