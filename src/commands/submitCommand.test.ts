@@ -38,6 +38,11 @@ function getToast() {
   return useToastStore.getState().toast;
 }
 
+async function retryAndWait(durationMs) {
+  act(() => getToast().action.onPress());
+  await advanceTime(durationMs);
+}
+
 function dropSocket() {
   act(() => api.socket.setAvailable(false));
 }
@@ -225,9 +230,36 @@ describe('outcomes', () => {
     api.dropAcks = true;
     await submitAndWait(SET_22, 15_000);
     api.dropAcks = false;
-    act(() => getToast().action.onPress());
-    await advanceTime(100);
+    await retryAndWait(100);
     expect(api.commands).toMatchObject([{ status: 'failed' }, { status: 'acked' }]);
+  });
+
+  test('Retry resends every command that failed together', async () => {
+    api.dropAcks = true;
+    await submitAndWait(EXTEND_ONE_HOUR, 0);
+    await submitAndWait(SET_22, 15_000);
+    await retryAndWait(100);
+    expect(api.commands.slice(2)).toMatchObject([EXTEND_ONE_HOUR, SET_22]);
+  });
+
+  test('Retry keeps the order of submission when the failures arrive in reverse', async () => {
+    api.dropAcks = true;
+    await submitAndWait(EXTEND_ONE_HOUR, 0);
+    await submitAndWait(SET_22, 0);
+    for (const { id } of api.commands.toReversed()) {
+      await act(async () => api.updateThermostat(THERMOSTAT_ID, {}, [{ id, status: 'failed' }]));
+    }
+    await retryAndWait(100);
+    expect(api.commands.slice(2)).toMatchObject([EXTEND_ONE_HOUR, SET_22]);
+  });
+
+  test('Retry omits a failed setpoint that a later step has replaced', async () => {
+    api.dropAcks = true;
+    await submitAndWait(EXTEND_ONE_HOUR, 0);
+    await submitAndWait(SET_22, 15_000);
+    await stepUpAndWait(1000);
+    await retryAndWait(100);
+    expect(api.commands.slice(3)).toMatchObject([EXTEND_ONE_HOUR]);
   });
 
   test('Retry after an unknown result does not apply the command twice', async () => {
@@ -235,8 +267,7 @@ describe('outcomes', () => {
     api.dropResponses = true;
     await submitAndWait(EXTEND_ONE_HOUR, 18_000);
     api.dropResponses = false;
-    act(() => getToast().action.onPress());
-    await advanceTime(1000);
+    await retryAndWait(1000);
     expect(displayed.current).toMatchObject({ extensionMinutesLeft: 120, isPending: false });
   });
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { AccessibilityInfo } from 'react-native';
 
 import { RequestError } from '@/api/RequestError';
-import { translate } from '@/localization/translate';
 import {
   addPendingCommand,
   findPendingCommand,
@@ -14,14 +13,16 @@ import {
   type PendingCommand,
 } from '@/store/usePendingCommandStore';
 import { findThermostat, useSnapshotStore } from '@/store/useSnapshotStore';
-import { dismissTaggedToast, showToast } from '@/store/useToastStore';
 
 import { isValidCommand, type CommandInput } from './commandInput';
 import { getOutcomeMessage, type CommandOutcome } from './commandOutcome';
 import { deliverCommand } from './deliverCommand';
+import { removeOutdatedFailures, showFailureToast } from './failureToast';
 import { applyOverlays, createOverlay } from './overlay';
 
 const SETPOINT_DEBOUNCE_MS = 600;
+
+let lastSequenceNumber = 0;
 
 interface SubmitOptions {
   /** Omits the toast and the announcement, for a caller that reports the outcome itself. */
@@ -61,22 +62,20 @@ function sendIfDebouncing(command: PendingCommand): void {
   void executeCommand(command);
 }
 
-function enqueueCommand(fields: Omit<PendingCommand, 'overlay'>): PendingCommand {
+function enqueueCommand(
+  fields: Omit<PendingCommand, 'overlay' | 'sequenceNumber'>,
+): PendingCommand {
   const thermostat = findThermostat(useSnapshotStore.getState(), fields.thermostatId);
   const earlierOverlays = listPendingCommands(fields.thermostatId).map(({ overlay }) => overlay);
   const overlay =
     thermostat && isValidCommand(fields.input)
       ? createOverlay(applyOverlays(thermostat, earlierOverlays), fields.input)
       : {};
-  const command = { ...fields, overlay };
+  lastSequenceNumber += 1;
+  const command = { ...fields, overlay, sequenceNumber: lastSequenceNumber };
   addPendingCommand(command);
-  // An earlier failure would read as this command's result, and its Retry would undo it.
-  dismissTaggedToast(getToastTag(command));
+  removeOutdatedFailures(command);
   return command;
-}
-
-function getToastTag({ thermostatId, input }: PendingCommand): string {
-  return `${thermostatId}:${input.kind}`;
 }
 
 async function executeCommand(
@@ -124,16 +123,8 @@ function reportOutcome(command: PendingCommand, outcome: CommandOutcome): void {
     AccessibilityInfo.announceForAccessibility(message);
     return;
   }
-  const retryAction = {
-    label: translate('common.retry'),
-    onPress: () => retryCommand(command, outcome),
-  };
-  showToast({
-    tone: 'error',
-    message,
-    action: outcome.status === 'rejected' ? undefined : retryAction,
-    tag: getToastTag(command),
-  });
+  const onRetry = outcome.status === 'rejected' ? undefined : () => retryCommand(command, outcome);
+  showFailureToast(message, { command, onRetry });
 }
 
 function retryCommand(command: PendingCommand, outcome: CommandOutcome): void {

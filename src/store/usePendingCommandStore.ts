@@ -7,6 +7,8 @@ export interface PendingCommand {
   id: string;
   thermostatId: string;
   input: CommandInput;
+  /** Increases with each submission. */
+  sequenceNumber: number;
   /** Absolute values shown over the snapshot until the command has a result. */
   overlay: Partial<Thermostat>;
   /** A command is `sent` once it has a response, or its request is no longer repeated. */

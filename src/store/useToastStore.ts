@@ -5,8 +5,6 @@ export interface Toast {
   message: string;
   tone?: 'info' | 'success' | 'error';
   action?: { label: string; onPress: () => void };
-  /** Identifies the toast for `dismissTaggedToast`. */
-  tag?: string;
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -19,8 +17,4 @@ export function showToast(toast: Toast): void {
 
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
-}
-
-export function dismissTaggedToast(tag: string): void {
-  if (useToastStore.getState().toast?.tag === tag) dismissToast();
 }
