@@ -18,7 +18,10 @@ export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement
   const t = useTranslation();
   const isRightToLeft = useIsRightToLeft();
   const scrollRef = useRef<ScrollView>(null);
-  const isFollowingProgram = thermostat.powered && thermostat.mode === 'auto';
+  const bands = listDisplayedBands(thermostat);
+  const isFollowingProgram =
+    (thermostat.powered && thermostat.mode === 'auto') ||
+    bands.some(({ phase }) => phase === 'current');
 
   function revealCurrentBand(contentWidth: number): void {
     if (thermostat.currentBand.index >= MIN_VISIBLE_BAND_COUNT) {
@@ -51,7 +54,7 @@ export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement
         contentContainerStyle={styles.stripContent}
         onContentSizeChange={revealCurrentBand}
       >
-        {listDisplayedBands(thermostat).map((band, index) => (
+        {bands.map((band, index) => (
           <BandCapsule key={index} band={band} timeZone={home.timeZone} />
         ))}
       </ScrollView>

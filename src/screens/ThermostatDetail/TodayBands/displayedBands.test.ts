@@ -52,3 +52,28 @@ test('a band within a scheduled holiday is inactive', () => {
 
   expect(listDisplayedBands(buildThermostat({ holiday }))[3].phase).toBe('inactive');
 });
+
+describe('with bands of 18 °C now and 20 °C from 17:00', () => {
+  const TEMPORARY = { mode: 'tempManual', manualUntil: '2027-01-11T23:00:00Z' };
+  const RUNNING = { ...TEMPORARY, manualReason: 'homeLate' };
+  const SCHEDULED = { ...RUNNING, mode: 'auto', manualFrom: '2027-01-11T16:00:00Z' };
+
+  test.each([
+    ['a running setback at 16', { ...RUNNING, manualSetpointC: 16 }, ['inactive', 'inactive']],
+    ['a running setback at 19', { ...RUNNING, manualSetpointC: 19 }, ['current', 'inactive']],
+    ['a running setback at 21', { ...RUNNING, manualSetpointC: 21 }, ['current', 'upcoming']],
+    ['a scheduled setback at 19', { ...SCHEDULED, manualSetpointC: 19 }, ['current', 'inactive']],
+    ['a scheduled setback at 21', { ...SCHEDULED, manualSetpointC: 21 }, ['current', 'upcoming']],
+    ['geo-away at 19', { mode: 'geoAway', ecoSetpointC: 19 }, ['current', 'inactive']],
+  ])('only a cooler band applies during %s', (_description, fields, expectedPhases) => {
+    const bands = listDisplayedBands(buildThermostat(fields)).slice(2);
+
+    expect(bands.map(({ phase }) => phase)).toEqual(expectedPhases);
+  });
+
+  test('Temporary Manual without a reason overrides a cooler band', () => {
+    const thermostat = buildThermostat({ ...TEMPORARY, manualSetpointC: 21 });
+
+    expect(listDisplayedBands(thermostat)[3].phase).toBe('inactive');
+  });
+});

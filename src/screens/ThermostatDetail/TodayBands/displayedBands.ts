@@ -2,6 +2,8 @@ import moment from 'moment';
 
 import type { BandPeriod, Thermostat } from '@/api/generated';
 
+import { getStoredSetback } from '../Setback/setbackPlan';
+
 export interface DisplayedBand extends BandPeriod {
   /** A band is inactive when it is over, or overridden for all of its remaining time. */
   phase: 'inactive' | 'current' | 'upcoming';
@@ -38,20 +40,37 @@ function getDelayedStart(band: BandPeriod, settingEnd: string, overrides: Interv
   return startsAt;
 }
 
+/** A setback or geo-away never adds heat, so neither overrides a `band` that is cooler than it. */
+function omitWarmerSetbacks(thermostat: Thermostat, band: BandPeriod): Thermostat {
+  const { mode, manualFrom, ecoSetpointC } = thermostat;
+  const setback = getStoredSetback(thermostat);
+  const isBelowSetback = setback !== null && band.setpointC < setback.setpointC;
+  const isBelowModeSetpoint =
+    (mode === 'tempManual' && isBelowSetback) ||
+    (mode === 'geoAway' && band.setpointC < ecoSetpointC);
+  return {
+    ...thermostat,
+    mode: isBelowModeSetpoint ? 'auto' : mode,
+    manualFrom: isBelowSetback ? null : manualFrom,
+  };
+}
+
+function getDisplayedBand(thermostat: Thermostat, band: BandPeriod): DisplayedBand {
+  const { mode, currentBand } = thermostat;
+  const settingEnd = getCurrentSettingEnd(thermostat);
+  if (settingEnd === null) return { ...band, phase: 'inactive' };
+  if (mode === 'auto' && moment(band.startsAt).isSame(currentBand.startsAt)) {
+    return { ...currentBand, phase: 'current' };
+  }
+  const startsAt = getDelayedStart(band, settingEnd, listScheduledOverrides(thermostat));
+  return moment(startsAt).isBefore(band.endsAt)
+    ? { ...band, startsAt, phase: 'upcoming' }
+    : { ...band, phase: 'inactive' };
+}
+
 /** Returns today's bands, each starting when the thermostat will in fact follow it. */
 export function listDisplayedBands(thermostat: Thermostat): DisplayedBand[] {
-  const { mode, currentBand, todayBands } = thermostat;
-  const settingEnd = getCurrentSettingEnd(thermostat);
-  const overrides = listScheduledOverrides(thermostat);
-
-  return todayBands.map((band) => {
-    if (settingEnd === null) return { ...band, phase: 'inactive' };
-    if (mode === 'auto' && moment(band.startsAt).isSame(currentBand.startsAt)) {
-      return { ...currentBand, phase: 'current' };
-    }
-    const startsAt = getDelayedStart(band, settingEnd, overrides);
-    return moment(startsAt).isBefore(band.endsAt)
-      ? { ...band, startsAt, phase: 'upcoming' }
-      : { ...band, phase: 'inactive' };
-  });
+  return thermostat.todayBands.map((band) =>
+    getDisplayedBand(omitWarmerSetbacks(thermostat, band), band),
+  );
 }
