@@ -50,6 +50,21 @@ describe('charts', () => {
     expect(getChart()).toHaveAccessibilityValue({ text: /^11:25/ });
   });
 
+  test.each([
+    ['2026-10-24T23:55:00Z', /^01:55,/],
+    ['2026-10-25T00:00:00Z', /^02:00 CEST,/],
+    ['2026-10-25T01:00:00Z', /^02:00 CET,/],
+    ['2026-10-25T01:55:00Z', /^02:55 CET,/],
+    ['2026-10-25T02:00:00Z', /^03:00,/],
+  ])('on a 25-hour day the cursor at %s reads %s', async (startsAt, expectedText) => {
+    const segments = [{ startsAt, measuredC: [19], setpointC: [17], heatingSeconds: [0] }];
+    await renderHistory({
+      history: { startsAt: '2026-10-24T22:00:00Z', endsAt: '2026-10-25T23:00:00Z', segments },
+    });
+
+    expect(getChart()).toHaveAccessibilityValue({ text: expectedText });
+  });
+
   test('times are in the zone of the home', async () => {
     await renderHistory({ homes: [buildHome({ timeZone: 'Europe/London' })] });
 

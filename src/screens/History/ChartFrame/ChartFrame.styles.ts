@@ -7,6 +7,7 @@ import { layoutSizes } from '@/styles/layoutSizes';
 import { LABEL_HEIGHT, VALUE_AXIS_WIDTH } from '../chartLayout';
 
 export const CURSOR_LABEL_WIDTH = 76;
+const MAX_CURSOR_LABEL_WIDTH = 112;
 const TIME_LABEL_WIDTH = 64;
 
 function centerOnAxisStart(width: number) {
@@ -28,9 +29,10 @@ export const styles = StyleSheet.create({
     bottom: LABEL_HEIGHT,
     backgroundColor: colors.outline,
   },
+  cursorLabelBox: { ...centerOnAxisStart(MAX_CURSOR_LABEL_WIDTH), top: 0, alignItems: 'center' },
   cursorLabel: {
-    ...centerOnAxisStart(CURSOR_LABEL_WIDTH),
-    top: 0,
+    minWidth: CURSOR_LABEL_WIDTH,
+    paddingHorizontal: layoutSizes.gap.xs,
     height: LABEL_HEIGHT,
     justifyContent: 'center',
     borderRadius: layoutSizes.radius.round,

@@ -73,10 +73,12 @@ export function ChartFrame({
         >
           <View aria-hidden style={styles.frame}>
             <View style={[styles.cursor, translateX(cursorX)]} />
-            <View style={[styles.cursorLabel, translateX(cursorLabelX)]}>
-              <AxisLabel color="textOnSelected" weight="medium">
-                {selection.title}
-              </AxisLabel>
+            <View style={[styles.cursorLabelBox, translateX(cursorLabelX)]}>
+              <View style={styles.cursorLabel}>
+                <AxisLabel color="textOnSelected" weight="medium">
+                  {selection.title}
+                </AxisLabel>
+              </View>
             </View>
             {children}
             {timeLabels.map(({ position, text }) => (

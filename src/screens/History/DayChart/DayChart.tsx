@@ -14,7 +14,13 @@ import { useMeasurementFormatters } from '../useMeasurementFormatters';
 import { buildTemperatureAxis, getAxisFraction } from '../valueAxis';
 import { PLOT_HEIGHT, styles } from './DayChart.styles';
 import { DayLines } from './DayLines';
-import { getSlotStart, listDaySlots, listHourMarks, type DaySample } from './daySeries';
+import {
+  findRepeatedSlotZone,
+  getSlotStart,
+  listDaySlots,
+  listHourMarks,
+  type DaySample,
+} from './daySeries';
 
 const AXIS_INTERVAL_COUNT = 4;
 const SLOTS_PER_HALF_HOUR = 6;
@@ -27,6 +33,8 @@ export function DayChart({ history, timeZone }: { history: History; timeZone: st
   const [touchedIndex, setTouchedIndex] = useState<number>();
   const index = touchedIndex ?? slots.findLastIndex(Boolean);
   const items = useReadoutItems(slots[index], history.totals.heatingSeconds !== null);
+  const clockTime = format.formatClockTime(getSlotStart(history, index));
+  const zone = findRepeatedSlotZone(history, index, timeZone);
   const dotFraction = getAxisFraction(axis, slots[index]?.measuredC);
   const dotX = ((index + 0.5) / slots.length) * plotWidth;
 
@@ -37,7 +45,7 @@ export function DayChart({ history, timeZone }: { history: History; timeZone: st
         slotCount={slots.length}
         slotsPerStep={SLOTS_PER_HALF_HOUR}
         timeLabels={timeLabels}
-        selection={{ index, title: format.formatClockTime(getSlotStart(history, index)), items }}
+        selection={{ index, title: zone ? `${clockTime} ${zone}` : clockTime, items }}
         onSelect={setTouchedIndex}
       >
         <ChartPlot labels={axis.labels} height={PLOT_HEIGHT}>

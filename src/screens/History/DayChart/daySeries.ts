@@ -5,6 +5,7 @@ import type { History } from '@/api/generated';
 import { getAxisFraction, type ValueAxis } from '../valueAxis';
 
 const SLOT_DURATION_MS = 5 * 60_000;
+const STANDARD_DAY_MS = 24 * 60 * 60_000;
 const LABELLED_HOURS = [0, 6, 12, 18];
 
 export interface DaySample {
@@ -30,6 +31,20 @@ function getSlotIndex(history: History, instant: string): number {
 
 export function getSlotStart(history: History, slotIndex: number): number {
   return Date.parse(history.startsAt) + slotIndex * SLOT_DURATION_MS;
+}
+
+/** Returns the zone's abbreviation, such as CEST, for a slot whose clock time occurs twice. */
+export function findRepeatedSlotZone(
+  history: History,
+  slotIndex: number,
+  timeZone: string,
+): string | null {
+  const repeatedMs = Date.parse(history.endsAt) - Date.parse(history.startsAt) - STANDARD_DAY_MS;
+  if (repeatedMs <= 0) return null;
+  const start = getSlotStart(history, slotIndex);
+  const offsetBefore = moment.tz(start - repeatedMs, timeZone).utcOffset();
+  const offsetAfter = moment.tz(start + repeatedMs, timeZone).utcOffset();
+  return offsetBefore === offsetAfter ? null : moment.tz(start, timeZone).zoneAbbr();
 }
 
 export function listDaySlots(history: History): DaySlots {
