@@ -6,7 +6,7 @@ import { zNotificationSwitches } from '@/api/generated/zod.gen';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
-import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { useAccountMutation } from '@/hooks/useAccountMutation';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
@@ -61,16 +61,11 @@ function NotificationRow({ kind, savedValue }: NotificationRowProps): ReactEleme
   }
 
   return (
-    <ListRow
-      title={label}
-      trailing={
-        <ToggleSwitch
-          label={label}
-          value={pendingValue ?? savedValue}
-          onChange={saveValue}
-          {...connectionBlock}
-        />
-      }
+    <SwitchRow
+      label={label}
+      value={pendingValue ?? savedValue}
+      onChange={saveValue}
+      {...connectionBlock}
     />
   );
 }

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { updateHome, type Home } from '@/api/generated';
-import { ListRow } from '@/components/ListRow/ListRow';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
-import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
 import { applyHome } from '@/store/useSnapshotStore';
@@ -24,18 +23,13 @@ export function HomeSwitchPanel({ home }: { home: Home }) {
 
   return (
     <SurfacePanel>
-      <ListRow
-        title={t('geolocation.homeSwitch.label')}
+      <SwitchRow
+        label={t('geolocation.homeSwitch.label')}
         subtitle={missingPinReason ?? t('geolocation.homeSwitch.detail')}
-        trailing={
-          <ToggleSwitch
-            label={t('geolocation.homeSwitch.label')}
-            value={isPending ? variables : home.geoEnabled}
-            onChange={(geoEnabled) => mutate(geoEnabled)}
-            disabled={home.lat === null || connectionBlock.disabled || isPending}
-            disabledReason={missingPinReason ?? connectionBlock.disabledReason}
-          />
-        }
+        value={isPending ? variables : home.geoEnabled}
+        onChange={(geoEnabled) => mutate(geoEnabled)}
+        disabled={home.lat === null || connectionBlock.disabled || isPending}
+        disabledReason={missingPinReason ?? connectionBlock.disabledReason}
       />
     </SurfacePanel>
   );

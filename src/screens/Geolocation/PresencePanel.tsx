@@ -1,7 +1,6 @@
 import type { Home } from '@/api/generated';
-import { ListRow } from '@/components/ListRow/ListRow';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
-import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -27,18 +26,13 @@ export function PresencePanel({
 
   return (
     <SurfacePanel>
-      <ListRow
-        title={t('geolocation.participation.label')}
+      <SwitchRow
+        label={t('geolocation.participation.label')}
         subtitle={isOnOtherPhone ? t('geolocation.participation.otherPhone') : undefined}
-        trailing={
-          <ToggleSwitch
-            label={t('geolocation.participation.label')}
-            value={participation.isParticipating}
-            onChange={(participating) => void participation.changeParticipation(participating)}
-            {...connectionBlock}
-            disabled={connectionBlock.disabled || participation.isPending}
-          />
-        }
+        value={participation.isParticipating}
+        onChange={(participating) => void participation.changeParticipation(participating)}
+        {...connectionBlock}
+        disabled={connectionBlock.disabled || participation.isPending}
       />
       {home.members.map((member) => (
         <PresenceRow

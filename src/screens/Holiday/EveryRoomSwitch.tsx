@@ -1,7 +1,6 @@
-import { ListRow } from '@/components/ListRow/ListRow';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
-import { ToggleSwitch } from '@/components/ToggleSwitch/ToggleSwitch';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 import { getOpenHoliday } from '@/utils/getOpenHoliday';
@@ -19,17 +18,12 @@ export function EveryRoomSwitch({ form, ...disabledProps }: { form: HolidayForm 
 
   return (
     <SurfacePanel>
-      <ListRow
-        title={t('holiday.everyRoom')}
+      <SwitchRow
+        label={t('holiday.everyRoom')}
         subtitle={subtitle}
-        trailing={
-          <ToggleSwitch
-            label={t('holiday.everyRoom')}
-            value={form.appliesToEveryRoom}
-            onChange={form.setAppliesToEveryRoom}
-            {...disabledProps}
-          />
-        }
+        value={form.appliesToEveryRoom}
+        onChange={form.setAppliesToEveryRoom}
+        {...disabledProps}
       />
     </SurfacePanel>
   );
