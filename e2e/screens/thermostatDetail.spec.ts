@@ -48,6 +48,28 @@ test('thermostat detail and its sheets @main', async ({ user, openPhone, t }) =>
   await captureScreen(page, 'detail-home-late-scheduled');
 });
 
+test('a picker over a sheet', async ({ user, openPhone, t }) => {
+  await user.pairThermostat(await user.createHome());
+  const page = await openDetail(await openPhone(user));
+  await page.getByRole('radio', { name: t('thermostat.modes.tempManual') }).click();
+  await page.getByRole('button', { name: /^Until/ }).click();
+  await captureScreen(page, 'detail-temporary-picker');
+});
+
+test('cancelling a holiday that two rooms share', async ({ user, openPhone, t }) => {
+  const home = await user.createHome();
+  const holiday = buildHoliday(-1);
+  for (const name of ['Living', 'Bedroom']) {
+    const { thermostat } = await user.pairThermostat(home, name);
+    await user.runCommand(thermostat, 'holiday', holiday);
+  }
+  const page = await openDetail(await openPhone(user));
+  await captureSheet(
+    page.getByRole('button', { name: t('holiday.cancel') }),
+    'detail-holiday-cancel',
+  );
+});
+
 test('thermostat detail during a command', async ({ user, openPhone, t }) => {
   const home = await user.createHome({ timeZone: getNoonTimeZone() });
   const { device } = await user.pairThermostat(home);

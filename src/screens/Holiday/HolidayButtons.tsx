@@ -3,7 +3,6 @@ import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { CancelHolidaySheet } from '@/components/CancelHolidaySheet/CancelHolidaySheet';
 import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { getOpenHoliday } from '@/utils/getOpenHoliday';
@@ -14,7 +13,6 @@ import type { HolidayForm } from './useHolidayForm';
 
 export function HolidayButtons({ form, ...disabledProps }: { form: HolidayForm } & DisabledProps) {
   const t = useTranslation();
-  const { formatList } = useFormatters();
   const offSheet = useSheetState();
   const cancelSheet = useSheetState();
   const resultSheet = useSheetState();
@@ -23,7 +21,7 @@ export function HolidayButtons({ form, ...disabledProps }: { form: HolidayForm }
   const saveError = form.periodError ?? (isUnchanged ? 'unchanged' : null);
 
   function sendCommand(command: HolidayCommand, thermostats: Thermostat[]) {
-    if (form.appliesToEveryRoom) resultSheet.open();
+    if (form.appliesToEveryRoom || thermostats.length > 1) resultSheet.open();
     void form.sendBatch({ command, thermostats, outcomes: {} });
   }
 
@@ -32,9 +30,9 @@ export function HolidayButtons({ form, ...disabledProps }: { form: HolidayForm }
     sendCommand({ kind: 'holiday', payload: form.draft }, form.targetThermostats);
   }
 
-  function cancelHoliday() {
+  function cancelHoliday(thermostats: Thermostat[]) {
     cancelSheet.props.onClose();
-    sendCommand({ kind: 'cancelHoliday', payload: {} }, cancellableThermostats);
+    sendCommand({ kind: 'cancelHoliday', payload: {} }, thermostats);
   }
 
   return (
@@ -64,10 +62,11 @@ export function HolidayButtons({ form, ...disabledProps }: { form: HolidayForm }
         onConfirm={saveHoliday}
       />
       <CancelHolidaySheet
+        key={cancelSheet.key}
         {...cancelSheet.props}
-        message={t('holiday.cancelMessage', {
-          names: formatList(cancellableThermostats.map(({ name }) => name)),
-        })}
+        currentRoom={form.thermostat}
+        selectedRooms={cancellableThermostats}
+        preselectsOtherRooms={form.everyRoomChoice}
         onConfirm={cancelHoliday}
       />
       {form.batch && (

@@ -18,6 +18,7 @@ const ACTIVE_HOLIDAY = {
   antifreezeC: 7,
   status: 'active',
 };
+const LONGER_HOLIDAY = { ...ACTIVE_HOLIDAY, endAt: '2027-03-01T17:00:00Z' };
 
 function renderHoliday(fields = {}, { otherThermostats = [], ...options } = {}) {
   return renderApp(`/thermostats/${THERMOSTAT_ID}/holiday`, {
@@ -26,11 +27,20 @@ function renderHoliday(fields = {}, { otherThermostats = [], ...options } = {}) 
   });
 }
 
-async function renderEveryRoom(livingFields, studyFields) {
+function renderTwoRooms(livingFields, studyFields) {
   const study = buildThermostat({ id: STUDY_ID, name: 'Study', ...studyFields });
-  const api = await renderHoliday(livingFields, { otherThermostats: [study] });
+  return renderHoliday(livingFields, { otherThermostats: [study] });
+}
+
+async function renderEveryRoom(livingFields, studyFields) {
+  const api = await renderTwoRooms(livingFields, studyFields);
   await pressControl('switch', 'Apply to every room');
   return api;
+}
+
+async function cancelHoliday() {
+  await pressControl('button', 'Cancel holiday');
+  await pressControl('button', 'Yes, cancel it');
 }
 
 const getStepper = () => screen.getByRole('adjustable', { name: 'Antifreeze temperature' });
@@ -200,10 +210,43 @@ describe('every room', () => {
   });
 
   test('cancelling reaches each room that has a holiday', async () => {
-    const api = await renderEveryRoom({ holiday: ACTIVE_HOLIDAY }, { holiday: ACTIVE_HOLIDAY });
-    await pressControl('button', 'Cancel holiday');
-    await pressControl('button', 'Yes, cancel it');
+    const api = await renderEveryRoom({ holiday: ACTIVE_HOLIDAY }, { holiday: LONGER_HOLIDAY });
+    await cancelHoliday();
     expect(listCommandTargets(api)).toEqual([THERMOSTAT_ID, STUDY_ID]);
     expect(await screen.findAllByRole('listitem', { name: /Holiday cancelled/ })).toHaveLength(2);
+  });
+});
+
+describe('a holiday that Living and Study share', () => {
+  function renderSharedHoliday(atticFields) {
+    const otherThermostats = [
+      buildThermostat({ id: STUDY_ID, name: 'Study', holiday: ACTIVE_HOLIDAY }),
+      buildThermostat({ id: buildId(11), name: 'Attic', ...atticFields }),
+    ];
+    return renderHoliday({ holiday: ACTIVE_HOLIDAY }, { otherThermostats });
+  }
+
+  test.each([
+    ['has it too', true, { holiday: ACTIVE_HOLIDAY }],
+    ['has postponed it', true, { holiday: { ...ACTIVE_HOLIDAY, startAt: '2027-01-11T13:00:00Z' } }],
+    ['is powered off', true, { powered: false }],
+    ['has no holiday', false, {}],
+    ['has another one', false, { holiday: LONGER_HOLIDAY }],
+  ])('if Attic %s, the switch starts as %s', async (_description, checked, atticFields) => {
+    await renderSharedHoliday(atticFields);
+    expect(screen.getByRole('switch', { name: 'Apply to every room', checked })).toBeOnTheScreen();
+  });
+
+  test('is cancelled in both, and not in a room with another holiday', async () => {
+    const api = await renderSharedHoliday({ holiday: LONGER_HOLIDAY });
+    await cancelHoliday();
+    expect(listCommandTargets(api)).toEqual([THERMOSTAT_ID, STUDY_ID]);
+  });
+
+  test('is cancelled only in Living once the switch is turned off', async () => {
+    const api = await renderSharedHoliday({ holiday: ACTIVE_HOLIDAY });
+    await pressControl('switch', 'Apply to every room');
+    await cancelHoliday();
+    expect(listCommandTargets(api)).toEqual([THERMOSTAT_ID]);
   });
 });

@@ -20,7 +20,7 @@ export function warnIfSetbackIsReplaced({ name, mode, manualReason }: Thermostat
   }
 }
 
-/** Sends each room its command. One toast shows at a time, so several failures are combined. */
+/** Sends each room its command. With several rooms, one toast names those that failed. */
 export async function submitRoomCommands(commands: RoomCommand[]): Promise<void> {
   const outcomes = await Promise.all(
     commands.map(({ thermostat, input }) => submitCommand(thermostat.id, input)),
@@ -29,7 +29,7 @@ export async function submitRoomCommands(commands: RoomCommand[]): Promise<void>
     const status = outcomes[index]?.status;
     return status !== 'acked' && status !== 'cancelled';
   });
-  if (failedCommands.length < 2) return;
+  if (commands.length === 1 || failedCommands.length === 0) return;
 
   const names = getFormatters().formatList(failedCommands.map(({ thermostat }) => thermostat.name));
   showToast({

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
+import moment from 'moment-timezone';
 
-import { buildHome, buildThermostat, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
+import {
+  buildHome,
+  buildId,
+  buildThermostat,
+  THERMOSTAT_ID,
+} from '../../../dev/inMemoryApi/fixtures';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setNetworkConnected } from '../../../dev/testing/testEnvironment';
 import { pressControl } from '../../../dev/testing/userActions';
@@ -86,6 +93,77 @@ test('cancels a holiday after a confirmation', async () => {
   await pressControl('button', 'Yes, cancel it');
 
   expect(api.commands).toMatchObject([{ kind: 'cancelHoliday' }]);
+});
+
+describe('cancelling a holiday that Study shares', () => {
+  const STUDY_ID = buildId(10);
+
+  async function openCancelSheet(studyFields = {}) {
+    const study = buildThermostat({ ...ON_HOLIDAY, id: STUDY_ID, name: 'Study', ...studyFields });
+    const thermostats = [buildThermostat(ON_HOLIDAY), study];
+    const api = await renderApp(`/thermostats/${THERMOSTAT_ID}`, { thermostats });
+    await pressControl('button', 'Cancel holiday');
+    return api;
+  }
+
+  test('reaches both rooms by default', async () => {
+    const api = await openCancelSheet();
+
+    await pressControl('button', 'Yes, cancel it');
+
+    expect(api.commands).toMatchObject([
+      { thermostatId: THERMOSTAT_ID },
+      { thermostatId: STUDY_ID },
+    ]);
+  });
+
+  test('reaches only this room with the switch off', async () => {
+    const api = await openCancelSheet();
+
+    await pressControl('switch', 'Apply to every room');
+    await pressControl('button', 'Yes, cancel it');
+
+    expect(api.commands).toMatchObject([{ thermostatId: THERMOSTAT_ID }]);
+  });
+
+  test('names Study if it is offline', async () => {
+    await openCancelSheet({ online: false });
+
+    await pressControl('button', 'Yes, cancel it');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/not confirmed in Study/);
+  });
+});
+
+describe('with the phone in Denver', () => {
+  beforeEach(() => {
+    jest.replaceProperty(getCalendars()[0], 'timeZone', 'America/Denver');
+    moment.tz.setDefault('America/Denver');
+  });
+
+  afterEach(() => {
+    jest.replaceProperty(getCalendars()[0], 'timeZone', 'Europe/Rome');
+    moment.tz.setDefault();
+  });
+
+  test('a band of a London home that ends at 17:00 is extended to 18:00 London time', async () => {
+    const currentBand = { ...buildThermostat().currentBand, endsAt: '2027-01-11T17:00:00Z' };
+    const api = await renderState({ currentBand }, { timeZone: 'Europe/London' });
+
+    await pressControl('button', 'Extend stage');
+    await pressControl('radio', '+1 h');
+    await pressControl('button', 'Keep 18.0° until 18:00');
+
+    expect(api.commands).toMatchObject([{ payload: { minutes: 60 }, status: 'acked' }]);
+    expect(screen.getByText('Stage 3 until 18:00')).toBeOnTheScreen();
+    expect(screen.getByText('Times are in London time')).toBeOnTheScreen();
+  });
+
+  test('the zone of a Denver home is not named', async () => {
+    await renderState({}, { timeZone: 'America/Denver' });
+
+    expect(screen.queryByText(/^Times are in/)).toBeNull();
+  });
 });
 
 test('shows times in the zone of the home, and names it', async () => {

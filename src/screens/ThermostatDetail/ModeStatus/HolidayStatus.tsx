@@ -1,15 +1,19 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Holiday } from '@/api/generated';
-import { submitCommand } from '@/commands/submitCommand';
+import type { Holiday, Thermostat } from '@/api/generated';
+import type { CommandInput } from '@/commands/commandInput';
 import { CancelHolidaySheet } from '@/components/CancelHolidaySheet/CancelHolidaySheet';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { type Formatters, useFormatters } from '@/hooks/useFormatters';
+import { useSheetState } from '@/hooks/useSheetState';
 import type { Translate } from '@/localization/types';
 import { useTranslation } from '@/localization/useTranslation';
 
+import { submitRoomCommands } from '../detailCommands';
 import { StatusPanel } from './StatusPanel';
+
+const CANCEL_COMMAND: CommandInput = { kind: 'cancelHoliday', payload: {} };
 
 function describeHoliday(
   holiday: Holiday,
@@ -42,13 +46,13 @@ export function HolidayStatus({
   const t = useTranslation();
   const format = useFormatters(home.timeZone);
   const block = useControlBlock(thermostat);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const sheet = useSheetState();
   const [isCancelling, setIsCancelling] = useState(false);
 
-  async function cancelHoliday(): Promise<void> {
-    setIsConfirming(false);
+  async function cancelHoliday(rooms: Thermostat[]): Promise<void> {
+    sheet.props.onClose();
     setIsCancelling(true);
-    await submitCommand(thermostat.id, { kind: 'cancelHoliday', payload: {} });
+    await submitRoomCommands(rooms.map((room) => ({ thermostat: room, input: CANCEL_COMMAND })));
     setIsCancelling(false);
   }
 
@@ -62,14 +66,14 @@ export function HolidayStatus({
           loading: isCancelling,
           disabled: block !== null,
           disabledReason: block?.message,
-          onPress: () => setIsConfirming(true),
+          onPress: sheet.open,
         }}
       />
       <CancelHolidaySheet
-        visible={isConfirming}
-        message={t('detail.holiday.cancelMessage', { name: thermostat.name })}
-        onConfirm={() => void cancelHoliday()}
-        onClose={() => setIsConfirming(false)}
+        key={sheet.key}
+        {...sheet.props}
+        currentRoom={thermostat}
+        onConfirm={(rooms) => void cancelHoliday(rooms)}
       />
     </>
   );
