@@ -4,8 +4,8 @@ import { translate } from '@/localization/translate';
 import { normalizeDigits } from '@/utils/normalizeDigits';
 
 export const MAX_NAME_LENGTH = 24;
-export const SIGN_IN_CODE_LENGTH = 6;
-export const PAIRING_CODE_LENGTH = 12;
+const SIGN_IN_CODE_LENGTH = 6;
+const PAIRING_CODE_LENGTH = 12;
 
 const MAX_EMAIL_LENGTH = 254;
 const CONTROL_CHARACTER = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;

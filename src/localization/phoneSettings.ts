@@ -3,7 +3,7 @@ import type { Calendar, Locale } from 'expo-localization';
 import { isLanguage, type Language } from './languages';
 
 export type TemperatureScale = 'celsius' | 'fahrenheit';
-export type HourCycle = 12 | 24;
+type HourCycle = 12 | 24;
 
 export interface PhoneSettings {
   language: Language;

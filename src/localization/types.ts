@@ -3,7 +3,7 @@ import type { Language } from './languages';
 
 type English = typeof en;
 
-export type PluralCategory = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
+type PluralCategory = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
 
 /** The CLDR categories, besides `other`, that a language must provide. */
 type RequiredCategory<L extends Language> = L extends 'ar'
@@ -43,7 +43,7 @@ type EnglishEntry = { [Area in keyof English]: Entry<English[Area], Area> }[keyo
 
 type PlaceholdersByKey = { [E in EnglishEntry as E['key']]: E['placeholder'] };
 
-export type TranslationKey = keyof PlaceholdersByKey;
+type TranslationKey = keyof PlaceholdersByKey;
 
 /** A key whose text has no placeholder. */
 export type PlainTranslationKey = Extract<EnglishEntry, { placeholder: never }>['key'];

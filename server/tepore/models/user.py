@@ -21,9 +21,5 @@ class User(Base):
     created_at: Mapped[datetime]
 
     @property
-    def name_or_email(self) -> str:
-        return self.display_name or self.email
-
-    @property
     def notifications(self) -> dict[NotificationKind, bool]:
         return {kind: kind not in self.muted_notification_kinds for kind in NotificationKind}

@@ -39,6 +39,3 @@ class FrozenClock:
 
     def advance(self, **duration):
         self.move_to(self.now + timedelta(**duration))
-
-    def unfreeze(self):
-        self.move_to(None)

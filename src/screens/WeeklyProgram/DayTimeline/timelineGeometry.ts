@@ -3,7 +3,7 @@ import { getBoundaryMinute } from '@/utils/bandTimes';
 
 import { type BoundaryLimits, getBoundaryLimits, isBoundaryMovable } from '../editing/bandEditing';
 
-export const MIN_BAR_HEIGHT = 40;
+const MIN_BAR_HEIGHT = 40;
 export const MAX_BAR_HEIGHT = 92;
 // Without a minimum span, a half-degree difference would be drawn at the chart's full height.
 const MIN_SETPOINT_SPAN_C = 4;
