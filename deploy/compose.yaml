@@ -47,12 +47,16 @@ services:
     <<: *server
     command: celery --quiet --app tepore.worker beat --scheduler celery.beat:Scheduler
 
-  consumer:
+  ack-consumer: &consumer
     <<: *server
-    command: flask --app tepore.app consume --ready-file /tmp/ready
+    command: flask --app tepore.app consume ack --ready-file /tmp/ready
     tmpfs: /tmp
     healthcheck:
       test: test -e /tmp/ready
+
+  telemetry-consumer:
+    <<: *consumer
+    command: flask --app tepore.app consume telemetry --ready-file /tmp/ready
 
   postgres:
     image: postgres:15

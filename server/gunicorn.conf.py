@@ -1,5 +1,6 @@
 """Gunicorn settings for the API. WEB_CONCURRENCY sets the number of workers."""
 
+from tepore.garbage_collection import tune_garbage_collector
 from tepore.log_config import build_log_config
 
 wsgi_app = "tepore.app:create_app()"
@@ -17,3 +18,7 @@ graceful_timeout = 3
 
 # Its default path is shared by every instance that one user runs.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    tune_garbage_collector()

@@ -37,6 +37,7 @@ class StackOptions:
     simulator_port: int = field(default_factory=find_free_port)
     api_worker_count: int = 1
     consumer_count: int = 1
+    """The number of ack consumers, and of telemetry consumers."""
     logs_to_console: bool = False
     """With False, each process writes to `<state_directory>/<process name>.log`."""
 
@@ -57,8 +58,9 @@ class ServerStack:
         self.simulator_url = f"http://{LOOPBACK_HOST}:{options.simulator_port}"
         self._options = options
         self._smtp_port = find_free_port()
-        self._ready_paths_by_consumer = {
-            f"consumer-{number}": state_directory / f"consumer-{number}.ready"
+        self._services_by_consumer = {
+            f"{service_name}-{number}": service_name
+            for service_name in ("ack-consumer", "telemetry-consumer")
             for number in range(1, options.consumer_count + 1)
         }
         self.settings = {
@@ -110,7 +112,7 @@ class ServerStack:
         )
 
     def _start_processes(self) -> None:
-        ready_paths = self._ready_paths_by_consumer.values()
+        ready_paths = [self._get_ready_path(name) for name in self._services_by_consumer]
         for path in ready_paths:
             path.unlink(missing_ok=True)
         for name in self.processes.keys() - {"simulator"}:
@@ -118,6 +120,9 @@ class ServerStack:
         # A device reports when it connects. If no consumer hears that, the next is a minute later.
         wait_until(lambda: all(path.exists() for path in ready_paths), "the consumers subscribe")
         self.processes["simulator"].start()
+
+    def _get_ready_path(self, consumer_name: str) -> Path:
+        return self.state_directory / f"{consumer_name}.ready"
 
     def _build_commands(self) -> dict[str, list[str]]:
         options = self._options
@@ -131,8 +136,8 @@ class ServerStack:
             "worker": read_compose_command("worker"),
             "beat": read_compose_command("beat"),
             **{
-                name: [*read_compose_command("consumer"), f"--ready-file={ready_path}"]
-                for name, ready_path in self._ready_paths_by_consumer.items()
+                name: [*read_compose_command(service), f"--ready-file={self._get_ready_path(name)}"]
+                for name, service in self._services_by_consumer.items()
             },
             "smtp-sink": [
                 "dev.smtp_sink",

@@ -1,28 +1,32 @@
 import signal
-import sys
 from pathlib import Path
 
 import click
 from flask.cli import ScriptInfo, pass_script_info
 
-from tepore.consumer.device_consumer import DeviceConsumer
+from tepore.consumer.ack_consumer import AckConsumer
+from tepore.consumer.telemetry_consumer import TelemetryConsumer
+from tepore.garbage_collection import tune_garbage_collector
 
-# With Python's default of 5 ms, an ack would wait that long for the interpreter after each of its
-# SQL statements while the other thread works on a telemetry batch.
-THREAD_SWITCH_INTERVAL_SECONDS = 0.0001
+# A process each: in a shared one, an ack waits for the interpreter lock behind a telemetry batch.
+CONSUMER_CLASSES: dict[str, type[AckConsumer | TelemetryConsumer]] = {
+    "ack": AckConsumer,
+    "telemetry": TelemetryConsumer,
+}
 
 
 @click.command("consume")
+@click.argument("topic_kind", type=click.Choice(CONSUMER_CLASSES))
 @click.option(
     "--ready-file",
     type=click.Path(dir_okay=False, path_type=Path),
     help="File to create once the consumer is connected to the broker.",
 )
 @pass_script_info
-def command(script_info: ScriptInfo, ready_file: Path | None) -> None:
-    """Process the acks and telemetry that devices publish, until SIGTERM or SIGINT."""
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
-    consumer = DeviceConsumer(script_info.load_app())
+def command(script_info: ScriptInfo, topic_kind: str, ready_file: Path | None) -> None:
+    """Process the acks or the telemetry that devices publish, until SIGTERM or SIGINT."""
+    consumer = CONSUMER_CLASSES[topic_kind](script_info.load_app())
+    tune_garbage_collector()
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         signal.signal(signal_number, lambda *_: consumer.request_stop())
     consumer.run_until_stopped(on_connected=ready_file.touch if ready_file else None)

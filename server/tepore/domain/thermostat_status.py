@@ -9,7 +9,7 @@ from tepore.domain.effective_setpoint import (
     get_effective_setpoint,
 )
 from tepore.domain.holiday import Holiday, HolidayAction, HolidayStatus
-from tepore.domain.local_time import get_local_date
+from tepore.domain.local_time import get_day_end, get_local_date
 from tepore.domain.mode_changes import AUTO_MODE_CHANGES, get_latest_manual_until
 from tepore.domain.overrides import get_active_extension, get_stored_mode, list_override_boundaries
 from tepore.domain.program import BandPeriod, list_day_periods
@@ -40,8 +40,7 @@ class HolidayState:
 class ThermostatStatus:
     """What a config means at one instant, on a device with a given setpoint range.
 
-    Expired overrides read as None. changes_at is the next instant at which a band, an override,
-    a holiday or the local day starts or ends.
+    Expired overrides read as None.
     """
 
     mode: Mode
@@ -61,7 +60,6 @@ class ThermostatStatus:
     leaving_early: SetbackProposal | None
     home_late: SetbackProposal | None
     setpoint_range: SetpointRange
-    changes_at: datetime
 
 
 def get_thermostat_status(
@@ -95,9 +93,16 @@ def get_thermostat_status(
         else None,
         home_late=propose_home_late(config, now, setpoint_range) if allows_setback else None,
         setpoint_range=setpoint_range,
-        changes_at=min(
-            current_band.ends_at, today_bands[-1].ends_at, *list_override_boundaries(config, now)
-        ),
+    )
+
+
+def find_next_status_change(config: ThermostatConfig, now: datetime) -> datetime:
+    """Return the next instant at which a band, an override, a holiday or the day starts or ends."""
+    today = get_local_date(now, config.time_zone)
+    return min(
+        get_current_band(config, now).ends_at,
+        get_day_end(today, config.time_zone),
+        *list_override_boundaries(config, now),
     )
 
 

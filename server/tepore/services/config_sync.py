@@ -11,9 +11,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm.attributes import flag_modified
 
-from tepore.clock import get_current_time
+from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig, apply_changes
-from tepore.domain.thermostat_status import get_thermostat_status
+from tepore.domain.thermostat_status import find_next_status_change
 from tepore.extensions import db
 from tepore.gateways import mqtt_publisher
 from tepore.models import Device, Thermostat
@@ -26,18 +26,20 @@ def lock_thermostats(
     *criteria: ColumnElement[bool], limit: int | None = None, skip_locked: bool = False
 ) -> tuple[Sequence[Thermostat], datetime]:
     """Lock and reload thermostats. Return them with the time at which the locks were held."""
-    locked_ids = db.session.scalars(
+    locked = (
         select(Thermostat.id)
         .where(*criteria)
         .order_by(Thermostat.id)
         .limit(limit)
         .with_for_update(key_share=True, skip_locked=skip_locked)
-    ).all()
-    now = get_current_time()
-    if not locked_ids:
-        return [], now
+        .subquery()
+    )
+    # The outer query reads the clock for each row after the subquery has locked that row.
+    lock_times_by_id = dict(db.session.execute(select(locked.c.id, DATABASE_TIME)).all())
+    if not lock_times_by_id:
+        return [], get_current_time()
     # A second statement, because one that waited for a lock reads joined rows from before the wait.
-    return load_thermostats(Thermostat.id.in_(locked_ids)), now
+    return load_thermostats(Thermostat.id.in_(lock_times_by_id)), max(lock_times_by_id.values())
 
 
 def change_home_configs(home_id: UUID, decide: Callable[[ThermostatConfig], ConfigChanges]) -> None:
@@ -57,7 +59,7 @@ def store_config(thermostat: Thermostat, config: ThermostatConfig, now: datetime
     thermostat.config = config
     # An instant that is already due stays until the scan for timed changes has handled it.
     if thermostat.next_change_at > now:
-        thermostat.next_change_at = get_thermostat_status(config, now).changes_at
+        thermostat.next_change_at = find_next_status_change(config, now)
     # SQLAlchemy batches the UPDATEs of several rows only if they write the same columns.
     flag_modified(thermostat, "next_change_at")
 

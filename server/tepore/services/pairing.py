@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, exists, func, select
 
 from tepore.clock import get_current_time
 from tepore.domain.thermostat_config import ThermostatConfig, create_default_config
-from tepore.domain.thermostat_status import get_thermostat_status
+from tepore.domain.thermostat_status import find_next_status_change
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.limits import MAX_THERMOSTATS_PER_HOME
@@ -44,7 +44,7 @@ def claim_thermostat(home: Home, pairing_code: str, name: str) -> ThermostatStat
         device=device,
         name=name,
         config=config,
-        next_change_at=get_thermostat_status(config, now).changes_at,
+        next_change_at=find_next_status_change(config, now),
         created_at=now,
     )
     db.session.add(thermostat)

@@ -28,6 +28,20 @@ HAS_CONNECTED_PHONE = exists().where(
     UserSession.live_socket_id.is_not(None),
 )
 
+# Built once: a command's round trip runs it three times.
+THERMOSTATS_QUERY = (
+    select(Thermostat)
+    .join(Thermostat.device)
+    .join(Thermostat.telemetry)
+    .order_by(Thermostat.created_at, Thermostat.id)
+    .options(
+        contains_eager(Thermostat.device),
+        contains_eager(Thermostat.telemetry),
+        joinedload(Thermostat.pending_commands),
+    )
+    .execution_options(populate_existing=True)
+)
+
 
 @dataclass(frozen=True, kw_only=True)
 class ThermostatState(ThermostatStatus):
@@ -66,20 +80,7 @@ class ThermostatNotFoundError(RequestError):
 
 def load_thermostats(criterion: ColumnElement[bool]) -> Sequence[Thermostat]:
     """Reload thermostats, oldest first, with their device, telemetry and pending commands."""
-    query = (
-        select(Thermostat)
-        .join(Thermostat.device)
-        .join(Thermostat.telemetry)
-        .where(criterion)
-        .order_by(Thermostat.created_at, Thermostat.id)
-        .options(
-            contains_eager(Thermostat.device),
-            contains_eager(Thermostat.telemetry),
-            joinedload(Thermostat.pending_commands),
-        )
-        .execution_options(populate_existing=True)
-    )
-    return db.session.scalars(query).unique().all()
+    return db.session.scalars(THERMOSTATS_QUERY.where(criterion)).unique().all()
 
 
 def list_thermostat_states(home_ids: Collection[UUID], now: datetime) -> list[ThermostatState]:

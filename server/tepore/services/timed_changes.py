@@ -1,10 +1,13 @@
 """Sends phones the states that change with time alone: a band, an override or a holiday."""
 
+from collections.abc import Sequence
+from datetime import datetime
 from functools import partial
 
 from sqlalchemy import ColumnElement
 
 from tepore.clock import get_current_time
+from tepore.domain.thermostat_status import find_next_status_change
 from tepore.models import Thermostat
 from tepore.services.activity import TimedChange, record_holiday_transitions
 from tepore.services.config_sync import lock_thermostats
@@ -21,29 +24,30 @@ TIMED_CHANGE_BATCH_SIZE = 200
 
 
 def emit_timed_changes() -> None:
-    """Emit every due state that a connected phone shows, then one batch of the others.
+    """Emit every due state that a connected phone shows, then advance one batch of the others.
 
     Thousands of programs share a band start, and only an open app waits for the event. Runs that
     overlap share the work, since each skips the rows that another has locked.
     """
     is_due = Thermostat.next_change_at <= get_current_time()
-    while _emit_batch(is_due & HAS_CONNECTED_PHONE) == TIMED_CHANGE_BATCH_SIZE:
-        pass
-    _emit_batch(is_due)
+    while True:
+        thermostats, now = _advance_batch(is_due & HAS_CONNECTED_PHONE)
+        if not thermostats:
+            break
+        # No second read is needed, since a state holds nothing that this transaction writes.
+        states = build_thermostat_states(thermostats, now)
+        run_after_commit(partial(emit_thermostat_states, states, {}))
+        commit()
+    _advance_batch(is_due & ~HAS_CONNECTED_PHONE)
+    commit()
 
 
-def _emit_batch(criterion: ColumnElement[bool]) -> int:
-    """Emit the states of a batch, schedule their next changes, and return the batch's size."""
+def _advance_batch(criterion: ColumnElement[bool]) -> tuple[Sequence[Thermostat], datetime]:
+    """Lock a batch, record the changes that fell due, and schedule the next ones."""
     thermostats, now = lock_thermostats(criterion, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True)
-    if not thermostats:
-        return 0
     changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
     record_holiday_transitions(changes, now)
-    states = build_thermostat_states(thermostats, now)
-    for thermostat, state in zip(thermostats, states, strict=True):
-        thermostat.next_change_at = state.changes_at
+    for thermostat in thermostats:
+        thermostat.next_change_at = find_next_status_change(thermostat.config, now)
         propagate_geo_away_end(thermostat, now)
-    # No second read is needed, since a state holds nothing that this transaction writes.
-    run_after_commit(partial(emit_thermostat_states, states, {}))
-    commit()
-    return len(states)
+    return thermostats, now

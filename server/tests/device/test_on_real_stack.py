@@ -65,7 +65,7 @@ def test_thermostat_ends_a_holiday_and_follows_its_program_without_the_server(en
     holiday = {"startAt": start_at.isoformat(), "endAt": end_at.isoformat(), "action": "off"}
     apply_command(phone, thermostat, "POST", "commands", kind="holiday", payload=holiday)
 
-    for name in ("consumer-1", "beat", "worker", "api"):
+    for name in ("ack-consumer-1", "telemetry-consumer-1", "beat", "worker", "api"):
         environment.stack.processes[name].kill()
     environment.services.processes["mosquitto"].kill()
 

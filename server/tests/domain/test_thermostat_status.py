@@ -4,7 +4,7 @@ from tepore.domain.requests import ExtendRequest, SetpointRequest
 from tepore.domain.setback_proposals import SetbackProposal
 from tepore.domain.setpoint_range import SetpointRange
 from tepore.domain.temperature import correct_temperature
-from tepore.domain.thermostat_status import get_thermostat_status
+from tepore.domain.thermostat_status import find_next_status_change, get_thermostat_status
 from tests.support.configs import (
     apply_request,
     build_config,
@@ -51,17 +51,17 @@ def test_every_setpoint_is_one_that_the_device_can_hold():
     [({}, "17:00"), ({"powered": False}, "17:00"), ({"holiday": build_holiday("13:00")}, "13:00")],
 )
 def test_status_changes_at_the_next_boundary(fields, expected_time):
-    status = get_thermostat_status(build_config(**fields), NOON)
+    changes_at = find_next_status_change(build_config(**fields), NOON)
 
-    assert status.changes_at == parse_time(expected_time)
+    assert changes_at == parse_time(expected_time)
 
 
 def test_status_changes_at_midnight_during_an_extension():
     config = apply_request(build_config(), ExtendRequest(60), parse_time("23:00"))
 
-    status = get_thermostat_status(config, parse_time("23:00"))
+    changes_at = find_next_status_change(config, parse_time("23:00"))
 
-    assert status.changes_at == parse_time("00:00", day=1)
+    assert changes_at == parse_time("00:00", day=1)
 
 
 def test_leaving_early_proposes_eco_until_the_band_ends():

@@ -8,13 +8,14 @@ import pytest
 from sqlalchemy.exc import OperationalError
 
 from dev.stack.polling import wait_until
-from tepore.consumer import device_consumer
-from tepore.consumer.device_consumer import DeviceConsumer
+from tepore.consumer import ack_consumer, telemetry_consumer, topic_consumer
+from tepore.consumer.ack_consumer import AckConsumer
+from tepore.consumer.telemetry_consumer import TelemetryConsumer
 
 
 @contextmanager
-def run_consumer(app):
-    consumer, connected = DeviceConsumer(app), Event()
+def run_consumer(consumer):
+    connected = Event()
     thread = Thread(target=consumer.run_until_stopped, args=[connected.set])
     thread.start()
     try:
@@ -26,9 +27,13 @@ def run_consumer(app):
 
 
 @pytest.fixture
-def consumer(app, broker):
-    with run_consumer(app) as consumer:
-        yield consumer
+def consumers(app, broker):
+    with run_consumer(AckConsumer(app)) as first, run_consumer(TelemetryConsumer(app)) as second:
+        yield first, second
+
+
+def count_connected(consumers):
+    return sum(consumer.is_connected() for consumer in consumers)
 
 
 def assert_command_is_acknowledged(thermostat, broker):
@@ -42,7 +47,7 @@ def assert_report_is_stored(thermostat, broker):
     wait_until(lambda: thermostat.get_state()["measuredC"] == 21.3, "the report is stored")
 
 
-def test_malformed_messages_stop_nothing(thermostat, broker, consumer):
+def test_malformed_messages_stop_nothing(thermostat, broker, consumers):
     payloads = [b"", b"\xff\xfe", b"[" * 4000, b"null", b'{"configVersion": "1"}', b" " * 100_000]
     for kind, payload in itertools.product(["ack", "telemetry"], payloads):
         broker.publish_payload(thermostat.device.serial, kind, payload)
@@ -53,7 +58,7 @@ def test_malformed_messages_stop_nothing(thermostat, broker, consumer):
 
 @pytest.mark.parametrize("measured_raw_c", [float("nan"), 850.0])
 def test_implausible_report_is_logged_and_dropped_alone(
-    pair_thermostat, broker, consumer, caplog, measured_raw_c
+    pair_thermostat, broker, consumers, caplog, measured_raw_c
 ):
     faulty_thermostat, healthy_thermostat = pair_thermostat(), pair_thermostat()
 
@@ -68,13 +73,13 @@ def test_report_retained_before_the_subscription_is_ignored(app, pair_thermostat
     silent_thermostat, reporting_thermostat = pair_thermostat(), pair_thermostat()
     broker.publish_temperature(silent_thermostat.device, 5.0, retain=True)
 
-    with run_consumer(app):
+    with run_consumer(TelemetryConsumer(app)):
         assert_report_is_stored(reporting_thermostat, broker)
 
     assert silent_thermostat.get_state()["measuredC"] == 20
 
 
-def test_blocked_telemetry_batch_does_not_delay_an_ack(thermostat, broker, consumer, monkeypatch):
+def test_blocked_telemetry_batch_does_not_delay_an_ack(thermostat, broker, consumers, monkeypatch):
     batch_started, batch_released = Event(), Event()
 
     def block_batch(_readings):
@@ -92,37 +97,37 @@ def test_blocked_telemetry_batch_does_not_delay_an_ack(thermostat, broker, consu
         batch_released.set()
 
 
-def test_ack_is_retried_through_a_database_outage(thermostat, broker, consumer, monkeypatch):
+def test_ack_is_retried_through_a_database_outage(thermostat, broker, consumers, monkeypatch):
     outage = OperationalError("SELECT 1", None, ConnectionError())
-    acknowledge = Mock(wraps=device_consumer.acknowledge_configs, side_effect=[outage, DEFAULT])
-    monkeypatch.setattr(device_consumer, "acknowledge_configs", acknowledge)
+    acknowledge = Mock(wraps=ack_consumer.acknowledge_configs, side_effect=[outage, DEFAULT])
+    monkeypatch.setattr(ack_consumer, "acknowledge_configs", acknowledge)
 
     assert_command_is_acknowledged(thermostat, broker)
 
 
-def test_batch_that_raises_does_not_stop_the_next_one(thermostat, broker, consumer, monkeypatch):
-    record = Mock(wraps=device_consumer.record_telemetry, side_effect=[RuntimeError, DEFAULT])
-    monkeypatch.setattr(device_consumer, "record_telemetry", record)
+def test_batch_that_raises_does_not_stop_the_next_one(thermostat, broker, consumers, monkeypatch):
+    record = Mock(wraps=telemetry_consumer.record_telemetry, side_effect=[RuntimeError, DEFAULT])
+    monkeypatch.setattr(telemetry_consumer, "record_telemetry", record)
     broker.publish_temperature(thermostat.device, 21.0)
     wait_until(lambda: record.called, "the first batch fails")
 
     assert_report_is_stored(thermostat, broker)
 
 
-def test_consumer_subscribes_again_after_a_broker_restart(thermostat, broker, consumer):
+def test_consumer_subscribes_again_after_a_broker_restart(thermostat, broker, consumers):
     broker.process.kill()
-    wait_until(lambda: not consumer.is_connected(), "the consumer disconnects")
+    wait_until(lambda: count_connected(consumers) == 0, "the consumers disconnect")
     broker.start_process()
-    wait_until(consumer.is_connected, "the consumer reconnects")
+    wait_until(lambda: count_connected(consumers) == 2, "the consumers reconnect")
 
     assert_command_is_acknowledged(thermostat, broker)
 
 
 def test_two_consumers_handle_each_message_once(app, broker, monkeypatch):
     serials = []
-    monkeypatch.setattr(device_consumer, "acknowledge_configs", serials.extend)
+    monkeypatch.setattr(ack_consumer, "acknowledge_configs", serials.extend)
 
-    with run_consumer(app), run_consumer(app):
+    with run_consumer(AckConsumer(app)), run_consumer(AckConsumer(app)):
         for serial in "ABCD":
             broker.publish_payload(serial, "ack", json.dumps({"configVersion": 1}))
         wait_until(lambda: set(serials) == set("ABCD"), "every ack is handled")
@@ -135,10 +140,10 @@ def test_offline_notifications_wait_for_two_minutes_of_uptime(
     app, broker, monkeypatch, uptime_seconds, expected
 ):
     monotonic, notify = Mock(return_value=1000), Mock()
-    monkeypatch.setattr(device_consumer, "monotonic", monotonic)
-    monkeypatch.setattr(device_consumer, "notify_offline_thermostats", notify)
+    monkeypatch.setattr(topic_consumer, "monotonic", monotonic)
+    monkeypatch.setattr(telemetry_consumer, "notify_offline_thermostats", notify)
 
-    with run_consumer(app) as consumer:
+    with run_consumer(TelemetryConsumer(app)) as consumer:
         monotonic.return_value += uptime_seconds
         consumer.scan_offline_thermostats()
 
