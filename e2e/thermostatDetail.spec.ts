@@ -169,6 +169,6 @@ test('Home late is scheduled from the warm evening band, and can be cancelled', 
   await expect(page.getByText('16.0° from 17:00 until 21:00').first()).toBeVisible();
   await expect(getSetpoint(page)).toHaveText('18.0°');
 
-  await page.getByRole('button', { name: 'Cancel Home late' }).click();
+  await page.getByRole('button', { name: 'Cancel “Home late”' }).click();
   await expect(page.getByText('Then 20.0°')).toBeVisible();
 });

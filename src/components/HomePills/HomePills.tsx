@@ -12,7 +12,7 @@ import { needsAttention } from '@/utils/thermostatAppearance';
 import { styles } from './HomePills.styles';
 
 /** A longer name wraps, so that its pill and the start of the next one both fit. */
-const MAX_PILL_SCREEN_FRACTION = 0.6;
+const MAX_PILL_SCREEN_FRACTION = 0.64;
 
 function HomePill({
   home: { id, name },

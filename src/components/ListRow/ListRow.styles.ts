@@ -21,4 +21,6 @@ export const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   titles: { maxWidth: '100%' },
+  // A long subtitle wraps before it displaces the value.
+  titlesWithSubtitle: { flexGrow: 1, flexBasis: '50%' },
 });

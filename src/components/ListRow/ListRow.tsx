@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextProps } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon/AppIcon';
 import { AppText } from '@/components/AppText/AppText';
@@ -29,8 +29,12 @@ interface ListRowProps extends DisabledProps {
   accessibilityLabel?: string;
 }
 
-// An e-mail address has no space at which to wrap, so it is shortened instead.
-const EMAIL_ADDRESS = /^\S+@\S+$/;
+const TRAILING_EMAIL_ADDRESS = /\S@\S+$/;
+
+/** An e-mail address has no space at which to wrap, so it is truncated instead. */
+function getTruncationProps(text: string): TextProps {
+  return TRAILING_EMAIL_ADDRESS.test(text) ? { numberOfLines: 1, ellipsizeMode: 'middle' } : {};
+}
 
 export function ListRow({
   title,
@@ -54,16 +58,12 @@ export function ListRow({
       {leading}
       {icon && <AppIcon icon={icon} color={destructive ? 'danger' : 'accentOnDark'} />}
       <View style={styles.texts}>
-        <View style={styles.titles}>
-          <AppText
-            color={destructive ? 'danger' : 'text'}
-            numberOfLines={EMAIL_ADDRESS.test(title) ? 1 : undefined}
-            ellipsizeMode="middle"
-          >
+        <View style={[styles.titles, Boolean(subtitle) && styles.titlesWithSubtitle]}>
+          <AppText color={destructive ? 'danger' : 'text'} {...getTruncationProps(title)}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" {...getTruncationProps(subtitle)}>
               {subtitle}
             </AppText>
           ) : null}

@@ -19,5 +19,5 @@ export const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.selectedFill, borderColor: colors.selectedFill },
   growing: { flexGrow: 1, paddingHorizontal: layoutSizes.gap.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastClearance } from '@/components/ToastHost/ToastClearance';
 import { refreshControlColors } from '@/styles/refreshControlColors';
 
 import { styles } from './ScreenLayout.styles';
@@ -53,7 +54,7 @@ export function ScreenLayout({
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <ToastClearance style={styles.footer}>{footer}</ToastClearance> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -12,7 +12,7 @@ interface SkeletonBlockProps {
 }
 
 const pulseAnimation = {
-  animationName: { to: { opacity: 0.45 } },
+  animationName: { to: { opacity: 0.6 } },
   animationDuration: motionDurations.pulse,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

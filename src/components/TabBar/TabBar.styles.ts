@@ -4,7 +4,8 @@ import { colors } from '@/styles/colors';
 import { layoutSizes } from '@/styles/layoutSizes';
 
 export const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
+  bar: { backgroundColor: colors.tabBar },
+  tabs: { flexDirection: 'row' },
   tab: {
     flex: 1,
     alignItems: 'center',

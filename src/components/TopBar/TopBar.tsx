@@ -9,6 +9,9 @@ import { navigateBack } from '@/utils/navigateBack';
 
 import { styles } from './TopBar.styles';
 
+/** A longer title gets a smaller font, which keeps it on one line on most phones. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 20;
+
 interface TopBarProps {
   title: string;
   subtitle?: string;
@@ -20,6 +23,7 @@ interface TopBarProps {
 
 export function TopBar({ title, subtitle, large, trailing, onBack = navigateBack }: TopBarProps) {
   const t = useTranslation();
+  const compactVariant = title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'bodyLarge' : 'section';
   const align = large ? 'start' : 'center';
   return (
     <View style={styles.bar}>
@@ -29,7 +33,7 @@ export function TopBar({ title, subtitle, large, trailing, onBack = navigateBack
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant={large ? 'title' : 'section'}
+          variant={large ? 'title' : compactVariant}
           align={align}
           maxFontSizeMultiplier={1.3}
         >

@@ -79,7 +79,7 @@ export const detail: Catalog<'de'>['detail'] = {
       activeUntil: 'Später zurück, bis {{time}}',
       cancel: '„Später zurück“ beenden',
     },
-    temperature: 'Sollwert, solange du weg bist',
+    temperature: 'Soll bei Abwesenheit',
     rooms: 'Räume',
     fromNow: '{{temperature}} ab jetzt bis {{end}}',
     fromLater: '{{temperature}} von {{start}} bis {{end}}',
@@ -108,7 +108,6 @@ export const detail: Catalog<'de'>['detail'] = {
     activeAntifreeze: 'Frostschutz ist an. Hebe den Urlaub auf, um die Heizung zu steuern.',
     activeOff: 'Kein Frostschutz. Hebe den Urlaub auf, um die Heizung zu steuern.',
     blocked: 'Hebe den Urlaub auf, um die Heizung zu steuern.',
-    cancelMessage: '{{name}} heizt dann wie ohne Urlaub. Für andere Räume bleibt er bestehen.',
   },
   today: {
     now: 'Jetzt',

@@ -19,7 +19,7 @@ export const geolocation: Catalog<'de'>['geolocation'] = {
   },
   status: {
     notSetUp: 'Nicht eingerichtet',
-    notSetUpOwner: 'Lege zuerst den Standort des Zuhauses fest.',
+    notSetUpOwner: 'Lege zuerst den Standort fest.',
     notSetUpMember: 'Der Eigentümer hat den Standort noch nicht festgelegt.',
     turnedOff: 'Ausgeschaltet',
     turnedOffDetail: 'Die Heizung folgt ihrem Programm, egal wo du bist.',
@@ -56,7 +56,7 @@ export const geolocation: Catalog<'de'>['geolocation'] = {
     useMyPosition: 'Mein Standort',
     coordinates: 'Koordinaten',
     ownerOnly: 'Nur der Eigentümer kann Markierung und Radius ändern.',
-    saveHint: 'Halte die Markierung, um sie zu ziehen. Alle Mitglieder sehen sie.',
+    saveHint: 'Pin halten und ziehen. Alle Mitglieder sehen ihn.',
     save: 'Standort speichern',
     saved: 'Standort gespeichert.',
     positionDenied: 'Tepore darf deinen Standort nicht verwenden.',

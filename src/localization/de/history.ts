@@ -68,7 +68,7 @@ export const history: Catalog<'de'>['history'] = {
     emptyTitle: 'Keine Änderungen in diesem Zeitraum',
     emptyMessage: 'Hier stehen Änderungen per App, Drehregler, Geofencing oder Urlaub.',
     loadFailed: 'Die Aktivität wurde nicht geladen',
-    showEarlier: 'Frühere anzeigen',
+    showEarlier: 'Frühere Änderungen anzeigen',
     sourceAndTime: '{{source}} · {{time}}',
     sources: {
       formerMember: 'Ehemaliges Mitglied',

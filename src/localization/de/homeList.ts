@@ -16,7 +16,7 @@ export const homeList: Catalog<'de'>['homeList'] = {
     noFrostProtection: 'kein Frostschutz',
     until: 'bis {{time}}',
     untilChanged: 'bis du es änderst',
-    untilReturn: 'bis jemand zu Hause ist',
+    untilReturn: 'bis jemand da ist',
     lastSeen: 'zuletzt {{time}}',
     holidayScheduled: 'Urlaub ab {{time}}',
   },

@@ -3,7 +3,7 @@ export const account = {
   name: {
     add: 'Add your name',
     title: 'Your name',
-    explanation: 'The people you share a home with see it.',
+    explanation: 'Shown to the people who share your homes.',
     label: 'Name',
   },
   notifications: {
@@ -33,7 +33,7 @@ export const account = {
     sharedHomes: 'Homes you share',
     sharedHomeQuestion: 'What should happen to {{home}}?',
     transferTo: 'Transfer to {{member}}',
-    transferEffect: 'The heating keeps its programs and history.',
+    transferEffect: 'Programs and history are kept.',
     deleteHome: 'Delete it for everyone',
     deleteEffect: 'Its thermostats are unpaired and will follow the default program.',
     deletedHomes: 'Deleted with your account',

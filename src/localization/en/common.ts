@@ -24,7 +24,7 @@ export const common = {
   timesInZone: 'Times are in {{zone}} time',
   noTimeZoneFound: 'No time zone matches. Try the English name of the nearest large city.',
   discardTitle: 'Discard your changes?',
-  discardMessage: 'What you changed here has not been saved.',
+  discardMessage: 'They have not been saved yet.',
   discard: 'Discard changes',
   keepEditing: 'Keep editing',
   tabs: {
@@ -58,7 +58,7 @@ export const common = {
   camera: {
     title: 'Allow the camera',
     message: 'Tepore uses the camera only to read the code on your thermostat’s label.',
-    openSettings: 'Open settings',
+    openSettings: 'Open Settings',
     unavailableTitle: 'The camera did not start',
     unavailableMessage: 'Go back and type the code from the label instead.',
   },

@@ -23,7 +23,7 @@ export const errors = {
     home_limit_reached: 'An account cannot have any more homes. Leave or delete one first.',
     member_limit_reached: 'This home cannot have any more members.',
     invite_limit_reached: 'This home has too many open invites. Revoke one first.',
-    already_member: 'This person is already a member of the home.',
+    already_member: 'This person is already a member.',
     invite_expired: 'This invite has expired. Ask the owner for a new one.',
     invite_revoked: 'The owner has withdrawn this invite.',
     invite_already_answered: 'This invite has already been answered.',

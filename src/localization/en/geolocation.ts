@@ -53,7 +53,7 @@ export const geolocation = {
     useMyPosition: 'Use my position',
     coordinates: 'Coordinates',
     ownerOnly: 'Only the owner can move the pin or change the radius.',
-    saveHint: 'Hold the pin to drag it. All members see it.',
+    saveHint: 'Hold the pin to move it. All members can see it.',
     save: 'Save location',
     saved: 'Location saved.',
     positionDenied: 'Tepore is not allowed to use your position.',
@@ -89,7 +89,7 @@ export const geolocation = {
     action: 'Review',
   },
   awayBanner: {
-    title: 'Everyone is out',
+    title: 'Everyone is away',
     resume: 'Resume program',
     resumed: 'Program resumed.',
   },

@@ -31,7 +31,7 @@ export const holiday = {
   confirmOff: 'Save without frost protection',
   cancel: 'Cancel holiday',
   cancelTitle: 'Cancel the holiday?',
-  cancelMessage: 'The heating in {{names}} will work as it does without a holiday.',
+  cancelMessage: 'The heating in {{names}} will run as usual.',
   confirmCancel: 'Yes, cancel it',
   keep: 'Keep holiday',
   results: {

@@ -20,7 +20,7 @@ export const program = {
     end: 'Ends',
     alwaysMidnight: 'Always at midnight',
     limits:
-      'It can run from {{earliest}} to {{latest}}. For more, move the stages next to it first.',
+      'It can run from {{earliest}} to {{latest}}. To go further, move the stages next to it first.',
   },
   copy: {
     open: 'Copy {{day}} to other days',
@@ -34,12 +34,12 @@ export const program = {
   },
   load: {
     open: 'Load from another thermostat',
-    message: 'Its week replaces the one shown here. Nothing changes until you save.',
+    message: 'Its program replaces the one shown here. Nothing changes until you save.',
     loaded: 'Loaded the program of {{name}}. Save to use it.',
   },
   save: 'Save program',
   status: {
-    saved: 'This is the program on the thermostat',
+    saved: 'The thermostat has this program',
     confirmed: 'Saved and confirmed by the thermostat',
     unsaved: 'You have unsaved changes',
     saving: 'Waiting for the thermostat to confirm…',

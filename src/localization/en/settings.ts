@@ -13,7 +13,7 @@ export const settings = {
   eco: {
     title: 'Eco temperature',
     caption: 'when everyone is away',
-    adjusted: 'This thermostat cannot be set to {{chosen}}, so it acts as {{applied}}.',
+    adjusted: 'This thermostat cannot be set to {{chosen}}, so it uses {{applied}} instead.',
   },
   device: {
     title: 'Device',

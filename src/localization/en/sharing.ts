@@ -4,7 +4,7 @@ export const sharing = {
   roles: { owner: 'Owner', member: 'Member' },
   ownerOnly: 'Only the owner can invite or remove people.',
   homeRemovedTitle: 'This home is no longer available',
-  homeRemovedMessage: 'It was deleted, or is no longer shared with you.',
+  homeRemovedMessage: 'It has been deleted, or the owner no longer shares it with you.',
   form: {
     title: 'Share this home',
     message: 'Members can see and control every thermostat. Only you can invite people or unpair.',

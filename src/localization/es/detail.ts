@@ -106,8 +106,6 @@ export const detail: Catalog<'es'>['detail'] = {
       'El antihielo está activo. Cancela las vacaciones para ajustar la calefacción.',
     activeOff: 'Sin protección antihielo. Cancela las vacaciones para ajustar la calefacción.',
     blocked: 'Cancela las vacaciones para ajustar la calefacción.',
-    cancelMessage:
-      '{{name}} se calentará como de costumbre. Las demás habitaciones mantienen las suyas.',
   },
   today: {
     now: 'Ahora',

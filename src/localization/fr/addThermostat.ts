@@ -3,7 +3,7 @@ import type { Catalog } from '../types';
 export const addThermostat: Catalog<'fr'>['addThermostat'] = {
   title: 'Nouveau thermostat',
   scan: 'Scanner l’étiquette',
-  scanAlternative: 'Ou saisissez son code ci-dessous.',
+  scanAlternative: 'Ou saisissez son code.',
   scanInstruction: 'Visez le code QR sur l’étiquette du thermostat.',
   scanUnrecognized: 'Ce code QR n’est pas celui d’un thermostat.',
   typeInstead: 'Saisir le code',

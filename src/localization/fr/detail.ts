@@ -105,7 +105,6 @@ export const detail: Catalog<'fr'>['detail'] = {
     activeAntifreeze: 'Le hors-gel est actif. Annulez les vacances pour régler le chauffage.',
     activeOff: 'Aucune protection contre le gel. Annulez les vacances pour régler le chauffage.',
     blocked: 'Annulez les vacances pour régler le chauffage.',
-    cancelMessage: '{{name}} chauffera comme d’habitude. Les autres pièces restent en vacances.',
   },
   today: {
     now: 'Actuel',

@@ -107,8 +107,6 @@ export const detail: Catalog<'it'>['detail'] = {
     activeAntifreeze: 'L’antigelo è attivo. Annulla la vacanza per regolare il riscaldamento.',
     activeOff: 'Nessuna protezione antigelo. Annulla la vacanza per regolare il riscaldamento.',
     blocked: 'Annulla la vacanza per regolare il riscaldamento.',
-    cancelMessage:
-      '{{name}} tornerà a scaldare come al solito. Nelle altre stanze la vacanza resta.',
   },
   today: {
     now: 'Ora',

@@ -103,7 +103,6 @@ export const detail: Catalog<'zh'>['detail'] = {
     activeAntifreeze: '防冻已开启。取消假期后才能调节供暖。',
     activeOff: '没有防冻保护。取消假期后才能调节供暖。',
     blocked: '取消假期后才能调节供暖。',
-    cancelMessage: '“{{name}}”将恢复平时的供暖，其他房间的假期不变。',
   },
   today: {
     now: '现在',

@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { AppIcon } from '@/components/AppIcon/AppIcon';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
@@ -18,7 +19,7 @@ export function AccountActions(): ReactElement {
     <>
       <SurfacePanel>
         <ListRow
-          icon={LogOut}
+          leading={<AppIcon icon={LogOut} color="accentOnDark" directional />}
           title={t('account.signOut.action')}
           showChevron={false}
           onPress={signOutSheet.open}

@@ -17,6 +17,14 @@ import { DeleteAccountButton } from './DeleteAccountButton';
 import { SharedHomeDecision } from './SharedHomeDecision';
 import { useDeletionPlan } from './useDeletionPlan';
 
+const skeleton = (
+  <>
+    <SkeletonBlock height={84} />
+    <SkeletonBlock height={22} width={160} />
+    <SkeletonBlock height={148} />
+  </>
+);
+
 export function DeleteAccountScreen(): ReactElement {
   const t = useTranslation();
   const account = useSessionStore((state) => state.account);
@@ -25,7 +33,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <ScreenLayout header={<TopBar title={t('account.deletion.action')} />}>
-      {status === 'error' ? <SnapshotLoadError /> : <SkeletonBlock height={96} />}
+      {status === 'error' ? <SnapshotLoadError /> : skeleton}
     </ScreenLayout>
   );
 }

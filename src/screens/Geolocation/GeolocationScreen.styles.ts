@@ -6,7 +6,7 @@ import { layoutSizes } from '@/styles/layoutSizes';
 const { gap, gutter, radius } = layoutSizes;
 
 export const styles = StyleSheet.create({
-  homeBar: { flexDirection: 'row', paddingHorizontal: gutter, paddingBottom: gap.sm },
+  homeBar: { flexDirection: 'row', paddingHorizontal: gutter, paddingBottom: gap.md },
   stack: { gap: gap.md },
   status: { flexDirection: 'row', alignItems: 'center', gap: gap.md },
   statusTexts: { flex: 1 },

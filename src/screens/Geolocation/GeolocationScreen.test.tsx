@@ -162,6 +162,6 @@ describe('the Home list’s geo-away banner', () => {
     await pressControl('button', 'Resume program');
 
     expect(api.getHome(HOME_ID).geoAwaySince).toBeNull();
-    expect(screen.queryByText('Everyone is out')).toBeNull();
+    expect(screen.queryByText('Everyone is away')).toBeNull();
   });
 });

@@ -2,12 +2,11 @@ import { useEffect, useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import type { Home } from '@/api/generated';
-import { AppText } from '@/components/AppText/AppText';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { HomePills } from '@/components/HomePills/HomePills';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
+import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { TopBar } from '@/components/TopBar/TopBar';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTranslation } from '@/localization/useTranslation';
@@ -26,7 +25,6 @@ import { useParticipation } from './useParticipation';
 
 export function HomeGeolocation({ home }: { home: Home }) {
   const t = useTranslation();
-  const { timeZoneNotice } = useFormatters(home.timeZone);
   const isOwner = useIsOwner(home);
   const participation = useParticipation(home);
   const draft = useGeofenceDraft(home);
@@ -66,11 +64,7 @@ export function HomeGeolocation({ home }: { home: Home }) {
         <PresencePanel home={home} participation={participation} />
         {isOwner && <HomeSwitchPanel home={home} />}
       </View>
-      {timeZoneNotice !== null && (
-        <AppText variant="caption" color="textMuted" align="center">
-          {timeZoneNotice}
-        </AppText>
-      )}
+      <TimeZoneNotice timeZone={home.timeZone} />
     </ScreenLayout>
   );
 }

@@ -21,19 +21,8 @@ export function PermissionExplainer({ onClose }: { onClose: (isAccepted: boolean
       ? t('geolocation.explainer.permissionTitleAndroid')
       : t('geolocation.explainer.permissionTitle');
 
-  const footer = (
-    <>
-      <ActionButton
-        label={t('common.continue')}
-        onPress={() => onClose(true)}
-        {...connectionBlock}
-      />
-      <ActionButton variant="text" label={t('common.notNow')} onPress={() => onClose(false)} />
-    </>
-  );
-
   return (
-    <ScreenLayout isTab footer={footer}>
+    <ScreenLayout isTab>
       <ConnectionBanner />
       <EmptyState icon={MapPin} title={t('geolocation.explainer.title')}>
         <SurfacePanel>
@@ -53,6 +42,13 @@ export function PermissionExplainer({ onClose }: { onClose: (isAccepted: boolean
             subtitle={t('geolocation.explainer.permissionDetail')}
           />
         </SurfacePanel>
+        {/* Not in a footer: on a small screen it would hide the terms that Continue accepts. */}
+        <ActionButton
+          label={t('common.continue')}
+          onPress={() => onClose(true)}
+          {...connectionBlock}
+        />
+        <ActionButton variant="text" label={t('common.notNow')} onPress={() => onClose(false)} />
       </EmptyState>
     </ScreenLayout>
   );

@@ -35,7 +35,7 @@ export function PresenceRow({ home, member, isViewer }: PresenceRowProps) {
   return (
     <View accessible>
       <ListRow
-        leading={<Avatar name={name} />}
+        leading={<Avatar name={getMemberName(member)} />}
         title={name}
         subtitle={getReportText()}
         trailing={

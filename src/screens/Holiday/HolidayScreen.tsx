@@ -50,7 +50,7 @@ function HolidayEditor({ thermostat, home }: LoadedThermostat) {
       title={t('holiday.title')}
       footer={<HolidayButtons form={form} {...disabledProps} />}
     >
-      <PoweredOffBanner block={block} />
+      <PoweredOffBanner thermostat={thermostat} />
       <HolidaySummary thermostat={thermostat} timeZone={home.timeZone} now={form.now} />
       <PeriodFields form={form} timeZone={home.timeZone} {...disabledProps} />
       <ActionFields form={form} setpointRange={thermostat.setpointRange} {...disabledProps} />

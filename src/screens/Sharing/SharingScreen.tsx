@@ -18,10 +18,19 @@ import { useIsOwner } from '@/hooks/useIsOwner';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSnapshotStatus } from '@/hooks/useSnapshotStatus';
 import { useTranslation } from '@/localization/useTranslation';
+import { layoutSizes } from '@/styles/layoutSizes';
 
 import { InviteForm } from './InviteForm';
 import { MemberRow } from './MemberRow';
 import { SentInvites } from './SentInvites';
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={22} width={80} />
+    <SkeletonBlock height={118} />
+    <SkeletonBlock height={246} radius={layoutSizes.radius.card} />
+  </>
+);
 
 export function SharingScreen(): ReactElement {
   const t = useTranslation();
@@ -67,7 +76,7 @@ function HomeSharing({ home }: { home: Home }): ReactElement {
 function MissingHome(): ReactElement {
   const t = useTranslation();
   const status = useSnapshotStatus();
-  if (status === 'loading') return <SkeletonBlock height={120} />;
+  if (status === 'loading') return skeleton;
   if (status === 'error') return <SnapshotLoadError />;
 
   return (

@@ -6,6 +6,7 @@ import { PillButton } from '@/components/PillButton/PillButton';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { addMinutes } from './addMinutes';
@@ -40,7 +41,9 @@ export function EndTimeField({
 }: EndTimeFieldProps): ReactElement {
   const t = useTranslation();
   const format = useFormatters(timeZone);
-  const presets = PRESET_DURATIONS_MINUTES.map((minutes) => {
+  // Four 12-hour times do not fit in one row of a narrow window.
+  const presetCount = useIsNarrowWindow() && presetKind === 'clockTime' ? 3 : 4;
+  const presets = PRESET_DURATIONS_MINUTES.slice(0, presetCount).map((minutes) => {
     const time = addMinutes(startTime, minutes);
     if (presetKind === 'duration') return { time, label: format.formatDuration(minutes) };
     const roundedTime = roundUpToPickerStep(time);

@@ -5,6 +5,7 @@ import type { StoredMode, Thermostat } from '@/api/generated';
 import { submitCommand } from '@/commands/submitCommand';
 import { PillButton } from '@/components/PillButton/PillButton';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { MODE_ICONS } from '@/utils/thermostatAppearance';
@@ -25,6 +26,8 @@ export function ModeSelector({ thermostat, home }: LoadedThermostat): ReactEleme
   const t = useTranslation();
   const controls = useHeatingControls(thermostat);
   const sheet = useSheetState();
+  // Without their icons, the three pills fit in one row of a narrow window.
+  const showsIcons = !useIsNarrowWindow();
 
   function selectMode(mode: StoredMode): void {
     if (mode === 'tempManual') {
@@ -44,7 +47,7 @@ export function ModeSelector({ thermostat, home }: LoadedThermostat): ReactEleme
             {...controls}
             role="radio"
             grow
-            icon={MODE_ICONS[mode]}
+            icon={showsIcons ? MODE_ICONS[mode] : undefined}
             label={t(`thermostat.modes.${mode}`)}
             selected={thermostat.mode === mode}
             onPress={() => selectMode(mode)}

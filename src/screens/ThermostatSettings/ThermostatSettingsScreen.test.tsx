@@ -30,6 +30,12 @@ const typeName = (name) =>
 
 afterEach(() => act(() => usePreferenceStore.setState(usePreferenceStore.getInitialState(), true)));
 
+test('the powered-off banner turns the thermostat on', async () => {
+  const api = await renderSettings({ powered: false });
+  await pressControl('button', 'Turn on');
+  expect(api.commands).toMatchObject([{ kind: 'power', payload: { powered: true } }]);
+});
+
 describe('name', () => {
   test('a name is saved trimmed', async () => {
     const api = await renderSettings();
@@ -137,7 +143,7 @@ describe('eco setpoint', () => {
     await renderSettings({ ecoSetpointC: 5 });
     expect(screen.queryByText(/acts as/)).toBeNull();
     await pressControl('button', 'Decrease Eco temperature');
-    expect(screen.getByText(/4\.5°, so it acts as 5\.0°/)).toBeOnTheScreen();
+    expect(screen.getByText(/4\.5°, so it uses 5\.0°/)).toBeOnTheScreen();
   });
 });
 

@@ -45,7 +45,7 @@ function SettingsSections({ thermostat, home }: LoadedThermostat) {
 
   return (
     <ThermostatScreenLayout thermostat={thermostat} title={t('settings.title')}>
-      <PoweredOffBanner block={block} />
+      <PoweredOffBanner thermostat={thermostat} />
       <NameSection thermostat={thermostat} />
       <OffsetSection thermostat={thermostat} {...disabledProps} />
       <EcoSection thermostat={thermostat} {...disabledProps} />

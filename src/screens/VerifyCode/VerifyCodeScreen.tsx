@@ -76,6 +76,7 @@ function CodeForm({ email }: { email: string }): ReactElement {
         label={t('signIn.codeLabel')}
         variant="code"
         placeholder="••••••"
+        style={styles.codeInput}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

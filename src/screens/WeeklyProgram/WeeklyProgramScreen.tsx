@@ -63,7 +63,7 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
       trailing={<CopyDayButton {...editorProps} sourceDay={day} />}
       footer={<SaveFooter {...controls} status={status} onSave={() => void saveDraft()} />}
     >
-      <PoweredOffBanner block={block} />
+      <PoweredOffBanner thermostat={thermostat} />
       {hasConflict && (
         <NoticeBanner
           tone="warning"

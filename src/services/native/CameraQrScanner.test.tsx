@@ -40,7 +40,7 @@ test('a refused permission is requested again where the system allows it', () =>
 
 test("a permanently refused permission leads to the system's settings", () => {
   renderScanner({ granted: false, canAskAgain: false });
-  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 

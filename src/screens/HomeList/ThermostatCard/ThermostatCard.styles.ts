@@ -9,8 +9,15 @@ export const styles = StyleSheet.create({
   panel: { gap: gap.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   header: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  identity: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
-  wrappingText: { flexShrink: 1 },
+  // A long name wraps beside the badge, which moves down only when it needs over half the row.
+  identity: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
+  },
+  wrappingText: { flexShrink: 1, minWidth: 0 },
   // The offline dot is hollow, so that colour is not the only difference.
   dot: {
     width: 9,
@@ -20,8 +27,8 @@ export const styles = StyleSheet.create({
     borderColor: colors.textMuted,
   },
   onlineDot: { borderColor: colors.success, backgroundColor: colors.success },
-  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
-  inlineReading: { flexDirection: 'row', alignItems: 'baseline', gap: gap.xs },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.md },
+  inlineReading: { flexDirection: 'row', alignItems: 'baseline', gap: gap.sm },
   setpoint: { flexGrow: 1, flexShrink: 1, flexBasis: 112, alignItems: 'flex-end' },
   footnote: {
     marginTop: gap.xs,

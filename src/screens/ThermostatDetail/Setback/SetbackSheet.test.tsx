@@ -129,7 +129,7 @@ test('says that a step replaces a scheduled Home late', async () => {
 
   await pressControl('button', 'Increase Target');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/replaces the planned Home late in Living/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/replaces the planned “Home late” in Living/);
 });
 
 test.each([
@@ -138,7 +138,7 @@ test.each([
 ])('cancels a scheduled Home late: %s', async (scope, thermostatIds) => {
   const api = await renderTwoRooms(SCHEDULED_HOME_LATE, SCHEDULED_HOME_LATE);
 
-  await pressControl('button', 'Cancel Home late');
+  await pressControl('button', 'Cancel “Home late”');
   await pressControl('button', scope);
 
   expect(api.commands).toMatchObject(

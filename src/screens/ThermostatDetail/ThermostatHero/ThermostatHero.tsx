@@ -15,6 +15,12 @@ import { HeroReadout } from './HeroReadout';
 import { HeroStatusRow } from './HeroStatusRow';
 import { styles } from './ThermostatHero.styles';
 
+function getCaptionKey({ isPending, setpointC, mode }: DisplayedThermostat) {
+  if (isPending) return 'commands.sending';
+  if (setpointC === null) return 'homeList.card.noFrostProtection';
+  return mode === 'holiday' ? 'holiday.antifreeze' : 'detail.hero.target';
+}
+
 export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat }): ReactElement {
   const t = useTranslation();
   const controls = useHeatingControls(thermostat);
@@ -54,7 +60,7 @@ export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat
         {...setpointRange}
         {...controls}
         label={t('detail.hero.target')}
-        caption={t(isPending ? 'commands.sending' : 'detail.hero.target')}
+        caption={t(getCaptionKey(thermostat))}
         valueC={previewC ?? thermostat.setpointC}
         pending={isPending}
         onGradient

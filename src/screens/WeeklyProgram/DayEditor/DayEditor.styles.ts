@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: layoutSizes.gap.md,
   },
+  dayName: { textTransform: 'capitalize' },
   // The dragged boundary's tooltip moves across the header.
   hiddenHeader: { opacity: 0 },
   bandRow: { flexDirection: 'row', alignItems: 'center', gap: layoutSizes.gap.sm, minHeight: 46 },

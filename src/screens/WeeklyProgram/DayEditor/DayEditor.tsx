@@ -57,7 +57,7 @@ export function DayEditor({
       <SurfacePanel style={styles.panel}>
         <View style={styles.chart}>
           <View style={[styles.header, draggedBoundary && styles.hiddenHeader]}>
-            <AppText role="heading" variant="bodyLarge">
+            <AppText role="heading" variant="bodyLarge" style={styles.dayName}>
               {dayName}
             </AppText>
             {!disabledProps.disabled && (
