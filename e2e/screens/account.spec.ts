@@ -1,6 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { revokePushPermission } from '../support/phoneControls';
 import { createEmail, TestUser } from '../support/TestUser';
+import { captureSheet } from '../support/thermostatScreens';
 
 test('account @main', async ({ user, openPhone, t }) => {
   const page = await openPhone(user);
@@ -14,8 +16,21 @@ test('account @main', async ({ user, openPhone, t }) => {
   await captureScreen(page, 'account-name');
   await page.getByRole('button', { name: t('common.save') }).click();
 
+  await captureSheet(
+    page.getByRole('button', { name: t('preferences.language') }),
+    'account-language',
+  );
+
   await page.getByRole('button', { name: t('account.signOut.action') }).click();
   await captureScreen(page, 'account-sign-out');
+});
+
+test('account with notifications refused', async ({ user, openPhone, t }) => {
+  const page = await openPhone(user);
+  await page.getByRole('tab', { name: t('common.tabs.account') }).click();
+  await revokePushPermission(page);
+  await page.getByText(t('account.notifications.unavailable')).waitFor();
+  await captureScreen(page, 'account-notifications-refused');
 });
 
 test('delete account @main', async ({ stack, user, openPhone, t }) => {

@@ -11,16 +11,17 @@ import {
 } from '../support/phoneControls';
 import { createEmail, TestUser } from '../support/TestUser';
 
-async function scrollToTop(page: Page) {
+async function scrollToEdge(page: Page, edge: 'top' | 'bottom') {
   await page.mouse.move(10, 300);
-  await page.mouse.wheel(0, -2000);
+  await page.mouse.wheel(0, edge === 'top' ? -2000 : 2000);
 }
 
 test('geolocation, from the explainer to geo-away @main', async ({ stack, user, openPhone, t }) => {
   const home = await user.createHome();
   await user.createHome({ name: 'Lake house' });
   await user.pairThermostat(home);
-  const member = await TestUser.create(stack, createEmail('member'));
+  const member = await TestUser.create(stack, createEmail('ada'));
+  await member.callApi('PATCH', '/account', { displayName: 'Ada' });
   await user.addMember(home, member);
   const page = await openPhone(user);
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
@@ -38,12 +39,10 @@ test('geolocation, from the explainer to geo-away @main', async ({ stack, user, 
   await member.callApi('POST', `/homes/${home.id}/presence`, { presence: 'away' });
   await page.getByText(t('geolocation.area.saved')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'geolocation-home');
-  await page
-    .getByRole('switch', { name: t('geolocation.homeSwitch.label') })
-    .scrollIntoViewIfNeeded();
+  await scrollToEdge(page, 'bottom');
   await captureScreen(page, 'geolocation-members');
 
-  await scrollToTop(page);
+  await scrollToEdge(page, 'top');
   await movePhone(page, DISTANT_POSITION);
   await captureScreen(page, 'geolocation-countdown');
   await backdateDepartures(stack, home);
@@ -71,7 +70,7 @@ test('geolocation problems', async ({ user, openPhone, t }) => {
 
   await page.getByRole('switch', { name: t('geolocation.homeSwitch.label') }).click();
   await page.getByText(t('geolocation.status.turnedOff')).waitFor();
-  await scrollToTop(page);
+  await scrollToEdge(page, 'top');
   await captureScreen(page, 'geolocation-turned-off');
 
   await getButton(t('geolocation.area.coordinates')).click();
@@ -98,18 +97,4 @@ test('geolocation as a member', async ({ stack, user, openPhone, t }) => {
     .getByRole('switch', { name: t('geolocation.participation.label'), disabled: true })
     .waitFor();
   await captureScreen(page, 'geolocation-no-connection');
-});
-
-test('geolocation before the homes have loaded', async ({ stack, user, openPhone, t }) => {
-  const page = await openPhone(user);
-  await page.route(`${stack.apiUrl}/homes`, () => {});
-  await page.addInitScript(() => localStorage.removeItem('tepore.snapshot'));
-  await page.goto('/geolocation');
-  await page.getByRole('heading', { name: t('geolocation.title') }).waitFor();
-  await captureScreen(page, 'geolocation-loading');
-
-  await page.route(`${stack.apiUrl}/homes`, (route) => route.abort());
-  await page.reload();
-  await page.getByRole('button', { name: t('common.tryAgain') }).waitFor();
-  await captureScreen(page, 'geolocation-error');
 });

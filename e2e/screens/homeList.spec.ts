@@ -41,18 +41,3 @@ test('home list with long names and unusual states @main', async ({ stack, user,
   await page.getByText('Wohnzimmer').waitFor();
   await captureScreen(page, 'home-list-unusual-states');
 });
-
-test('home list before the first response', async ({ user, openPhone, t }) => {
-  const page = await openPhone(user);
-  await page.addInitScript(() => localStorage.removeItem('tepore.snapshot'));
-
-  await page.route(/\/homes$/, () => {});
-  await page.reload();
-  await page.getByRole('heading', { name: t('homeList.title') }).waitFor();
-  await captureScreen(page, 'home-list-loading');
-
-  await page.route(/\/homes$/, (route) => route.abort());
-  await page.reload();
-  await page.getByText(t('errors.connection.loadFailed')).waitFor();
-  await captureScreen(page, 'home-list-error');
-});

@@ -36,8 +36,13 @@ test('pairing @main', async ({ user, openPhone, t }) => {
   await page.getByRole('button', { name: t('addThermostat.scan') }).click();
   await captureScreen(page, 'scan-label');
 
-  await page.getByRole('textbox', { name: 'QR code content' }).fill('7KQ2M9XD0000');
-  await page.keyboard.press('Enter');
+  const scannerField = page.getByRole('textbox', { name: 'QR code content' });
+  await scannerField.fill('https://example.com');
+  await scannerField.press('Enter');
+  await captureScreen(page, 'scan-label-unrecognized');
+
+  await scannerField.fill('7KQ2M9XD0000');
+  await scannerField.press('Enter');
   await page
     .getByRole('textbox', { name: t('addThermostat.nameLabel'), exact: true })
     .fill('Living');

@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { createEmail, TestUser } from '../support/TestUser';
+import { closeSheet } from '../support/thermostatScreens';
 
-async function closeSheet(page: Page) {
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function captureSheet(page: Page, title: string, name: string) {
+async function captureOpenSheet(page: Page, title: string, name: string) {
   await page.getByRole('dialog', { name: title, exact: true }).waitFor();
   await captureScreen(page, name);
 }
@@ -27,17 +23,25 @@ test('home menu @main', async ({ stack, user, openPhone, t }) => {
   };
 
   await menuButton.click();
-  await captureSheet(page, home.name, 'home-menu');
+  await captureOpenSheet(page, home.name, 'home-menu');
   await chooseAction(t('homeMenu.rename'));
-  await captureSheet(page, t('homeMenu.rename'), 'home-menu-rename');
+  await captureOpenSheet(page, t('homeMenu.rename'), 'home-menu-rename');
   await chooseAction(t('sharing.transfer.action'));
-  await captureSheet(page, t('sharing.transfer.newOwner'), 'home-menu-transfer');
+  await captureOpenSheet(page, t('sharing.transfer.newOwner'), 'home-menu-transfer');
   await chooseAction(t('homeMenu.delete.action'));
-  await captureSheet(page, t('homeMenu.delete.title', { home: home.name }), 'home-menu-delete');
+  await captureOpenSheet(page, t('homeMenu.delete.title', { home: home.name }), 'home-menu-delete');
   await chooseAction(t('common.timeZone'));
-  await page.getByRole('textbox', { name: t('common.search') }).fill('Tokyo');
+  await captureOpenSheet(page, t('common.timeZone'), 'home-menu-time-zone-list');
+  const searchField = page.getByRole('textbox', { name: t('common.search') });
+  await searchField.fill('Atlantis');
+  await captureScreen(page, 'home-menu-time-zone-no-match');
+  await searchField.fill('Tokyo');
   await page.getByRole('radio', { name: 'Tokyo' }).click();
-  await captureSheet(page, t('homeMenu.timeZone.title', { zone: 'Tokyo' }), 'home-menu-time-zone');
+  await captureOpenSheet(
+    page,
+    t('homeMenu.timeZone.title', { zone: 'Tokyo' }),
+    'home-menu-time-zone',
+  );
 });
 
 test('sharing as the owner @main', async ({ stack, user, openPhone, t }) => {
@@ -56,13 +60,13 @@ test('sharing as the owner @main', async ({ stack, user, openPhone, t }) => {
   await captureScreen(page, 'sharing');
 
   await page.getByRole('button', { name: expiredEmail }).click();
-  await captureSheet(page, expiredEmail, 'sharing-expired-invite');
+  await captureOpenSheet(page, expiredEmail, 'sharing-expired-invite');
   await closeSheet(page);
 
   await page.getByRole('button', { name: member.email }).click();
-  await captureSheet(page, 'Ada', 'sharing-member-actions');
+  await captureOpenSheet(page, 'Ada', 'sharing-member-actions');
   await page.getByRole('button', { name: t('sharing.remove.action') }).click();
-  await captureSheet(page, t('sharing.remove.title', { member: 'Ada' }), 'sharing-remove');
+  await captureOpenSheet(page, t('sharing.remove.title', { member: 'Ada' }), 'sharing-remove');
   await closeSheet(page);
 
   await page.getByRole('textbox', { name: t('sharing.form.emailLabel') }).fill(member.email);
@@ -83,9 +87,9 @@ test('sharing as a member', async ({ stack, user, openPhone, t }) => {
   const page = await openPhone(user);
 
   await page.getByRole('button', { name: t('homeMenu.open', { home: home.name }) }).click();
-  await captureSheet(page, home.name, 'home-menu-member');
+  await captureOpenSheet(page, home.name, 'home-menu-member');
   await page.getByRole('button', { name: t('homeMenu.leave.action') }).click();
-  await captureSheet(page, t('homeMenu.leave.title', { home: home.name }), 'home-menu-leave');
+  await captureOpenSheet(page, t('homeMenu.leave.title', { home: home.name }), 'home-menu-leave');
 
   await page.goto(`/homes/${home.id}/sharing`);
   await page.getByText(t('sharing.ownerOnly')).waitFor();

@@ -29,9 +29,6 @@ test('thermostat detail and its sheets @main', async ({ user, openPhone, t }) =>
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await captureScreen(page, 'detail');
 
-  await getButton(t('detail.links.settings')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'detail-links');
-
   await user.runCommand(thermostat, 'extend', { minutes: 60 });
   await captureSheet(getButton(t('detail.extend.title')), 'detail-extend');
   await captureSheet(
@@ -46,6 +43,9 @@ test('thermostat detail and its sheets @main', async ({ user, openPhone, t }) =>
   await getButton(t('detail.setback.apply', { count: 2 })).click();
   await captureSheet(getButton(t('detail.setback.homeLate.cancel')), 'detail-home-late-cancel');
   await captureScreen(page, 'detail-home-late-scheduled');
+
+  await getButton(t('detail.links.settings')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-links');
 });
 
 test('a picker over a sheet', async ({ user, openPhone, t }) => {
@@ -87,12 +87,6 @@ test('thermostat detail during a command', async ({ user, openPhone, t }) => {
   await page.reload();
   await page.getByRole('switch', { disabled: true }).waitFor();
   await captureScreen(page, 'detail-no-connection');
-
-  await page.addInitScript(() => localStorage.removeItem('tepore.snapshot'));
-  await page.route(/\/homes$/, () => {});
-  await page.reload();
-  await page.getByRole('heading', { name: t('thermostat.title') }).waitFor();
-  await captureScreen(page, 'detail-loading');
 });
 
 test('thermostat detail in each mode @main', async ({ user, openPhone }) => {

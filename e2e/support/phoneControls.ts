@@ -26,6 +26,14 @@ export function revokeLocationPermission(page: Page) {
   });
 }
 
+export function revokePushPermission(page: Page) {
+  return page.evaluate(() => {
+    teporeDev.push.registration = null;
+    // The app registers again when it returns to the foreground.
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}
+
 export function tapNotification(page: Page, data: Record<string, string>) {
   return page.evaluate((value) => teporeDev.push.tapNotification(value), data);
 }

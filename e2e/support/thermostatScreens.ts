@@ -56,11 +56,16 @@ export async function swipeFinger(
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Taps the backdrop. The Escape key would leave a focus ring in later captures. */
+export async function closeSheet(page: Page) {
+  await page.touchscreen.tap(5, 5);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 /** Opens a sheet with `opener`, captures it and dismisses it. */
 export async function captureSheet(opener: Locator, name: string) {
   const page = opener.page();
   await opener.click();
   await captureScreen(page, name);
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await closeSheet(page);
 }
