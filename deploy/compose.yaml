@@ -41,7 +41,7 @@ services:
 
   worker:
     <<: *server
-    command: celery --quiet --app tepore.worker worker --pool threads --concurrency 8 --without-gossip --without-mingle --without-heartbeat
+    command: celery --quiet --app tepore.worker worker --concurrency 8 --without-gossip --without-mingle --without-heartbeat
 
   beat:
     <<: *server

@@ -13,6 +13,9 @@ worker_class = "gevent"
 # Each phone on /live holds a connection, and a worker at this limit stops accepting new ones.
 worker_connections = 5000
 
+# Longer than a reverse proxy keeps an idle connection, so it never reuses one that is closing.
+keepalive = 130
+
 # Sockets on /live never finish by themselves, so a shutdown always waits this long.
 graceful_timeout = 3
 
