@@ -19,6 +19,8 @@ interface RangeSliderProps extends DisabledProps {
   step: number;
   /** The value from which the track is filled. */
   origin?: number;
+  /** Keeps `max` on the right in a right-to-left language. */
+  unmirrored?: boolean;
   onChange: (value: number) => void;
 }
 
@@ -30,12 +32,16 @@ export function RangeSlider({
   max,
   step,
   origin = min,
+  unmirrored = false,
   onChange,
   ...adjustableProps
 }: RangeSliderProps) {
-  const isRightToLeft = useIsRightToLeft();
+  const isMirrored = useIsRightToLeft() && !unmirrored;
   // UISlider follows the phone's language, whatever the `direction` of its parent.
   const isMirroredBySystem = Platform.OS === 'ios' && I18nManager.isRTL;
+  const direction = isMirrored ? 'rtl' : 'ltr';
+  // The library's JavaScript slider positions its thumb by `writingDirection`, not by `inverted`.
+  const directionStyle = { ...getDirectionStyle(direction), writingDirection: direction };
   // The native slider counts whole steps, since its 32-bit floats cannot hold a value such as 0.1.
   const getStepIndex = (stepValue: number) => Math.round((stepValue - min) / step);
   const getStepValue = (index: number) => Math.round((min + index * step) * 1000) / 1000;
@@ -64,7 +70,7 @@ export function RangeSlider({
       style={adjustableProps.disabled && styles.disabled}
       {...adjustableProps}
     >
-      <View aria-hidden style={styles.touchTarget}>
+      <View aria-hidden style={[styles.touchTarget, directionStyle]}>
         <View style={styles.track}>
           <View style={{ flexGrow: fillStart }} />
           <View style={[styles.fill, { flexGrow: fillEnd - fillStart }]} />
@@ -74,7 +80,7 @@ export function RangeSlider({
           value={stepIndex}
           maximumValue={stepCount}
           step={1}
-          inverted={isRightToLeft !== isMirroredBySystem}
+          inverted={isMirrored !== isMirroredBySystem}
           // `inverted` does the mirroring, so Android's slider must not also do its own.
           style={getDirectionStyle('ltr')}
           disabled={adjustableProps.disabled}

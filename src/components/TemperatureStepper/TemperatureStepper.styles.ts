@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 import { layoutSizes } from '@/styles/layoutSizes';
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: layoutSizes.gap.xs },
-  // Plus is on the right in every language, like the maximum of the dial, which is not mirrored.
-  unmirroredRow: { flexDirection: 'row-reverse' },
+  row: { alignItems: 'center', gap: layoutSizes.gap.xs },
   readout: { flex: 1 },
   captionRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   spinner: { height: 19, transform: [{ scale: 0.65 }] },

@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText/AppText';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { StepButton } from '@/components/StepButton/StepButton';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsRightToLeft } from '@/localization/useLanguage';
+import { useUnmirroredRowStyle } from '@/hooks/useUnmirroredRowStyle';
 import { useTranslation } from '@/localization/useTranslation';
 import { colors } from '@/styles/colors';
 import { playLimitHaptic, playSelectionHaptic } from '@/utils/haptics';
@@ -42,7 +42,7 @@ export function TemperatureStepper({
 }: TemperatureStepperProps) {
   const t = useTranslation();
   const { formatDegrees } = useFormatters();
-  const isRightToLeft = useIsRightToLeft();
+  const unmirroredRowStyle = useUnmirroredRowStyle();
   const isDisabled = disabled || valueC === null;
   const currentC = valueC ?? minC;
   const valueText = valueC === null ? t('common.off') : formatDegrees(valueC);
@@ -55,7 +55,7 @@ export function TemperatureStepper({
   }
 
   return (
-    <View style={[styles.row, isRightToLeft && styles.unmirroredRow]}>
+    <View style={[styles.row, unmirroredRowStyle]}>
       <StepButton
         icon={Minus}
         label={t('common.decrease', { label })}

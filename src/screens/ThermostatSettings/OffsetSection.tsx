@@ -11,6 +11,7 @@ import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { StepButton } from '@/components/StepButton/StepButton';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useUnmirroredRowStyle } from '@/hooks/useUnmirroredRowStyle';
 import { useTranslation } from '@/localization/useTranslation';
 import { colors } from '@/styles/colors';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -30,6 +31,7 @@ export function OffsetSection({
   const offset = useDeviceSetting(thermostat.offsetC, (offsetC) =>
     submitCommand(thermostat.id, { kind: 'offset', payload: { offsetC } }),
   );
+  const unmirroredRowStyle = useUnmirroredRowStyle();
   const label = t('settings.offset.title');
   const preview =
     thermostat.measuredRawC === null
@@ -57,7 +59,7 @@ export function OffsetSection({
           )}
           <AppText variant="section">{formatDegreeDifference(offset.value)}</AppText>
         </View>
-        <View style={styles.row}>
+        <View style={[styles.row, unmirroredRowStyle]}>
           <StepButton
             icon={Minus}
             label={t('common.decrease', { label })}
@@ -75,6 +77,7 @@ export function OffsetSection({
               max={MAX_OFFSET_C}
               step={OFFSET_STEP_C}
               origin={0}
+              unmirrored
               onChange={offset.saveValue}
               {...disabledProps}
             />
@@ -88,7 +91,7 @@ export function OffsetSection({
             onStep={() => stepOffset(1)}
           />
         </View>
-        <View aria-hidden style={[styles.row, styles.scale]}>
+        <View aria-hidden style={[styles.row, styles.scale, unmirroredRowStyle]}>
           {[-MAX_OFFSET_C, 0, MAX_OFFSET_C].map((offsetC) => (
             <AppText key={offsetC} variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
               {formatDegreeDifference(offsetC)}

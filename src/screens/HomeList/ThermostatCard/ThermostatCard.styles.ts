@@ -9,14 +9,7 @@ export const styles = StyleSheet.create({
   panel: { gap: gap.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   header: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  // A long name wraps beside the badge, which moves down only when it needs over half the row.
-  identity: {
-    flexGrow: 1,
-    flexBasis: '45%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gap.sm,
-  },
+  identity: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   wrappingText: { flexShrink: 1, minWidth: 0 },
   // The offline dot is hollow, so that colour is not the only difference.
   dot: {
