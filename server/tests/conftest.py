@@ -55,6 +55,7 @@ def app(migrated_app, clock):
     with migrated_app.app_context():
         delete_all_rows()
         limiter.reset()
+    migrated_app.extensions.pop("push_senders", None)
 
 
 @pytest.fixture

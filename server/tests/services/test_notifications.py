@@ -50,8 +50,7 @@ def push_settings(app, apns, fcm, tmp_path, monkeypatch):
     }
     for name, value in settings.items():
         monkeypatch.setitem(app.config, name, value)
-    yield settings
-    app.extensions.pop("push_senders", None)
+    return settings
 
 
 @pytest.fixture(autouse=True)
