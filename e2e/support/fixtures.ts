@@ -47,6 +47,7 @@ export const test = base.extend<AppOptions & AppFixtures, { stack: ServerStack }
   language: ['en', { option: true }],
 
   stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide, { project, workerIndex }) => {
       const stack = await ServerStack.start(join(project.outputDir, `stack-${workerIndex}`));
       await provide(stack);
