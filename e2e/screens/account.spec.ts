@@ -25,12 +25,28 @@ test('account @main', async ({ user, openPhone, t }) => {
   await captureScreen(page, 'account-sign-out');
 });
 
-test('account with notifications refused', async ({ user, openPhone, t }) => {
+test('account with notifications refused and while loading', async ({
+  stack,
+  user,
+  openPhone,
+  t,
+}) => {
   const page = await openPhone(user);
   await page.getByRole('tab', { name: t('common.tabs.account') }).click();
   await revokePushPermission(page);
   await page.getByText(t('account.notifications.unavailable')).waitFor();
   await captureScreen(page, 'account-notifications-refused');
+
+  // Clears only `account`: without `sessionId`, the app signs out.
+  await page.addInitScript(() => {
+    const sessionCache = JSON.parse(localStorage.getItem('tepore.session')!);
+    sessionCache.state.account = null;
+    localStorage.setItem('tepore.session', JSON.stringify(sessionCache));
+  });
+  await page.route(`${stack.apiUrl}/**`, () => {});
+  await page.reload();
+  await page.getByRole('heading', { name: t('account.title'), exact: true }).waitFor();
+  await captureScreen(page, 'account-loading');
 });
 
 test('delete account @main', async ({ stack, user, openPhone, t }) => {

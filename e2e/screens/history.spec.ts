@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { clearSnapshotOnLoad } from '../support/clearSnapshotOnLoad';
 import { expect, test } from '../support/fixtures';
 import { seedDemo } from '../support/seedDemo';
 
@@ -40,7 +41,7 @@ test('history of the demo @main', async ({ stack, openPhone, t }) => {
   await captureScreen(page, 'history-activity');
 });
 
-test('history while loading, failing and empty', async ({ stack, user, openPhone, t }) => {
+test('history while loading, failing, empty and expired', async ({ stack, user, openPhone, t }) => {
   const home = await user.createHome({ timeZone: 'America/New_York' });
   const { thermostat, device } = await user.pairThermostat(home);
   const page = await openPhone(user);
@@ -80,6 +81,25 @@ test('history while loading, failing and empty', async ({ stack, user, openPhone
   await page.reload();
   await page.getByText(t('history.emptyTitle')).waitFor();
   await captureScreen(page, 'history-empty-offline');
+
+  await stack.runSql(
+    "UPDATE thermostats SET created_at = now() - interval '13 months' WHERE id = $1",
+    [thermostat.id],
+  );
+  await stack.runSql(
+    `INSERT INTO history_days (thermostat_id, local_date, heating_seconds, idle_seconds,
+       measured_seconds, degree_seconds, min_c, max_c)
+     VALUES ($1, (now() AT TIME ZONE $2) - interval '1 year', 14400, 72000,
+       86400, 86400 * 19.4, 17, 21)`,
+    [thermostat.id, home.timeZone],
+  );
+  await clearSnapshotOnLoad(page);
+  await page.reload();
+  await page.getByRole('radio', { name: t('history.units.year') }).click();
+  await page.getByRole('button', { name: t('history.previous.year') }).click();
+  await page.getByRole('radio', { name: t('history.units.day') }).click();
+  await page.getByText(t('history.detailExpiredTitle')).waitFor();
+  await captureScreen(page, 'history-detail-expired');
 });
 
 test('alert banners @main', async ({ stack, user, openPhone, t }) => {

@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { captureEveryScreen } from '../support/captureEveryScreen';
 import { captureScreen } from '../support/captureScreen';
+import { clearSnapshotOnLoad } from '../support/clearSnapshotOnLoad';
 import { test } from '../support/fixtures';
-
-function clearSnapshotOnLoad(page: Page) {
-  return page.addInitScript(() => localStorage.removeItem('tepore.snapshot'));
-}
 
 test.slow();
 
@@ -43,11 +38,17 @@ test('every screen with no connection and a cache', async ({ stack, user, openPh
 });
 
 test('a removed thermostat and a failing server', async ({ stack, user, openPhone, t }) => {
-  await user.pairThermostat(await user.createHome());
+  const home = await user.createHome();
+  await user.pairThermostat(home);
   const page = await openPhone(user);
   await page.goto(`/thermostats/${crypto.randomUUID()}`);
   await page.getByText(t('thermostat.removedTitle')).waitFor();
   await captureScreen(page, 'detail-removed');
+
+  await page.route(`${stack.apiUrl}/homes/*/invites`, (route) => route.fulfill({ status: 500 }));
+  await page.goto(`/homes/${home.id}/sharing`);
+  await page.getByText(t('sharing.invited.loadFailed')).waitFor();
+  await captureScreen(page, 'sharing-invites-error');
 
   await page.route(`${stack.apiUrl}/homes`, (route) => route.fulfill({ status: 503 }));
   await page.goto('/');

@@ -48,12 +48,18 @@ test('thermostat detail and its sheets @main', async ({ user, openPhone, t }) =>
   await captureScreen(page, 'detail-links');
 });
 
-test('a picker over a sheet', async ({ user, openPhone, t }) => {
-  await user.pairThermostat(await user.createHome());
+test('a picker over a sheet, and the extension limit', async ({ user, openPhone, t }) => {
+  const { thermostat } = await user.pairThermostat(await user.createHome());
   const page = await openDetail(await openPhone(user));
   await page.getByRole('radio', { name: t('thermostat.modes.tempManual') }).click();
   await page.getByRole('button', { name: /^Until/ }).click();
   await captureScreen(page, 'detail-temporary-picker');
+
+  await user.runCommand(thermostat, 'extend', { minutes: 180 });
+  await page.reload();
+  await page.getByRole('button', { name: t('detail.extend.title'), exact: true }).click();
+  await page.getByRole('button', { name: t('common.done') }).waitFor();
+  await captureScreen(page, 'detail-extend-exhausted');
 });
 
 test('cancelling a holiday that two rooms share', async ({ user, openPhone, t }) => {
