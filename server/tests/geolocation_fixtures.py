@@ -36,7 +36,7 @@ class GeolocatedHome:
     def start_geo_away(self):
         """The owner leaves now, and geo-away starts 10 minutes later."""
         self.report_presence(self._owner, "away")
-        self._clock.advance(minutes=10)
+        self._clock.advance_time(minutes=10)
         run_service(evaluate_geo_away)
         assert self.is_geo_away()
 

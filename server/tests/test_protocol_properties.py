@@ -56,7 +56,7 @@ class ProtocolSimulation:
         step_count = self.random.randint(2, MAX_STEPS_PER_EPISODE)
         steps, weights = zip(*weights_by_step.items(), strict=True)
         for run_step in self.random.choices(steps, weights, k=step_count):
-            self.clock.advance(milliseconds=100)
+            self.clock.advance_time(milliseconds=100)
             run_step()
             self.check_outcomes()
 
@@ -100,7 +100,7 @@ class ProtocolSimulation:
                 self.deliver_message(message)
 
     def advance_time(self):
-        self.clock.advance(seconds=self.random.choice([1, 7, 14.5, 15, 60]))
+        self.clock.advance_time(seconds=self.random.choice([1, 7, 14.5, 15, 60]))
         self.replies += self.device.runtime.run_cycle(self.clock.now)
         is_beat_running = self.random.random() < 0.5
         if is_beat_running:
@@ -127,11 +127,11 @@ class ProtocolSimulation:
         for table, rows in self.backup_rows.items():
             if rows:
                 db.session.execute(table.insert(), rows)
-        self.clock.advance(seconds=20)
+        self.clock.advance_time(seconds=20)
 
     def recover_with_one_report(self):
         """Lose the configs in flight, then let a minute pass. Late replies stay in flight."""
-        self.clock.advance(seconds=60)
+        self.clock.advance_time(seconds=60)
         run_service(expire_pending_commands)
         self.device.inbox.clear()
         self.device.send_messages(self.device.runtime.run_cycle(self.clock.now))

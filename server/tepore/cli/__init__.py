@@ -6,5 +6,5 @@ from tepore.cli import consume, devices
 
 
 def register_commands(app: Flask) -> None:
-    app.cli.add_command(consume.command)
-    app.cli.add_command(devices.command)
+    app.cli.add_command(consume.run_consumer)
+    app.cli.add_command(devices.command_group)

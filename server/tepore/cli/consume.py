@@ -23,7 +23,7 @@ CONSUMER_CLASSES: dict[str, type[AckConsumer | TelemetryConsumer]] = {
     help="File to create once the consumer is connected to the broker.",
 )
 @pass_script_info
-def command(script_info: ScriptInfo, topic_kind: str, ready_file: Path | None) -> None:
+def run_consumer(script_info: ScriptInfo, topic_kind: str, ready_file: Path | None) -> None:
     """Process the acks or the telemetry that devices publish, until SIGTERM or SIGINT."""
     consumer = CONSUMER_CLASSES[topic_kind](script_info.load_app())
     tune_garbage_collector()

@@ -14,7 +14,7 @@ from tepore.models import Home, Invite, SignInCode, User, UserSession
 from tepore.schemas.live_events import EventName
 from tepore.services.home_state import list_home_ids
 from tepore.services.homes import delete_home_rows
-from tepore.services.invites import announce_invites_change
+from tepore.services.invites import queue_invites_changed_event
 from tepore.services.live_events import LiveEvent, emit_homes_changed, emit_to_sessions
 from tepore.services.locks import lock_homes, lock_user
 from tepore.services.members import delete_membership, set_owner
@@ -71,6 +71,6 @@ def _transfer_or_delete_home(home: Home, new_owner_ids: Mapping[UUID, UUID | Non
 
 def _delete_rows_keyed_by_email(email: str) -> None:
     inviter_ids = db.session.scalars(select(Home.owner_id).join(Invite).filter_by(email=email))
-    announce_invites_change(inviter_ids.all())
+    queue_invites_changed_event(inviter_ids.all())
     db.session.execute(delete(Invite).filter_by(email=email))
     db.session.execute(delete(SignInCode).filter_by(email=email))

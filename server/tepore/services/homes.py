@@ -11,7 +11,7 @@ from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.models import Home
 from tepore.services.config_sync import change_home_configs
-from tepore.services.invites import announce_invites_change, list_invitee_ids
+from tepore.services.invites import list_invitee_ids, queue_invites_changed_event
 from tepore.services.live_events import emit_home_changed
 from tepore.services.locks import lock_user
 from tepore.services.members import add_membership, emit_home_removed
@@ -64,6 +64,6 @@ def delete_home(home: Home) -> None:
 def delete_home_rows(home: Home) -> None:
     member_ids = [membership.user_id for membership in home.memberships]
     run_after_commit(partial(emit_home_removed, home.id, member_ids))
-    announce_invites_change(list_invitee_ids(home.id))
+    queue_invites_changed_event(list_invitee_ids(home.id))
     unpair_home_thermostats(home)
     db.session.delete(home)

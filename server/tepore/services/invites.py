@@ -79,9 +79,9 @@ def create_invite(home: Home, email: str) -> InviteState:
     _check_invite_limit(home.id, email)
 
     invite = _store_pending_invite(home.id, email, get_current_time())
-    announce_invites_change([home.owner_id])
+    queue_invites_changed_event([home.owner_id])
     if invitee_id:
-        announce_invites_change([invitee_id])
+        queue_invites_changed_event([invitee_id])
         notify_user(invitee_id, NotificationEvent.INVITE, home.id)
     commit()
     return InviteState(invite, InviteStatus.PENDING)
@@ -108,7 +108,7 @@ def decline_invite(invite: Invite) -> None:
     commit()
 
 
-def announce_invites_change(user_ids: Collection[UUID]) -> None:
+def queue_invites_changed_event(user_ids: Collection[UUID]) -> None:
     run_after_commit(partial(emit_to_users, user_ids, LiveEvent(EventName.INVITES_CHANGED)))
 
 
@@ -141,4 +141,4 @@ def _close_invite(invite: Invite, status: InviteStatus) -> None:
     invite.stored_status = status
     invite.mail_due_at = None
     invitee_ids = db.session.scalars(select(User.id).filter_by(email=invite.email)).all()
-    announce_invites_change([invite.home.owner_id, *invitee_ids])
+    queue_invites_changed_event([invite.home.owner_id, *invitee_ids])

@@ -43,7 +43,7 @@ def test_command_is_listed_with_its_author_and_values(thermostat, owner):
 def test_unacknowledged_command_fails_at_its_deadline(thermostat, clock, seconds, expected):
     thermostat.send_command("setpoint", setpointC=22)
 
-    clock.advance(seconds=seconds)
+    clock.advance_time(seconds=seconds)
 
     assert list_outcomes(thermostat) == [("setpoint", expected)]
 
@@ -59,7 +59,7 @@ def test_entry_of_a_deleted_account_has_no_author(thermostat, owner, member):
 
 
 def test_dial_turn_is_listed_once(thermostat, clock):
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
     thermostat.device.turn_dial(23)
     thermostat.device.send_report()
@@ -70,7 +70,7 @@ def test_dial_turn_is_listed_once(thermostat, clock):
 
 def test_holiday_start_and_end_keep_their_times_after_a_server_outage(thermostat, clock):
     save_holiday(thermostat, clock.now, start_hours=1, end_hours=2)
-    clock.advance(hours=3)
+    clock.advance_time(hours=3)
 
     run_service(emit_timed_changes)
 
@@ -83,7 +83,7 @@ def test_holiday_start_and_end_keep_their_times_after_a_server_outage(thermostat
 
 def test_holiday_saved_with_a_past_start_adds_no_entry_to_the_past(thermostat, clock):
     save_holiday(thermostat, clock.now, start_hours=-2, end_hours=1)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
 
     run_service(emit_timed_changes)
 
@@ -93,7 +93,7 @@ def test_holiday_saved_with_a_past_start_adds_no_entry_to_the_past(thermostat, c
 def test_cancelled_holiday_neither_starts_nor_ends(thermostat, clock):
     save_holiday(thermostat, clock.now, start_hours=1, end_hours=2)
     thermostat.apply_command("cancelHoliday")
-    clock.advance(hours=6)
+    clock.advance_time(hours=6)
 
     run_service(emit_timed_changes)
 
@@ -102,7 +102,7 @@ def test_cancelled_holiday_neither_starts_nor_ends(thermostat, clock):
 
 def test_geo_away_start_and_end_are_listed(geo_home, thermostat, owner, clock):
     geo_home.start_geo_away()
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
     geo_home.report_presence(owner, "home")
 
@@ -111,7 +111,7 @@ def test_geo_away_start_and_end_are_listed(geo_home, thermostat, owner, clock):
 
 def test_resuming_the_program_names_the_member(geo_home, thermostat, member, clock):
     geo_home.start_geo_away()
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
     member.post(f"{geo_home.url}/resume-program")
 
@@ -133,7 +133,7 @@ def test_geo_away_is_overridden_outside_auto(geo_home, thermostat, kind, payload
 def test_arrival_that_ends_a_setback_is_listed(geo_home, thermostat, owner, clock):
     thermostat.apply_command("mode", mode="tempManual", setpointC=16, manualReason="leavingEarly")
     geo_home.report_presence(owner, "away")
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
     geo_home.report_presence(owner, "home")
 
@@ -141,7 +141,7 @@ def test_arrival_that_ends_a_setback_is_listed(geo_home, thermostat, owner, cloc
 
 
 def test_range_follows_the_home_time_zone(thermostat, clock):
-    clock.advance(hours=12)
+    clock.advance_time(hours=12)
     thermostat.apply_command("setpoint", setpointC=22)
 
     assert list_entries(thermostat) == []
@@ -149,13 +149,13 @@ def test_range_follows_the_home_time_zone(thermostat, clock):
 
 
 def test_pages_hold_every_entry_once_despite_equal_times_and_new_entries(thermostat, clock):
-    clock.advance(microseconds=123)
+    clock.advance_time(microseconds=123)
     thermostat.device.turn_dial(19)
     for setpoint_c in (20, 21, 22):
         thermostat.apply_command("setpoint", setpointC=setpoint_c)
     expected = list_entries(thermostat)
     first_page = request_activity(thermostat, limit=2).json
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     thermostat.apply_command("setpoint", setpointC=23)
 
     last_page = request_activity(thermostat, limit=2, cursor=first_page["nextCursor"]).json

@@ -86,7 +86,7 @@ def test_code_expires_after_ten_minutes(
     request_code, verify_code, clock, age_seconds, expected_status
 ):
     code = request_code()
-    clock.advance(seconds=age_seconds)
+    clock.advance_time(seconds=age_seconds)
 
     assert verify_code(code).status_code == expected_status
 

@@ -100,7 +100,7 @@ def test_holiday_below_the_device_range_is_fitted_to_it(thermostat):
 
 
 def test_command_to_an_offline_thermostat_is_refused(thermostat, clock):
-    clock.advance(minutes=5, seconds=1)
+    clock.advance_time(minutes=5, seconds=1)
 
     assert get_error(thermostat.send_command("power", powered=False)) == (409, "thermostat_offline")
 
@@ -212,7 +212,7 @@ def test_id_reused_for_another_payload_is_refused(send_extension_with_fixed_id):
 def test_publication_carries_the_earliest_pending_deadline(thermostat, clock):
     first_deadline = clock.now + timedelta(seconds=15)
     thermostat.send_command("setpoint", setpointC=21)
-    clock.advance(seconds=5)
+    clock.advance_time(seconds=5)
 
     thermostat.send_command("setpoint", setpointC=22)
 

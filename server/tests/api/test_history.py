@@ -69,7 +69,7 @@ def test_totals_of_a_dst_day(
 
 def test_history_is_current_to_the_last_report(thermostat, clock):
     thermostat.device.send_report(heating_active=True)
-    clock.advance(seconds=42)
+    clock.advance_time(seconds=42)
 
     thermostat.device.send_report()
 
@@ -77,7 +77,7 @@ def test_history_is_current_to_the_last_report(thermostat, clock):
 
 
 def test_setpoint_follows_a_command(thermostat, clock):
-    clock.advance(minutes=5)
+    clock.advance_time(minutes=5)
 
     thermostat.apply_command("setpoint", setpointC=22)
 
@@ -85,7 +85,7 @@ def test_setpoint_follows_a_command(thermostat, clock):
 
 
 def test_offline_period_separates_two_segments(thermostat, clock):
-    clock.advance(minutes=6)
+    clock.advance_time(minutes=6)
 
     thermostat.device.send_report()
 
@@ -94,9 +94,9 @@ def test_offline_period_separates_two_segments(thermostat, clock):
 
 
 def test_changing_the_offset_does_not_rewrite_the_past(thermostat, clock):
-    clock.advance(minutes=5)
+    clock.advance_time(minutes=5)
     thermostat.apply_command("offset", offsetC=-1.5)
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
     thermostat.device.send_report()
 
@@ -105,7 +105,7 @@ def test_changing_the_offset_does_not_rewrite_the_past(thermostat, clock):
 
 def test_heating_time_is_null_for_a_device_without_a_heating_state(thermostat, clock):
     thermostat.device.send_report(heating_active=None)
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
 
     thermostat.device.send_report()
 

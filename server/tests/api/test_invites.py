@@ -74,22 +74,22 @@ def test_removed_member_cannot_reuse_the_invite(home, owner, guest, invite_id):
 
 @pytest.mark.parametrize(("offset_seconds", "expected_code"), [(-1, None), (0, "invite_expired")])
 def test_invite_lasts_seven_days(guest, invite_id, clock, offset_seconds, expected_code):
-    clock.advance(days=7, seconds=offset_seconds)
+    clock.advance_time(days=7, seconds=offset_seconds)
 
     assert guest.post(f"/invites/{invite_id}/accept").json.get("code") == expected_code
 
 
 def test_expired_invite_is_listed_only_for_the_owner(owner, guest, invite_id, invites_path, clock):
-    clock.advance(days=7)
+    clock.advance_time(days=7)
 
     assert guest.get("/invites").json == []
     assert [invite["status"] for invite in owner.get(invites_path).json] == ["expired"]
 
 
 def test_inviting_again_renews_the_invite(guest, invite_id, send_invite, clock):
-    clock.advance(days=6)
+    clock.advance_time(days=6)
     send_invite(guest.email)
-    clock.advance(days=6)
+    clock.advance_time(days=6)
 
     assert [invite["id"] for invite in guest.get("/invites").json] == [invite_id]
 

@@ -19,7 +19,7 @@ def test_connection_without_a_valid_token_is_refused(app, auth):
 
 
 def test_connection_with_an_expired_session_is_refused(owner, clock):
-    clock.advance(days=90)
+    clock.advance_time(days=90)
 
     assert not owner.connect_live().socket.is_connected()
 
@@ -41,7 +41,7 @@ def test_home_event_does_not_reach_a_stranger(home, stranger):
 
 
 def test_event_of_a_home_with_no_session_is_not_broadcast(home, sign_in, clock):
-    clock.advance(days=90)
+    clock.advance_time(days=90)
     live = sign_in("stranger@example.com").connect_live()
 
     emit_home_changed(home.id)

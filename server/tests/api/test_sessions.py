@@ -32,15 +32,15 @@ def test_token_with_the_signature_of_another_is_unauthorized(anonymous, owner, s
 
 @pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 200), (0, 401)])
 def test_session_expires_after_90_days_without_use(owner, clock, offset_seconds, expected_status):
-    clock.advance(days=90, seconds=offset_seconds)
+    clock.advance_time(days=90, seconds=offset_seconds)
 
     assert owner.get("/account").status_code == expected_status
 
 
 def test_use_renews_the_session(owner, clock):
-    clock.advance(days=89)
+    clock.advance_time(days=89)
     owner.get("/account")
-    clock.advance(days=89)
+    clock.advance_time(days=89)
 
     assert owner.get("/account").status_code == 200
 

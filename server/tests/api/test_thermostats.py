@@ -137,7 +137,7 @@ def test_device_that_never_reported_is_refused(claim_code, create_device):
 
 
 def test_device_silent_for_over_five_minutes_is_refused(claim_code, device, clock):
-    clock.advance(minutes=5, seconds=1)
+    clock.advance_time(minutes=5, seconds=1)
 
     assert get_error(claim_code()) == (409, "device_offline")
 
@@ -171,7 +171,7 @@ def test_concurrent_claims_of_one_code_have_one_winner(claim_code, device, stran
 
 def test_rename_works_while_off_and_offline(thermostat, member, clock):
     thermostat.apply_command("power", powered=False)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
 
     member.patch(thermostat.url, json={"name": "Study"})
 
@@ -180,7 +180,7 @@ def test_rename_works_while_off_and_offline(thermostat, member, clock):
 
 def test_unpair_works_while_off_and_offline(thermostat, owner, clock):
     thermostat.apply_command("power", powered=False)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
 
     owner.delete(thermostat.url)
 

@@ -12,7 +12,7 @@ from benchmarks.harness.phone import Phone
 from dev.bridge_process import run_bridge
 from dev.stack.polling import wait_until
 from dev.zigbee_simulator import SETPOINT_PROPERTY, create_valves
-from tepore.device.zigbee.cli import command_line
+from tepore.device.zigbee.cli import run_cli
 from tepore.schemas.program import ProgramSchema
 from tests.support.configs import build_program
 
@@ -108,7 +108,7 @@ class TestBridge:
         return thermostat
 
     def test_list_prints_a_config_entry_for_each_valve(self, bridge, valve):
-        result = CliRunner().invoke(command_line, ["list", bridge.zigbee.mqtt_url])
+        result = CliRunner().invoke(run_cli, ["list", bridge.zigbee.mqtt_url])
 
         assert result.stdout.splitlines()[:3] == [
             "# valves/0: Simulated TRV, 7 to 30 °C in steps of 1",

@@ -22,7 +22,7 @@ def test_row_is_pruned_at_the_end_of_its_retention(
 ):
     owner.post("/auth/request-code", json={"email": "guest@example.com"})
     owner.post(f"/homes/{home.id}/invites", json={"email": "guest@example.com"})
-    clock.advance(seconds=retention.total_seconds() + offset_seconds)
+    clock.advance_time(seconds=retention.total_seconds() + offset_seconds)
 
     prune_expired_account_rows()
 
@@ -31,7 +31,7 @@ def test_row_is_pruned_at_the_end_of_its_retention(
 
 def test_participation_ends_with_its_expired_session(home, owner, clock):
     home.find_membership(owner.user_id).geo_session_id = owner.session_id
-    clock.advance(days=90)
+    clock.advance_time(days=90)
 
     prune_expired_account_rows()
 

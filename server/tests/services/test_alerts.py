@@ -25,7 +25,7 @@ def send_reports(thermostat, temperatures, **driver_values):
     """Report every 5 minutes, and return the push events that the reports caused."""
     events = []
     for measured_raw_c in temperatures:
-        thermostat.device.clock.advance(minutes=5)
+        thermostat.device.clock.advance_time(minutes=5)
         thermostat.device.send_report(measured_raw_c=measured_raw_c, **driver_values)
         # Drained each time, because the outbox would merge a repeated event into an unsent one.
         events += drain_outbox()
@@ -37,7 +37,7 @@ def list_alert_kinds(thermostat):
 
 
 def announce_outage(clock):
-    clock.advance(minutes=6)
+    clock.advance_time(minutes=6)
     run_service(emit_offline_thermostats)
     run_service(notify_offline_thermostats)
     assert drain_outbox() == ["offline"]

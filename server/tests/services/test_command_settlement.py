@@ -24,7 +24,7 @@ def command(thermostat):
 @pytest.fixture
 def pass_deadline(clock):
     def advance_and_expire(seconds=15):
-        clock.advance(seconds=seconds)
+        clock.advance_time(seconds=seconds)
         run_service(expire_pending_commands)
 
     return advance_and_expire
@@ -59,7 +59,7 @@ def test_setpoints_acknowledged_late_never_lower_the_emitted_value(thermostat, m
     live = member.connect_live()
     for setpoint_c in (20.5, 21, 21.5, 22):
         thermostat.send_command("setpoint", setpointC=setpoint_c)
-        clock.advance(seconds=1)
+        clock.advance_time(seconds=1)
 
     thermostat.device.exchange_messages()
 
@@ -84,7 +84,7 @@ def test_ack_of_a_version_that_was_never_issued_is_ignored(thermostat, command):
 @pytest.mark.parametrize(("delay_seconds", "expected"), [(14.999, "acked"), (15, "failed")])
 def test_ack_counts_only_before_the_deadline(thermostat, command, clock, delay_seconds, expected):
     replies = thermostat.device.receive_configs()
-    clock.advance(seconds=delay_seconds)
+    clock.advance_time(seconds=delay_seconds)
 
     thermostat.device.send_messages(replies)
 
@@ -124,14 +124,14 @@ def test_config_is_unconfirmed_until_the_rollback_is_reported(thermostat, comman
 def test_overdue_command_reads_as_unconfirmed_without_the_worker(
     thermostat, command, clock, delay_seconds, expected
 ):
-    clock.advance(seconds=delay_seconds)
+    clock.advance_time(seconds=delay_seconds)
 
     assert thermostat.get_state()["configConfirmed"] is expected
 
 
 def test_next_report_rolls_back_a_lost_ack_without_the_worker(thermostat, command, clock):
     thermostat.device.receive_configs()
-    clock.advance(seconds=15)
+    clock.advance_time(seconds=15)
 
     thermostat.device.send_report()
     thermostat.device.exchange_messages()
@@ -144,7 +144,7 @@ def test_next_report_rolls_back_a_lost_ack_without_the_worker(thermostat, comman
 
 def test_report_publishes_one_rollback_while_redis_is_down(thermostat, command, clock, monkeypatch):
     thermostat.device.receive_configs()
-    clock.advance(seconds=15)
+    clock.advance_time(seconds=15)
     monkeypatch.setattr(socketio, "emit", raise_connection_error)
 
     thermostat.device.send_report()
@@ -153,7 +153,7 @@ def test_report_publishes_one_rollback_while_redis_is_down(thermostat, command, 
 
 
 def test_later_commands_fail_with_an_overdue_one(thermostat, command, clock, pass_deadline):
-    clock.advance(seconds=14)
+    clock.advance_time(seconds=14)
     later_command = thermostat.send_command("offset", offsetC=1)
 
     pass_deadline(seconds=1)
@@ -162,7 +162,7 @@ def test_later_commands_fail_with_an_overdue_one(thermostat, command, clock, pas
 
 
 def test_next_command_first_fails_an_overdue_one(thermostat, command, clock):
-    clock.advance(seconds=15)
+    clock.advance_time(seconds=15)
 
     thermostat.apply_command("offset", offsetC=1)
 
@@ -171,7 +171,7 @@ def test_next_command_first_fails_an_overdue_one(thermostat, command, clock):
 
 
 def test_read_reports_an_overdue_command_as_failed_without_writing(thermostat, command, clock):
-    clock.advance(seconds=15)
+    clock.advance_time(seconds=15)
 
     assert thermostat.get_command_status(command) == "failed"
     assert db.session.scalar(select(CommandLog.status)) == "pending"
@@ -189,7 +189,7 @@ def test_read_at_the_deadline_waits_for_an_ack_in_progress(thermostat, command, 
     deadline_passed = Event()
 
     def commit_once_the_read_waits():
-        clock.advance(seconds=15)
+        clock.advance_time(seconds=15)
         deadline_passed.set()
         wait_until(count_lock_waits, "the read waits for the lock")
         db.session.commit()
@@ -227,7 +227,7 @@ def test_expiry_continues_past_one_batch(pair_thermostat, pass_deadline, monkeyp
 
 def test_late_ack_racing_two_expiry_runs_rolls_back_once(thermostat, command, clock):
     ack, _report = thermostat.device.receive_configs()
-    clock.advance(seconds=15)
+    clock.advance_time(seconds=15)
 
     send_ack = partial(thermostat.device.send_messages, [ack])
     run_concurrently(send_ack, expire_pending_commands, expire_pending_commands)

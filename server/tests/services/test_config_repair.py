@@ -30,7 +30,7 @@ def test_report_of_a_lower_version_publishes_the_current_one_again(thermostat):
 
 def test_device_that_lost_its_storage_gets_its_config_with_no_deadline(thermostat, clock):
     thermostat.apply_command("mode", mode="permManual", setpointC=21)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     thermostat.device.store.state = None
     thermostat.device.restart_runtime()
 
@@ -53,7 +53,7 @@ def test_device_with_a_higher_version_returns_to_the_stored_config(thermostat, i
 
 
 def test_version_is_the_time_in_milliseconds_or_else_the_last_plus_one(thermostat, clock):
-    clock.advance(seconds=1)
+    clock.advance_time(seconds=1)
     milliseconds = int(clock.now.timestamp()) * 1000
 
     thermostat.send_command("setpoint", setpointC=21)

@@ -296,7 +296,7 @@ def test_offline_room_that_missed_the_start_is_unconfirmed(geo_home, room):
 def test_offline_room_that_missed_the_end_is_unconfirmed(geo_home, room, owner, clock):
     geo_home.start_geo_away()
     room.device.exchange_messages()
-    clock.advance(minutes=6)
+    clock.advance_time(minutes=6)
     assert room.get_state()["configConfirmed"]
 
     geo_home.report_presence(owner, "home")

@@ -24,9 +24,9 @@ def list_models_with_rows():
 )
 def test_rows_are_kept_for_their_retention(thermostat, clock, age_days, expected):
     thermostat.apply_command("setpoint", setpointC=21)
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     thermostat.device.turn_dial(22)
-    clock.advance(days=age_days)
+    clock.advance_time(days=age_days)
 
     prune_history()
 
@@ -37,7 +37,7 @@ def test_pruning_covers_more_thermostats_than_one_transaction(pair_thermostat, c
     monkeypatch.setattr(history_pruning, "THERMOSTATS_PER_TRANSACTION", 2)
     for _ in range(3):
         pair_thermostat()
-    clock.advance(days=92)
+    clock.advance_time(days=92)
 
     prune_history()
 

@@ -77,7 +77,7 @@ def test_reading_of_an_unpaired_thermostat_does_not_disturb_its_batch(thermostat
 
 @pytest.mark.parametrize("model", [HistoryBucket, HistoryDay, RecorderState, ActivityEvent])
 def test_unpairing_deletes_the_history(thermostat, owner, model):
-    thermostat.device.clock.advance(minutes=1)
+    thermostat.device.clock.advance_time(minutes=1)
     thermostat.device.turn_dial(21)
     count_query = select(func.count()).select_from(model)
     assert db.session.scalar(count_query) == 1

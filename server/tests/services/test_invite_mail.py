@@ -20,7 +20,7 @@ def fail_delivery(error_type):
 
 def test_invite_is_mailed_once(sent_mail, clock):
     send_due_invite_mail()
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
     send_due_invite_mail()
 
     assert [message.recipients for message in sent_mail] == [[GUEST_EMAIL]]
@@ -66,7 +66,7 @@ def test_failed_delivery_is_retried_after_five_minutes(
     sent_mail, clock, delay_seconds, expected_count
 ):
     fail_delivery(MailDeliveryError)
-    clock.advance(seconds=delay_seconds)
+    clock.advance_time(seconds=delay_seconds)
 
     send_due_invite_mail()
 
@@ -75,7 +75,7 @@ def test_failed_delivery_is_retried_after_five_minutes(
 
 def test_refused_address_is_not_retried(sent_mail, clock):
     fail_delivery(RecipientRefusedError)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
 
     send_due_invite_mail()
 

@@ -28,11 +28,11 @@ def test_dial_turn_reaches_members_as_temporary_manual(thermostat, member):
 
 
 def test_dial_turn_reported_late_ends_two_hours_after_the_turn(thermostat, clock):
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     thermostat.device.runtime.turn_dial(21, clock.now)
     expected_end = clock.now + timedelta(hours=2)
 
-    clock.advance(minutes=30)
+    clock.advance_time(minutes=30)
     thermostat.device.send_report()
 
     assert thermostat.get_state()["manualUntil"] == expected_end.isoformat()
@@ -43,10 +43,10 @@ def test_dial_turned_offline_during_geo_away_survives_reconnecting(thermostat, h
     change_home_configs(home.id, lambda _config: ConfigChanges(geo_away_since=clock.now))
     commit()
     assert get_agreed_setpoint(thermostat) == 16
-    clock.advance(minutes=20)
+    clock.advance_time(minutes=20)
     thermostat.device.runtime.turn_dial(21, clock.now)
 
-    clock.advance(minutes=20)
+    clock.advance_time(minutes=20)
     thermostat.device.send_report()
 
     assert get_agreed_setpoint(thermostat) == 21
@@ -78,7 +78,7 @@ def test_dial_turn_stamped_in_the_future_ends_two_hours_after_its_report(
     device = thermostat.device
     device.send_messages(device.runtime.turn_dial(21, device_time))
 
-    clock.advance(hours=2)
+    clock.advance_time(hours=2)
 
     assert get_agreed_setpoint(thermostat) == 18
 
@@ -87,11 +87,11 @@ def test_dial_turn_lasts_two_hours_after_the_device_clock_is_corrected(thermosta
     device = thermostat.device
     device.send_messages(device.runtime.turn_dial(21, clock.now + timedelta(days=30)))
     device.exchange_messages()
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     device.turn_dial(23)
     assert get_agreed_setpoint(thermostat) == 23
 
-    clock.advance(hours=2)
+    clock.advance_time(hours=2)
 
     assert get_agreed_setpoint(thermostat) == 18
 
@@ -109,12 +109,12 @@ def test_dial_turn_is_stored_once_the_pending_command_is_acknowledged(thermostat
 
 def test_dial_turn_counts_again_when_the_command_that_superseded_it_fails(thermostat, clock):
     thermostat.device.runtime.turn_dial(21, clock.now)
-    clock.advance(seconds=1)
+    clock.advance_time(seconds=1)
     thermostat.send_command("setpoint", setpointC=25)
     _lost_ack, report = thermostat.device.receive_configs()
     thermostat.device.send_messages([report])
 
-    clock.advance(seconds=15)
+    clock.advance_time(seconds=15)
     run_service(expire_pending_commands)
 
     assert get_agreed_setpoint(thermostat) == 21

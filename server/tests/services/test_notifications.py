@@ -170,7 +170,7 @@ def test_transient_failure_is_retried_with_a_doubling_delay(home, apns, clock):
     request_counts = []
     for _ in range(5):
         request_counts.append(len(send_and_list_titles(apns)))
-        clock.advance(minutes=1)
+        clock.advance_time(minutes=1)
 
     assert request_counts == [1, 2, 2, 3, 3]
 
@@ -182,7 +182,7 @@ def test_retry_waits_as_long_as_the_platform_asks(home, owner, fcm, clock):
 
     request_counts = []
     for elapsed_seconds in [0, 299, 1]:
-        clock.advance(seconds=elapsed_seconds)
+        clock.advance_time(seconds=elapsed_seconds)
         run_service(send_notifications)
         request_counts.append(len(fcm.requests))
 
@@ -195,7 +195,7 @@ def test_message_is_dropped_after_the_last_attempt(home, apns, clock):
 
     for _ in range(MAX_ATTEMPT_COUNT):
         run_service(send_notifications)
-        clock.advance(hours=2)
+        clock.advance_time(hours=2)
 
     assert (len(apns.requests), count_unsent_notifications()) == (MAX_ATTEMPT_COUNT, 0)
 

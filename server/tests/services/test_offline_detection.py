@@ -10,7 +10,7 @@ from tests.support.devices import run_service
 @pytest.fixture
 def list_online_values_emitted_after(member, clock):
     def run_scan(seconds):
-        clock.advance(seconds=seconds)
+        clock.advance_time(seconds=seconds)
         live = member.connect_live()
         run_service(emit_offline_thermostats)
         return [event["thermostat"]["online"] for event in live.list_events("thermostatChanged")]
@@ -42,6 +42,6 @@ def test_outage_is_notified_once(thermostat, owner, create_device, clock):
     owner.put("/account/push-token", json={"token": "ab" * 32, "platform": "ios"})
     unpaired_device = create_device()
     unpaired_device.send_report()
-    clock.advance(minutes=6)
+    clock.advance_time(minutes=6)
 
     assert [take_notified_events(), take_notified_events()] == [["offline"], []]

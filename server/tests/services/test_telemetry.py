@@ -33,11 +33,11 @@ def test_report_without_readings_clears_them(thermostat):
 def test_report_sent_last_wins_in_any_order_of_arrival(thermostat, clock, batches):
     reports = []
     for measured_raw_c in (21.0, 22.0):
-        clock.advance(milliseconds=1)
+        clock.advance_time(milliseconds=1)
         reports.append(thermostat.device.build_report(measured_raw_c=measured_raw_c))
 
     for batch in batches:
-        clock.advance(seconds=1)
+        clock.advance_time(seconds=1)
         received_reports = [replace(reports[index], received_at=clock.now) for index in batch]
         run_service(record_telemetry, received_reports)
 
@@ -45,7 +45,7 @@ def test_report_sent_last_wins_in_any_order_of_arrival(thermostat, clock, batche
 
 
 def test_reports_still_count_after_the_device_clock_is_stepped_back(thermostat, clock):
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     message = thermostat.device.build_report(measured_raw_c=22.0).message
 
     thermostat.device.send_messages([replace(message, sent_at=clock.now - timedelta(days=1))])
@@ -58,7 +58,7 @@ def test_reports_still_count_after_the_device_clock_is_stepped_back(thermostat, 
     [(-301, "wrongClock"), (-300, None), (14, None), (15, "wrongClock")],
 )
 def test_device_clock_skew_is_a_fault(thermostat, clock, skew_seconds, expected_fault):
-    clock.advance(minutes=1)
+    clock.advance_time(minutes=1)
     sent_at = clock.now + timedelta(seconds=skew_seconds)
     message = replace(thermostat.device.build_report().message, sent_at=sent_at)
 

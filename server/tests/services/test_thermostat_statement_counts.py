@@ -30,7 +30,7 @@ def prepare_acks(thermostats, clock):
 
 def prepare_expiry(thermostats, clock):
     prepare_acks(thermostats, clock)
-    clock.advance(seconds=15)
+    clock.advance_time(seconds=15)
     return expire_pending_commands
 
 
@@ -45,12 +45,12 @@ def prepare_dial_turns(thermostats, clock):
 
 
 def prepare_band_start(thermostats, clock):
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     return emit_timed_changes
 
 
 def prepare_outage(thermostats, clock):
-    clock.advance(minutes=6)
+    clock.advance_time(minutes=6)
     return emit_offline_thermostats
 
 

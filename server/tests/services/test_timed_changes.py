@@ -46,7 +46,7 @@ def test_overlapping_scans_emit_each_thermostat_once(pair_thermostat, member, cl
     monkeypatch.setattr(timed_changes, "TIMED_CHANGE_BATCH_SIZE", 2)
     thermostat_ids = [str(pair_thermostat().id) for _ in range(5)]
     live = member.connect_live()
-    clock.advance(hours=5)
+    clock.advance_time(hours=5)
 
     run_concurrently(emit_timed_changes, emit_timed_changes)
 
@@ -58,7 +58,7 @@ def test_homes_with_no_connected_phone_take_one_batch_a_scan(pair_thermostat, cl
     monkeypatch.setattr(timed_changes, "TIMED_CHANGE_BATCH_SIZE", 2)
     for _ in range(3):
         pair_thermostat()
-    clock.advance(hours=5)
+    clock.advance_time(hours=5)
 
     run_service(emit_timed_changes)
 

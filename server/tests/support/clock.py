@@ -37,5 +37,5 @@ class FrozenClock:
             statement = text("UPDATE frozen_clock_data.state SET instant = :instant")
             connection.execute(statement, {"instant": instant})
 
-    def advance(self, **duration):
+    def advance_time(self, **duration):
         self.move_to(self.now + timedelta(**duration))

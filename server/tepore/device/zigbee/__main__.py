@@ -1,3 +1,3 @@
-from tepore.device.zigbee.cli import command_line
+from tepore.device.zigbee.cli import run_cli
 
-command_line()
+run_cli()

@@ -25,11 +25,11 @@ from tepore.device.zigbee.device_list import (
 
 
 @click.group()
-def command_line() -> None:
+def run_cli() -> None:
     """Make the thermostats and valves of Zigbee2MQTT into Tepore thermostats."""
 
 
-@command_line.command("list")
+@run_cli.command("list")
 @click.argument("url", envvar="ZIGBEE2MQTT_URL")
 @click.option("--base-topic", default=DEFAULT_BASE_TOPIC, show_default=True)
 @click.option("--ca-file", help="A private certificate authority, for an mqtts:// URL.")
@@ -53,7 +53,7 @@ def list_devices(url: str, base_topic: str, ca_file: str | None) -> None:
     click.echo("\n\n".join(map(_format_device, devices)))
 
 
-@command_line.command("run")
+@run_cli.command("run")
 @click.argument("config_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 def run_bridge(config_file: Path) -> None:
     """Run the bridge until it is stopped."""

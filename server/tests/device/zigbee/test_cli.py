@@ -1,7 +1,7 @@
 import pytest
 from click.testing import CliRunner
 
-from tepore.device.zigbee.cli import command_line
+from tepore.device.zigbee.cli import run_cli
 
 
 @pytest.mark.parametrize(
@@ -12,6 +12,6 @@ from tepore.device.zigbee.cli import command_line
     ],
 )
 def test_list_names_the_wrong_argument(arguments, expected_error):
-    result = CliRunner().invoke(command_line, ["list", *arguments])
+    result = CliRunner().invoke(run_cli, ["list", *arguments])
 
     assert expected_error in result.stderr
