@@ -21,7 +21,8 @@ test('history of the demo @main', async ({ stack, openPhone, t }) => {
   await page.getByRole('button', { name: /Living/ }).click();
   await page.getByRole('button', { name: t('detail.links.history') }).click();
   const dayChart = page.getByRole('slider', { name: t('history.chart.dayLabel') });
-  await dayChart.waitFor();
+  // Just after midnight, today has no chart until the thermostat's next report.
+  await dayChart.waitFor({ timeout: 75_000 });
   await captureLoaded(page, 'history-today');
 
   await page.getByRole('button', { name: t('history.previous.day') }).click();
