@@ -19,10 +19,10 @@ from tepore.domain.local_time import get_local_date
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Home, Membership, Thermostat, User
 from tepore.schemas.device_messages import TelemetryMessage
-from tepore.services.config_sync import advance_config_version, publish_after_commit
-from tepore.services.history_recording import record_telemetry_batch
-from tepore.services.provisioning import find_device, provision_device
-from tepore.services.telemetry import TelemetryReport, record_telemetry
+from tepore.services.devices.provisioning import find_device, provision_device
+from tepore.services.devices.telemetry import TelemetryReport, record_telemetry
+from tepore.services.history.recording import record_telemetry_batch
+from tepore.services.thermostats.config_sync import advance_config_version, publish_after_commit
 
 
 @click.command(help=__doc__)

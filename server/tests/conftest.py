@@ -10,7 +10,7 @@ from dev.stack.addresses import read_addresses
 from tepore.app import create_app
 from tepore.extensions import db, limiter, mail
 from tepore.models import Home, Membership, User
-from tepore.services.sessions import start_session
+from tepore.services.accounts.sessions import start_session
 from tests.support.clients import ApiClient, SignedInClient
 from tests.support.clock import FrozenClock, install_frozen_clock
 from tests.support.database import create_temporary_database, delete_all_rows

@@ -16,7 +16,7 @@ from sqlalchemy import select
 from tepore.extensions import db
 from tepore.models import CommandLog, Thermostat
 from tepore.schemas.device_messages import ConfigMessage
-from tepore.services.command_settlement import expire_pending_commands
+from tepore.services.thermostats.command_settlement import expire_pending_commands
 from tests.support.clock import START_TIME
 from tests.support.database import delete_all_rows
 from tests.support.devices import run_service

@@ -5,7 +5,7 @@ import pytest
 
 from tepore.gateways import mqtt_publisher
 from tepore.schemas.device_messages import CONFIG_CODEC
-from tepore.services.provisioning import provision_device
+from tepore.services.devices.provisioning import provision_device
 from tests.support.broker import Broker
 from tests.support.devices import InProcessDevice, PairedThermostat
 

@@ -14,7 +14,7 @@ from tepore.device.state_store import FileStateStore, write_file_atomically
 from tepore.domain.pairing_code import parse_pairing_code
 from tepore.extensions import db
 from tepore.models.device import Device
-from tepore.services.provisioning import provision_device
+from tepore.services.devices.provisioning import provision_device
 
 
 class Fleet:

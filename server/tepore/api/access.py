@@ -9,9 +9,9 @@ from sqlalchemy import select
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db, jwt
 from tepore.models import Home, Invite, Membership, Thermostat, User, UserSession
+from tepore.services.accounts.sessions import resume_session
 from tepore.services.locks import lock_home, lock_user
-from tepore.services.sessions import resume_session
-from tepore.services.thermostat_state import ThermostatNotFoundError
+from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
 
 
 @jwt.user_lookup_loader

@@ -10,24 +10,26 @@ from tepore.schemas.account import (
     DeleteAccountRequestSchema,
     UpdateAccountRequestSchema,
 )
-from tepore.services import account
+from tepore.services.accounts import account
 
 blueprint = ApiBlueprint("account", __name__)
 
 
-@blueprint.operation("GET", "/account", response=AccountSchema)
+@blueprint.declare_route("GET", "/account", response=AccountSchema)
 def get_account() -> User:
     """Get the caller's account."""
     return get_current_user()
 
 
-@blueprint.operation("PATCH", "/account", body=UpdateAccountRequestSchema, response=AccountSchema)
+@blueprint.declare_route(
+    "PATCH", "/account", body=UpdateAccountRequestSchema, response=AccountSchema
+)
 def update_account(body: dict[str, Any]) -> User:
     """Change the display name, the language or notification switches."""
     return account.update_account(get_current_session().user_id, **body)
 
 
-@blueprint.operation("DELETE", "/account", body=DeleteAccountRequestSchema)
+@blueprint.declare_route("DELETE", "/account", body=DeleteAccountRequestSchema)
 def delete_account(body: dict[str, Any]) -> None:
     """Delete the account. `ownedHomes` must list each owned home that has other members."""
     new_owner_ids = {home["home_id"]: home["new_owner_id"] for home in body["owned_homes"]}

@@ -8,13 +8,13 @@ from tepore.api.access import get_current_session
 from tepore.api.blueprint import ApiBlueprint
 from tepore.api.rate_limits import limit_codes_per_address, limit_sign_in_per_client
 from tepore.schemas.auth import SessionSchema, SignInCodeRequestSchema, VerifyCodeRequestSchema
-from tepore.services import sign_in
-from tepore.services.sign_out import end_sessions
+from tepore.services.accounts import sign_in
+from tepore.services.accounts.sign_out import end_sessions
 
 blueprint = ApiBlueprint("auth", __name__)
 
 
-@blueprint.operation("POST", "/auth/request-code", body=SignInCodeRequestSchema, public=True)
+@blueprint.declare_route("POST", "/auth/request-code", body=SignInCodeRequestSchema, public=True)
 @limit_sign_in_per_client
 @limit_codes_per_address
 def request_sign_in_code(body: dict[str, Any]) -> None:
@@ -22,7 +22,7 @@ def request_sign_in_code(body: dict[str, Any]) -> None:
     sign_in.send_code(body["email"], body["language"])
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "POST", "/auth/verify", body=VerifyCodeRequestSchema, response=SessionSchema, public=True
 )
 @limit_sign_in_per_client
@@ -33,7 +33,7 @@ def verify_sign_in_code(body: dict[str, Any]) -> dict[str, object]:
     return {"token": token, "session_id": session.id, "account": session.user}
 
 
-@blueprint.operation("POST", "/auth/sign-out")
+@blueprint.declare_route("POST", "/auth/sign-out")
 def sign_out() -> None:
     """Revoke the caller's session."""
     end_sessions([get_current_session().id])

@@ -39,7 +39,7 @@ class RequestParser(FlaskParser):
 class ApiBlueprint(Blueprint):  # type: ignore[misc]  # flask-smorest has no type annotations.
     ARGUMENTS_PARSER = RequestParser()
 
-    def operation(
+    def declare_route(
         self,
         method: Literal["GET", "POST", "PUT", "PATCH", "DELETE"],
         rule: str,

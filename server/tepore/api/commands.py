@@ -10,12 +10,17 @@ from tepore.schemas.command_requests import (
     ProgramRequestSchema,
 )
 from tepore.schemas.commands import CommandResultSchema, CommandSchema
-from tepore.services.commands import CommandResult, CommandState, get_command_result, submit_command
+from tepore.services.thermostats.commands import (
+    CommandResult,
+    CommandState,
+    get_command_result,
+    submit_command,
+)
 
 blueprint = ApiBlueprint("commands", __name__)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "POST",
     "/thermostats/<uuid:thermostat_id>/commands",
     body=CommandRequestSchema,
@@ -29,7 +34,7 @@ def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     return submit_command(thermostat.id, get_current_session().user_id, body)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "PUT",
     "/thermostats/<uuid:thermostat_id>/program",
     body=ProgramRequestSchema,
@@ -43,7 +48,7 @@ def save_program(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     return submit_command(thermostat.id, get_current_session().user_id, body)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "GET",
     "/thermostats/<uuid:thermostat_id>/commands/<uuid:command_id>",
     response=CommandResultSchema,

@@ -6,13 +6,13 @@ from tepore.api.blueprint import ApiBlueprint
 from tepore.domain.geo_away import Presence
 from tepore.schemas.geolocation import ParticipationRequestSchema, PresenceRequestSchema
 from tepore.schemas.homes import HomeSchema
-from tepore.services import geo_away, presence
-from tepore.services.home_state import HomeState, get_home_state
+from tepore.services.geolocation import geo_away, presence
+from tepore.services.homes.home_state import HomeState, get_home_state
 
 blueprint = ApiBlueprint("geolocation", __name__)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "PUT",
     "/homes/<uuid:home_id>/participation",
     body=ParticipationRequestSchema,
@@ -25,7 +25,7 @@ def set_participation(home_id: UUID, body: dict[str, Any]) -> HomeState:
     return get_home_state(home_id)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "POST", "/homes/<uuid:home_id>/presence", body=PresenceRequestSchema, response=HomeSchema
 )
 def report_presence(home_id: UUID, body: dict[str, Any]) -> HomeState:
@@ -35,7 +35,7 @@ def report_presence(home_id: UUID, body: dict[str, Any]) -> HomeState:
     return get_home_state(home_id)
 
 
-@blueprint.operation("POST", "/homes/<uuid:home_id>/resume-program", response=HomeSchema)
+@blueprint.declare_route("POST", "/homes/<uuid:home_id>/resume-program", response=HomeSchema)
 def resume_program(home_id: UUID) -> HomeState:
     """End geo-away until the next departure. Outside geo-away it changes nothing."""
     geo_away.resume_program(load_member_home(home_id, lock=True), get_current_session().user_id)

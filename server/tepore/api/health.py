@@ -12,7 +12,7 @@ class HealthSchema(ExtensibleSchema):
     status = fields.String(required=True)
 
 
-@blueprint.operation("GET", "/health", response=HealthSchema, public=True)
+@blueprint.declare_route("GET", "/health", response=HealthSchema, public=True)
 def get_health() -> dict[str, str]:
     """Report that the process serves requests, without touching any other service."""
     return {"status": "ok"}

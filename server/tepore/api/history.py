@@ -6,19 +6,19 @@ from tepore.api.blueprint import ApiBlueprint
 from tepore.domain.history_periods import get_interval
 from tepore.schemas.activity import ActivityPageSchema, ActivityQuerySchema
 from tepore.schemas.history import HistoryQuerySchema, HistorySchema
-from tepore.services.activity_pages import ActivityPage, get_activity_page
-from tepore.services.history import History, read_history
+from tepore.services.history.activity_pages import ActivityPage, get_activity_page
+from tepore.services.history.views import History, read_history
 
 blueprint = ApiBlueprint("history", __name__, url_prefix="/thermostats/<uuid:thermostat_id>")
 
 
-@blueprint.operation("GET", "/history", query=HistoryQuerySchema, response=HistorySchema)
+@blueprint.declare_route("GET", "/history", query=HistoryQuerySchema, response=HistorySchema)
 def get_history(thermostat_id: UUID, query: dict[str, Any]) -> History:
     """Read temperatures and heating time for a range of dates in the home's time zone."""
     return read_history(load_member_thermostat(thermostat_id), query["dates"], query["resolution"])
 
 
-@blueprint.operation("GET", "/activity", query=ActivityQuerySchema, response=ActivityPageSchema)
+@blueprint.declare_route("GET", "/activity", query=ActivityQuerySchema, response=ActivityPageSchema)
 def list_activity(thermostat_id: UUID, query: dict[str, Any]) -> ActivityPage:
     """List who or what changed the heating in a range of dates, newest first."""
     thermostat = load_member_thermostat(thermostat_id)

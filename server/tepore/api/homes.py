@@ -13,14 +13,19 @@ from tepore.schemas.homes import (
     HomeSchema,
     UpdateHomeRequestSchema,
 )
-from tepore.services import homes
-from tepore.services.home_state import HomeState, get_home_state, list_home_ids, list_home_states
-from tepore.services.thermostat_state import list_thermostat_states
+from tepore.services.homes import homes
+from tepore.services.homes.home_state import (
+    HomeState,
+    get_home_state,
+    list_home_ids,
+    list_home_states,
+)
+from tepore.services.thermostats.thermostat_state import list_thermostat_states
 
 blueprint = ApiBlueprint("homes", __name__)
 
 
-@blueprint.operation("GET", "/homes", response=HomeListSchema)
+@blueprint.declare_route("GET", "/homes", response=HomeListSchema)
 def list_homes() -> dict[str, object]:
     """Get the caller's homes and all their thermostats."""
     now = get_current_time()
@@ -32,7 +37,7 @@ def list_homes() -> dict[str, object]:
     }
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "POST", "/homes", body=CreateHomeRequestSchema, response=HomeSchema, status=HTTPStatus.CREATED
 )
 def create_home(body: dict[str, Any]) -> HomeState:
@@ -41,7 +46,7 @@ def create_home(body: dict[str, Any]) -> HomeState:
     return get_home_state(home.id)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "PUT", "/homes/<uuid:home_id>", body=UpdateHomeRequestSchema, response=HomeSchema
 )
 def update_home(home_id: UUID, body: dict[str, Any]) -> HomeState:
@@ -50,7 +55,7 @@ def update_home(home_id: UUID, body: dict[str, Any]) -> HomeState:
     return get_home_state(home_id)
 
 
-@blueprint.operation("DELETE", "/homes/<uuid:home_id>")
+@blueprint.declare_route("DELETE", "/homes/<uuid:home_id>")
 def delete_home(home_id: UUID) -> None:
     """Delete a home and unpair its thermostats. Owner only."""
     homes.delete_home(load_owned_home(home_id, lock=True))

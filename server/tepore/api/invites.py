@@ -16,19 +16,19 @@ from tepore.api.rate_limits import limit_invites_per_user
 from tepore.models import Invite
 from tepore.schemas.homes import HomeSchema
 from tepore.schemas.invites import CreateInviteRequestSchema, InviteSchema, ReceivedInviteSchema
-from tepore.services import invites
-from tepore.services.home_state import HomeState, get_home_state
+from tepore.services.homes import invites
+from tepore.services.homes.home_state import HomeState, get_home_state
 
 blueprint = ApiBlueprint("invites", __name__)
 
 
-@blueprint.operation("GET", "/homes/<uuid:home_id>/invites", response=InviteSchema(many=True))
+@blueprint.declare_route("GET", "/homes/<uuid:home_id>/invites", response=InviteSchema(many=True))
 def list_home_invites(home_id: UUID) -> list[invites.InviteState]:
     """List a home's pending, expired and declined invites. Owner only."""
     return invites.list_home_invites(load_owned_home(home_id).id)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "POST",
     "/homes/<uuid:home_id>/invites",
     body=CreateInviteRequestSchema,
@@ -41,19 +41,19 @@ def create_invite(home_id: UUID, body: dict[str, Any]) -> invites.InviteState:
     return invites.create_invite(load_owned_home(home_id, lock=True), body["email"])
 
 
-@blueprint.operation("DELETE", "/homes/<uuid:home_id>/invites/<uuid:invite_id>")
+@blueprint.declare_route("DELETE", "/homes/<uuid:home_id>/invites/<uuid:invite_id>")
 def revoke_invite(home_id: UUID, invite_id: UUID) -> None:
     """Revoke an invite that has not been accepted. Owner only."""
     invites.revoke_invite(lock_sent_invite(home_id, invite_id))
 
 
-@blueprint.operation("GET", "/invites", response=ReceivedInviteSchema(many=True))
+@blueprint.declare_route("GET", "/invites", response=ReceivedInviteSchema(many=True))
 def list_received_invites() -> Sequence[Invite]:
     """List the pending invites to the caller's address."""
     return invites.list_received_invites(get_current_user().email)
 
 
-@blueprint.operation("POST", "/invites/<uuid:invite_id>/accept", response=HomeSchema)
+@blueprint.declare_route("POST", "/invites/<uuid:invite_id>/accept", response=HomeSchema)
 def accept_invite(invite_id: UUID) -> HomeState:
     """Join the home of a pending invite."""
     invite = lock_received_invite(invite_id)
@@ -61,7 +61,7 @@ def accept_invite(invite_id: UUID) -> HomeState:
     return get_home_state(invite.home_id)
 
 
-@blueprint.operation("POST", "/invites/<uuid:invite_id>/decline")
+@blueprint.declare_route("POST", "/invites/<uuid:invite_id>/decline")
 def decline_invite(invite_id: UUID) -> None:
     """Decline a pending invite."""
     invites.decline_invite(lock_received_invite(invite_id))

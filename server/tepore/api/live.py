@@ -17,7 +17,7 @@ from tepore.errors import ErrorCode
 from tepore.extensions import db, socketio
 from tepore.limits import MAX_BODY_BYTES
 from tepore.models import UserSession
-from tepore.services.sessions import resume_session
+from tepore.services.accounts.sessions import resume_session
 from tepore.services.transaction import commit
 
 

@@ -6,13 +6,13 @@ from uuid import UUID
 from tepore.api.access import get_current_session, load_member_home, load_owned_home
 from tepore.api.blueprint import ApiBlueprint
 from tepore.schemas.homes import HomeSchema, TransferHomeRequestSchema
-from tepore.services import members
-from tepore.services.home_state import HomeState, get_home_state
+from tepore.services.homes import members
+from tepore.services.homes.home_state import HomeState, get_home_state
 
 blueprint = ApiBlueprint("members", __name__)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "POST", "/homes/<uuid:home_id>/transfer", body=TransferHomeRequestSchema, response=HomeSchema
 )
 def transfer_home(home_id: UUID, body: dict[str, Any]) -> HomeState:
@@ -21,13 +21,15 @@ def transfer_home(home_id: UUID, body: dict[str, Any]) -> HomeState:
     return get_home_state(home_id)
 
 
-@blueprint.operation("POST", "/homes/<uuid:home_id>/leave")
+@blueprint.declare_route("POST", "/homes/<uuid:home_id>/leave")
 def leave_home(home_id: UUID) -> None:
     """Leave a home that the caller does not own."""
     members.remove_member(load_member_home(home_id, lock=True), get_current_session().user_id)
 
 
-@blueprint.operation("DELETE", "/homes/<uuid:home_id>/members/<uuid:user_id>", response=HomeSchema)
+@blueprint.declare_route(
+    "DELETE", "/homes/<uuid:home_id>/members/<uuid:user_id>", response=HomeSchema
+)
 def remove_member(home_id: UUID, user_id: UUID) -> HomeState:
     """Remove a member from a home. Owner only."""
     members.remove_member(load_owned_home(home_id, lock=True), user_id)

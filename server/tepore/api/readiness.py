@@ -8,7 +8,7 @@ from tepore.services.readiness import list_unavailable_services
 blueprint = ApiBlueprint("readiness", __name__)
 
 
-@blueprint.operation("GET", "/ready", response=HealthSchema, public=True)
+@blueprint.declare_route("GET", "/ready", response=HealthSchema, public=True)
 def get_readiness() -> dict[str, str]:
     """Report whether this process reaches PostgreSQL, Redis and the MQTT broker."""
     if service_names := list_unavailable_services():

@@ -7,13 +7,14 @@ from tepore.api.blueprint import ApiBlueprint
 from tepore.api.rate_limits import limit_claims_per_user
 from tepore.schemas.pairing import ClaimRequestSchema
 from tepore.schemas.thermostats import RenameRequestSchema, ThermostatSchema
-from tepore.services import homes, pairing
-from tepore.services.thermostat_state import ThermostatState
+from tepore.services.homes import homes
+from tepore.services.thermostats import pairing
+from tepore.services.thermostats.thermostat_state import ThermostatState
 
 blueprint = ApiBlueprint("thermostats", __name__)
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "POST",
     "/thermostats/claim",
     body=ClaimRequestSchema,
@@ -30,7 +31,7 @@ def claim_thermostat(body: dict[str, Any]) -> ThermostatState:
     return pairing.claim_thermostat(home, body["code"], body["name"])
 
 
-@blueprint.operation(
+@blueprint.declare_route(
     "PATCH",
     "/thermostats/<uuid:thermostat_id>",
     body=RenameRequestSchema,
@@ -41,7 +42,7 @@ def rename_thermostat(thermostat_id: UUID, body: dict[str, Any]) -> ThermostatSt
     return pairing.rename_thermostat(load_member_thermostat(thermostat_id), body["name"])
 
 
-@blueprint.operation("DELETE", "/thermostats/<uuid:thermostat_id>")
+@blueprint.declare_route("DELETE", "/thermostats/<uuid:thermostat_id>")
 def unpair_thermostat(thermostat_id: UUID) -> None:
     """Delete a thermostat's data, reset its device and free its pairing code. Owner only."""
     load_owned_home(load_member_thermostat(thermostat_id).home_id, lock=True)

@@ -8,7 +8,7 @@ from flask import render_template
 from flask.cli import AppGroup
 
 from tepore.models import Device
-from tepore.services import broker_credentials, provisioning
+from tepore.services.devices import broker_credentials, provisioning
 
 command_group = AppGroup("devices", help="Provision and revoke devices.")
 

@@ -5,7 +5,7 @@ from flask import Flask
 from tepore.consumer.topic_consumer import TopicConsumer
 from tepore.gateways.mqtt_subscriber import ReceivedMessage
 from tepore.schemas.device_messages import ACK_CODEC, AckMessage, TopicKind
-from tepore.services.command_settlement import acknowledge_configs
+from tepore.services.thermostats.command_settlement import acknowledge_configs
 
 
 class AckConsumer(TopicConsumer[AckMessage]):

@@ -15,7 +15,7 @@ from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.extensions import db, socketio
 from tepore.models import Membership, UserSession
 from tepore.schemas.live_events import EVENT_SCHEMAS, EventName
-from tepore.services.home_state import list_home_states
+from tepore.services.homes.home_state import list_home_states
 
 
 @dataclass(frozen=True)

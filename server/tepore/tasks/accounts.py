@@ -2,8 +2,8 @@
 
 from datetime import timedelta
 
-from tepore.services.account_pruning import prune_expired_account_rows
-from tepore.services.invite_mail import send_due_invite_mail
+from tepore.services.accounts.pruning import prune_expired_account_rows
+from tepore.services.homes.invite_mail import send_due_invite_mail
 from tepore.tasks.overlap import skip_while_running
 from tepore.tasks.schedule import Schedule
 

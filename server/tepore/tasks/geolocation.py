@@ -7,8 +7,8 @@ from uuid import UUID
 
 from tepore.clock import get_current_time
 from tepore.extensions import db
-from tepore.services.geo_away import evaluate_home
-from tepore.services.geo_away_scan import list_ending_home_ids, list_starting_home_ids
+from tepore.services.geolocation.geo_away import evaluate_home
+from tepore.services.geolocation.geo_away_scan import list_ending_home_ids, list_starting_home_ids
 from tepore.tasks.schedule import Schedule
 
 logger = logging.getLogger(__name__)

@@ -5,7 +5,7 @@ from datetime import timedelta
 from flask import current_app
 
 from tepore.gateways.push_senders import create_push_senders
-from tepore.services.notification_delivery import deliver_due_notifications
+from tepore.services.notifications.delivery import deliver_due_notifications
 from tepore.tasks.overlap import skip_while_running
 from tepore.tasks.schedule import Schedule
 

@@ -2,9 +2,9 @@
 
 from datetime import timedelta
 
-from tepore.services.command_settlement import expire_pending_commands
-from tepore.services.offline_detection import emit_offline_thermostats
-from tepore.services.timed_changes import emit_timed_changes
+from tepore.services.devices.offline_detection import emit_offline_thermostats
+from tepore.services.thermostats.command_settlement import expire_pending_commands
+from tepore.services.thermostats.timed_changes import emit_timed_changes
 from tepore.tasks.schedule import Schedule
 
 SCHEDULE: Schedule = {

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tepore.services.timed_changes import emit_timed_changes
+from tepore.services.thermostats.timed_changes import emit_timed_changes
 from tests.support.clients import get_error
 from tests.support.database import record_statements
 from tests.support.devices import run_service

@@ -150,7 +150,7 @@ def test_new_account_takes_the_language_of_its_sign_in(request_code, verify_code
     ],
 )
 def test_mail_failure_is_reported(anonymous, monkeypatch, error_type, expected_error):
-    monkeypatch.setattr("tepore.services.sign_in.send_mail", Mock(side_effect=error_type))
+    monkeypatch.setattr("tepore.services.accounts.sign_in.send_mail", Mock(side_effect=error_type))
 
     response = anonymous.post("/auth/request-code", json={"email": EMAIL})
 

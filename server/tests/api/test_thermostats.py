@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from tepore.extensions import db
 from tepore.models import CommandLog
-from tepore.services import pairing
+from tepore.services.thermostats import pairing
 from tests.support.clients import get_error, run_concurrently
 
 PAIRING_CODE = "7KQ2M9XD41T0"

@@ -87,7 +87,7 @@ def test_blocked_telemetry_batch_does_not_delay_an_ack(thermostat, broker, consu
         batch_released.wait()
 
     # At this point the batch holds its row locks.
-    monkeypatch.setattr("tepore.services.history_recording.notify_opened_alerts", block_batch)
+    monkeypatch.setattr("tepore.services.history.recording.notify_opened_alerts", block_batch)
     broker.publish_temperature(thermostat.device, 21.0)
     wait_until(batch_started.is_set, "the batch starts")
 

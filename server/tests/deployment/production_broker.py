@@ -13,7 +13,7 @@ from dev.stack.addresses import LOOPBACK_HOST, find_free_port, is_port_open
 from dev.stack.child_process import ChildProcess
 from dev.stack.polling import wait_until
 from dev.stack.server_stack import DEPLOY_DIRECTORY
-from tepore.services.broker_credentials import hash_broker_password
+from tepore.services.devices.broker_credentials import hash_broker_password
 
 SERVER_PASSWORD = "server-password"
 TIMEOUT_SECONDS = 30

@@ -4,7 +4,7 @@ import pytest
 import segno
 
 from tepore.domain.pairing_code import parse_pairing_code
-from tepore.services.provisioning import find_device
+from tepore.services.devices.provisioning import find_device
 
 
 def test_provision_prints_the_stored_pairing_code(provision):

@@ -9,7 +9,7 @@ from dev.device_simulator.simulated_thermostat import SimulatedThermostat
 from dev.stack.addresses import LOOPBACK_HOST
 from tepore.device.broker_address import BrokerAddress
 from tepore.schemas.device_messages import CONFIG_CODEC, DEFAULT_TOPIC_PREFIX, ConfigMessage
-from tepore.services.broker_credentials import hash_broker_password
+from tepore.services.devices.broker_credentials import hash_broker_password
 from tests.support.configs import build_config
 
 CONFIG_TOPIC = "thermostats/TP-1/config"

@@ -11,8 +11,8 @@ from tepore.device.runtime import ThermostatRuntime
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.extensions import db
 from tepore.schemas.device_messages import AckMessage, DeviceFault
-from tepore.services.command_settlement import acknowledge_configs
-from tepore.services.telemetry import TelemetryReport, record_telemetry
+from tepore.services.devices.telemetry import TelemetryReport, record_telemetry
+from tepore.services.thermostats.command_settlement import acknowledge_configs
 
 
 def run_service(function, *arguments):

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from tepore.domain.history import Reading
 from tepore.extensions import db
-from tepore.services.history_recording import record_telemetry_batch
+from tepore.services.history.recording import record_telemetry_batch
 
 ROME = "Europe/Rome"
 START = datetime(2027, 1, 8, 9, 0, tzinfo=UTC)

@@ -1,0 +1,26 @@
+"""Deletes expired codes, invites and sessions. Each stops working at its expiry regardless."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete, select
+
+from tepore.clock import get_current_time
+from tepore.extensions import db
+from tepore.models import Invite, SignInCode, UserSession
+from tepore.services.accounts.sign_out import end_sessions
+from tepore.services.transaction import commit
+
+# Long enough for the owner to see that an invite expired, and to renew it.
+EXPIRED_INVITE_RETENTION = timedelta(days=30)
+SESSION_BATCH_SIZE = 500
+
+
+def prune_expired_account_rows() -> None:
+    now = get_current_time()
+    db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+    db.session.execute(delete(Invite).where(Invite.expires_at <= now - EXPIRED_INVITE_RETENTION))
+    commit()
+
+    batch = select(UserSession.id).where(UserSession.expires_at <= now).limit(SESSION_BATCH_SIZE)
+    while session_ids := db.session.scalars(batch).all():
+        end_sessions(session_ids)

@@ -1,0 +1,70 @@
+"""Brings a device and the server back into agreement after a report that shows a difference."""
+
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import undefer
+
+from tepore.clock import get_current_time
+from tepore.extensions import db
+from tepore.models import Device, DeviceTelemetry, Thermostat
+from tepore.services.thermostats.command_settlement import fail_overdue_commands
+from tepore.services.thermostats.config_sync import (
+    advance_config_version,
+    lock_thermostats,
+    publish_after_commit,
+    publish_current_version,
+    publish_rollback,
+)
+from tepore.services.thermostats.manual_changes import find_unstored_dial_turn, store_dial_turns
+from tepore.services.transaction import commit
+
+
+def needs_repair(thermostat: Thermostat, now: datetime) -> bool:
+    return (
+        thermostat.telemetry.config_version != thermostat.device.config_version
+        or thermostat.has_overdue_command(now)
+        or find_unstored_dial_turn(thermostat) is not None
+    )
+
+
+def repair_thermostats(thermostat_ids: Collection[UUID]) -> None:
+    thermostats, now = lock_thermostats(Thermostat.id.in_(thermostat_ids))
+    rolled_back_ids = fail_overdue_commands(thermostats, now)
+    republished_ids = {*rolled_back_ids, *store_dial_turns(thermostats, now)}
+    for thermostat in thermostats:
+        reported_version = thermostat.telemetry.config_version
+        current_version = thermostat.device.config_version
+        if reported_version > current_version:
+            # The database was restored from a backup that is older than the device's config.
+            publish_rollback(thermostat, now)
+        elif reported_version < current_version and thermostat.id not in republished_ids:
+            publish_current_version(thermostat)
+    commit()
+
+
+def repair_unpaired_devices(device_ids: Collection[UUID]) -> None:
+    query = (
+        select(Device, DeviceTelemetry.config_version)
+        .join(DeviceTelemetry)
+        .where(
+            Device.id.in_(device_ids),
+            Device.config_version != DeviceTelemetry.config_version,
+            ~exists().where(Thermostat.device_id == Device.id),
+        )
+        .order_by(Device.id)
+        .with_for_update(of=Device, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if not db.session.execute(query).all():
+        return
+    now = get_current_time()
+    # Only a second run sees a claim that committed while the first one waited for its locks.
+    rows = db.session.execute(query.options(undefer(Device.unpaired_config))).all()
+    for device, reported_version in rows:
+        if reported_version > device.config_version:
+            advance_config_version(device, reported_version, now)
+        publish_after_commit(device, device.unpaired_config)
+    commit()

@@ -1,0 +1,153 @@
+"""Writes device reports in batches. The result does not depend on the order of their arrival."""
+
+import logging
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.dialects.postgresql import insert
+
+from tepore.domain.effective_setpoint import get_effective_setpoint
+from tepore.domain.history import Reading
+from tepore.domain.temperature import correct_temperature
+from tepore.extensions import db
+from tepore.models import Device, DeviceTelemetry, Thermostat
+from tepore.models.command_log import COMMAND_TIMEOUT
+from tepore.models.device_telemetry import OutageStage
+from tepore.schemas.device_messages import DeviceFault, TelemetryMessage
+from tepore.services.devices.config_repair import (
+    needs_repair,
+    repair_thermostats,
+    repair_unpaired_devices,
+)
+from tepore.services.history.recording import record_telemetry_batch
+from tepore.services.thermostats.config_sync import get_published_config
+from tepore.services.thermostats.thermostat_state import emit_watched_thermostats, load_thermostats
+from tepore.services.transaction import commit, run_after_commit
+
+logger = logging.getLogger(__name__)
+
+# A report that seems older than one received this long before it comes from a clock stepped back.
+MAX_REORDERING_DELAY = timedelta(seconds=30)
+# Longer than any queueing delay, which looks the same as a device clock that is behind.
+MAX_CLOCK_LAG = timedelta(minutes=5)
+
+
+@dataclass(frozen=True)
+class TelemetryReport:
+    serial: str
+    message: TelemetryMessage
+    received_at: datetime
+
+    @property
+    def sent_at(self) -> datetime:
+        return self.message.sent_at or self.received_at
+
+    @property
+    def fault(self) -> DeviceFault | None:
+        # A device that is ahead by COMMAND_TIMEOUT discards every command as expired.
+        is_clock_correct = -MAX_CLOCK_LAG <= self.sent_at - self.received_at < COMMAND_TIMEOUT
+        return self.message.fault or (None if is_clock_correct else DeviceFault.WRONG_CLOCK)
+
+
+def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
+    """Store reports, repair the devices that differ from the server, and emit the new states."""
+    reports_by_device = _group_reports_by_device(reports)
+    if not reports_by_device:
+        return
+    _store_latest_reports(reports_by_device)
+    thermostats = load_thermostats(Thermostat.device_id.in_(reports_by_device))
+    record_telemetry_batch(
+        [
+            _build_reading(thermostat, report)
+            for thermostat in thermostats
+            for report in reports_by_device[thermostat.device_id]
+        ]
+    )
+
+    now = max(report.received_at for report in reports)
+    if repair_ids := [thermostat.id for thermostat in thermostats if needs_repair(thermostat, now)]:
+        run_after_commit(partial(repair_thermostats, repair_ids))
+    paired_device_ids = {thermostat.device_id for thermostat in thermostats}
+    if unpaired_device_ids := reports_by_device.keys() - paired_device_ids:
+        run_after_commit(partial(repair_unpaired_devices, unpaired_device_ids))
+    # Building a state costs more than storing its report, and most have no phone to show them.
+    thermostat_ids = [thermostat.id for thermostat in thermostats]
+    run_after_commit(partial(emit_watched_thermostats, thermostat_ids))
+    commit()
+
+
+def _group_reports_by_device(
+    reports: Sequence[TelemetryReport],
+) -> dict[UUID, list[TelemetryReport]]:
+    """Group reports by device id, oldest first, without those of unknown serials."""
+    serials = {report.serial for report in reports}
+    rows = db.session.execute(select(Device.serial, Device.id).where(Device.serial.in_(serials)))
+    device_ids = {row.serial: row.id for row in rows}
+    reports_by_device: dict[UUID, list[TelemetryReport]] = {}
+    for report in sorted(reports, key=lambda report: report.sent_at):
+        if report.serial in device_ids:
+            reports_by_device.setdefault(device_ids[report.serial], []).append(report)
+        else:
+            logger.warning("Dropped telemetry from the unknown serial %.64r", report.serial)
+    return reports_by_device
+
+
+def _store_latest_reports(reports_by_device: Mapping[UUID, Sequence[TelemetryReport]]) -> None:
+    # Sorted, so that two consumers lock the rows that their batches share in the same order.
+    rows = [
+        _build_telemetry_row(device_id, reports_by_device[device_id][-1])
+        for device_id in sorted(reports_by_device)
+    ]
+    statement = insert(DeviceTelemetry).execution_options(render_nulls=True)
+    upsert = statement.on_conflict_do_update(
+        index_elements=[DeviceTelemetry.device_id],
+        set_={column.name: column for column in statement.excluded if not column.primary_key},
+        where=or_(
+            statement.excluded.sent_at >= DeviceTelemetry.sent_at,
+            statement.excluded.last_seen > DeviceTelemetry.last_seen + MAX_REORDERING_DELAY,
+        ),
+    )
+    db.session.execute(upsert, rows)
+
+
+def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, object]:
+    message = report.message
+    return {
+        "device_id": device_id,
+        "last_seen": report.received_at,
+        "sent_at": report.sent_at,
+        "outage_stage": OutageStage.NONE,
+        "config_version": message.config_version,
+        "firmware_version": message.firmware_version,
+        "measured_raw_c": message.measured_raw_c,
+        "heating_active": message.heating_active,
+        "fault": report.fault,
+        "min_setpoint_c": message.setpoint_range.min_c,
+        "max_setpoint_c": message.setpoint_range.max_c,
+        "setpoint_step_c": message.setpoint_range.step_c,
+        "dial_setpoint_c": message.dial_turn.setpoint_c if message.dial_turn else None,
+        "dial_turned_at": message.dial_turn.at if message.dial_turn else None,
+    }
+
+
+def _build_reading(thermostat: Thermostat, report: TelemetryReport) -> Reading:
+    message = report.message
+    # The report that follows a new config can overtake the ack, which stores that config.
+    has_published_config = message.config_version == thermostat.device.config_version
+    config = get_published_config(thermostat) if has_published_config else thermostat.config
+    # The device's time keeps readings in order, and the bounds keep a wrong clock out of history.
+    earliest_time = report.received_at - MAX_REORDERING_DELAY
+    reported_at = min(max(report.sent_at, earliest_time), report.received_at)
+    raw_c = message.measured_raw_c
+    return Reading(
+        thermostat_id=thermostat.id,
+        time_zone=config.time_zone,
+        reported_at=reported_at,
+        measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
+        setpoint_c=get_effective_setpoint(config, reported_at, message.setpoint_range).setpoint_c,
+        heating_active=message.heating_active,
+    )

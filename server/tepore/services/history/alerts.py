@@ -1,0 +1,48 @@
+"""Reads open alerts, and sends one push message per episode. Nothing here commits."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from tepore.domain.alerts import Alert, AlertKind, list_alerts
+from tepore.domain.notification_event import NotificationEvent
+from tepore.extensions import db
+from tepore.models import RecorderState
+from tepore.services.history.storage import lock_recorder_states
+from tepore.services.notifications.outbox import notify_thermostats
+
+
+def list_open_alerts(thermostat_ids: Collection[UUID]) -> dict[UUID, list[Alert]]:
+    rows = db.session.execute(
+        select(RecorderState.thermostat_id, RecorderState.alert_state).where(
+            RecorderState.thermostat_id.in_(thermostat_ids)
+        )
+    )
+    return {thermostat_id: list_alerts(alert_state) for thermostat_id, alert_state in rows}
+
+
+def open_offline_alerts(thermostat_ids: Collection[UUID], now: datetime) -> None:
+    """Open an offline episode where none is open. The next recorded reading closes it."""
+    if not thermostat_ids:
+        return
+    opened_ids = [
+        state.thermostat_id
+        for state in lock_recorder_states(thermostat_ids)
+        if state.alert_state.offline_since is None
+    ]
+    db.session.execute(
+        update(RecorderState)
+        .where(RecorderState.thermostat_id.in_(opened_ids))
+        .values(offline_since=now, back_online_since=None)
+    )
+    notify_thermostats(opened_ids, NotificationEvent.OFFLINE)
+
+
+def notify_opened_alerts(opened_alerts: Sequence[tuple[UUID, AlertKind]]) -> None:
+    for kind in AlertKind:
+        thermostat_ids = [
+            thermostat_id for thermostat_id, opened_kind in opened_alerts if opened_kind == kind
+        ]
+        notify_thermostats(thermostat_ids, NotificationEvent(kind))

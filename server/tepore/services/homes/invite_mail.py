@@ -1,0 +1,61 @@
+"""Sends the e-mail of each new invite, and retries while the invite is pending."""
+
+import logging
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+
+from tepore.clock import get_current_time
+from tepore.extensions import db
+from tepore.gateways.mail import MailDeliveryError, RecipientRefusedError, send_mail
+from tepore.models import Invite, User
+from tepore.services.homes.invites import INVITE_LIFETIME, IS_PENDING
+from tepore.services.transaction import commit
+
+logger = logging.getLogger(__name__)
+
+RETRY_DELAY = timedelta(minutes=5)
+
+
+def send_due_invite_mail() -> None:
+    while invite := _claim_due_invite(get_current_time()):
+        try:
+            _send_invite(invite)
+        except RecipientRefusedError as error:
+            logger.warning("Mail of invite %s dropped: %s", invite.id, error)
+        except MailDeliveryError as error:
+            # Stopping here keeps an SMTP outage from holding a worker for one timeout per invite.
+            logger.warning("Mail of invite %s postponed: %s", invite.id, error)
+            return
+        invite.mail_due_at = None
+        commit()
+
+
+def _claim_due_invite(now: datetime) -> Invite | None:
+    """Schedule the retry before the attempt, so that no lock is held while SMTP answers."""
+    invite = db.session.scalar(
+        select(Invite)
+        .where(Invite.mail_due_at <= now, IS_PENDING)
+        .order_by(Invite.mail_due_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if invite:
+        invite.mail_due_at = now + RETRY_DELAY
+        commit()
+    return invite
+
+
+def _send_invite(invite: Invite) -> None:
+    owner = invite.home.owner
+    invitee_language = db.session.scalar(select(User.language).filter_by(email=invite.email))
+    send_mail(
+        invite.email,
+        "invite",
+        invitee_language or owner.language,
+        # A display name is free text, so the verified address always goes with it.
+        owner=f"{owner.display_name} ({owner.email})" if owner.display_name else owner.email,
+        home=invite.home.name,
+        email=invite.email,
+        days=INVITE_LIFETIME.days,
+    )

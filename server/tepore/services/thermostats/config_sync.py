@@ -1,0 +1,100 @@
+"""Stores configs, and publishes them to devices.
+
+Nothing here commits. A function that takes a thermostat needs it from `lock_thermostats`.
+"""
+
+from collections.abc import Callable, Sequence
+from datetime import datetime
+from functools import partial, reduce
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm.attributes import flag_modified
+
+from tepore.clock import DATABASE_TIME, get_current_time
+from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig, apply_changes
+from tepore.domain.thermostat_status import find_next_status_change
+from tepore.extensions import db
+from tepore.gateways import mqtt_publisher
+from tepore.models import Device, Thermostat
+from tepore.schemas.device_messages import ConfigMessage
+from tepore.services.thermostats.thermostat_state import emit_thermostats_changed, load_thermostats
+from tepore.services.transaction import run_after_commit
+
+
+def lock_thermostats(
+    *criteria: ColumnElement[bool], limit: int | None = None, skip_locked: bool = False
+) -> tuple[Sequence[Thermostat], datetime]:
+    """Lock and reload thermostats. Return them with the time at which the locks were held."""
+    locked = (
+        select(Thermostat.id)
+        .where(*criteria)
+        .order_by(Thermostat.id)
+        .limit(limit)
+        .with_for_update(key_share=True, skip_locked=skip_locked)
+        .subquery()
+    )
+    # The outer query reads the clock for each row after the subquery has locked that row.
+    lock_times_by_id = dict(db.session.execute(select(locked.c.id, DATABASE_TIME)).all())
+    if not lock_times_by_id:
+        return [], get_current_time()
+    # A second statement, because one that waited for a lock reads joined rows from before the wait.
+    return load_thermostats(Thermostat.id.in_(lock_times_by_id)), max(lock_times_by_id.values())
+
+
+def change_home_configs(home_id: UUID, decide: Callable[[ThermostatConfig], ConfigChanges]) -> None:
+    """Store and publish changes that the server makes itself, which have no deadline."""
+    thermostats, now = lock_thermostats(Thermostat.home_id == home_id)
+    changed_ids = []
+    for thermostat in thermostats:
+        config = apply_changes(thermostat.config, decide(thermostat.config))
+        if config != thermostat.config:
+            store_config(thermostat, config, now)
+            publish_new_version(thermostat, now)
+            changed_ids.append(thermostat.id)
+    run_after_commit(partial(emit_thermostats_changed, changed_ids))
+
+
+def store_config(thermostat: Thermostat, config: ThermostatConfig, now: datetime) -> None:
+    thermostat.config = config
+    # An instant that is already due stays until the scan for timed changes has handled it.
+    if thermostat.next_change_at > now:
+        thermostat.next_change_at = find_next_status_change(config, now)
+    # SQLAlchemy batches the UPDATEs of several rows only if they write the same columns.
+    flag_modified(thermostat, "next_change_at")
+
+
+def get_published_config(thermostat: Thermostat) -> ThermostatConfig:
+    """Return the stored config plus the pending commands."""
+    pending_changes = (command.changes for command in thermostat.pending_commands)
+    return reduce(apply_changes, pending_changes, thermostat.config)
+
+
+def advance_config_version(device: Device, reported_version: int, now: datetime) -> int:
+    """Assign the next version. Following the clock, it repeats none after a restored backup."""
+    last_version = max(device.config_version, reported_version)
+    device.config_version = max(last_version + 1, int(now.timestamp() * 1000))
+    return device.config_version
+
+
+def publish_current_version(thermostat: Thermostat) -> None:
+    apply_by = min((command.deadline for command in thermostat.pending_commands), default=None)
+    publish_after_commit(thermostat.device, get_published_config(thermostat), apply_by)
+
+
+def publish_new_version(thermostat: Thermostat, now: datetime) -> None:
+    advance_config_version(thermostat.device, thermostat.telemetry.config_version, now)
+    publish_current_version(thermostat)
+
+
+def publish_rollback(thermostat: Thermostat, now: datetime) -> None:
+    """Replace a config that the device may hold and that the server does not store."""
+    publish_new_version(thermostat, now)
+    thermostat.rollback_version = thermostat.device.config_version
+
+
+def publish_after_commit(
+    device: Device, config: ThermostatConfig, apply_by: datetime | None = None
+) -> None:
+    message = ConfigMessage(device.config_version, config, apply_by)
+    run_after_commit(partial(mqtt_publisher.publish_config, device.serial, message))

@@ -1,0 +1,128 @@
+"""Claiming, renaming and unpairing thermostats."""
+
+from dataclasses import replace
+from datetime import datetime
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, select
+
+from tepore.clock import get_current_time
+from tepore.domain.thermostat_config import ThermostatConfig, create_default_config
+from tepore.domain.thermostat_status import find_next_status_change
+from tepore.errors import ErrorCode, RequestError
+from tepore.extensions import db
+from tepore.limits import MAX_THERMOSTATS_PER_HOME
+from tepore.models import Device, DeviceTelemetry, Home, Thermostat
+from tepore.schemas.live_events import EventName
+from tepore.services.live_events import LiveEvent, emit_to_homes
+from tepore.services.thermostats.config_sync import (
+    advance_config_version,
+    lock_thermostats,
+    publish_after_commit,
+)
+from tepore.services.thermostats.thermostat_state import (
+    ThermostatState,
+    emit_thermostats_changed,
+    get_thermostat_state,
+)
+from tepore.services.transaction import commit, run_after_commit
+
+
+def claim_thermostat(home: Home, pairing_code: str, name: str) -> ThermostatState:
+    """Pair a device to `home`, which the caller has locked."""
+    device = _lock_unclaimed_device(pairing_code)
+    now = get_current_time()
+    telemetry = db.session.get(DeviceTelemetry, device.id)
+    if telemetry is None or not telemetry.is_online(now):
+        raise RequestError(ErrorCode.DEVICE_OFFLINE, "The device with this code is offline.")
+    _check_thermostat_limit(home.id)
+    default_config = _create_reset_config(home.time_zone, telemetry, now)
+    config = replace(default_config, geo_away_since=home.geo_away_since)
+    thermostat = Thermostat(
+        home_id=home.id,
+        device=device,
+        name=name,
+        config=config,
+        next_change_at=find_next_status_change(config, now),
+        created_at=now,
+    )
+    db.session.add(thermostat)
+    advance_config_version(device, telemetry.config_version, now)
+    publish_after_commit(device, config)
+    db.session.flush()
+    return _commit_and_read_state(thermostat.id)
+
+
+def rename_thermostat(thermostat: Thermostat, name: str) -> ThermostatState:
+    thermostat.name = name
+    return _commit_and_read_state(thermostat.id)
+
+
+def unpair_thermostat(thermostat_id: UUID) -> None:
+    _unpair_thermostats(Thermostat.id == thermostat_id)
+    commit()
+
+
+def unpair_home_thermostats(home: Home) -> None:
+    """Unpair every thermostat of a locked home, inside the caller's transaction."""
+    _unpair_thermostats(Thermostat.home_id == home.id)
+
+
+def _lock_unclaimed_device(pairing_code: str) -> Device:
+    device = db.session.scalar(
+        select(Device)
+        .where(Device.pairing_code == pairing_code)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if device is None:
+        raise RequestError(ErrorCode.CODE_UNKNOWN, "No device has this code.")
+    if db.session.scalar(select(exists().where(Thermostat.device_id == device.id))):
+        raise RequestError(ErrorCode.ALREADY_CLAIMED, "The device with this code is paired.")
+    return device
+
+
+def _check_thermostat_limit(home_id: UUID) -> None:
+    count_query = select(func.count()).where(Thermostat.home_id == home_id)
+    if db.session.scalars(count_query).one() >= MAX_THERMOSTATS_PER_HOME:
+        raise RequestError(
+            ErrorCode.THERMOSTAT_LIMIT_REACHED,
+            f"A home can have at most {MAX_THERMOSTATS_PER_HOME} thermostats.",
+        )
+
+
+def _create_reset_config(
+    time_zone: str, telemetry: DeviceTelemetry, now: datetime
+) -> ThermostatConfig:
+    """Create a default config that also supersedes a dial turn stamped by a clock that is ahead."""
+    return create_default_config(time_zone, max(now, telemetry.dial_turned_at or now))
+
+
+def _commit_and_read_state(thermostat_id: UUID) -> ThermostatState:
+    run_after_commit(partial(emit_thermostats_changed, [thermostat_id]))
+    commit()
+    return get_thermostat_state(thermostat_id, get_current_time())
+
+
+def _unpair_thermostats(criterion: ColumnElement[bool]) -> None:
+    """Reset each device and delete its thermostat, whose commands and history cascade."""
+    thermostats, now = lock_thermostats(criterion)
+    home_ids_by_thermostat = {thermostat.id: thermostat.home_id for thermostat in thermostats}
+    for thermostat in thermostats:
+        device, telemetry = thermostat.device, thermostat.telemetry
+        device.unpaired_config = _create_reset_config(thermostat.config.time_zone, telemetry, now)
+        advance_config_version(device, telemetry.config_version, now)
+        publish_after_commit(device, device.unpaired_config)
+        db.session.delete(thermostat)
+    db.session.flush()
+    run_after_commit(partial(_emit_thermostats_removed, home_ids_by_thermostat))
+
+
+def _emit_thermostats_removed(home_ids_by_thermostat: dict[UUID, UUID]) -> None:
+    now = get_current_time()
+    home_events = []
+    for thermostat_id, home_id in home_ids_by_thermostat.items():
+        payload = {"thermostat_id": thermostat_id, "as_of": now}
+        home_events.append((home_id, LiveEvent(EventName.THERMOSTAT_REMOVED, payload)))
+    emit_to_homes(home_events)

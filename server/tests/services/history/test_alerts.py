@@ -1,0 +1,113 @@
+"""Each alert's scenario, from the device's reports to the outbox and the thermostat's state."""
+
+import pytest
+from sqlalchemy import delete
+
+from tepore.extensions import db
+from tepore.models import Notification
+from tepore.services.devices.offline_detection import (
+    emit_offline_thermostats,
+    notify_offline_thermostats,
+)
+from tepore.services.history.alerts import open_offline_alerts
+from tests.support.devices import run_service
+
+
+@pytest.fixture(autouse=True)
+def owner_phone(owner):
+    owner.put("/account/push-token", json={"token": "owner-token", "platform": "android"})
+
+
+def drain_outbox():
+    events = db.session.scalars(delete(Notification).returning(Notification.event)).all()
+    db.session.commit()
+    return events
+
+
+def send_reports(thermostat, temperatures, **driver_values):
+    """Report every 5 minutes, and return the push events that the reports caused."""
+    events = []
+    for measured_raw_c in temperatures:
+        thermostat.device.clock.advance_time(minutes=5)
+        thermostat.device.send_report(measured_raw_c=measured_raw_c, **driver_values)
+        # Drained each time, because the outbox would merge a repeated event into an unsent one.
+        events += drain_outbox()
+    return events
+
+
+def list_alert_kinds(thermostat):
+    return [alert["kind"] for alert in thermostat.get_state()["alerts"]]
+
+
+def announce_outage(clock):
+    clock.advance_time(minutes=6)
+    run_service(emit_offline_thermostats)
+    run_service(notify_offline_thermostats)
+    assert drain_outbox() == ["offline"]
+
+
+def run_frost_scenario(thermostat):
+    thermostat.apply_command("power", powered=False)
+    return send_reports(thermostat, [5.2, 4.9, 5.0, 4.9, 5.1, 4.8])
+
+
+def run_broken_boiler_scenario(thermostat):
+    thermostat.apply_command("mode", mode="permManual", setpointC=21)
+    return send_reports(thermostat, [19.9, 20.0] * 16, heating_active=True)
+
+
+def run_outage_scenario(thermostat):
+    announce_outage(thermostat.device.clock)
+    return send_reports(thermostat, [20.0] * 3)
+
+
+SCENARIOS = [
+    ("frostRisk", run_frost_scenario),
+    ("notWarming", run_broken_boiler_scenario),
+    ("backOnline", run_outage_scenario),
+]
+
+
+@pytest.mark.parametrize(("kind", "run_scenario"), SCENARIOS)
+def test_alert_fires_exactly_once(thermostat, kind, run_scenario):
+    assert run_scenario(thermostat) == [kind]
+    assert list_alert_kinds(thermostat) == [kind]
+
+
+@pytest.mark.parametrize(("kind", "run_scenario"), SCENARIOS)
+def test_switch_stops_the_push_and_keeps_the_banner(thermostat, owner, kind, run_scenario):
+    owner.patch("/account", json={"notifications": {kind: False}})
+
+    assert run_scenario(thermostat) == []
+    assert list_alert_kinds(thermostat) == [kind]
+
+
+def test_frost_risk_uses_the_corrected_temperature(thermostat):
+    thermostat.apply_command("offset", offsetC=-1.5)
+
+    assert send_reports(thermostat, [6.4]) == ["frostRisk"]
+
+
+def test_opening_and_closing_of_an_alert_reach_members_live(thermostat, member):
+    live = member.connect_live()
+
+    send_reports(thermostat, [4.0, 8.0])
+
+    events = live.list_events("thermostatChanged")
+    assert [len(event["thermostat"]["alerts"]) for event in events] == [1, 0]
+
+
+def test_open_offline_episode_is_not_notified_again(thermostat, clock):
+    announce_outage(clock)
+
+    open_offline_alerts([thermostat.id], clock.now)
+
+    assert drain_outbox() == []
+
+
+def test_second_outage_closes_back_online(thermostat, clock):
+    run_outage_scenario(thermostat)
+
+    announce_outage(clock)
+
+    assert list_alert_kinds(thermostat) == []
