@@ -20,6 +20,7 @@ REQUIRED_SETTINGS = (
     "SECRET_KEY",
 )
 DEFAULT_SETTINGS: dict[str, str | None] = {
+    "PUBLIC_URL": None,
     "MQTT_TOPIC_PREFIX": "thermostats",
     "REDIS_KEY_PREFIX": "tepore",
     "TRUSTED_PROXY_COUNT": "0",
@@ -56,6 +57,8 @@ def load_config(overrides: Mapping[str, Any]) -> dict[str, Any]:
     environment = {name: os.environ[name] for name in setting_names if os.environ.get(name)}
     settings = {**DEFAULT_SETTINGS, **environment, **overrides}
     _validate_settings(settings)
+    if settings["PUBLIC_URL"]:
+        settings["PUBLIC_URL"] = _normalize_public_url(settings["PUBLIC_URL"])
     return {**_build_extension_config(settings), **_build_mail_config(settings), **settings}
 
 
@@ -72,6 +75,15 @@ def _validate_settings(settings: Mapping[str, Any]) -> None:
     for name, value in settings.items():
         if name.startswith("RATE_LIMIT_"):
             _validate_rate_limit(name, value)
+
+
+def _normalize_public_url(value: str) -> str:
+    """Return the URL with a lowercase host and no trailing slash, so that a path can follow."""
+    url = urlsplit(value.strip())
+    has_extra_parts = url.username or url.query or url.fragment
+    if url.scheme not in ("https", "http") or not url.hostname or has_extra_parts:
+        raise ConfigError("PUBLIC_URL must be a URL like https://heat.example.com.")
+    return f"{url.scheme}://{url.netloc.lower()}{url.path.rstrip('/')}"
 
 
 def _validate_mqtt_url(url: str) -> None:

@@ -29,6 +29,7 @@ def settings():
             "REDIS_KEY_PREFIX": run_name,
             "MQTT_URL": addresses.mqtt_url,
             "MQTT_TOPIC_PREFIX": run_name,
+            "PUBLIC_URL": "https://heat.example.com",
             "SMTP_URL": "smtp://localhost",
             "MAIL_SENDER": "Tepore <hello@example.com>",
             "SECRET_KEY": secrets.token_hex(32),

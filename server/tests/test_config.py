@@ -25,6 +25,8 @@ def test_missing_setting_is_named(monkeypatch, name):
         ("SECRET_KEY", "x" * 31),
         ("SMTP_URL", "mail.example.com"),
         ("MQTT_URL", "localhost:1883"),
+        ("PUBLIC_URL", "heat.example.com"),
+        ("PUBLIC_URL", "https://user:password@heat.example.com"),
         ("TRUSTED_PROXY_COUNT", "-1"),
         ("RATE_LIMIT_CODES_PER_ADDRESS", "five an hour"),
     ],
@@ -34,6 +36,12 @@ def test_invalid_setting_is_named(monkeypatch, name, value):
 
     with pytest.raises(ConfigError, match=name):
         load_config({})
+
+
+def test_public_url_is_normalized(monkeypatch):
+    monkeypatch.setenv("PUBLIC_URL", " HTTPS://Heat.Example.com/Tepore/ ")
+
+    assert load_config({})["PUBLIC_URL"] == "https://heat.example.com/Tepore"
 
 
 def test_empty_variable_takes_the_default(monkeypatch):

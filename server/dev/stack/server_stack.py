@@ -67,6 +67,7 @@ class ServerStack:
             "DATABASE_URL": addresses.database_url,
             "REDIS_URL": addresses.redis_url,
             "MQTT_URL": addresses.mqtt_url,
+            "PUBLIC_URL": self.api_url,
             "SMTP_URL": f"smtp://{LOOPBACK_HOST}:{self._smtp_port}",
             "MAIL_SENDER": "Tepore <tepore@example.com>",
             **options.settings,
