@@ -1,4 +1,6 @@
 import logging
+import time
+from collections.abc import Callable
 from dataclasses import replace
 from datetime import datetime, timedelta
 
@@ -29,7 +31,13 @@ class ThermostatRuntime:
     first config arrives, the runtime reports readings and leaves the heating alone.
     """
 
-    def __init__(self, driver: HeatingDriver, store: StateStore) -> None:
+    def __init__(
+        self,
+        driver: HeatingDriver,
+        store: StateStore,
+        get_monotonic_time: Callable[[], float] = time.monotonic,
+    ) -> None:
+        self._get_monotonic_time = get_monotonic_time
         self._driver = driver
         self._store = store
         self._state = store.load_state()
