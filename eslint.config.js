@@ -1,5 +1,37 @@
+const { readdirSync } = require('node:fs');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** The directories of src/, lowest first. Each may import only those before it. */
+const layers = [
+  'styles',
+  'utils',
+  'services',
+  'localization',
+  'api',
+  'store',
+  'commands',
+  'session',
+  'sync',
+  'presence',
+  'notifications',
+  'hooks',
+  'components',
+  'native',
+  'screens',
+  'app',
+];
+
+function listDirectories(path) {
+  return readdirSync(`${__dirname}/${path}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => name);
+}
+
+const unorderedDirectories = listDirectories('src').filter((name) => !layers.includes(name));
+if (unorderedDirectories.length > 0)
+  throw new Error(`Add these directories of src/ to layers: ${unorderedDirectories.join(', ')}`);
 
 const oversizedRootImports = [
   {
@@ -13,14 +45,34 @@ const oversizedRootImports = [
   },
 ];
 
-/** Forbids `files` to import dev/ and the directories of src/ named in `higherLayers`. */
-function restrictImports(files, higherLayers) {
+/** Matches `../` at any depth. */
+const PARENT_PATH = '(\\.\\./)+';
+
+function createLayerPatterns(layer) {
+  return layers.slice(layers.indexOf(layer) + 1).flatMap((higherLayer) => {
+    const message = `src/${layer}/ must not import src/${higherLayer}/, which follows it in layers.`;
+    if (higherLayer !== 'api') return { regex: `^(@/|${PARENT_PATH})${higherLayer}/`, message };
+    // The generated types import nothing, so every layer may use them.
+    return [
+      { regex: `^(@/|${PARENT_PATH})api/(?!generated$)`, message },
+      { regex: '^@/api/generated$', allowTypeImports: true, message },
+    ];
+  });
+}
+
+function createScreenPattern(screen) {
+  const otherScreens = listDirectories('src/screens').filter((name) => name !== screen);
+  return {
+    regex: `^(@/screens/|${PARENT_PATH})(${otherScreens.join('|')})/`,
+    message: 'A screen must not import another. Move what they share to components/ or hooks/.',
+  };
+}
+
+/** Forbids `files` to import dev/ and whatever matches `forbiddenPatterns`. */
+function restrictImports(files, forbiddenPatterns) {
   const patterns = [
     { regex: '(^|/)dev/', message: 'Production code must not import dev/.' },
-    ...higherLayers.map((layer) => ({
-      regex: `^(@|(\\.\\./)*\\.\\.)/${layer}/`,
-      message: `This layer must not import src/${layer}/.`,
-    })),
+    ...forbiddenPatterns,
   ];
   return {
     files,
@@ -58,10 +110,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   restrictImports(['index.ts', 'src/**'], []),
-  restrictImports(['src/screens/**'], ['app']),
-  restrictImports(['src/{components,services}/**'], ['app', 'screens']),
-  restrictImports(
-    ['src/{api,hooks,localization,store,styles,utils}/**'],
-    ['app', 'screens', 'components'],
+  layers.map((layer) => restrictImports([`src/${layer}/**`], createLayerPatterns(layer))),
+  listDirectories('src/screens').map((screen) =>
+    restrictImports(
+      [`src/screens/${screen}/**`],
+      [...createLayerPatterns('screens'), createScreenPattern(screen)],
+    ),
   ),
 ]);

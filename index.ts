@@ -1,4 +1,4 @@
-import { createNativeServices } from '@/services/native/createNativeServices';
+import { createNativeServices } from '@/native/createNativeServices';
 import { startApp } from '@/startApp';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-import { createNativeServices } from '@/services/native/createNativeServices';
+import { createNativeServices } from '@/native/createNativeServices';
 import { startApp } from '@/startApp';
 
 import { getDevApiUrl } from './getDevApiUrl';

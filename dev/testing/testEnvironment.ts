@@ -6,6 +6,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { axiosInstance } from '@/api/client';
 import { startPresenceTracking } from '@/presence/startPresenceTracking';
 import { getServices, setServices, type Services } from '@/services/services';
+import { authorizeRequests } from '@/session/authorizeRequests';
 import { endSession } from '@/session/endSession';
 import { usePresenceStore } from '@/store/usePresenceStore';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -49,6 +50,7 @@ export async function setUpTestEnvironment(
   jest.requireMock('socket.io-client').io.mockImplementation(() => api.socket.connect());
   axiosInstance.defaults.adapter = createAxiosAdapter(api);
   setServices({ ...createStandInServices('http://api.test'), ...services });
+  authorizeRequests();
 
   dismissToast();
   usePresenceStore.setState(usePresenceStore.getInitialState());

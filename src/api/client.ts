@@ -1,8 +1,6 @@
 import { create, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { getServices } from '@/services/services';
-import { endSession } from '@/session/endSession';
-import { useSessionStore } from '@/store/useSessionStore';
 
 import type { CreateClientConfig } from './generated/client.gen';
 import { RequestError, toRequestError } from './RequestError';
@@ -11,8 +9,20 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export const axiosInstance = create({ timeout: REQUEST_TIMEOUT_MS });
 
+interface ClientSession {
+  getToken: () => string | null;
+  /** Called when the server answers 401 to the current token. */
+  onUnauthorized: () => Promise<void>;
+}
+
+let session: ClientSession | undefined;
+
+export function setClientSession(clientSession: ClientSession): void {
+  session = clientSession;
+}
+
 function getAuthorization(): string | undefined {
-  const { token } = useSessionStore.getState();
+  const token = session?.getToken() ?? null;
   return token === null ? undefined : `Bearer ${token}`;
 }
 
@@ -35,7 +45,7 @@ axiosInstance.interceptors.response.use(
   async (cause: unknown) => {
     if (isAxiosError(cause) && cause.config) assertSameSession(cause.config);
     const error = toRequestError(cause);
-    if (error.status === 401 && getAuthorization()) await endSession();
+    if (error.status === 401 && getAuthorization()) await session?.onUnauthorized();
     throw error;
   },
 );

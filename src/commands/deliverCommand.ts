@@ -2,16 +2,16 @@ import { getCommand, saveProgram, sendCommand, type Command } from '@/api/genera
 import { subscribeToLiveEvent } from '@/api/liveSocket';
 import { toRequestError } from '@/api/RequestError';
 import { useConnectionStore } from '@/store/useConnectionStore';
+import { applyThermostat } from '@/store/useSnapshotStore';
+
+import type { CommandOutcome } from './commandOutcome';
 import {
   findPendingCommand,
   listEarlierCommands,
   updatePendingCommand,
   usePendingCommandStore,
   type PendingCommand,
-} from '@/store/usePendingCommandStore';
-import { applyThermostat } from '@/store/useSnapshotStore';
-
-import type { CommandOutcome } from './commandOutcome';
+} from './usePendingCommandStore';
 
 const COMMAND_TIMEOUT_MS = 15_000;
 const RETRY_INTERVAL_MS = 1_000;

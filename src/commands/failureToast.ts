@@ -1,6 +1,7 @@
 import { translate } from '@/localization/translate';
-import type { PendingCommand } from '@/store/usePendingCommandStore';
 import { dismissToast, showToast, useToastStore, type Toast } from '@/store/useToastStore';
+
+import type { PendingCommand } from './usePendingCommandStore';
 
 interface Failure {
   command: PendingCommand;

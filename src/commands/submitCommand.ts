@@ -2,6 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { AccessibilityInfo } from 'react-native';
 
 import { RequestError } from '@/api/RequestError';
+import { findThermostat, useSnapshotStore } from '@/store/useSnapshotStore';
+
+import { isValidCommand, type CommandInput } from './commandInput';
+import { getOutcomeMessage, type CommandOutcome } from './commandOutcome';
+import { deliverCommand } from './deliverCommand';
+import { removeOutdatedFailures, showFailureToast } from './failureToast';
+import { applyOverlays, createOverlay } from './overlay';
 import {
   addPendingCommand,
   findPendingCommand,
@@ -11,14 +18,7 @@ import {
   updatePendingCommand,
   usePendingCommandStore,
   type PendingCommand,
-} from '@/store/usePendingCommandStore';
-import { findThermostat, useSnapshotStore } from '@/store/useSnapshotStore';
-
-import { isValidCommand, type CommandInput } from './commandInput';
-import { getOutcomeMessage, type CommandOutcome } from './commandOutcome';
-import { deliverCommand } from './deliverCommand';
-import { removeOutdatedFailures, showFailureToast } from './failureToast';
-import { applyOverlays, createOverlay } from './overlay';
+} from './usePendingCommandStore';
 
 const SETPOINT_DEBOUNCE_MS = 600;
 

@@ -1,4 +1,4 @@
-import { setPreferences } from '@/store/usePreferenceStore';
+import { setPreferences } from '@/localization/usePreferenceStore';
 
 import { getFormatters } from './useFormatters';
 

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { createTranslate } from '@/localization/createTranslate';
 import { createDateFormatters } from '@/localization/formatters/dateFormatters';
 import { createDegreeFormatters } from '@/localization/formatters/degreeFormatters';
 import { createQuantityFormatters } from '@/localization/formatters/quantityFormatters';
 import type { PhoneSettings } from '@/localization/phoneSettings';
-import { createTranslate } from '@/localization/createTranslate';
-import { selectDisplaySettings, usePreferenceStore } from '@/store/usePreferenceStore';
+import { selectDisplaySettings, usePreferenceStore } from '@/localization/usePreferenceStore';
 import { getTimeZoneCity } from '@/utils/timeZones';
 
 function createFormatters(settings: PhoneSettings, timeZone = settings.timeZone) {

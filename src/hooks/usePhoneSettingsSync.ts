@@ -2,7 +2,7 @@ import { useCalendars, useLocales } from 'expo-localization';
 import { useEffect } from 'react';
 
 import { parsePhoneSettings } from '@/localization/phoneSettings';
-import { usePreferenceStore } from '@/store/usePreferenceStore';
+import { usePreferenceStore } from '@/localization/usePreferenceStore';
 
 /**
  * Copies changes of the phone's settings into the store, so that one native listener serves every

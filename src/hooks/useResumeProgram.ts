@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import { resumeProgram } from '@/api/generated';
 import { useTranslation } from '@/localization/useTranslation';
+import { showErrorToast } from '@/store/showErrorToast';
 import { applyHome } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
-import { showErrorToast } from '@/utils/showErrorToast';
 
 import { useConnectionBlock } from './useConnectionBlock';
 

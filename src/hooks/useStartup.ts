@@ -5,8 +5,8 @@ import * as Font from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { usePreferenceStore } from '@/localization/usePreferenceStore';
 import { restoreSession } from '@/session/restoreSession';
-import { usePreferenceStore } from '@/store/usePreferenceStore';
 
 const SPLASH_TIMEOUT_MS = 3000;
 

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Thermostat } from '@/api/generated';
 import { applyOverlays } from '@/commands/overlay';
-import { listPendingCommands, usePendingCommandStore } from '@/store/usePendingCommandStore';
+import { listPendingCommands, usePendingCommandStore } from '@/commands/usePendingCommandStore';
 import { findThermostat, useSnapshotStore } from '@/store/useSnapshotStore';
 
 export type DisplayedThermostat = Thermostat & { isPending: boolean };

@@ -1,8 +1,7 @@
-import { selectLanguage, usePreferenceStore } from '@/store/usePreferenceStore';
-
 import { createTranslate } from './createTranslate';
 import type { Language } from './languages';
 import type { Translate } from './types';
+import { selectLanguage, usePreferenceStore } from './usePreferenceStore';
 
 export function getLanguage(): Language {
   return selectLanguage(usePreferenceStore.getState());

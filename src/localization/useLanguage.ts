@@ -1,6 +1,5 @@
-import { selectLanguage, usePreferenceStore } from '@/store/usePreferenceStore';
-
 import { isRightToLeft, type Language } from './languages';
+import { selectLanguage, usePreferenceStore } from './usePreferenceStore';
 
 export function useLanguage(): Language {
   return usePreferenceStore(selectLanguage);

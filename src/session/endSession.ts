@@ -1,7 +1,7 @@
 import { queryClient } from '@/api/queryClient';
+import { usePendingCommandStore } from '@/commands/usePendingCommandStore';
 import { getServices } from '@/services/services';
 import { useConnectionStore } from '@/store/useConnectionStore';
-import { usePendingCommandStore } from '@/store/usePendingCommandStore';
 import { useSessionStore } from '@/store/useSessionStore';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 

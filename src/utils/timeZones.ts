@@ -1,11 +1,5 @@
 import moment from 'moment-timezone';
 
-import { usePreferenceStore } from '@/store/usePreferenceStore';
-
-export function getPhoneTimeZone(): string {
-  return usePreferenceStore.getState().phone.timeZone;
-}
-
 export function formatUtcOffset(timeZone: string): string {
   return moment.tz(timeZone).format('[UTC]Z');
 }

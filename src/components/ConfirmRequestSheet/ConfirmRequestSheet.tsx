@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
-import { showErrorToast } from '@/utils/showErrorToast';
+import { showErrorToast } from '@/store/showErrorToast';
 
 interface ConfirmRequestSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { render, screen } from '@testing-library/react-native';
 import { I18nManager, Platform } from 'react-native';
 
-import { setPreferences } from '@/store/usePreferenceStore';
+import { setPreferences } from '@/localization/usePreferenceStore';
 
 import { RangeSlider } from './RangeSlider';
 

@@ -7,13 +7,9 @@ import { AppText } from '@/components/AppText/AppText';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { TextField } from '@/components/TextField/TextField';
+import { getPhoneTimeZone } from '@/localization/usePreferenceStore';
 import { useTranslation } from '@/localization/useTranslation';
-import {
-  formatUtcOffset,
-  getPhoneTimeZone,
-  getTimeZoneCity,
-  searchTimeZones,
-} from '@/utils/timeZones';
+import { formatUtcOffset, getTimeZoneCity, searchTimeZones } from '@/utils/timeZones';
 
 import { styles } from './TimeZoneSheet.styles';
 

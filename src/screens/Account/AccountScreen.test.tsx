@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { translate } from '@/localization/translate';
-import { setPreferences } from '@/store/usePreferenceStore';
+import { setPreferences } from '@/localization/usePreferenceStore';
 
 import { buildAccount } from '../../../dev/inMemoryApi/fixtures';
 import { defineFailingRoute } from '../../../dev/inMemoryApi/route';

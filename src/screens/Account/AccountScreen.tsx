@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
-import { DisplayPreferences } from '@/components/DisplayPreferences/DisplayPreferences';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import { TopBar } from '@/components/TopBar/TopBar';
@@ -10,6 +9,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { useSessionStore } from '@/store/useSessionStore';
 
 import { AccountActions } from './AccountActions';
+import { DisplayPreferences } from './DisplayPreferences';
 import { NotificationSettings } from './NotificationSettings';
 import { ProfilePanel } from './ProfilePanel';
 

@@ -11,8 +11,8 @@ import { useAccountMutation } from '@/hooks/useAccountMutation';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
 import { getServices } from '@/services/services';
+import { showErrorToast } from '@/store/showErrorToast';
 import { usePushStore } from '@/store/usePushStore';
-import { showErrorToast } from '@/utils/showErrorToast';
 
 const NOTIFICATION_KINDS = zNotificationSwitches.keyof().options;
 

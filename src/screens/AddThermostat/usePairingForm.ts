@@ -7,11 +7,11 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { toRequestError, type RequestErrorCode } from '@/api/RequestError';
 import { useSelectedHome } from '@/hooks/useSelectedHome';
+import { getPhoneTimeZone } from '@/localization/usePreferenceStore';
 import { useTranslation } from '@/localization/useTranslation';
 import { selectHome } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
-import { getPhoneTimeZone } from '@/utils/timeZones';
 
 import { pairingFormSchema, pairThermostat, type PairingForm } from './pairThermostat';
 import { useOwnedHomes } from './useOwnedHomes';

@@ -5,8 +5,8 @@ import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
+import { showErrorToast } from '@/store/showErrorToast';
 import { applyHome } from '@/store/useSnapshotStore';
-import { showErrorToast } from '@/utils/showErrorToast';
 
 /** The owner's `geoEnabled` switch. */
 export function HomeSwitchPanel({ home }: { home: Home }) {

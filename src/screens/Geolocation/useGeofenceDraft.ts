@@ -6,9 +6,9 @@ import { useTranslation } from '@/localization/useTranslation';
 import { getHomePin } from '@/presence/participation';
 import type { Coordinates } from '@/services/LocationService';
 import { getServices } from '@/services/services';
+import { showErrorToast } from '@/store/showErrorToast';
 import { applyHome } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
-import { showErrorToast } from '@/utils/showErrorToast';
 
 import type { GeofenceValues } from './geofenceSchema';
 

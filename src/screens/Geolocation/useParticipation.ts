@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { Home } from '@/api/generated';
 import { findParticipant, requestParticipation, saveParticipation } from '@/presence/participation';
 import { getServices } from '@/services/services';
+import { showErrorToast } from '@/store/showErrorToast';
 import { usePresenceStore } from '@/store/usePresenceStore';
 import { useSessionStore } from '@/store/useSessionStore';
-import { showErrorToast } from '@/utils/showErrorToast';
 
 export interface Participation {
   /** Whether this phone participates, with a pending change overlaid. */

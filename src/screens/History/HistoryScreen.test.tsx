@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { setPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
+import { setPreferences, usePreferenceStore } from '@/localization/usePreferenceStore';
 
 import { buildHome, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
 import { buildHistory } from '../../../dev/inMemoryApi/historyRoutes';

@@ -1,5 +1,5 @@
 import { getFormatters } from '@/hooks/useFormatters';
-import { usePreferenceStore } from '@/store/usePreferenceStore';
+import { usePreferenceStore } from '@/localization/usePreferenceStore';
 
 import { buildDurationAxis, buildTemperatureAxis } from './valueAxis';
 

@@ -3,10 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HomeMenu } from '@/components/HomeMenu/HomeMenu';
 import { HomePills } from '@/components/HomePills/HomePills';
 import { IconButton } from '@/components/IconButton/IconButton';
-import { InvitesButton } from '@/components/InvitesButton/InvitesButton';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SnapshotLoadError } from '@/components/SnapshotLoadError/SnapshotLoadError';
 import { TopBar } from '@/components/TopBar/TopBar';
@@ -18,6 +16,8 @@ import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { styles } from './HomeListScreen.styles';
 import { HomeListSkeleton } from './HomeListSkeleton';
+import { HomeMenu } from './HomeMenu/HomeMenu';
+import { InvitesButton } from './InvitesButton';
 import { NoThermostats } from './NoThermostats';
 import { ThermostatList } from './ThermostatList';
 

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { Home } from '@/api/generated';
 import { AlertBanners } from '@/components/AlertBanners/AlertBanners';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
-import { GeoAwayBanner } from '@/components/GeoAwayBanner/GeoAwayBanner';
-import { RevokedLocationBanner } from '@/components/RevokedLocationBanner/RevokedLocationBanner';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 
+import { GeoAwayBanner } from './GeoAwayBanner';
 import { styles } from './HomeListScreen.styles';
+import { RevokedLocationBanner } from './RevokedLocationBanner';
 
 export function HomeNotices({ home }: { home: Home }): ReactElement {
   const thermostats = useHomeThermostats(home.id);

@@ -7,10 +7,11 @@ import type { Home } from '@/api/generated';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
-import { InviteOffer } from '@/components/InviteOffer/InviteOffer';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useTranslation } from '@/localization/useTranslation';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
+
+import { InviteOffer } from './InviteOffer';
 
 export function NoThermostats({ home }: { home: Home | undefined }): ReactElement {
   const t = useTranslation();

@@ -7,8 +7,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useTranslation } from '@/localization/useTranslation';
 import { sendSignInCode } from '@/session/signIn';
+import { showErrorToast } from '@/store/showErrorToast';
 import { showToast } from '@/store/useToastStore';
-import { showErrorToast } from '@/utils/showErrorToast';
 
 import { styles } from './VerifyCodeScreen.styles';
 

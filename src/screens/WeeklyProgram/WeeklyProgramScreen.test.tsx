@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { setPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
+import { setPreferences, usePreferenceStore } from '@/localization/usePreferenceStore';
 
 import { buildId, buildThermostat, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
 import { buildProgram } from '../../../dev/testing/programFixtures';

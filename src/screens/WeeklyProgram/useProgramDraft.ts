@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Thermostat } from '@/api/generated';
 import type { Program } from '@/api/programSchema';
 import { submitCommand } from '@/commands/submitCommand';
-import { listPendingCommands, usePendingCommandStore } from '@/store/usePendingCommandStore';
+import { listPendingCommands, usePendingCommandStore } from '@/commands/usePendingCommandStore';
 import { dismissToast } from '@/store/useToastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
 

@@ -6,8 +6,8 @@ import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
+import { showErrorToast } from '@/store/showErrorToast';
 import { layoutSizes } from '@/styles/layoutSizes';
-import { showErrorToast } from '@/utils/showErrorToast';
 
 import type { HistoryPeriod } from '../historyPeriod';
 import { useActivityQuery } from '../historyQueries';

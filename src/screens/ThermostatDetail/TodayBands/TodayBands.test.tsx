@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { setPreferences } from '@/store/usePreferenceStore';
+import { setPreferences } from '@/localization/usePreferenceStore';
 
 import { buildHome, buildThermostat } from '../../../../dev/inMemoryApi/fixtures';
 import { TodayBands } from './TodayBands';

@@ -1,10 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildHome, buildId, HOME_ID } from '../../../dev/inMemoryApi/fixtures';
-import { JOINED_HOME, OTHER_MEMBER, SHARED_HOME } from '../../../dev/inMemoryApi/householdFixtures';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { advanceTime, setNetworkConnected } from '../../../dev/testing/testEnvironment';
-import { pressControl } from '../../../dev/testing/userActions';
+import { buildHome, buildId, HOME_ID } from '../../../../dev/inMemoryApi/fixtures';
+import {
+  JOINED_HOME,
+  OTHER_MEMBER,
+  SHARED_HOME,
+} from '../../../../dev/inMemoryApi/householdFixtures';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { advanceTime, setNetworkConnected } from '../../../../dev/testing/testEnvironment';
+import { pressControl } from '../../../../dev/testing/userActions';
 
 async function openMenu(homes = [SHARED_HOME]) {
   const api = await renderApp('/', { homes });

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 
 import type { Thermostat } from '@/api/generated';
-import type { CommandInput } from '@/commands/commandInput';
+
+import type { CommandInput } from './commandInput';
 
 export interface PendingCommand {
   id: string;

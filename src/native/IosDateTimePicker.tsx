@@ -3,8 +3,7 @@ import SystemPicker from '@react-native-community/datetimepicker';
 import { DateTimeSheet } from '@/components/DateTimeSheet/DateTimeSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLanguage } from '@/localization/useLanguage';
-
-import type { DateTimePickerProps } from '../DateTimePicker';
+import type { DateTimePickerProps } from '@/services/DateTimePicker';
 
 export function IosDateTimePicker(props: DateTimePickerProps) {
   const language = useLanguage();

@@ -7,8 +7,7 @@ import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { ScannerFrame } from '@/components/ScannerFrame/ScannerFrame';
 import { useTranslation } from '@/localization/useTranslation';
-
-import type { QrScannerProps } from '../QrScanner';
+import type { QrScannerProps } from '@/services/QrScanner';
 
 export function CameraQrScanner({ onScan }: QrScannerProps) {
   const t = useTranslation();

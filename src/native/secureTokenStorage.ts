@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { TokenStorage } from '../TokenStorage';
+import type { TokenStorage } from '@/services/TokenStorage';
 
 const TOKEN_KEY = 'tepore.sessionToken';
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { PushService } from '../PushService';
+import type { PushService } from '@/services/PushService';
 
 const mockSubscription = { remove: jest.fn() };
 const mockNotifications = {

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
-import type { Services } from '../services';
+import type { Services } from '@/services/services';
+
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { CameraQrScanner } from './CameraQrScanner';
 import { GoogleHomeMap } from './GoogleHomeMap';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { setPreferences } from '@/store/usePreferenceStore';
+import { setPreferences } from '@/localization/usePreferenceStore';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressControl } from '../../../dev/testing/userActions';

@@ -3,7 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { parsePhoneSettings, type PhoneSettings } from '@/localization/phoneSettings';
+import { parsePhoneSettings, type PhoneSettings } from './phoneSettings';
 
 /** What the user chose. A preference that is undefined follows the phone. */
 type Preferences = Partial<Pick<PhoneSettings, 'language' | 'temperatureScale' | 'hourCycle'>>;
@@ -22,6 +22,10 @@ export const usePreferenceStore = create<PreferenceState>()(
 
 export function setPreferences(preferences: Preferences): void {
   usePreferenceStore.setState(preferences);
+}
+
+export function getPhoneTimeZone(): string {
+  return usePreferenceStore.getState().phone.timeZone;
 }
 
 export function selectLanguage({ language, phone }: PreferenceState): PhoneSettings['language'] {

@@ -3,8 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
-
-import type { DateTimePickerProps } from '../DateTimePicker';
+import type { DateTimePickerProps } from '@/services/DateTimePicker';
 
 /** Android has no date-time dialog, so the time dialog follows the date dialog. */
 export function AndroidDateTimePicker(props: DateTimePickerProps) {

@@ -8,7 +8,7 @@ import type {
   LocationHandlers,
   LocationPermission,
   LocationService,
-} from '../LocationService';
+} from '@/services/LocationService';
 
 export const GEOFENCE_TASK = 'tepore.geofence';
 export const BACKGROUND_REFRESH_TASK = 'tepore.backgroundRefresh';

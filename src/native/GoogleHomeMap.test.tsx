@@ -1,7 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Circle, Marker } from 'react-native-maps';
 
-import type { HomeMapProps } from '../HomeMap';
+import type { HomeMapProps } from '@/services/HomeMap';
+
 import { GoogleHomeMap } from './GoogleHomeMap';
 
 const mockAnimateToRegion = jest.fn();

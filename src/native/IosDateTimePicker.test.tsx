@@ -1,9 +1,9 @@
 import SystemPicker from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 
-import { buildHome, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/userActions';
+import { buildHome, THERMOSTAT_ID } from '../../dev/inMemoryApi/fixtures';
+import { renderApp } from '../../dev/testing/renderApp';
+import { pressControl } from '../../dev/testing/userActions';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));

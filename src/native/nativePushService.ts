@@ -2,8 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { translate } from '@/localization/translate';
-
-import type { PushService } from '../PushService';
+import type { PushService } from '@/services/PushService';
 
 /** The server addresses its FCM messages to this channel. */
 const ANDROID_CHANNEL_ID = 'default';

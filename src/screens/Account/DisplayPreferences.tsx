@@ -7,8 +7,8 @@ import { SegmentedControl } from '@/components/SegmentedControl/SegmentedControl
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { languageNames, languages } from '@/localization/languages';
+import { setPreferences, usePreferenceStore } from '@/localization/usePreferenceStore';
 import { useTranslation } from '@/localization/useTranslation';
-import { setPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
 
 export function DisplayPreferences() {
   const t = useTranslation();

@@ -12,14 +12,13 @@ import MapView, {
 import * as z from 'zod';
 
 import { HomePin } from '@/components/HomePin/HomePin';
-import { colors } from '@/styles/colors';
-
 import {
   METERS_PER_LATITUDE_DEGREE,
   RADIUS_FILL_COLOR,
   RADIUS_STROKE_WIDTH,
   type HomeMapProps,
-} from '../HomeMap';
+} from '@/services/HomeMap';
+import { colors } from '@/styles/colors';
 
 const VISIBLE_RADIUS_COUNT = 2.6;
 const CAMERA_ANIMATION_MS = 250;
