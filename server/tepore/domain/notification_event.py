@@ -13,6 +13,12 @@ class NotificationEvent(StrEnum):
     GEO_AWAY_ENDED = "geoAwayEnded"
 
 
+# Sent by e-mail to a member whom push does not reach, with the texts of the push message.
+MAILED_EVENTS = {
+    NotificationEvent.OFFLINE,
+    NotificationEvent.FROST_RISK,
+}
+
 _OPENING_EVENTS = {
     NotificationEvent.BACK_ONLINE: NotificationEvent.OFFLINE,
     NotificationEvent.GEO_AWAY_ENDED: NotificationEvent.GEO_AWAY_STARTED,
