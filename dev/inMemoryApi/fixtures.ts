@@ -97,6 +97,8 @@ export function buildThermostat(fields: Partial<Thermostat> = {}): Thermostat {
     online: true,
     lastSeen: NOW,
     firmwareVersion: '1.4.0',
+    protocolVersion: 2,
+    needsUpdate: false,
     powered: true,
     measuredRawC: 19.4,
     offsetC: 0,

@@ -57,6 +57,7 @@ class ErrorCode(StrEnum):
     HOLIDAY_ACTIVE = "holiday_active", HTTPStatus.CONFLICT
     AUTO_MODE_REQUIRED = "auto_mode_required", HTTPStatus.CONFLICT
     EXTENSION_LIMIT_EXCEEDED = "extension_limit_exceeded", HTTPStatus.CONFLICT
+    DEVICE_UPDATE_REQUIRED = "device_update_required", HTTPStatus.CONFLICT
 
     # Geolocation
     NOT_PARTICIPATING = "not_participating", HTTPStatus.CONFLICT

@@ -13,7 +13,8 @@ from tepore.domain.activity import (
     list_holiday_transitions,
 )
 from tepore.domain.command_enums import CommandStatus
-from tepore.domain.commands import DialTurn, decide_changes, decide_dial_turn_changes
+from tepore.domain.commands import decide_changes
+from tepore.domain.dial_turns import DialTurn, decide_dial_turn_changes
 from tepore.domain.effective_setpoint import get_effective_setpoint
 from tepore.domain.history import MAX_READING_INTERVAL, Reading
 from tepore.domain.local_time import get_local_date, resolve_local_time

@@ -6,8 +6,9 @@ from datetime import datetime, timedelta
 
 from tepore.device.driver import HeatingDriver
 from tepore.device.state_store import DeviceState, StateStore
-from tepore.domain.commands import DialTurn, decide_dial_turn_changes
+from tepore.domain.dial_turns import DialTurn, decide_dial_turn_changes
 from tepore.domain.effective_setpoint import EffectiveSetpoint, get_effective_setpoint
+from tepore.domain.protocol import PROTOCOL_VERSION
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import apply_changes
 from tepore.schemas.device_messages import (
@@ -108,6 +109,7 @@ class ThermostatRuntime:
             measured_raw_c=reading.measured_raw_c,
             heating_active=reading.heating_active,
             firmware_version=self._driver.firmware_version,
+            protocol_version=PROTOCOL_VERSION,
             dial_turn=self._state.dial_turn if self._state else None,
             setpoint_range=self._get_setpoint_range(self._get_offset()),
             fault=reading.fault,

@@ -6,7 +6,7 @@ from typing import Protocol
 
 from marshmallow import ValidationError, fields
 
-from tepore.domain.commands import DialTurn
+from tepore.domain.dial_turns import DialTurn
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.schemas.device_messages import (

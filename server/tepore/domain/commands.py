@@ -1,14 +1,13 @@
-"""Decides which config fields a command, a dial turn or an arrival changes."""
+"""Decides which config fields a command or an arrival changes."""
 
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import datetime
 
 from tepore.domain.band_extension import extend_band
 from tepore.domain.errors import InvalidFieldError, RuleCode, RuleViolationError
-from tepore.domain.holiday import Holiday, HolidayStatus, postpone_holiday
+from tepore.domain.holiday import Holiday, HolidayStatus
 from tepore.domain.mode_changes import (
     AUTO_MODE_CHANGES,
-    DEFAULT_MANUAL_DURATION,
     decide_mode_changes,
     decide_step_changes,
 )
@@ -21,24 +20,13 @@ from tepore.domain.overrides import (
 from tepore.domain.requests import (
     CancelHolidayRequest,
     CommandRequest,
-    EcoRequest,
     ExtendRequest,
     HolidayRequest,
     ModeRequest,
-    OffsetRequest,
-    PowerRequest,
-    ProgramRequest,
     SetpointRequest,
+    SettingRequest,
 )
 from tepore.domain.thermostat_config import ConfigChanges, StoredMode, ThermostatConfig
-
-
-@dataclass(frozen=True)
-class DialTurn:
-    """A setpoint chosen on the device, with the device's time of the choice."""
-
-    setpoint_c: float
-    at: datetime
 
 
 def decide_changes(
@@ -58,35 +46,8 @@ def decide_changes(
             return _decide_holiday_changes(config, request, now)
         case CancelHolidayRequest():
             return _decide_cancellation_changes(config, now)
-        case PowerRequest():
-            return ConfigChanges(powered=request.powered)
-        case OffsetRequest():
-            return ConfigChanges(offset_c=request.offset_c)
-        case EcoRequest():
-            return ConfigChanges(eco_setpoint_c=request.eco_setpoint_c)
-        case ProgramRequest():
-            return ConfigChanges(program=request.program)
-
-
-def decide_dial_turn_changes(
-    config: ThermostatConfig, turn: DialTurn, server_time: datetime | None = None
-) -> ConfigChanges:
-    """Return the changes of a step at turn.at, or none if config already supersedes the turn.
-
-    A turn.at after server_time comes from a wrong device clock. It still orders the turn, but the
-    step counts from server_time, or Temporary Manual would last as long as the clock's error.
-    """
-    if turn.at <= config.mode_changed_at:
-        return ConfigChanges()
-    turned_at = min(turn.at, server_time or turn.at)
-    changes = decide_step_changes(config, turn.setpoint_c, turned_at)
-    changes["mode_changed_at"] = turn.at
-    if config.holiday and is_holiday_active(config, turned_at):
-        resume_at = turned_at + DEFAULT_MANUAL_DURATION
-        changes["holiday"] = postpone_holiday(config.holiday, resume_at)
-        if changes["mode"] == StoredMode.TEMP_MANUAL:
-            changes["manual_until"] = resume_at
-    return changes
+        case SettingRequest():
+            return request.changes
 
 
 def decide_arrival_changes(config: ThermostatConfig, now: datetime) -> ConfigChanges:
@@ -99,7 +60,8 @@ def decide_arrival_changes(config: ThermostatConfig, now: datetime) -> ConfigCha
 def _check_request_allowed(
     config: ThermostatConfig, request: CommandRequest, now: datetime
 ) -> None:
-    if not config.powered and not isinstance(request, PowerRequest):
+    is_power_request = isinstance(request, SettingRequest) and "powered" in request.changes
+    if not config.powered and not is_power_request:
         raise RuleViolationError(
             RuleCode.POWERED_OFF, "Only the power command is accepted while powered is false."
         )

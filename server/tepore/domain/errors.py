@@ -7,6 +7,7 @@ class RuleCode(StrEnum):
     HOLIDAY_ACTIVE = "holiday_active"
     AUTO_MODE_REQUIRED = "auto_mode_required"
     EXTENSION_LIMIT_EXCEEDED = "extension_limit_exceeded"
+    DEVICE_UPDATE_REQUIRED = "device_update_required"
 
 
 class RuleViolationError(Exception):

@@ -8,8 +8,9 @@ from datetime import datetime, timedelta
 from tepore.domain.band_extension import get_current_band
 from tepore.domain.effective_setpoint import get_effective_setpoint, get_setback_setpoint
 from tepore.domain.errors import InvalidFieldError
+from tepore.domain.holiday import postpone_holiday
 from tepore.domain.local_time import get_day_end, get_local_date
-from tepore.domain.overrides import is_manual_in_force
+from tepore.domain.overrides import is_holiday_active, is_manual_in_force
 from tepore.domain.requests import ModeRequest
 from tepore.domain.thermostat_config import ConfigChanges, StoredMode, ThermostatConfig
 
@@ -59,6 +60,19 @@ def decide_step_changes(
         manual_until=config.manual_until,
         manual_reason=config.manual_reason if is_below_program else None,
     )
+
+
+def decide_turn_changes(
+    config: ThermostatConfig, setpoint_c: float, now: datetime, is_valve: bool = False
+) -> ConfigChanges:
+    """Return the changes of a turn of the dial at now."""
+    changes = decide_step_changes(config, setpoint_c, now)
+    if config.holiday and is_holiday_active(config, now):
+        resume_at = now + DEFAULT_MANUAL_DURATION
+        changes["holiday"] = postpone_holiday(config.holiday, resume_at)
+        if changes["mode"] == StoredMode.TEMP_MANUAL:
+            changes["manual_until"] = resume_at
+    return changes
 
 
 def _reject_unused_fields(request: ModeRequest) -> None:

@@ -1,11 +1,10 @@
-"""What a user can ask of a thermostat: one dataclass for each command kind."""
+"""What a user can ask of a thermostat."""
 
 from dataclasses import dataclass
 from datetime import datetime
 
 from tepore.domain.holiday import DEFAULT_ANTIFREEZE_C, HolidayAction
-from tepore.domain.program import Program
-from tepore.domain.thermostat_config import ManualReason, StoredMode
+from tepore.domain.thermostat_config import ConfigChanges, ManualReason, StoredMode
 
 
 @dataclass(frozen=True)
@@ -20,11 +19,6 @@ class ModeRequest:
     manual_until: datetime | None = None
     manual_from: datetime | None = None
     manual_reason: ManualReason | None = None
-
-
-@dataclass(frozen=True)
-class PowerRequest:
-    powered: bool
 
 
 @dataclass(frozen=True)
@@ -46,28 +40,17 @@ class CancelHolidayRequest:
 
 
 @dataclass(frozen=True)
-class OffsetRequest:
-    offset_c: float
+class SettingRequest:
+    """Sets config fields to the given values: power, offset, eco or the program."""
 
-
-@dataclass(frozen=True)
-class EcoRequest:
-    eco_setpoint_c: float
-
-
-@dataclass(frozen=True)
-class ProgramRequest:
-    program: Program
+    changes: ConfigChanges
 
 
 CommandRequest = (
     SetpointRequest
     | ModeRequest
-    | PowerRequest
     | ExtendRequest
     | HolidayRequest
     | CancelHolidayRequest
-    | OffsetRequest
-    | EcoRequest
-    | ProgramRequest
+    | SettingRequest
 )

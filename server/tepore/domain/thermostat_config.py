@@ -1,5 +1,5 @@
 from dataclasses import dataclass, replace
-from datetime import datetime
+from datetime import UTC, datetime
 from enum import StrEnum
 from typing import TypedDict
 
@@ -37,12 +37,14 @@ class ThermostatConfig:
     Overrides stay stored after they expire, so read them through the functions that take `now`.
     mode_changed_at orders commands against dial turns. manual_change_at is compared with
     geo_away_since; unlike mode_changed_at, a setback leaves it as it is.
+
+    A new field needs a default, which configs that were stored without it take.
     """
 
     time_zone: str
     powered: bool = True
     mode: StoredMode = StoredMode.AUTO
-    mode_changed_at: datetime
+    mode_changed_at: datetime = datetime(1970, 1, 1, tzinfo=UTC)
     manual_change_at: datetime | None = None
     manual_setpoint_c: float | None = None
     manual_from: datetime | None = None

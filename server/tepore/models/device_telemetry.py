@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tepore.domain.commands import DialTurn
+from tepore.domain.dial_turns import DialTurn
 from tepore.domain.setpoint_range import SetpointRange
 from tepore.models.base import Base
 from tepore.schemas.device_messages import DeviceFault
@@ -36,6 +36,7 @@ class DeviceTelemetry(Base):
     outage_stage: Mapped[OutageStage]
     config_version: Mapped[int] = mapped_column(BigInteger)
     firmware_version: Mapped[str]
+    protocol_version: Mapped[int] = mapped_column(server_default="1")
     measured_raw_c: Mapped[float | None]
     heating_active: Mapped[bool | None]
     fault: Mapped[DeviceFault | None]

@@ -8,6 +8,7 @@ from tepore.domain.thermostat_config import ManualReason, StoredMode
 from tepore.schemas.base import ExtensibleSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.history import DateRangeQuerySchema
+from tepore.schemas.settings import OptionalFieldsSchema
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -46,19 +47,16 @@ class ActivityAuthorSchema(ExtensibleSchema):
     display_name = fields.String(required=True)
 
 
-class ActivityDetailsSchema(ExtensibleSchema):
+class ActivityDetailsSchema(OptionalFieldsSchema):
     """The payload values that describe a change. Which are present depends on the kind."""
 
     setpoint_c = fields.Float(allow_none=True)
     mode = fields.Enum(StoredMode, by_value=True)
     manual_until = Instant(allow_none=True)
     manual_reason = fields.Enum(ManualReason, by_value=True, allow_none=True)
-    powered = fields.Boolean()
     minutes = fields.Integer()
     start_at = Instant()
     end_at = Instant()
-    offset_c = fields.Float()
-    eco_setpoint_c = fields.Float()
 
     @pre_dump
     def load_stored_json(self, details: dict[str, object], **_kwargs: Any) -> Any:

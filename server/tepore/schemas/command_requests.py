@@ -4,23 +4,21 @@ from dataclasses import dataclass
 from typing import Any, ClassVar
 from uuid import UUID
 
-from marshmallow import EXCLUDE, Schema, fields, post_load, validate
+from marshmallow import EXCLUDE, Schema, fields, post_load, pre_dump, validate
 
 from tepore.domain import requests
 from tepore.domain.band_extension import EXTENSION_CHOICES_MINUTES
 from tepore.domain.command_enums import CommandKind
-from tepore.domain.thermostat_config import ManualReason, StoredMode
+from tepore.domain.thermostat_config import ConfigChanges, ManualReason, StoredMode
 from tepore.schemas.base import BaseSchema
 from tepore.schemas.fields import (
-    EcoSetpoint,
     Instant,
-    Offset,
     Setpoint,
-    StrictBoolean,
     StrictInteger,
 )
 from tepore.schemas.holiday import HolidayFieldsSchema
 from tepore.schemas.program import ProgramFieldsSchema, build_program
+from tepore.schemas.settings import SETTING_COMMANDS
 
 
 @dataclass(frozen=True)
@@ -55,11 +53,6 @@ class ModePayloadSchema(PayloadSchema):
     manual_reason = fields.Enum(ManualReason, by_value=fields.String, allow_none=True)
 
 
-class PowerPayloadSchema(PayloadSchema):
-    request_type = requests.PowerRequest
-    powered = StrictBoolean(required=True)
-
-
 class ExtendPayloadSchema(PayloadSchema):
     request_type = requests.ExtendRequest
     minutes = StrictInteger(required=True, validate=validate.OneOf(EXTENSION_CHOICES_MINUTES))
@@ -73,25 +66,27 @@ class CancelHolidayPayloadSchema(PayloadSchema):
     request_type = requests.CancelHolidayRequest
 
 
-class OffsetPayloadSchema(PayloadSchema):
-    request_type = requests.OffsetRequest
-    offset_c = Offset(required=True)
+class SettingPayloadSchema(BaseSchema):
+    @post_load
+    def build_request(self, data: Any, **kwargs: Any) -> requests.SettingRequest:
+        return requests.SettingRequest(data)
+
+    @pre_dump
+    def get_changes(self, request: requests.SettingRequest, **kwargs: Any) -> ConfigChanges:
+        return request.changes
 
 
-class EcoPayloadSchema(PayloadSchema):
-    request_type = requests.EcoRequest
-    eco_setpoint_c = EcoSetpoint(required=True)
-
-
-PAYLOAD_SCHEMAS: dict[CommandKind, type[PayloadSchema]] = {
+PAYLOAD_SCHEMAS: dict[CommandKind, type[Schema]] = {
     CommandKind.SETPOINT: SetpointPayloadSchema,
     CommandKind.MODE: ModePayloadSchema,
-    CommandKind.POWER: PowerPayloadSchema,
     CommandKind.EXTEND: ExtendPayloadSchema,
     CommandKind.HOLIDAY: HolidayPayloadSchema,
     CommandKind.CANCEL_HOLIDAY: CancelHolidayPayloadSchema,
-    CommandKind.OFFSET: OffsetPayloadSchema,
-    CommandKind.ECO: EcoPayloadSchema,
+} | {
+    kind: SettingPayloadSchema.from_dict(
+        {name: field}, name=f"{kind[0].upper()}{kind[1:]}PayloadSchema"
+    )
+    for kind, (name, field) in SETTING_COMMANDS.items()
 }
 
 
@@ -128,5 +123,5 @@ class ProgramRequestSchema(ProgramFieldsSchema):
     @post_load
     def build_submission(self, data: dict[str, Any], **kwargs: Any) -> CommandSubmission:
         program = build_program(data)
-        request = requests.ProgramRequest(program)
+        request = requests.SettingRequest(ConfigChanges(program=program))
         return CommandSubmission(data["id"], CommandKind.PROGRAM, request, self.dump(program))

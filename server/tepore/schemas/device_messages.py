@@ -9,7 +9,8 @@ from typing import Any, Generic, TypeVar
 
 from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
 
-from tepore.domain.commands import DialTurn
+from tepore.domain.dial_turns import DialTurn
+from tepore.domain.protocol import FIRST_PROTOCOL_VERSION
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.schemas.base import ExtensibleSchema
@@ -22,6 +23,7 @@ SERIAL_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]{0,63}\Z")
 NO_CONFIG_VERSION = 0
 # The largest integer that every JSON parser reads exactly.
 MAX_CONFIG_VERSION = 2**53 - 1
+MAX_PROTOCOL_VERSION = 2**31 - 1
 
 MessageT = TypeVar("MessageT")
 
@@ -56,6 +58,7 @@ class TelemetryMessage:
     measured_raw_c: float | None
     heating_active: bool | None
     firmware_version: str
+    protocol_version: int = FIRST_PROTOCOL_VERSION
     dial_turn: DialTurn | None = None
     setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
     fault: DeviceFault | None = None
@@ -107,6 +110,9 @@ class TelemetryMessageSchema(VersionedMessageSchema):
         validate=validate.Regexp(
             r"[ -~]{1,32}\Z", error="Must be 1 to 32 printable ASCII characters."
         ),
+    )
+    protocol_version = StrictInteger(
+        validate=validate.Range(FIRST_PROTOCOL_VERSION, MAX_PROTOCOL_VERSION)
     )
     dial_turn = fields.Nested(DialTurnSchema, allow_none=True)
     setpoint_range = fields.Nested(SetpointRangeSchema)

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from marshmallow import fields, post_load
+from marshmallow import ValidationError, fields, post_load
 
 from tepore.domain.holiday import Holiday
 from tepore.domain.program import BandPeriod
@@ -15,9 +15,7 @@ from tepore.domain.thermostat_config import (
 )
 from tepore.schemas.base import ExtensibleSchema
 from tepore.schemas.fields import (
-    EcoSetpoint,
     Instant,
-    Offset,
     Setpoint,
     StrictBoolean,
     StrictInteger,
@@ -25,6 +23,7 @@ from tepore.schemas.fields import (
 )
 from tepore.schemas.holiday import HolidayFieldsSchema
 from tepore.schemas.program import ProgramSchema
+from tepore.schemas.settings import OptionalFieldsSchema
 
 
 class BandPeriodSchema(ExtensibleSchema):
@@ -55,32 +54,33 @@ class StoredHolidaySchema(ExtensibleSchema, HolidayFieldsSchema):
         return Holiday(**data)
 
 
-class ConfigFieldsSchema(ExtensibleSchema):
-    time_zone = TimeZone(required=True)
-    powered = StrictBoolean(required=True)
-    mode = fields.Enum(StoredMode, by_value=True, required=True)
-    mode_changed_at = Instant(required=True)
-    manual_change_at = Instant(required=True, allow_none=True)
-    manual_setpoint_c = Setpoint(required=True, allow_none=True)
-    manual_from = Instant(required=True, allow_none=True)
-    manual_until = Instant(required=True, allow_none=True)
-    manual_reason = fields.Enum(ManualReason, by_value=True, required=True, allow_none=True)
-    extension = fields.Nested(BandExtensionSchema, required=True, allow_none=True)
-    holiday = fields.Nested(StoredHolidaySchema, required=True, allow_none=True)
-    geo_away_since = Instant(required=True, allow_none=True)
-    offset_c = Offset(required=True)
-    eco_setpoint_c = EcoSetpoint(required=True)
-    program = fields.Nested(ProgramSchema, required=True)
+class ConfigFieldsSchema(OptionalFieldsSchema):
+    """A missing key takes ThermostatConfig's default, so a config from an older release loads."""
+
+    time_zone = TimeZone()
+    mode = fields.Enum(StoredMode, by_value=True)
+    mode_changed_at = Instant()
+    manual_change_at = Instant(allow_none=True)
+    manual_setpoint_c = Setpoint(allow_none=True)
+    manual_from = Instant(allow_none=True)
+    manual_until = Instant(allow_none=True)
+    manual_reason = fields.Enum(ManualReason, by_value=True, allow_none=True)
+    extension = fields.Nested(BandExtensionSchema, allow_none=True)
+    holiday = fields.Nested(StoredHolidaySchema, allow_none=True)
+    geo_away_since = Instant(allow_none=True)
+    program = fields.Nested(ProgramSchema)
 
 
 class ThermostatConfigSchema(ConfigFieldsSchema):
     @post_load
     def build_config(self, data: dict[str, Any], **kwargs: Any) -> ThermostatConfig:
+        if "time_zone" not in data:
+            raise ValidationError("Missing data for required field.", "timeZone")
         return ThermostatConfig(**data)
 
 
 _config_schema = ThermostatConfigSchema()
-_changes_schema = ConfigFieldsSchema(partial=True)
+_changes_schema = ConfigFieldsSchema()
 
 
 def dump_config(config: ThermostatConfig) -> dict[str, Any]:

@@ -1,3 +1,5 @@
+from typing import Any
+
 from marshmallow import fields, validate
 
 from tepore.domain.effective_setpoint import Mode
@@ -6,9 +8,10 @@ from tepore.domain.thermostat_config import ManualReason, StoredMode
 from tepore.schemas.alerts import AlertSchema
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.device_messages import DeviceFault, SetpointRangeSchema
-from tepore.schemas.fields import EcoSetpoint, Instant, Offset, Setpoint
+from tepore.schemas.fields import Instant, Setpoint
 from tepore.schemas.holiday import HolidaySchema
 from tepore.schemas.program import DayProgramSchema
+from tepore.schemas.settings import SETTING_FIELDS, SettingsSchema
 from tepore.schemas.text_fields import Name
 from tepore.schemas.thermostat_config import BandPeriodSchema
 
@@ -30,7 +33,7 @@ class SetbackProposalSchema(ExtensibleSchema):
     manual_until = Instant(required=True)
 
 
-class ThermostatSchema(ExtensibleSchema):
+class ThermostatSchema(SettingsSchema):
     id = fields.UUID(required=True)
     as_of = Instant(required=True)
     home_id = fields.UUID(required=True)
@@ -41,6 +44,8 @@ class ThermostatSchema(ExtensibleSchema):
     online = fields.Boolean(required=True)
     last_seen = Instant(required=True)
     firmware_version = fields.String(required=True)
+    protocol_version = fields.Integer(required=True)
+    needs_update = fields.Boolean(required=True)
     measured_raw_c = fields.Float(required=True, allow_none=True)
     measured_c = fields.Float(required=True, allow_none=True)
     heating_active = fields.Boolean(required=True, allow_none=True)
@@ -49,9 +54,6 @@ class ThermostatSchema(ExtensibleSchema):
     fault = fields.Enum(DeviceFault, by_value=True, required=True, allow_none=True)
     alerts = fields.Nested(AlertSchema, many=True, required=True)
 
-    powered = fields.Boolean(required=True)
-    offset_c = Offset(required=True)
-    eco_setpoint_c = EcoSetpoint(required=True)
     scenario_count = fields.Integer(required=True, validate=validate.OneOf(SCENARIO_COUNTS))
     days = fields.Nested(DayProgramSchema, many=True, required=True)
 
@@ -71,3 +73,8 @@ class ThermostatSchema(ExtensibleSchema):
     latest_manual_until = Instant(required=True)
     leaving_early = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
     home_late = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        if field_name in SETTING_FIELDS:
+            field_obj.attribute = f"config.{field_name}"

@@ -6,7 +6,7 @@ from dev.device_simulator.memory_store import MemoryStateStore
 from dev.device_simulator.room import Room
 from tepore.device.relay_driver import RelayDriver
 from tepore.device.runtime import ThermostatRuntime
-from tepore.domain.commands import DialTurn
+from tepore.domain.dial_turns import DialTurn
 from tepore.domain.effective_setpoint import EffectiveSetpoint
 from tepore.domain.requests import ModeRequest, SetpointRequest
 from tepore.schemas.device_messages import AckMessage, ConfigMessage

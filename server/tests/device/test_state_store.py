@@ -3,7 +3,7 @@ from unittest.mock import patch
 import pytest
 
 from tepore.device.state_store import DeviceState, FileStateStore
-from tepore.domain.commands import DialTurn
+from tepore.domain.dial_turns import DialTurn
 from tepore.domain.setpoint_range import SetpointRange
 from tests.support.configs import build_config, parse_time
 

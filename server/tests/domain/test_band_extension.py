@@ -4,7 +4,7 @@ import pytest
 
 from tepore.domain.band_extension import get_current_band, get_extension_minutes_left
 from tepore.domain.errors import RuleViolationError
-from tepore.domain.requests import ExtendRequest, ModeRequest, ProgramRequest, SetpointRequest
+from tepore.domain.requests import ExtendRequest, ModeRequest, SetpointRequest, SettingRequest
 from tests.support.configs import (
     apply_request,
     build_config,
@@ -55,7 +55,7 @@ def test_extension_holds_over_midnight_and_later_bands(clock_time, expected_c):
 
 
 def test_extension_holds_over_a_program_edit():
-    config = apply_request(extend_at_noon(60), ProgramRequest(OTHER_PROGRAM), NOON)
+    config = apply_request(extend_at_noon(60), SettingRequest({"program": OTHER_PROGRAM}), NOON)
 
     assert get_outcome(config, parse_time("17:59")) == ("auto", 18)
 

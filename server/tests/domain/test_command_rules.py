@@ -1,18 +1,16 @@
 import pytest
 
-from tepore.domain.commands import DialTurn, decide_changes, decide_dial_turn_changes
+from tepore.domain.commands import decide_changes
+from tepore.domain.dial_turns import DialTurn, decide_dial_turn_changes
 from tepore.domain.errors import InvalidFieldError, RuleViolationError
 from tepore.domain.program import DEFAULT_PROGRAM
 from tepore.domain.requests import (
     CancelHolidayRequest,
-    EcoRequest,
     ExtendRequest,
     HolidayRequest,
     ModeRequest,
-    OffsetRequest,
-    PowerRequest,
-    ProgramRequest,
     SetpointRequest,
+    SettingRequest,
 )
 from tepore.domain.thermostat_config import apply_changes
 from tests.support.configs import (
@@ -44,9 +42,9 @@ def apply_dial_turn(config, setpoint_c, turned_at):
         *HEATING_REQUESTS,
         NEXT_WEEK_HOLIDAY,
         CancelHolidayRequest(),
-        OffsetRequest(1),
-        EcoRequest(15),
-        ProgramRequest(DEFAULT_PROGRAM),
+        SettingRequest({"offset_c": 1}),
+        SettingRequest({"eco_setpoint_c": 15}),
+        SettingRequest({"program": DEFAULT_PROGRAM}),
     ],
 )
 def test_every_command_but_power_is_refused_while_off(refused_request):
@@ -56,7 +54,10 @@ def test_every_command_but_power_is_refused_while_off(refused_request):
 def test_power_on_resumes_the_stored_mode():
     config = build_config(powered=False, mode="permManual", manual_setpoint_c=21)
 
-    assert get_outcome(apply_request(config, PowerRequest(True), NOON), NOON) == ("permManual", 21)
+    assert get_outcome(apply_request(config, SettingRequest({"powered": True}), NOON), NOON) == (
+        "permManual",
+        21,
+    )
 
 
 @pytest.mark.parametrize("refused_request", HEATING_REQUESTS)
@@ -114,7 +115,12 @@ def test_cancelling_without_a_current_holiday_changes_nothing(holiday):
 
 
 def test_offset_is_absolute():
-    assert apply_request(build_config(offset_c=-1.5), OffsetRequest(-1.5), NOON).offset_c == -1.5
+    assert (
+        apply_request(
+            build_config(offset_c=-1.5), SettingRequest({"offset_c": -1.5}), NOON
+        ).offset_c
+        == -1.5
+    )
 
 
 def test_dial_turn_acts_like_a_step_in_the_app():

@@ -76,7 +76,7 @@ def generate_request(now):
             manual_reason=st.sampled_from(ManualReason),
         ),
         st.builds(requests.HolidayRequest, instants, instants, st.sampled_from(HolidayAction)),
-        st.builds(requests.PowerRequest, st.booleans()),
+        st.builds(requests.SettingRequest, st.fixed_dictionaries({"powered": st.booleans()})),
     )
 
 

@@ -5,7 +5,8 @@ from marshmallow import ValidationError
 
 from tepore.domain.commands import decide_changes
 from tepore.domain.requests import ExtendRequest
-from tepore.schemas.device_messages import TELEMETRY_CODEC, build_topic, parse_topic
+from tepore.domain.thermostat_config import ThermostatConfig
+from tepore.schemas.device_messages import CONFIG_CODEC, TELEMETRY_CODEC, build_topic, parse_topic
 from tepore.schemas.thermostat_config import dump_changes, load_changes
 from tests.support.configs import build_config, parse_time
 
@@ -61,3 +62,13 @@ def test_changes_survive_serialization():
     changes = decide_changes(build_config(), ExtendRequest(60), parse_time("12:00"))
 
     assert load_changes(dump_changes(changes)) == changes
+
+
+def test_telemetry_without_a_protocol_version_is_version_1():
+    assert decode_telemetry().protocol_version == 1
+
+
+def test_every_config_field_but_the_time_zone_has_a_default():
+    payload = b'{"configVersion": 1, "config": {"timeZone": "Europe/Rome"}}'
+
+    assert CONFIG_CODEC.decode_message(payload).config == ThermostatConfig(time_zone="Europe/Rome")

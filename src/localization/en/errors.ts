@@ -41,6 +41,7 @@ export const errors = {
     powered_off: 'This thermostat is off. Turn it on first.',
     holiday_active: 'A holiday is in progress. Cancel it to change the heating.',
     extension_limit_exceeded: 'A stage can be extended by 3 hours at most.',
+    device_update_required: 'This thermostat needs an update before it can do that.',
     auto_mode_required: 'A stage can be extended only in Auto.',
 
     not_participating: 'Geolocation is not turned on for this phone.',

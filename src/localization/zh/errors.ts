@@ -38,6 +38,7 @@ export const errors: Catalog<'zh'>['errors'] = {
     powered_off: '此温控器已关闭，请先开启。',
     holiday_active: '假期进行中，取消后才能调节供暖。',
     extension_limit_exceeded: '一个时段最多可延长 3 小时。',
+    device_update_required: '此温控器需要更新后才能执行该操作。',
     auto_mode_required: '仅在自动模式下才能延长时段。',
     not_participating: '此手机未参与定位。',
   },

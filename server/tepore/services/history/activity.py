@@ -14,7 +14,7 @@ from tepore.domain.activity import (
     decide_home_event_outcome,
     list_holiday_transitions,
 )
-from tepore.domain.commands import DialTurn
+from tepore.domain.dial_turns import DialTurn
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.extensions import db
 from tepore.models import ActivityEvent, Thermostat

@@ -11,6 +11,7 @@ from tepore.clock import get_current_time
 from tepore.domain.command_enums import CommandKind, CommandStatus
 from tepore.domain.commands import decide_changes
 from tepore.domain.errors import InvalidFieldError
+from tepore.domain.protocol import require_supported_fields
 from tepore.domain.requests import CommandRequest, ModeRequest, SetpointRequest
 from tepore.domain.setpoint_range import SetpointRange
 from tepore.errors import ErrorCode, RequestError
@@ -89,6 +90,7 @@ def _add_command(
     if not telemetry.is_online(now):
         raise RequestError(ErrorCode.THERMOSTAT_OFFLINE, "Thermostat offline.")
     changes = decide_changes(get_published_config(thermostat), submission.request, now)
+    require_supported_fields(changes, telemetry.protocol_version)
     _validate_chosen_setpoint(submission.request, telemetry.setpoint_range)
     command = CommandLog(
         thermostat_id=thermostat.id,

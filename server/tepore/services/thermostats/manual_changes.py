@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from tepore.domain.commands import DialTurn, decide_dial_turn_changes
+from tepore.domain.dial_turns import DialTurn, decide_dial_turn_changes
 from tepore.domain.overrides import is_geo_away_in_force
 from tepore.domain.thermostat_config import ThermostatConfig, apply_changes
 from tepore.models import Thermostat

@@ -12,7 +12,9 @@ from tepore.clock import get_current_time
 from tepore.domain.alerts import Alert
 from tepore.domain.command_enums import CommandStatus
 from tepore.domain.program import DayProgram
+from tepore.domain.protocol import PROTOCOL_VERSION
 from tepore.domain.temperature import correct_temperature
+from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
@@ -54,15 +56,15 @@ class ThermostatState(ThermostatStatus):
     online: bool
     last_seen: datetime
     firmware_version: str
+    protocol_version: int
+    needs_update: bool
     measured_raw_c: float | None
     measured_c: float | None
     heating_active: bool | None
     config_confirmed: bool
     fault: DeviceFault | None
     alerts: Sequence[Alert]
-    powered: bool
-    offset_c: float
-    eco_setpoint_c: float
+    config: ThermostatConfig
     scenario_count: int
     days: Sequence[DayProgram]
 
@@ -148,15 +150,15 @@ def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime)
         online=telemetry.is_online(now),
         last_seen=telemetry.last_seen,
         firmware_version=telemetry.firmware_version,
+        protocol_version=telemetry.protocol_version,
+        needs_update=telemetry.protocol_version < PROTOCOL_VERSION,
         measured_raw_c=raw_c,
         measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
         heating_active=telemetry.heating_active,
         config_confirmed=thermostat.is_config_confirmed(now),
         fault=telemetry.fault,
         alerts=alerts,
-        powered=config.powered,
-        offset_c=config.offset_c,
-        eco_setpoint_c=config.eco_setpoint_c,
+        config=config,
         scenario_count=config.program.scenario_count,
         days=config.program.days,
     )
