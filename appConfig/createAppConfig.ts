@@ -3,8 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import { languages, type Language } from '../src/localization/languages';
 import { colors } from '../src/styles/colors';
+import { readBuildNumber, readFirebaseProjectId } from './buildSettings';
 import { permissionTexts } from './permissionTexts';
+import { privacyManifest } from './privacyManifest';
 import { withAndroidAccentColor } from './withAndroidAccentColor';
+import { withAndroidReleaseSigning } from './withAndroidReleaseSigning';
+import { withIosSceneLifeCycle } from './withIosSceneLifeCycle';
 
 // The two variants can be installed side by side.
 const variants = {
@@ -34,6 +38,8 @@ export function getUsageDescriptions(language: Language): Record<string, string>
     NSCameraUsageDescription: texts.camera,
     NSLocationAlwaysAndWhenInUseUsageDescription: texts.locationAlways,
     NSLocationWhenInUseUsageDescription: texts.locationWhenInUse,
+    // Never shown. expo-location links Core Motion, so an upload without it fails with ITMS-90683.
+    NSMotionUsageDescription: texts.motion,
   };
 }
 
@@ -51,7 +57,6 @@ function listPlugins(variant: AppVariant, assetDirectory: string): ExpoConfig['p
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     [
@@ -81,6 +86,7 @@ function listPlugins(variant: AppVariant, assetDirectory: string): ExpoConfig['p
 /** `assetDirectory` is the path of assets/ from the Expo project root that uses the config. */
 export function createAppConfig(variant: AppVariant, assetDirectory: string): ExpoConfig {
   const { name, id, scheme } = variants[variant];
+  const buildNumber = readBuildNumber();
   const config: ExpoConfig = {
     name,
     scheme,
@@ -100,6 +106,8 @@ export function createAppConfig(variant: AppVariant, assetDirectory: string): Ex
     ),
     ios: {
       bundleIdentifier: id,
+      buildNumber: String(buildNumber),
+      privacyManifests: privacyManifest,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         ...getUsageDescriptions('en'),
@@ -109,6 +117,7 @@ export function createAppConfig(variant: AppVariant, assetDirectory: string): Ex
     },
     android: {
       package: id,
+      versionCode: buildNumber,
       adaptiveIcon: {
         backgroundImage: `${assetDirectory}/adaptive-background-${variant}.png`,
         foregroundImage: `${assetDirectory}/adaptive-foreground.png`,
@@ -119,11 +128,15 @@ export function createAppConfig(variant: AppVariant, assetDirectory: string): Ex
     },
     plugins: listPlugins(variant, assetDirectory),
     extra: {
+      buildNumber,
+      pushAppIds: { ios: id, android: readFirebaseProjectId() },
       hasGoogleMapsKey: {
         ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
         android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
       },
     },
   };
-  return withAndroidAccentColor(config, colors.accentOnDark);
+  return withIosSceneLifeCycle(
+    withAndroidReleaseSigning(withAndroidAccentColor(config, colors.accentOnDark)),
+  );
 }

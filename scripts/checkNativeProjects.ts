@@ -2,6 +2,7 @@
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { before, describe, it } from 'node:test';
@@ -13,6 +14,7 @@ import { createTemporaryDirectory, runExpo } from './runExpo';
 
 const CONFIG_SOURCES = ['package.json', 'app.config.ts', 'appConfig', 'assets', 'src'];
 const MAP_KEYS = { GOOGLE_MAPS_IOS_KEY: 'ios-key', GOOGLE_MAPS_ANDROID_KEY: 'android-key' };
+const BUILD_NUMBER = '42';
 
 const EXPECTED_VARIANTS = [
   { variant: 'production', name: 'Tepore', id: 'app.tepore', scheme: 'tepore' },
@@ -32,6 +34,22 @@ function assertFileContains(path: string, expectedText: string): void {
   assert.ok(readFileSync(path, 'utf8').includes(expectedText), `${path} lacks ${expectedText}`);
 }
 
+/** Returns each required-reason API of a privacy manifest as `<category> <reason>`. */
+function listApiReasons(manifestPath: string): string[] {
+  const entries: { NSPrivacyAccessedAPIType: string; NSPrivacyAccessedAPITypeReasons: string[] }[] =
+    plist.parse(readFileSync(manifestPath, 'utf8')).NSPrivacyAccessedAPITypes ?? [];
+  return entries.flatMap((entry) =>
+    entry.NSPrivacyAccessedAPITypeReasons.map(
+      (reason) => `${entry.NSPrivacyAccessedAPIType} ${reason}`,
+    ),
+  );
+}
+
+function findLibraryPrivacyManifests(): string[] {
+  const findArguments = ['node_modules/', '-name', 'PrivacyInfo.xcprivacy'];
+  return execFileSync('find', findArguments, { encoding: 'utf8' }).trim().split('\n');
+}
+
 for (const { variant, name, id, scheme } of EXPECTED_VARIANTS) {
   describe(`the ${variant} variant`, () => {
     const root = createTemporaryDirectory();
@@ -43,7 +61,11 @@ for (const { variant, name, id, scheme } of EXPECTED_VARIANTS) {
     before(() => {
       for (const path of CONFIG_SOURCES) cpSync(path, join(root, path), { recursive: true });
       symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
-      runExpo(['prebuild', '--no-install'], { APP_VARIANT: variant, ...MAP_KEYS }, root);
+      runExpo(
+        ['prebuild', '--no-install'],
+        { APP_VARIANT: variant, BUILD_NUMBER, ...MAP_KEYS },
+        root,
+      );
     });
 
     it('has its own name, id and scheme on iOS', () => {
@@ -75,7 +97,54 @@ for (const { variant, name, id, scheme } of EXPECTED_VARIANTS) {
       assertFileContains(manifestPath, `android:value="${MAP_KEYS.GOOGLE_MAPS_ANDROID_KEY}"`);
     });
 
-    it('asks iOS only for the camera and the location', () => {
+    it('takes its build number from the environment', () => {
+      assert.equal(readInfoPlist().CFBundleVersion, BUILD_NUMBER);
+      assertFileContains(join(root, 'android/app/build.gradle'), `versionCode ${BUILD_NUMBER}`);
+    });
+
+    it('adopts the iOS scene life cycle', () => {
+      const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+      assert.equal(
+        UISceneConfigurations.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
+        '$(PRODUCT_MODULE_NAME).SceneDelegate',
+      );
+      assertFileContains(
+        join(iosApp, 'AppDelegate.swift'),
+        'class SceneDelegate: ExpoAppSceneDelegate',
+      );
+    });
+
+    it('starts JavaScript at launch, in the window that the scene takes over', () => {
+      assert.match(
+        readFileSync(join(iosApp, 'AppDelegate.swift'), 'utf8'),
+        /didFinishLaunchingWithOptions.*window = UIWindow\(.*startReactNative\(.*return super\.application\(application, didFinish/s,
+      );
+    });
+
+    it('replaces the debug key in an Android release', () => {
+      const source = readFileSync(join(root, 'android/app/build.gradle'), 'utf8');
+      assert.match(
+        source.slice(source.lastIndexOf('signingConfigs.debug')),
+        /release\.signingConfig = null.*release\.signingConfig = android\.signingConfigs\.create\('upload'\)/s,
+      );
+    });
+
+    it("declares every library's required-reason APIs in the privacy manifest", () => {
+      assert.deepEqual(
+        new Set(listApiReasons(join(iosApp, 'PrivacyInfo.xcprivacy'))),
+        new Set(findLibraryPrivacyManifests().flatMap(listApiReasons)),
+      );
+      assertFileContains(
+        `${iosApp}.xcodeproj/project.pbxproj`,
+        'PrivacyInfo.xcprivacy in Resources',
+      );
+    });
+
+    it('has the motion description that App Store Connect requires', () => {
+      assert.match(readInfoPlist().NSMotionUsageDescription, /^Tepore/);
+    });
+
+    it('has only its own iOS usage descriptions', () => {
       // A build phase of expo-dev-client removes its local network entry from release builds.
       const { NSLocalNetworkUsageDescription, ...infoPlist } = readInfoPlist();
       const entries = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
