@@ -47,8 +47,10 @@ class PushServer(socketserver.ThreadingTCPServer):
         self.requests = []
         self.replies = deque()
         self.drops_connections = False
+        self.connections = []
 
     def verify_request(self, request, client_address):
+        self.connections.append(request)
         return not self.drops_connections
 
     def answer_request(self, path, headers, body):

@@ -24,6 +24,13 @@ PROVIDER_TOKEN_LIFETIME_SECONDS = 40 * 60
 
 _TOKEN_REJECTIONS = {"BadDeviceToken", "DeviceTokenNotForTopic", "ExpiredToken", "Unregistered"}
 _TRANSIENT_REJECTIONS = {"ExpiredProviderToken", "IdleTimeout"}
+# httpcore does not poll an idle HTTP/2 connection, so only the next request finds it dropped.
+_DROPPED_CONNECTION_ERRORS = (
+    httpx.ReadError,
+    httpx.ReadTimeout,
+    httpx.RemoteProtocolError,
+    httpx.WriteError,
+)
 
 
 class ApnsSender:
@@ -56,10 +63,18 @@ class ApnsSender:
             "body": dict(message.data),
         }
         path = f"/3/device/{quote(token, safe='')}"
+        request = self._client.build_request("POST", path, headers=headers, json=payload)
         try:
-            return _parse_response(self._client.post(path, headers=headers, json=payload))
+            return _parse_response(self._send_request(request))
         except httpx.RequestError as error:
             return PushResult(PushStatus.RETRYABLE, type(error).__name__)
+
+    def _send_request(self, request: httpx.Request) -> httpx.Response:
+        try:
+            return self._client.send(request)
+        except _DROPPED_CONNECTION_ERRORS:
+            # The pool has discarded the connection. The collapse id makes a duplicate harmless.
+            return self._client.send(request)
 
     def _get_provider_token(self, now: int) -> str:
         if now - self._provider_token_issued_at >= PROVIDER_TOKEN_LIFETIME_SECONDS:

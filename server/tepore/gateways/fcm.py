@@ -36,15 +36,15 @@ class FcmSender:
     def send_message(self, token: str, message: PushMessage) -> PushResult:
         payload = {
             "token": token,
-            "android": {"priority": "HIGH", "ttl": f"{MESSAGE_TIME_TO_LIVE.total_seconds():.0f}s"},
-            # expo-notifications builds the notification from these keys of a data message.
-            "data": {
-                "title": message.title,
-                "message": message.body,
-                "body": json.dumps(dict(message.data)),
-                "channelId": ANDROID_CHANNEL_ID,
-                "tag": message.collapse_key,
+            # expo-notifications ignores a message without this block while the app is open.
+            "notification": {"title": message.title, "body": message.body},
+            "android": {
+                "priority": "HIGH",
+                "ttl": f"{MESSAGE_TIME_TO_LIVE.total_seconds():.0f}s",
+                "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": message.collapse_key},
             },
+            # expo-notifications reads the app's data from `body`, and its own tag from `tag`.
+            "data": {"body": json.dumps(dict(message.data)), "tag": message.collapse_key},
         }
         try:
             response = self._session.post(

@@ -1,3 +1,4 @@
+import socket
 from types import SimpleNamespace
 
 import jwt
@@ -112,3 +113,18 @@ def test_dropped_connection_is_retryable(server, sender):
     server.drops_connections = True
 
     assert sender.send_message("abc123", MESSAGE).status == PushStatus.RETRYABLE
+
+
+def test_message_after_a_dropped_idle_connection_is_sent_at_once(server, sender):
+    sender.send_message("abc123", MESSAGE)
+    server.connections[0].shutdown(socket.SHUT_RDWR)
+
+    assert sender.send_message("abc123", MESSAGE).status == PushStatus.ACCEPTED
+
+
+def test_dropped_connection_is_retried_only_once(server, sender):
+    server.drops_connections = True
+
+    sender.send_message("abc123", MESSAGE)
+
+    assert len(server.connections) == 2

@@ -44,14 +44,13 @@ def test_accepted_message_has_the_payload_that_expo_notifications_reads(server, 
     assert result.status == PushStatus.ACCEPTED
     assert server.requests[0].body["message"] == {
         "token": "fcm-token",
-        "android": {"priority": "HIGH", "ttl": "43200s"},
-        "data": {
-            "title": "غرفة 🔥",
-            "message": "<b>Den</b>",
-            "body": '{"event": "offline"}',
-            "channelId": "default",
-            "tag": "offline:1",
+        "notification": {"title": "غرفة 🔥", "body": "<b>Den</b>"},
+        "android": {
+            "priority": "HIGH",
+            "ttl": "43200s",
+            "notification": {"channel_id": "default", "tag": "offline:1"},
         },
+        "data": {"body": '{"event": "offline"}', "tag": "offline:1"},
     }
 
 
