@@ -1,8 +1,9 @@
 """A child process that can be stopped, killed and started again."""
 
 import contextlib
+import signal
 import subprocess
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from pathlib import Path
 
@@ -43,6 +44,19 @@ class ChildProcess:
         """Send SIGKILL to the whole process tree, as a crash of its machine would."""
         _kill_processes(self.list_process_tree())
 
+    @contextlib.contextmanager
+    def stall(self) -> Iterator[None]:
+        """Stop the process tree with SIGSTOP for the block. Its connections stay open."""
+        root, *_ = self.list_process_tree()
+        # The root first, so that it forks no child that would be missed.
+        root.suspend()
+        processes = self.list_process_tree()
+        try:
+            _send_signal(processes, signal.SIGSTOP)
+            yield
+        finally:
+            _send_signal(processes, signal.SIGCONT)
+
 
 def stop_processes(children: Iterable[ChildProcess]) -> None:
     """Send SIGTERM to all `children`, then SIGKILL to what outlives STOP_TIMEOUT_SECONDS."""
@@ -55,7 +69,11 @@ def stop_processes(children: Iterable[ChildProcess]) -> None:
 
 
 def _kill_processes(processes: list[psutil.Process]) -> None:
+    _send_signal(processes, signal.SIGKILL)
+    psutil.wait_procs(processes, timeout=STOP_TIMEOUT_SECONDS)
+
+
+def _send_signal(processes: list[psutil.Process], signal_number: signal.Signals) -> None:
     for process in processes:
         with contextlib.suppress(psutil.NoSuchProcess):
-            process.kill()
-    psutil.wait_procs(processes, timeout=STOP_TIMEOUT_SECONDS)
+            process.send_signal(signal_number)

@@ -12,7 +12,8 @@ from flask import Flask
 from sqlalchemy.exc import IntegrityError, OperationalError
 
 from tepore.consumer.batch_queue import BatchQueue
-from tepore.gateways.mqtt_subscriber import MessageT, ReceivedMessage, create_subscription
+from tepore.consumer.flood_isolation import isolate_floods
+from tepore.gateways.mqtt_subscriber import DeviceSubscription, MessageT, ReceivedMessage
 from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.schemas.device_messages import JsonCodec, TopicKind
 
@@ -30,7 +31,7 @@ class TopicConsumer(ABC, Generic[MessageT]):
         self._stop_event = Event()
         self._last_interruption = monotonic()
         self._queue = BatchQueue(self._handle_batch, batch_interval_seconds)
-        self._connection = create_subscription(
+        self._connection = DeviceSubscription(
             app.config, kind, codec, self._queue.add_item, self._reset_uptime
         )
 
@@ -38,6 +39,8 @@ class TopicConsumer(ABC, Generic[MessageT]):
         """Process messages. `on_connected` is called when the connection is first up."""
         writer = Thread(target=self._queue.process_batches, args=[self._stop_event], daemon=True)
         writer.start()
+        isolation_arguments = [self._app, self._connection, self._stop_event]
+        Thread(target=isolate_floods, args=isolation_arguments, daemon=True).start()
         self._connection.connect()
         if on_connected and self._wait_until_connected():
             on_connected()

@@ -16,7 +16,7 @@ logger = logging.getLogger(__name__)
 MAX_QUEUED_MESSAGES = 10_000
 # Well below a command's deadline, so that a command outlasts a restart of the broker.
 MAX_RECONNECT_DELAY_SECONDS = 1
-CONNECT_TIMEOUT_SECONDS = 2
+PROBE_TIMEOUT_SECONDS = 2
 CONNECT_POLL_INTERVAL_SECONDS = 0.02
 
 
@@ -33,13 +33,23 @@ def publish_config(serial: str, message: ConfigMessage) -> None:
         logger.warning("Dropped a config for %s: the queue to the broker is full", serial)
 
 
-def is_broker_connected() -> bool:
-    """Wait up to CONNECT_TIMEOUT_SECONDS, since this call may be the one that starts connecting."""
+def is_broker_responding() -> bool:
+    """Make a round trip to the broker, because a stalled one keeps its connections open."""
     client = _get_client(current_app.config["MQTT_URL"])
-    deadline = time.monotonic() + CONNECT_TIMEOUT_SECONDS
-    while not client.is_connected() and time.monotonic() < deadline:
+    deadline = time.monotonic() + PROBE_TIMEOUT_SECONDS
+    # This call may be the one that starts connecting.
+    while not client.is_connected():
+        if time.monotonic() >= deadline:
+            return False
         time.sleep(CONNECT_POLL_INTERVAL_SECONDS)
-    return client.is_connected()
+    # An MQTT 3.1.1 broker acknowledges this message whether or not its ACLs admit the topic.
+    probe = client.publish(f"{current_app.config['MQTT_TOPIC_PREFIX']}/readiness", qos=1)
+    try:
+        probe.wait_for_publish(PROBE_TIMEOUT_SECONDS)
+        return probe.is_published()
+    except (RuntimeError, ValueError):
+        # paho raises these for a lost connection and for a full queue.
+        return False
 
 
 @cache

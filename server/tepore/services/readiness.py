@@ -6,14 +6,14 @@ from sqlalchemy.exc import OperationalError
 
 from tepore.clock import get_current_time
 from tepore.config import REDIS_TIMEOUT_SECONDS
-from tepore.gateways.mqtt_publisher import is_broker_connected
+from tepore.gateways.mqtt_publisher import is_broker_responding
 
 
 def list_unavailable_services() -> list[str]:
     availability = {
         "PostgreSQL": _is_database_available(),
         "Redis": _is_redis_available(),
-        "Mosquitto": is_broker_connected(),
+        "Mosquitto": is_broker_responding(),
     }
     return [name for name, is_available in availability.items() if not is_available]
 

@@ -21,3 +21,13 @@ def test_unreachable_service_is_named(
 
     assert response.status_code == 503
     assert service_name in response.json["message"]
+
+
+def test_stalled_broker_is_named(anonymous, broker, monkeypatch):
+    anonymous.get("/ready")
+    monkeypatch.setattr("tepore.gateways.mqtt_publisher.PROBE_TIMEOUT_SECONDS", 0.1)
+
+    with broker.process.stall():
+        response = anonymous.get("/ready")
+
+    assert (response.status_code, response.json["message"]) == (503, "Unavailable: Mosquitto.")
