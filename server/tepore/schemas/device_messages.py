@@ -32,6 +32,8 @@ class TopicKind(StrEnum):
     CONFIG = "config"
     ACK = "ack"
     TELEMETRY = "telemetry"
+    LAYOUT = "layout"
+    INVENTORY = "inventory"
 
 
 class DeviceFault(StrEnum):
