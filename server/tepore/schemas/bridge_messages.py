@@ -175,7 +175,7 @@ class ZigbeeDeviceList(BoundedList):
     def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
         return [self.device_schema.dump(device) for device in value]
 
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[ZigbeeDevice]:
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
         devices = []
         for item in super()._deserialize(value, *args, **kwargs):
             with suppress(ValidationError):
