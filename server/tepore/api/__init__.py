@@ -12,9 +12,11 @@ from tepore.api import (
     history,
     homes,
     invites,
+    join_page,
     members,
     push_tokens,
     readiness,
+    server_info,
     thermostats,
 )
 from tepore.api.error_handlers import register_error_handlers
@@ -31,6 +33,7 @@ ROUTE_MODULES = (
     thermostats,
     commands,
     history,
+    server_info,
     health,
     readiness,
 )
@@ -40,5 +43,6 @@ def register_api(app: Flask) -> Api:
     api = create_api(app)
     for module in ROUTE_MODULES:
         api.register_blueprint(module.blueprint)
+    app.register_blueprint(join_page.blueprint)
     register_error_handlers(app)
     return api

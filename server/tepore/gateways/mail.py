@@ -39,14 +39,24 @@ class VerifiedConnection(Connection):
         return host
 
 
-def send_mail(recipient: str, message_name: str, language: Language, **parameters: object) -> None:
-    """Send the message `message_name` of the mail catalog, as plain text and as HTML."""
+def send_mail(
+    recipient: str,
+    message_name: str,
+    language: Language,
+    *,
+    link: str | None = None,
+    **parameters: object,
+) -> None:
+    """Send the message `message_name` of the mail catalog, as plain text and as HTML.
+
+    With `link`, the message has a button, and needs the texts `link_label` and `link_help`.
+    """
     texts = translate_message("mail", message_name, language, **parameters)
     message = Message(
         subject=texts["subject"],
         recipients=[recipient],
-        body=render_template("mail.txt", **texts),
-        html=render_template("mail.html", language=language, **texts),
+        body=render_template("mail.txt", link=link, **texts),
+        html=render_template("mail.html", language=language, link=link, **texts),
     )
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:

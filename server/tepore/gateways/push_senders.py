@@ -1,5 +1,6 @@
 """Builds a sender for each push platform whose credentials are configured."""
 
+import json
 from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
@@ -22,6 +23,15 @@ def create_push_senders(config: Mapping[str, Any]) -> dict[PushPlatform, PushSen
             url=config["FCM_URL"], service_account_file=config["FCM_SERVICE_ACCOUNT_FILE"]
         )
     return senders
+
+
+def read_push_app_ids(config: Mapping[str, Any]) -> dict[str, str | None]:
+    """Return the APNs topic and the Firebase project id, or None for an unconfigured platform."""
+    fcm_path = config["FCM_SERVICE_ACCOUNT_FILE"]
+    return {
+        "ios": config["APNS_TOPIC"] if config["APNS_KEY_FILE"] else None,
+        "android": json.loads(Path(fcm_path).read_bytes())["project_id"] if fcm_path else None,
+    }
 
 
 def _create_apns_sender(config: Mapping[str, Any]) -> ApnsSender:

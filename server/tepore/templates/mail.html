@@ -20,6 +20,23 @@
       <p>{{ introduction }}</p>
       <p style="font-size: 32px; font-weight: bold"><bdi>{{ highlight }}</bdi></p>
       <p>{{ instructions }}</p>
+      {% if link %}
+      <a
+        href="{{ link }}"
+        style="
+          display: block;
+          padding: 14px;
+          border-radius: 26px;
+          background: #6552f5;
+          color: #ffffff;
+          font-weight: bold;
+          text-align: center;
+          text-decoration: none;
+        "
+        >{{ link_label }}</a
+      >
+      <p style="overflow-wrap: anywhere">{{ link_help }}</p>
+      {% endif %}
       <p style="margin-bottom: 0; font-size: 14px; color: #b4aee6">{{ footer }}</p>
     </div>
   </body>

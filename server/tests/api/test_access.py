@@ -35,6 +35,8 @@ class Route:
 ROUTES = {
     "health.get_health": Route(PUBLIC, 200),
     "readiness.get_readiness": Route(PUBLIC, 200),
+    "server_info.get_server_info": Route(PUBLIC, 200),
+    "join_page.render_join_page": Route(PUBLIC, 200),
     "auth.request_sign_in_code": Route(PUBLIC, 204, GUEST),
     "auth.verify_sign_in_code": Route(PUBLIC, 410, {**GUEST, "code": "123456"}),
     "auth.sign_out": Route(SIGNED_IN, 204),

@@ -3,6 +3,7 @@
 import logging
 from datetime import datetime, timedelta
 
+from flask import current_app
 from sqlalchemy import select
 
 from tepore.clock import get_current_time
@@ -49,10 +50,13 @@ def _claim_due_invite(now: datetime) -> Invite | None:
 def _send_invite(invite: Invite) -> None:
     owner = invite.home.owner
     invitee_language = db.session.scalar(select(User.language).filter_by(email=invite.email))
+    public_url = current_app.config["PUBLIC_URL"]
     send_mail(
         invite.email,
         "invite",
         invitee_language or owner.language,
+        link=public_url and f"{public_url}/join",
+        server=public_url,
         # A display name is free text, so the verified address always goes with it.
         owner=f"{owner.display_name} ({owner.email})" if owner.display_name else owner.email,
         home=invite.home.name,

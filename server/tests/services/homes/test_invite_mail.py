@@ -26,6 +26,23 @@ def test_invite_is_mailed_once(sent_mail, clock):
     assert [message.recipients for message in sent_mail] == [[GUEST_EMAIL]]
 
 
+def test_invite_names_the_server_and_links_to_its_join_page(sent_mail):
+    send_due_invite_mail()
+
+    assert "on the server https://heat.example.com." in sent_mail[0].body
+    assert "Open Tepore: https://heat.example.com/join\n" in sent_mail[0].body
+    assert 'href="https://heat.example.com/join"' in sent_mail[0].html
+
+
+def test_invite_has_no_link_without_a_public_url(app, monkeypatch, sent_mail):
+    monkeypatch.setitem(app.config, "PUBLIC_URL", None)
+
+    send_due_invite_mail()
+
+    assert "server" not in sent_mail[0].body
+    assert "href" not in sent_mail[0].html
+
+
 def test_names_are_shown_as_text(home, sent_mail):
     home.name = "<b>Den</b>"
     home.owner.display_name = "{email} {{ 7*7 }}"
