@@ -14,7 +14,14 @@ from tepore.localization.languages import Language
 RECIPIENT = "you@example.com"
 PARAMETERS_BY_MESSAGE = {
     "sign_in_code": {"code": "123456", "minutes": "10"},
-    "invite": {"owner": "غرفة", "home": "Camera dell'ospite 🔥", "email": RECIPIENT, "days": "7"},
+    "invite": {
+        "owner": "غرفة",
+        "home": "Camera dell'ospite 🔥",
+        "email": RECIPIENT,
+        "days": "7",
+        "link": "https://heat.example.com/join",
+        "server": "https://heat.example.com",
+    },
 }
 
 
