@@ -1,3 +1,4 @@
+import { about } from './about';
 import { account } from './account';
 import { addThermostat } from './addThermostat';
 import { alerts } from './alerts';
@@ -11,15 +12,18 @@ import { holiday } from './holiday';
 import { homeList } from './homeList';
 import { homeMenu } from './homeMenu';
 import { invites } from './invites';
+import { locationDisclosure } from './locationDisclosure';
 import { notifications } from './notifications';
 import { preferences } from './preferences';
 import { program } from './program';
+import { server } from './server';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { signIn } from './signIn';
 import { thermostat } from './thermostat';
 
 export const en = {
+  about,
   account,
   addThermostat,
   alerts,
@@ -33,9 +37,11 @@ export const en = {
   homeList,
   homeMenu,
   invites,
+  locationDisclosure,
   notifications,
   preferences,
   program,
+  server,
   settings,
   sharing,
   signIn,

@@ -1,4 +1,5 @@
 import type { Catalog } from '../types';
+import { about } from './about';
 import { account } from './account';
 import { addThermostat } from './addThermostat';
 import { alerts } from './alerts';
@@ -12,15 +13,18 @@ import { holiday } from './holiday';
 import { homeList } from './homeList';
 import { homeMenu } from './homeMenu';
 import { invites } from './invites';
+import { locationDisclosure } from './locationDisclosure';
 import { notifications } from './notifications';
 import { preferences } from './preferences';
 import { program } from './program';
+import { server } from './server';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { signIn } from './signIn';
 import { thermostat } from './thermostat';
 
 export const he: Catalog<'he'> = {
+  about,
   account,
   addThermostat,
   alerts,
@@ -34,9 +38,11 @@ export const he: Catalog<'he'> = {
   homeList,
   homeMenu,
   invites,
+  locationDisclosure,
   notifications,
   preferences,
   program,
+  server,
   settings,
   sharing,
   signIn,
