@@ -45,7 +45,7 @@ services:
 
   beat:
     <<: *server
-    command: celery --quiet --app tepore.worker beat --scheduler celery.beat:Scheduler
+    command: celery --quiet --app tepore.worker beat
 
   ack-consumer: &consumer
     <<: *server

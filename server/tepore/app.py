@@ -13,6 +13,7 @@ from tepore.api.live import register_live_channel
 from tepore.api.request_log import register_request_log
 from tepore.cli import register_commands
 from tepore.config import load_config
+from tepore.database_timeout import set_reply_timeout
 from tepore.extensions import db, jwt, limiter, mail, migrate
 from tepore.log_config import build_log_config
 
@@ -26,6 +27,8 @@ def create_app(config_overrides: Mapping[str, Any] | None = None) -> Flask:
     register_request_log(app)
 
     db.init_app(app)
+    with app.app_context():
+        set_reply_timeout(db.engine, app.config["DATABASE_REPLY_TIMEOUT_SECONDS"])
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)

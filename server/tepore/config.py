@@ -43,8 +43,11 @@ DEFAULT_SETTINGS: dict[str, str | None] = {
 # RFC 7518, section 3.2: an HS256 key is at least as long as the hash.
 MIN_SECRET_KEY_LENGTH = 32
 DEFAULT_SMTP_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
-DATABASE_CONNECT_TIMEOUT_SECONDS = 5
-REDIS_TIMEOUT_SECONDS = 1
+# A request can wait for all three in turn, and their sum is below the app's request timeout.
+DATABASE_POOL_TIMEOUT_SECONDS = 5
+DATABASE_CONNECT_TIMEOUT_SECONDS = 3
+DATABASE_REPLY_TIMEOUT_SECONDS = 5
+REDIS_TIMEOUT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
 
 class ConfigError(Exception):
@@ -108,6 +111,7 @@ def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": settings["DATABASE_URL"],
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
+            "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
             # Keeps addresses, tokens and coordinates out of logged exceptions.
             "hide_parameters": True,
             "connect_args": {
@@ -115,6 +119,7 @@ def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
                 "options": "-c timezone=UTC",
             },
         },
+        "DATABASE_REPLY_TIMEOUT_SECONDS": DATABASE_REPLY_TIMEOUT_SECONDS,
         "JWT_SECRET_KEY": Key.load(settings["SECRET_KEY"], "HS256"),
         # A token names a session row, which holds the expiry and can be revoked.
         "JWT_ACCESS_TOKEN_EXPIRES": False,
@@ -123,10 +128,11 @@ def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
         "RATELIMIT_STORAGE_URI": settings["REDIS_URL"],
         "RATELIMIT_STORAGE_OPTIONS": {
             "key_prefix": f"{settings['REDIS_KEY_PREFIX']}:limits",
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            **REDIS_TIMEOUT_OPTIONS,
         },
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        # Only the first request that meets an outage falls back. Those concurrent with it raise.
+        "RATELIMIT_SWALLOW_ERRORS": True,
         "SOCKETIO_MESSAGE_QUEUE": settings["REDIS_URL"],
         "SOCKETIO_CHANNEL": f"{settings['REDIS_KEY_PREFIX']}:live",
         # None admits only the API's own origin, which is the one that phones send.

@@ -15,6 +15,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from tepore.errors import ErrorCode
 from tepore.extensions import db, socketio
+from tepore.gateways.live_event_bus import LiveEventBus
 from tepore.limits import MAX_BODY_BYTES
 from tepore.models import UserSession
 from tepore.services.accounts.sessions import resume_session
@@ -22,6 +23,7 @@ from tepore.services.transaction import commit
 
 
 def register_live_channel(app: Flask) -> None:
+    queue_url = app.config["SOCKETIO_MESSAGE_QUEUE"]
     socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         path="live",
@@ -30,8 +32,7 @@ def register_live_channel(app: Flask) -> None:
         transports=["websocket"],
         async_handlers=False,
         max_http_buffer_size=MAX_BODY_BYTES,
-        message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
-        channel=app.config["SOCKETIO_CHANNEL"],
+        client_manager=queue_url and LiveEventBus(queue_url, app.config["SOCKETIO_CHANNEL"]),
         cors_allowed_origins=app.config["SOCKETIO_ALLOWED_ORIGINS"],
     )
     socketio.on_event("connect", _accept_connection)

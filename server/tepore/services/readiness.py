@@ -1,12 +1,11 @@
 """Checks the services without which a command cannot make its round trip."""
 
-import redis
 from flask import current_app
 from sqlalchemy.exc import OperationalError
 
 from tepore.clock import get_current_time
-from tepore.config import REDIS_TIMEOUT_SECONDS
 from tepore.gateways.mqtt_publisher import is_broker_responding
+from tepore.gateways.redis_monitor import create_redis_client, ping_redis
 
 
 def list_unavailable_services() -> list[str]:
@@ -27,10 +26,5 @@ def _is_database_available() -> bool:
 
 
 def _is_redis_available() -> bool:
-    url = current_app.config["REDIS_URL"]
-    try:
-        with redis.Redis.from_url(url, socket_timeout=REDIS_TIMEOUT_SECONDS) as client:
-            client.ping()
-    except redis.RedisError:
-        return False
-    return True
+    with create_redis_client(current_app.config["REDIS_URL"]) as client:
+        return ping_redis(client)

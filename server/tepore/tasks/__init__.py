@@ -8,6 +8,7 @@ from collections.abc import Callable
 from celery import Celery
 from flask import Flask
 
+from tepore.config import REDIS_TIMEOUT_OPTIONS
 from tepore.tasks import accounts, geolocation, history, notifications, thermostats
 
 TASK_MODULES = (accounts, geolocation, history, notifications, thermostats)
@@ -17,8 +18,16 @@ MIN_TASK_EXPIRY_SECONDS = 10
 def create_celery(app: Flask) -> Celery:
     celery = Celery(app.name, broker=app.config["REDIS_URL"])
     celery.conf.update(
-        broker_transport_options={"global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
+            **REDIS_TIMEOUT_OPTIONS,
+            # A send fails at once, so that beat runs the task itself.
+            "max_retries": 0,
+        },
+        task_publish_retry=False,
         broker_connection_max_retries=None,
+        beat_scheduler="tepore.tasks.redis_outage:FallbackScheduler",
+        worker_consumer="tepore.tasks.redis_outage:ReconnectingConsumer",
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         worker_hijack_root_logger=False,
