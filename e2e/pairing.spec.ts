@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { signInOnScreen } from './support/signInOnScreen';
 import { createEmail } from './support/TestUser';
+import { TEST_TIME_ZONE } from './support/timeZones';
 
 async function fillPairingForm(page: Page, pairingCode: string) {
   await page.getByRole('button', { name: 'Add your first thermostat' }).click();
@@ -9,8 +11,11 @@ async function fillPairingForm(page: Page, pairingCode: string) {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Living');
 }
 
-test('acceptance 1: a new account sees "Add your first thermostat"', async ({ openPhone }) => {
-  const page = await openPhone({ email: createEmail() });
+test('acceptance 1: a new account sees "Add your first thermostat"', async ({
+  stack,
+  openPhone,
+}) => {
+  const page = await signInOnScreen(await openPhone(), stack, createEmail());
   await expect(page.getByRole('button', { name: 'Add your first thermostat' })).toBeVisible();
 });
 
@@ -48,7 +53,7 @@ test('a scan after an unknown code pairs the thermostat, with one home created',
 
   await expect(page.getByRole('button', { name: /^Living,/ })).toBeVisible();
   expect(await user.callApi('GET', '/homes')).toMatchObject({
-    homes: [{ name: 'My home', timeZone: 'Europe/Rome' }],
+    homes: [{ name: 'My home', timeZone: TEST_TIME_ZONE }],
   });
 });
 

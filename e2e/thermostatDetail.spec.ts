@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { getNoonTimeZone, getPoint, openDetail, swipeFinger } from './support/thermostatScreens';
+import { getPoint, openDetail, swipeFinger } from './support/thermostatScreens';
 
 function getSetpoint(page: Page) {
   return page.getByRole('slider', { name: 'Target', exact: true });
@@ -29,9 +29,7 @@ test('acceptance 7: a band that ends at 17:00 extends to 20:00 and no further', 
   user,
   openPhone,
 }) => {
-  const { thermostat } = await user.pairThermostat(
-    await user.createHome({ timeZone: getNoonTimeZone() }),
-  );
+  const { thermostat } = await user.pairThermostat(await user.createHome());
   const page = await openDetail(await openPhone(user));
   await expect(page.getByText('Stage 3 until 17:00')).toBeVisible();
 
@@ -55,9 +53,7 @@ test('acceptance 12: an unacknowledged setpoint reverts in the app and on the de
   user,
   openPhone,
 }) => {
-  const { device } = await user.pairThermostat(
-    await user.createHome({ timeZone: getNoonTimeZone() }),
-  );
+  const { device } = await user.pairThermostat(await user.createHome());
   const page = await openDetail(await openPhone(user));
   await device.setControls({ dropAcks: true });
 
@@ -92,7 +88,7 @@ for (const [target, offsetX] of [
     user,
     openPhone,
   }) => {
-    await user.pairThermostat(await user.createHome({ timeZone: getNoonTimeZone() }));
+    await user.pairThermostat(await user.createHome());
     const page = await openDetail(await openPhone(user));
     const knob = await getPoint(getKnob(page));
 
@@ -104,9 +100,7 @@ for (const [target, offsetX] of [
 }
 
 test('the device follows each of the three modes', async ({ user, openPhone }) => {
-  const { device } = await user.pairThermostat(
-    await user.createHome({ timeZone: getNoonTimeZone() }),
-  );
+  const { device } = await user.pairThermostat(await user.createHome());
   const page = await openDetail(await openPhone(user));
 
   await page.getByRole('radio', { name: 'Temporary' }).click();
@@ -126,9 +120,7 @@ test('the device follows each of the three modes', async ({ user, openPhone }) =
 });
 
 test('Power turns the device off and on', async ({ user, openPhone }) => {
-  const { device } = await user.pairThermostat(
-    await user.createHome({ timeZone: getNoonTimeZone() }),
-  );
+  const { device } = await user.pairThermostat(await user.createHome());
   const page = await openDetail(await openPhone(user));
 
   await page.getByRole('switch', { name: 'Power' }).click();
@@ -140,7 +132,7 @@ test('Power turns the device off and on', async ({ user, openPhone }) => {
 });
 
 test('Leaving early lowers every room in Auto and no other', async ({ user, openPhone }) => {
-  const home = await user.createHome({ timeZone: getNoonTimeZone() });
+  const home = await user.createHome();
   await user.pairThermostat(home);
   const bedroom = await user.pairThermostat(home, 'Bedroom');
   const study = await user.pairThermostat(home, 'Study');
@@ -159,7 +151,7 @@ test('Home late is scheduled from the warm evening band, and can be cancelled', 
   user,
   openPhone,
 }) => {
-  await user.pairThermostat(await user.createHome({ timeZone: getNoonTimeZone() }));
+  await user.pairThermostat(await user.createHome());
   const page = await openDetail(await openPhone(user));
 
   await page.getByRole('button', { name: 'Home late' }).click();

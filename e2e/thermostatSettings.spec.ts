@@ -1,4 +1,7 @@
+import { createTranslate } from '@/localization/createTranslate';
+
 import { expect, test } from './support/fixtures';
+import { getPoint } from './support/thermostatScreens';
 
 test('acceptance 3: an offset of −1.5 on a raw 20.0 shows 18.5', async ({ user, openPhone }) => {
   await user.pairThermostat(await user.createHome(), 'Living', { rawTemperatureC: 20 });
@@ -47,3 +50,22 @@ test('an offline thermostat can be renamed and unpaired', async ({ stack, user, 
 
   await expect(page.getByRole('button', { name: 'Add your first thermostat' })).toBeVisible();
 });
+
+for (const language of ['en', 'ar'] as const) {
+  test(`plus is to the right of minus in ${language}`, async ({ user, openPhone }) => {
+    const t = createTranslate(language);
+    const { thermostat } = await user.pairThermostat(await user.createHome());
+    const page = await openPhone(user, { locale: language });
+    await page.goto(`/thermostats/${thermostat.id}/settings`);
+
+    for (const label of [t('settings.offset.title'), t('settings.eco.title')]) {
+      const minus = await getPoint(
+        page.getByRole('button', { name: t('common.decrease', { label }) }),
+      );
+      const plus = await getPoint(
+        page.getByRole('button', { name: t('common.increase', { label }) }),
+      );
+      expect(plus.x, label).toBeGreaterThan(minus.x);
+    }
+  });
+}

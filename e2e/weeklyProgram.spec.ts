@@ -4,13 +4,7 @@ import type { HomeList } from '@/api/generated';
 
 import { expect, test } from './support/fixtures';
 import type { TestUser } from './support/TestUser';
-import {
-  getNoonTimeZone,
-  getPoint,
-  openDetail,
-  SIX_BAND_PROGRAM,
-  swipeFinger,
-} from './support/thermostatScreens';
+import { getPoint, openDetail, SIX_BAND_PROGRAM, swipeFinger } from './support/thermostatScreens';
 
 const SIX_BANDS = SIX_BAND_PROGRAM.days[0].bands;
 
@@ -73,9 +67,7 @@ test('the device follows a boundary that is dragged past the current time', asyn
   user,
   openPhone,
 }) => {
-  const { device } = await user.pairThermostat(
-    await user.createHome({ timeZone: getNoonTimeZone() }),
-  );
+  const { device } = await user.pairThermostat(await user.createHome());
   const page = await openProgram(await openPhone(user));
   const timeline = page.getByRole('img', { name: /^Timeline/ });
   const start = await getPoint(timeline, 17 / 24);

@@ -10,6 +10,7 @@ import {
   revokeLocationPermission,
 } from '../support/phoneControls';
 import { createEmail, TestUser } from '../support/TestUser';
+import { OTHER_TIME_ZONE } from '../support/timeZones';
 
 async function scrollToEdge(page: Page, edge: 'top' | 'bottom') {
   await page.mouse.move(10, 300);
@@ -44,6 +45,7 @@ test('geolocation, from the explainer to geo-away @main', async ({ stack, user, 
 
   await scrollToEdge(page, 'top');
   await movePhone(page, DISTANT_POSITION);
+  await page.getByText(/Eco starts in/).waitFor();
   await captureScreen(page, 'geolocation-countdown');
   await backdateDepartures(stack, home);
   await getButton(t('geolocation.awayBanner.resume')).waitFor();
@@ -85,7 +87,7 @@ test('geolocation as a member', async ({ stack, user, openPhone, t }) => {
   await captureScreen(page, 'geolocation-no-home');
 
   const owner = await TestUser.create(stack, createEmail('maximiliane.von.hohenberg'));
-  const home = await owner.createHome({ name: 'London', timeZone: 'Europe/London' });
+  const home = await owner.createHome({ name: 'Lake house', timeZone: OTHER_TIME_ZONE });
   await owner.callApi('PUT', `/homes/${home.id}`, HOME_POSITION);
   await owner.callApi('PUT', `/homes/${home.id}/participation`, { participating: true });
   await owner.addMember(home, user);

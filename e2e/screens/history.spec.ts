@@ -4,6 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { clearSnapshotOnLoad } from '../support/clearSnapshotOnLoad';
 import { expect, test } from '../support/fixtures';
 import { seedDemo } from '../support/seedDemo';
+import { OTHER_TIME_ZONE } from '../support/timeZones';
 
 const HISTORY_REQUESTS = /\/(history|activity)\?/;
 
@@ -15,7 +16,7 @@ async function captureLoaded(page: Page, name: string) {
 
 test('history of the demo @main', async ({ stack, openPhone, t }) => {
   test.slow();
-  const page = await openPhone(await seedDemo(stack));
+  const page = await openPhone(await seedDemo(stack), { timezoneId: 'Europe/Rome' });
   const chooseUnit = (unit: 'week' | 'month' | 'year') =>
     page.getByRole('radio', { name: t(`history.units.${unit}`) }).click();
   await page.getByRole('button', { name: /Living/ }).click();
@@ -43,7 +44,7 @@ test('history of the demo @main', async ({ stack, openPhone, t }) => {
 });
 
 test('history while loading, failing, empty and expired', async ({ stack, user, openPhone, t }) => {
-  const home = await user.createHome({ timeZone: 'America/New_York' });
+  const home = await user.createHome({ timeZone: OTHER_TIME_ZONE });
   const { thermostat, device } = await user.pairThermostat(home);
   const page = await openPhone(user);
   const historyUrl = `/thermostats/${thermostat.id}/history`;

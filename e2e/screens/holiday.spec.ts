@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { OTHER_TIME_ZONE } from '../support/timeZones';
 
 test('holiday @main', async ({ stack, user, openPhone, t }) => {
   const home = await user.createHome();
@@ -30,7 +31,7 @@ test('holiday @main', async ({ stack, user, openPhone, t }) => {
 });
 
 test('holiday with the heating off, in another time zone', async ({ user, openPhone, t }) => {
-  const home = await user.createHome({ timeZone: 'America/New_York' });
+  const home = await user.createHome({ timeZone: OTHER_TIME_ZONE });
   const { thermostat, device } = await user.pairThermostat(home, 'Guest room');
   const page = await openPhone(user);
   const pressButton = (name: string) => page.getByRole('button', { name }).last().click();

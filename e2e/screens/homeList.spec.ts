@@ -2,6 +2,7 @@ import { buildHoliday } from '../support/buildHoliday';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { simulateDeviceFault } from '../support/simulateDeviceFault';
+import { OTHER_TIME_ZONE } from '../support/timeZones';
 
 test('home list @main', async ({ stack, user, openPhone, t }) => {
   const home = await user.createHome();
@@ -26,7 +27,7 @@ test('home list @main', async ({ stack, user, openPhone, t }) => {
 test('home list with long names and unusual states @main', async ({ stack, user, openPhone }) => {
   const home = await user.createHome({
     name: 'Ferienwohnung am Wannsee',
-    timeZone: 'Europe/London',
+    timeZone: OTHER_TIME_ZONE,
   });
   await user.createHome();
   const planned = await user.pairThermostat(home, 'Wohnzimmer im Dachgiebel');

@@ -7,12 +7,12 @@ import { test } from '../support/fixtures';
 import { simulateDeviceFault } from '../support/simulateDeviceFault';
 import {
   captureSheet,
-  getNoonTimeZone,
   getPoint,
   openDetail,
   SIX_BAND_PROGRAM,
   swipeFinger,
 } from '../support/thermostatScreens';
+import { OTHER_TIME_ZONE } from '../support/timeZones';
 
 async function captureRoom(page: Page, thermostatName: string, screenshotName: string) {
   await openDetail(page, thermostatName);
@@ -21,11 +21,11 @@ async function captureRoom(page: Page, thermostatName: string, screenshotName: s
 }
 
 test('thermostat detail and its sheets @main', async ({ user, openPhone, t }) => {
-  const home = await user.createHome({ timeZone: getNoonTimeZone() });
+  const home = await user.createHome();
   const { thermostat } = await user.pairThermostat(home);
   await user.runCommand(thermostat, 'program', SIX_BAND_PROGRAM);
   await user.pairThermostat(home, 'Bedroom');
-  const page = await openDetail(await openPhone(user, { timezoneId: home.timeZone }));
+  const page = await openDetail(await openPhone(user));
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await captureScreen(page, 'detail');
 
@@ -77,9 +77,9 @@ test('cancelling a holiday that two rooms share', async ({ user, openPhone, t })
 });
 
 test('thermostat detail during a command', async ({ user, openPhone, t }) => {
-  const home = await user.createHome({ timeZone: getNoonTimeZone() });
+  const home = await user.createHome();
   const { device } = await user.pairThermostat(home);
-  const page = await openDetail(await openPhone(user, { timezoneId: home.timeZone }));
+  const page = await openDetail(await openPhone(user));
   await device.setControls({ online: false });
 
   const knob = await getPoint(page.getByRole('slider', { name: t('detail.hero.dial') }));
@@ -96,7 +96,7 @@ test('thermostat detail during a command', async ({ user, openPhone, t }) => {
 });
 
 test('thermostat detail in each mode @main', async ({ user, openPhone }) => {
-  const home = await user.createHome({ timeZone: 'Europe/London' });
+  const home = await user.createHome({ timeZone: OTHER_TIME_ZONE });
   const rooms = [
     ['Bedroom', 'temporary', 'setpoint', { setpointC: 17 }],
     ['Wohnzimmer im Dachgiebel', 'permanent', 'mode', { mode: 'permManual', setpointC: 35 }],
@@ -104,8 +104,12 @@ test('thermostat detail in each mode @main', async ({ user, openPhone }) => {
     ['Kitchen', 'holiday-scheduled', 'holiday', buildHoliday(2)],
     ['Cellar', 'power-off', 'power', { powered: false }],
   ] as const;
-  for (const [name, , kind, payload] of rooms) {
-    await user.runCommand((await user.pairThermostat(home, name)).thermostat, kind, payload);
+  const pairedRooms = await user.pairThermostats(
+    home,
+    rooms.map(([name]) => name),
+  );
+  for (const [index, [, , kind, payload]] of rooms.entries()) {
+    await user.runCommand(pairedRooms[index].thermostat, kind, payload);
   }
 
   const page = await openPhone(user);

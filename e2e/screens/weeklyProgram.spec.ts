@@ -7,6 +7,7 @@ import {
   SIX_BAND_PROGRAM,
   swipeFinger,
 } from '../support/thermostatScreens';
+import { OTHER_TIME_ZONE } from '../support/timeZones';
 
 test('weekly program and its sheets @main', async ({ user, openPhone, t }) => {
   const home = await user.createHome();
@@ -47,7 +48,7 @@ test('weekly program while saving, after a failure and with the power off', asyn
   t,
 }) => {
   const { thermostat, device } = await user.pairThermostat(
-    await user.createHome({ timeZone: 'Europe/London' }),
+    await user.createHome({ timeZone: OTHER_TIME_ZONE }),
   );
   const page = await openDetail(await openPhone(user, { locale: 'en-US' }));
   await captureScreen(page, 'detail-fahrenheit');

@@ -1,9 +1,6 @@
 import { expect } from '@playwright/test';
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { Client } from 'pg';
 
 import { requestJson } from './requestJson';
@@ -30,37 +27,18 @@ export class ServerStack {
   readonly simulatorUrl: string;
   readonly settings: Record<string, string>;
 
-  private constructor(
-    private readonly child: ChildProcess,
-    private readonly description: StackDescription,
-  ) {
+  constructor(private readonly description: StackDescription) {
     this.apiUrl = description.apiUrl;
     this.simulatorUrl = description.simulatorUrl;
     this.settings = description.settings;
   }
 
-  /** The processes write their logs to `stateDirectory`. */
-  static async start(stateDirectory: string) {
-    mkdirSync(stateDirectory, { recursive: true });
-    const child = spawn('poetry', ['run', 'python', '-m', 'dev.e2e_stack', stateDirectory], {
-      cwd: 'server',
-      stdio: ['pipe', 'pipe', 'inherit'],
-    });
-    for await (const line of createInterface(child.stdout)) {
-      return new ServerStack(child, JSON.parse(line));
-    }
-    throw new Error(`The server stack exited while starting. See the logs in ${stateDirectory}.`);
-  }
-
-  async stop() {
-    this.child.stdin?.end();
-    await once(this.child, 'exit');
-  }
-
   /** Waits for a message to `recipient`, then removes it from the sink and returns it. */
   async takeMail(recipient: string): Promise<Mail> {
     const path = join(this.description.mailDirectory, `${encodeURIComponent(recipient)}.json`);
-    await expect.poll(() => existsSync(path), `mail to ${recipient}`).toBe(true);
+    await expect
+      .poll(() => existsSync(path), { message: `mail to ${recipient}`, intervals: [50] })
+      .toBe(true);
     const mail = JSON.parse(readFileSync(path, 'utf8'));
     rmSync(path);
     return mail;
@@ -90,8 +68,9 @@ export class ServerStack {
   /** Disconnects `device` and dates its last report back past the offline threshold. */
   async takeDeviceOffline(device: SimulatedDevice) {
     await device.setControls({ online: false });
-    // A report can still be in the consumer's batch, which is written once a second.
-    await new Promise((resolve) => setTimeout(resolve, 2500));
+    // Its last report may still be unwritten. The consumer writes in order, so a later device's
+    // report shows that it is not.
+    await this.addDevice();
     await this.runSql(
       `UPDATE device_telemetry SET last_seen = now() - interval '12 minutes'
        FROM devices WHERE id = device_id AND serial = $1`,

@@ -5,10 +5,31 @@ import type { Account, Command, Home, Thermostat } from '@/api/generated';
 
 import { requestJson } from './requestJson';
 import type { ServerStack } from './ServerStack';
-import type { DeviceControls } from './SimulatedDevice';
+import type { DeviceControls, SimulatedDevice } from './SimulatedDevice';
+import { TEST_TIME_ZONE } from './timeZones';
+
+const DEFAULT_CONTROLS = { rawTemperatureC: 19.4, holdTemperature: true };
+const SEVEN_ROOM_NAMES = [
+  'Living',
+  'Kitchen',
+  'Bedroom',
+  'Bathroom',
+  'Study',
+  'Guest room',
+  'Hallway',
+];
 
 export function createEmail(name = 'user') {
   return `${name}.${randomUUID().slice(0, 5)}@example.com`;
+}
+
+export async function createSession(stack: ServerStack, email: string) {
+  await requestJson('POST', `${stack.apiUrl}/auth/request-code`, { email });
+  return requestJson<{ token: string; sessionId: string; account: Account }>(
+    'POST',
+    `${stack.apiUrl}/auth/verify`,
+    { email, code: await stack.takeSignInCode(email) },
+  );
 }
 
 /** An account that arranges a test's data through the API. */
@@ -21,12 +42,7 @@ export class TestUser {
   ) {}
 
   static async create(stack: ServerStack, email = createEmail()) {
-    await requestJson('POST', `${stack.apiUrl}/auth/request-code`, { email });
-    const { token, account } = await requestJson<{ token: string; account: Account }>(
-      'POST',
-      `${stack.apiUrl}/auth/verify`,
-      { email, code: await stack.takeSignInCode(email) },
-    );
+    const { token, account } = await createSession(stack, email);
     return new TestUser(stack, token, account.id, email);
   }
 
@@ -35,17 +51,27 @@ export class TestUser {
     return requestJson<Reply>(method, this.stack.apiUrl + path, body, headers);
   }
 
-  createHome({ name = 'City flat', timeZone = 'Europe/Rome' } = {}) {
+  createHome({ name = 'City flat', timeZone = TEST_TIME_ZONE } = {}) {
     return this.callApi<Home>('POST', '/homes', { name, timeZone });
   }
 
   /** Pairs a new simulated device, whose room stays at 19.4 °C unless `controls` differ. */
   async pairThermostat(home: Home, name = 'Living', controls: DeviceControls = {}) {
-    const device = await this.stack.addDevice({
-      rawTemperatureC: 19.4,
-      holdTemperature: true,
-      ...controls,
-    });
+    const device = await this.stack.addDevice({ ...DEFAULT_CONTROLS, ...controls });
+    return this.claimDevice(home, name, device);
+  }
+
+  /** Pairs a device for each of `names`, in that order, in about the time that one takes. */
+  async pairThermostats(home: Home, names = SEVEN_ROOM_NAMES) {
+    const devices = await Promise.all(names.map(() => this.stack.addDevice(DEFAULT_CONTROLS)));
+    const rooms = [];
+    for (const [index, name] of names.entries()) {
+      rooms.push(await this.claimDevice(home, name, devices[index]));
+    }
+    return rooms;
+  }
+
+  private async claimDevice(home: Home, name: string, device: SimulatedDevice) {
     const thermostat = await this.callApi<Thermostat>('POST', '/thermostats/claim', {
       code: device.pairingCode,
       name,

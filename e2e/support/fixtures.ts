@@ -1,25 +1,21 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { join } from 'node:path';
 
 import { createTranslate } from '@/localization/createTranslate';
-import type { Language } from '@/localization/languages';
 import type { Translate } from '@/localization/types';
 
 import { ServerStack } from './ServerStack';
-import { TestUser } from './TestUser';
+import { createSession, TestUser } from './TestUser';
+import { waitForHomeList } from './waitForHomeList';
 
 export { expect };
 
-export interface AppOptions {
-  language: Language;
-}
-
 interface AppFixtures {
-  /** Translates into `language`, for tests that run in several. */
+  stack: ServerStack;
+  /** Returns the English text of a key. */
   t: Translate;
   /** A new account with no home. */
   user: TestUser;
-  /** Opens the app in a browser of its own, signed in if `user` is given. */
+  /** Opens the app in a browser of its own, on the Home list if `user` is given. */
   openPhone: (user?: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
 }
 
@@ -35,48 +31,47 @@ function collectConsoleErrors(page: Page, errors: string[]) {
   });
 }
 
-async function signIn(page: Page, stack: ServerStack, t: Translate, email: string) {
-  await page.getByRole('textbox', { name: t('signIn.emailLabel') }).fill(email);
-  await page.getByRole('button', { name: t('signIn.requestCode') }).click();
-  const code = await stack.takeSignInCode(email);
-  await page.getByRole('textbox', { name: t('signIn.codeLabel') }).fill(code);
-  await page.getByRole('heading', { name: t('homeList.title'), exact: true }).waitFor();
+/** Returns what the app stores when `email` signs in. */
+async function buildSessionEntries(stack: ServerStack, email: string) {
+  const { token, sessionId, account } = await createSession(stack, email);
+  return {
+    'tepore.dev.token': token,
+    'tepore.session': JSON.stringify({ state: { sessionId, account }, version: 1 }),
+  };
 }
 
-export const test = base.extend<AppOptions & AppFixtures, { stack: ServerStack }>({
-  language: ['en', { option: true }],
+/** Fills localStorage before the first load only, so that a reload keeps the app's changes. */
+function seedStorage(page: Page, entries: Record<string, string>) {
+  return page.addInitScript((values) => {
+    if (localStorage.length === 0) Object.assign(localStorage, values);
+  }, entries);
+}
 
-  stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-    async ({}, provide, { project, workerIndex }) => {
-      const stack = await ServerStack.start(join(project.outputDir, `stack-${workerIndex}`));
-      await provide(stack);
-      await stack.stop();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
+export const test = base.extend<AppFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  stack: ({}, provide) => provide(new ServerStack(JSON.parse(process.env.E2E_STACK!))),
 
-  t: ({ language }, provide) => provide(createTranslate(language)),
+  // eslint-disable-next-line no-empty-pattern
+  t: ({}, provide) => provide(createTranslate('en')),
 
   user: async ({ stack }, provide) => provide(await TestUser.create(stack)),
 
-  openPhone: async ({ browser, stack, language, t }, provide) => {
+  openPhone: async ({ browser, stack }, provide) => {
     const consoleErrors: string[] = [];
     await provide(async (user, options) => {
       const page = await browser.newPage({
         baseURL: process.env.E2E_APP_URL,
-        locale: language === 'en' ? 'en-GB' : language,
         ...options,
       });
       collectConsoleErrors(page, consoleErrors);
       // Against a running Metro, a saved file would otherwise reload the page in mid-test.
       await page.routeWebSocket(/\/(hot|message)$/, () => {});
-      await page.addInitScript(
-        (apiUrl) => localStorage.setItem('tepore.dev.apiUrl', apiUrl),
-        stack.apiUrl,
-      );
+      await seedStorage(page, {
+        'tepore.dev.apiUrl': stack.apiUrl,
+        ...(user && (await buildSessionEntries(stack, user.email))),
+      });
       await page.goto('/');
-      if (user) await signIn(page, stack, t, user.email);
+      if (user) await waitForHomeList(page);
       return page;
     });
     await Promise.all(browser.contexts().map((context) => context.close()));

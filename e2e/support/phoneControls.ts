@@ -37,3 +37,11 @@ export function revokePushPermission(page: Page) {
 export function tapNotification(page: Page, data: Record<string, string>) {
   return page.evaluate((value) => teporeDev.push.tapNotification(value), data);
 }
+
+/** Changes the phone's language and region until the page is reloaded. */
+export function setPhoneLocale(page: Page, locale: string) {
+  return page.evaluate((value) => {
+    Object.defineProperty(navigator, 'languages', { value: [value], configurable: true });
+    window.dispatchEvent(new Event('languagechange'));
+  }, locale);
+}

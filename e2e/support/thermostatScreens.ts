@@ -14,17 +14,10 @@ export const SIX_BAND_PROGRAM = buildProgram({
   '00:00': 16,
   '06:30': 21,
   '08:30': 17,
-  '12:00': 20,
+  '10:30': 20,
   '17:00': 21,
   '22:30': 16,
 });
-
-/** Returns a fixed-offset zone in which it is between 12:00 and 13:00. */
-export function getNoonTimeZone() {
-  // The sign in an Etc/GMT name is the opposite of the zone's offset.
-  const hoursWest = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-}
 
 export async function openDetail(page: Page, thermostatName = 'Living') {
   await page.getByRole('button', { name: thermostatName }).click();
@@ -66,6 +59,7 @@ export async function closeSheet(page: Page) {
 export async function captureSheet(opener: Locator, name: string) {
   const page = opener.page();
   await opener.click();
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, name);
   await closeSheet(page);
 }
