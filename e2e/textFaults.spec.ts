@@ -17,7 +17,9 @@ for (const [description, style, expectedFaults] of [
   ['wrapped', 'overflow: hidden', []],
   ['reachable by scrolling', 'overflow: auto; height: 20px', []],
 ] as const) {
-  test(`text that is ${description} ${expectedFaults.length ? 'is' : 'is not'} reported`, async ({ page }) => {
+  test(`text that is ${description} ${expectedFaults.length ? 'is' : 'is not'} reported`, async ({
+    page,
+  }) => {
     await page.setContent(`
       <body style="font: 16px/20px monospace">
         <div style="width: 160px; ${style}">Wochenprogramm speichern</div>

@@ -35,11 +35,18 @@ export function findTextFaults(page: Page): Promise<string[]> {
       });
     }
 
-    /** Returns the ancestors that clip or paint, up to the first that scrolls along `axis`. */
+    /** Returns the nearest ancestor with a background, unless the text is positioned out of it. */
+    function findSurface(ancestors: Element[]) {
+      for (const element of ancestors) {
+        const { backgroundColor, position } = getComputedStyle(element);
+        if (backgroundColor !== 'rgba(0, 0, 0, 0)') return element;
+        if (position === 'absolute') return undefined;
+      }
+    }
+
+    /** Returns the boxes that confine a text, up to the first ancestor that scrolls along `axis`. */
     function listBounds(ancestors: Element[], axis: Axis) {
-      const surface = ancestors.find(
-        (element) => getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)',
-      );
+      const surface = findSurface(ancestors);
       const scrollerIndex = ancestors.findIndex((element) => isScrollable(element, axis));
       return ancestors
         .slice(0, scrollerIndex < 0 ? undefined : scrollerIndex)
@@ -72,6 +79,8 @@ export function findTextFaults(page: Page): Promise<string[]> {
         const styles = ancestors.map((ancestor) => getComputedStyle(ancestor));
         // The navigator keeps the other tabs mounted behind the selected one.
         if (styles.some(({ zIndex }) => zIndex === '-1')) continue;
+        // ListRow shortens an e-mail address on purpose, since it has no space at which to wrap.
+        if (styles[0].textOverflow === 'ellipsis' && /\S@\S/.test(node.data)) continue;
         const layer = ancestors.find(
           (ancestor) => ancestor.role === 'dialog' || isScrollable(ancestor, AXES[1]),
         );
