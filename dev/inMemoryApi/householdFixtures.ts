@@ -36,6 +36,7 @@ export function buildSentInvite(fields: Partial<Invite> = {}): Invite {
     homeId: HOME_ID,
     email: 'guest@example.com',
     status: 'pending',
+    mailStatus: 'sent',
     expiresAt: INVITE_EXPIRES_AT,
     ...fields,
   };

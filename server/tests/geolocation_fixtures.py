@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from tepore.tasks.geolocation import evaluate_geo_away, repair_geo_away
+from tepore.tasks.geolocation import evaluate_geo_away, expire_presences, repair_geo_away
 from tests.support.clock import START_TIME
 from tests.support.devices import run_service
 
@@ -32,6 +32,11 @@ class GeolocatedHome:
         self._clock.move_to(parse_local_time(clock_time))
         run_service(evaluate_geo_away)
         run_service(repair_geo_away)
+
+    def advance_hours(self, hours):
+        self._clock.advance_time(hours=hours)
+        run_service(expire_presences)
+        run_service(evaluate_geo_away)
 
     def start_geo_away(self):
         """The owner leaves now, and geo-away starts 10 minutes later."""

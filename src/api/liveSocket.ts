@@ -7,6 +7,7 @@ import type {
   HomeChangedEvent,
   HomeRemovedEvent,
   InvitesChangedEvent,
+  NoticesChangedEvent,
   SessionRevokedEvent,
   ThermostatChangedEvent,
   ThermostatRemovedEvent,
@@ -15,6 +16,7 @@ import {
   zHomeChangedEvent,
   zHomeRemovedEvent,
   zInvitesChangedEvent,
+  zNoticesChangedEvent,
   zSessionRevokedEvent,
   zThermostatChangedEvent,
   zThermostatRemovedEvent,
@@ -26,6 +28,7 @@ export interface LiveEvents {
   homeChanged: HomeChangedEvent;
   homeRemoved: HomeRemovedEvent;
   invitesChanged: InvitesChangedEvent;
+  noticesChanged: NoticesChangedEvent;
   sessionRevoked: SessionRevokedEvent;
 }
 
@@ -35,6 +38,7 @@ const EVENT_SCHEMAS: { [Name in keyof LiveEvents]: ZodType<LiveEvents[Name]> } =
   homeChanged: zHomeChangedEvent,
   homeRemoved: zHomeRemovedEvent,
   invitesChanged: zInvitesChangedEvent,
+  noticesChanged: zNoticesChangedEvent,
   sessionRevoked: zSessionRevokedEvent,
 };
 

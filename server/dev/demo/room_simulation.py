@@ -99,7 +99,9 @@ class RoomSimulation:
     def turn_dial(self, setpoint_c: float) -> None:
         changes = decide_dial_turn_changes(self.config, DialTurn(setpoint_c, self.now))
         self.config = apply_changes(self.config, changes)
-        self._add_event(EventKind.DIAL_TURNED, self.now, ActivityOutcome.APPLIED, setpoint_c)
+        self._add_event(
+            EventKind.DIAL_TURNED, self.now, ActivityOutcome.APPLIED, {"setpointC": setpoint_c}
+        )
 
     def set_geo_away(self, is_away: bool) -> None:
         kind = EventKind.GEO_AWAY_STARTED if is_away else EventKind.GEO_AWAY_ENDED
@@ -112,14 +114,14 @@ class RoomSimulation:
         kind: EventKind,
         occurred_at: datetime,
         outcome: ActivityOutcome,
-        setpoint_c: float | None = None,
+        details: dict[str, object] | None = None,
     ) -> None:
         event = ActivityEvent(
             thermostat_id=self.thermostat_id,
             kind=kind,
             occurred_at=occurred_at,
             outcome=outcome,
-            setpoint_c=setpoint_c,
+            details=details or {},
         )
         self.activity_rows.append(event)
 

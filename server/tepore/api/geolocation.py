@@ -3,7 +3,6 @@ from uuid import UUID
 
 from tepore.api.access import get_current_session, load_member_home
 from tepore.api.blueprint import ApiBlueprint
-from tepore.domain.geo_away import Presence
 from tepore.schemas.geolocation import ParticipationRequestSchema, PresenceRequestSchema
 from tepore.schemas.homes import HomeSchema
 from tepore.services.geolocation import geo_away, presence
@@ -29,9 +28,9 @@ def set_participation(home_id: UUID, body: dict[str, Any]) -> HomeState:
     "POST", "/homes/<uuid:home_id>/presence", body=PresenceRequestSchema, response=HomeSchema
 )
 def report_presence(home_id: UUID, body: dict[str, Any]) -> HomeState:
-    """Report whether the participating phone is inside the home's radius."""
+    """Report whether the participating phone is inside the radius, or has its location off."""
     home = load_member_home(home_id, lock=True)
-    presence.report_presence(home, get_current_session(), Presence(body["presence"]))
+    presence.report_presence(home, get_current_session(), body["presence"])
     return get_home_state(home_id)
 
 

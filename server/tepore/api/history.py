@@ -23,4 +23,6 @@ def list_activity(thermostat_id: UUID, query: dict[str, Any]) -> ActivityPage:
     """List who or what changed the heating in a range of dates, newest first."""
     thermostat = load_member_thermostat(thermostat_id)
     interval = get_interval(query["dates"], thermostat.config.time_zone)
-    return get_activity_page(thermostat.id, interval, query.get("cursor"), query["limit"])
+    return get_activity_page(
+        thermostat.id, interval, query["kinds"], query.get("cursor"), query["limit"]
+    )

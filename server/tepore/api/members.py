@@ -24,7 +24,7 @@ def transfer_home(home_id: UUID, body: dict[str, Any]) -> HomeState:
 @blueprint.declare_route("POST", "/homes/<uuid:home_id>/leave")
 def leave_home(home_id: UUID) -> None:
     """Leave a home that the caller does not own."""
-    members.remove_member(load_member_home(home_id, lock=True), get_current_session().user_id)
+    members.leave_home(load_member_home(home_id, lock=True), get_current_session().user_id)
 
 
 @blueprint.declare_route(

@@ -24,8 +24,13 @@ blueprint = ApiBlueprint("thermostats", __name__)
 @limit_claims_per_user
 def claim_thermostat(body: dict[str, Any]) -> ThermostatState:
     """Pair a device to a home that the caller owns, or to a new one. A refusal creates no home."""
+    user_id = get_current_session().user_id
+    if body.get("allow_existing") and (
+        thermostat := pairing.find_owned_thermostat(user_id, body["code"])
+    ):
+        return thermostat
     if "new_home" in body:
-        home = homes.add_home_rows(get_current_session().user_id, **body["new_home"])
+        home = homes.add_home_rows(user_id, **body["new_home"])
     else:
         home = load_owned_home(body["home_id"], lock=True)
     return pairing.claim_thermostat(home, body["code"], body["name"])
@@ -39,7 +44,8 @@ def claim_thermostat(body: dict[str, Any]) -> ThermostatState:
 )
 def rename_thermostat(thermostat_id: UUID, body: dict[str, Any]) -> ThermostatState:
     """Rename a thermostat, also while it is off or offline."""
-    return pairing.rename_thermostat(load_member_thermostat(thermostat_id), body["name"])
+    thermostat = load_member_thermostat(thermostat_id)
+    return pairing.rename_thermostat(thermostat, body["name"], get_current_session().user_id)
 
 
 @blueprint.declare_route("DELETE", "/thermostats/<uuid:thermostat_id>")

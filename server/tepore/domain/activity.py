@@ -1,4 +1,4 @@
-"""Changes to the heating that no command made, and whether each took effect."""
+"""Changes to a thermostat that no command made, and whether each took effect."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -19,6 +19,7 @@ class EventKind(StrEnum):
     GEO_AWAY_STARTED = "geoAwayStarted"
     GEO_AWAY_ENDED = "geoAwayEnded"
     ARRIVAL = "arrival"
+    RENAMED = "renamed"
 
 
 class ActivityOutcome(StrEnum):
@@ -42,6 +43,7 @@ class HolidayTransition:
     kind: EventKind
     occurred_at: datetime
     outcome: ActivityOutcome
+    details: dict[str, object]
 
 
 def list_holiday_transitions(
@@ -54,8 +56,12 @@ def list_holiday_transitions(
         (EventKind.HOLIDAY_STARTED, config.holiday.start_at),
         (EventKind.HOLIDAY_ENDED, config.holiday.end_at),
     )
+    details: dict[str, object] = {
+        "action": config.holiday.action,
+        "antifreezeC": config.holiday.antifreeze_c,
+    }
     return [
-        HolidayTransition(kind, instant, _get_outcome(config.powered))
+        HolidayTransition(kind, instant, _get_outcome(config.powered), details)
         for kind, instant in boundaries
         if since <= instant <= now
     ]

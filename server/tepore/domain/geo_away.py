@@ -6,6 +6,9 @@ from enum import Enum, StrEnum, auto
 from typing import Protocol
 
 GEO_AWAY_DELAY = timedelta(minutes=10)
+# Both are measured from the latest "away" report.
+AWAY_REMINDER_DELAY = timedelta(hours=24)
+AWAY_LIFETIME = timedelta(hours=48)
 
 
 class Presence(StrEnum):
@@ -16,10 +19,7 @@ class Presence(StrEnum):
 
 class GeoAwayTransition(Enum):
     START = auto()
-    # The conditions no longer hold.
     END = auto()
-    # The conditions still hold, but the program runs until the next departure.
-    RESUME = auto()
 
 
 class GeoMembership(Protocol):
@@ -55,9 +55,7 @@ def get_geo_away_start(home: GeoHome) -> datetime | None:
     departed_at = get_last_departure(home)
     if departed_at is None or home.geo_away_since is not None:
         return None
-    if home.geo_away_resumed_at is not None and home.geo_away_resumed_at > departed_at:
-        return None
-    return departed_at + GEO_AWAY_DELAY
+    return departed_at + GEO_AWAY_DELAY if home.geo_away_resumed_at is None else None
 
 
 def decide_transition(
@@ -70,5 +68,5 @@ def decide_transition(
     if get_last_departure(home) is None:
         return GeoAwayTransition.END
     if last_manual_change is not None and last_manual_change > home.geo_away_since:
-        return GeoAwayTransition.RESUME
+        return GeoAwayTransition.END
     return None

@@ -60,7 +60,10 @@ def calculate_average_c(
     degree_seconds: float, measured_seconds: int, instant_c: float | None
 ) -> float | None:
     """Return the time-weighted mean, or instant_c for a reading that has no duration yet."""
-    return round(degree_seconds / measured_seconds, 2) if measured_seconds else instant_c
+    if not measured_seconds:
+        return instant_c
+    # Removes only floating-point error. The app rounds for display, and must be the first to.
+    return round(degree_seconds / measured_seconds, 6)
 
 
 def sum_totals(parts: Iterable[Totals]) -> Totals:

@@ -11,17 +11,25 @@ class NotificationEvent(StrEnum):
     NOT_WARMING = "notWarming"
     GEO_AWAY_STARTED = "geoAwayStarted"
     GEO_AWAY_ENDED = "geoAwayEnded"
+    GEO_AWAY_PARTICIPATION_ENDED = "geoAwayParticipationEnded"
+    GEO_AWAY_LOCATION_OFF = "geoAwayLocationOff"
+    GEO_AWAY_PRESENCE_EXPIRED = "geoAwayPresenceExpired"
+    GEO_AWAY_REMINDER = "geoAwayReminder"
 
 
 # Sent by e-mail to a member whom push does not reach, with the texts of the push message.
 MAILED_EVENTS = {
     NotificationEvent.OFFLINE,
     NotificationEvent.FROST_RISK,
+    NotificationEvent.GEO_AWAY_REMINDER,
 }
 
 _OPENING_EVENTS = {
     NotificationEvent.BACK_ONLINE: NotificationEvent.OFFLINE,
     NotificationEvent.GEO_AWAY_ENDED: NotificationEvent.GEO_AWAY_STARTED,
+    NotificationEvent.GEO_AWAY_PARTICIPATION_ENDED: NotificationEvent.GEO_AWAY_STARTED,
+    NotificationEvent.GEO_AWAY_LOCATION_OFF: NotificationEvent.GEO_AWAY_STARTED,
+    NotificationEvent.GEO_AWAY_PRESENCE_EXPIRED: NotificationEvent.GEO_AWAY_STARTED,
 }
 
 

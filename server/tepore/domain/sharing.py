@@ -14,3 +14,12 @@ class InviteStatus(StrEnum):
     DECLINED = "declined"
     REVOKED = "revoked"
     EXPIRED = "expired"
+
+
+class InviteMailStatus(StrEnum):
+    """DELAYED is retried. REFUSED means that the mail server rejected the address permanently."""
+
+    SENDING = "sending"
+    SENT = "sent"
+    DELAYED = "delayed"
+    REFUSED = "refused"

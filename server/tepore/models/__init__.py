@@ -10,6 +10,7 @@ from tepore.models.history import RecorderState as RecorderState
 from tepore.models.home import Home as Home
 from tepore.models.invite import Invite as Invite
 from tepore.models.membership import Membership as Membership
+from tepore.models.notice import Notice as Notice
 from tepore.models.notification import Notification as Notification
 from tepore.models.session import UserSession as UserSession
 from tepore.models.sign_in_code import SignInCode as SignInCode

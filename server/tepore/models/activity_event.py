@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tepore.domain.activity import ActivityOutcome, EventKind
@@ -9,7 +10,7 @@ from tepore.models.base import Base, UuidPrimaryKey
 
 
 class ActivityEvent(Base):
-    """A change to the heating that has no row in the command log."""
+    """A change to a thermostat that has no row in the command log."""
 
     __tablename__ = "activity_events"
     __table_args__ = (UniqueConstraint("thermostat_id", "occurred_at", "kind"),)
@@ -22,4 +23,5 @@ class ActivityEvent(Base):
     kind: Mapped[EventKind]
     occurred_at: Mapped[datetime]
     outcome: Mapped[ActivityOutcome]
-    setpoint_c: Mapped[float | None]
+    # In JSON form, as the command log stores a payload.
+    details: Mapped[dict[str, object]] = mapped_column(JSONB, default=dict)

@@ -24,6 +24,7 @@ class Home(Base):
     radius_m: Mapped[int] = mapped_column(default=DEFAULT_RADIUS_M)
     geo_enabled: Mapped[bool] = mapped_column(default=False)
     geo_away_since: Mapped[datetime | None]
+    # While set, geo-away cannot start. The next departure clears it.
     geo_away_resumed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
@@ -34,6 +35,10 @@ class Home(Base):
         passive_deletes=True,
         order_by=(Membership.created_at, Membership.user_id),
     )
+
+    @property
+    def member_ids(self) -> list[UUID]:
+        return [membership.user_id for membership in self.memberships]
 
     def find_membership(self, user_id: UUID) -> Membership | None:
         return next((member for member in self.memberships if member.user_id == user_id), None)

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tepore.domain.sharing import InviteStatus
+from tepore.domain.sharing import InviteMailStatus, InviteStatus
 from tepore.models.base import Base, UuidPrimaryKey
 from tepore.models.home import Home
 
@@ -21,6 +21,7 @@ class Invite(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
     # When the worker next tries to send the e-mail, or None if there is nothing left to send.
     mail_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    mail_status: Mapped[InviteMailStatus]
 
     home: Mapped[Home] = relationship()
 

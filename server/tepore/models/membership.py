@@ -31,6 +31,9 @@ class Membership(Base):
     presence: Mapped[Presence] = mapped_column(default=Presence.UNKNOWN)
     presence_at: Mapped[datetime | None]
     presence_reported_at: Mapped[datetime | None]
+    # The latest "home" or "away". It outlasts `unknown`, so that no repeat counts as a departure.
+    last_known_presence: Mapped[Presence] = mapped_column(default=Presence.UNKNOWN)
+    away_reminder_sent: Mapped[bool] = mapped_column(default=False)
 
     home: Mapped["Home"] = relationship(back_populates="memberships")
     user: Mapped[User] = relationship()
@@ -42,10 +45,6 @@ class Membership(Base):
     @property
     def geo_participating(self) -> bool:
         return self.geo_session_id is not None
-
-    def end_participation(self) -> None:
-        self.geo_session_id = None
-        self.clear_presence()
 
     def clear_presence(self) -> None:
         self.presence = Presence.UNKNOWN

@@ -4,6 +4,7 @@ from marshmallow import ValidationError, fields, pre_dump, validate
 
 from tepore.domain.activity import ActivityCursor, ActivityOutcome, EventKind
 from tepore.domain.command_enums import CommandKind
+from tepore.domain.holiday import HolidayAction
 from tepore.domain.thermostat_config import ManualReason, StoredMode
 from tepore.schemas.base import ExtensibleSchema
 from tepore.schemas.fields import Instant
@@ -13,6 +14,24 @@ from tepore.schemas.settings import OptionalFieldsSchema
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 ACTIVITY_KINDS = [kind.value for kind in (*CommandKind, *EventKind)]
+# Never extend this list: a client that sends no `kinds` may reject a page with any other.
+DEFAULT_KINDS = (
+    "setpoint",
+    "mode",
+    "power",
+    "extend",
+    "holiday",
+    "cancelHoliday",
+    "offset",
+    "eco",
+    "program",
+    "dialTurned",
+    "holidayStarted",
+    "holidayEnded",
+    "geoAwayStarted",
+    "geoAwayEnded",
+    "arrival",
+)
 
 
 class Cursor(fields.Field[ActivityCursor]):
@@ -35,6 +54,9 @@ class Cursor(fields.Field[ActivityCursor]):
 
 
 class ActivityQuerySchema(DateRangeQuerySchema):
+    kinds = fields.List(
+        fields.String(validate=validate.OneOf(ACTIVITY_KINDS)), load_default=list(DEFAULT_KINDS)
+    )
     cursor = Cursor()
     limit = fields.Integer(
         load_default=DEFAULT_PAGE_SIZE, validate=validate.Range(1, MAX_PAGE_SIZE)
@@ -57,6 +79,10 @@ class ActivityDetailsSchema(OptionalFieldsSchema):
     minutes = fields.Integer()
     start_at = Instant()
     end_at = Instant()
+    action = fields.Enum(HolidayAction, by_value=True)
+    antifreeze_c = fields.Float()
+    name = fields.String()
+    previous_name = fields.String()
 
     @pre_dump
     def load_stored_json(self, details: dict[str, object], **_kwargs: Any) -> Any:

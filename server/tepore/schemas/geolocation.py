@@ -1,4 +1,4 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
 from tepore.domain.geo_away import Presence
 from tepore.schemas.base import BaseSchema
@@ -10,6 +10,4 @@ class ParticipationRequestSchema(BaseSchema):
 
 
 class PresenceRequestSchema(BaseSchema):
-    presence = fields.String(
-        required=True, validate=validate.OneOf([Presence.HOME.value, Presence.AWAY.value])
-    )
+    presence = fields.Enum(Presence, by_value=True, required=True)

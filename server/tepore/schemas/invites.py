@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tepore.domain.sharing import InviteStatus
+from tepore.domain.sharing import InviteMailStatus, InviteStatus
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.text_fields import EmailAddress
@@ -13,6 +13,9 @@ class InviteSchema(ExtensibleSchema):
     home_id = fields.UUID(required=True, attribute="invite.home_id")
     email = fields.String(required=True, attribute="invite.email")
     status = fields.Enum(InviteStatus, by_value=True, required=True)
+    mail_status = fields.Enum(
+        InviteMailStatus, by_value=True, required=True, attribute="invite.mail_status"
+    )
     expires_at = Instant(required=True, attribute="invite.expires_at")
 
 

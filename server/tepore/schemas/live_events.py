@@ -17,6 +17,7 @@ class EventName(StrEnum):
     HOME_CHANGED = "homeChanged"
     HOME_REMOVED = "homeRemoved"
     INVITES_CHANGED = "invitesChanged"
+    NOTICES_CHANGED = "noticesChanged"
     SESSION_REVOKED = "sessionRevoked"
 
 
@@ -43,6 +44,10 @@ class InvitesChangedEventSchema(ExtensibleSchema):
     pass
 
 
+class NoticesChangedEventSchema(ExtensibleSchema):
+    pass
+
+
 class SessionRevokedEventSchema(ExtensibleSchema):
     pass
 
@@ -53,5 +58,6 @@ EVENT_SCHEMAS: dict[EventName, Schema] = {
     EventName.HOME_CHANGED: HomeChangedEventSchema(),
     EventName.HOME_REMOVED: HomeRemovedEventSchema(),
     EventName.INVITES_CHANGED: InvitesChangedEventSchema(),
+    EventName.NOTICES_CHANGED: NoticesChangedEventSchema(),
     EventName.SESSION_REVOKED: SessionRevokedEventSchema(),
 }

@@ -4,6 +4,7 @@ from marshmallow import ValidationError, fields, validates_schema
 
 from tepore.domain.pairing_code import parse_pairing_code
 from tepore.schemas.base import BaseSchema
+from tepore.schemas.fields import StrictBoolean
 from tepore.schemas.homes import CreateHomeRequestSchema
 from tepore.schemas.text_fields import Name
 
@@ -21,6 +22,12 @@ class ClaimRequestSchema(BaseSchema):
     name = Name(required=True)
     home_id = fields.UUID()
     new_home = fields.Nested(CreateHomeRequestSchema)
+    allow_existing = StrictBoolean(
+        metadata={
+            "description": "If the device is paired to a home that the caller owns, answer with "
+            "that thermostat, unchanged, instead of already_claimed."
+        }
+    )
 
     @validates_schema
     def validate_home_choice(self, data: dict[str, Any], **_kwargs: Any) -> None:

@@ -81,6 +81,36 @@ def test_holiday_start_and_end_keep_their_times_after_a_server_outage(thermostat
     ]
 
 
+def test_holiday_entries_name_the_action(thermostat, clock):
+    save_holiday(thermostat, clock.now, start_hours=1, end_hours=5)
+    clock.advance_time(hours=1)
+
+    run_service(emit_timed_changes)
+
+    assert [entry["details"]["action"] for entry in list_entries(thermostat)] == ["off", "off"]
+
+
+def test_rename_is_listed_with_both_names(thermostat, owner):
+    owner.patch(thermostat.url, json={"name": "Den"})
+
+    [entry] = list_entries(thermostat, kinds=["renamed", "setpoint"])
+
+    assert entry["author"]["email"] == owner.email
+    assert entry["details"] == {"name": "Den", "previousName": "Living"}
+
+
+def test_saving_the_same_name_is_no_rename(thermostat, owner):
+    owner.patch(thermostat.url, json={"name": "Living"})
+
+    assert list_entries(thermostat, kinds="renamed") == []
+
+
+def test_client_that_names_no_kinds_gets_no_rename(thermostat, owner):
+    owner.patch(thermostat.url, json={"name": "Den"})
+
+    assert list_entries(thermostat) == []
+
+
 def test_holiday_saved_with_a_past_start_adds_no_entry_to_the_past(thermostat, clock):
     save_holiday(thermostat, clock.now, start_hours=-2, end_hours=1)
     clock.advance_time(hours=1)

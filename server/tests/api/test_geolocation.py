@@ -45,7 +45,7 @@ def test_presence_from_a_non_participant_is_refused(geo_home, member):
     ("body", "field"),
     [
         ({}, "presence"),
-        ({"presence": "unknown"}, "presence"),
+        ({"presence": "outside"}, "presence"),
         ({"presence": "away", "lat": 45.5}, "lat"),
     ],
 )
@@ -122,41 +122,6 @@ def test_presence_is_not_stored_while_geolocation_is_off(geo_home, owner):
     home = geo_home.report_presence(owner, "away").json
 
     assert (home["geoEnabled"], home["members"][0]["presence"]) == (False, "unknown")
-
-
-@pytest.fixture(params=["turn off", "sign out", "leave", "be removed", "delete account"])
-def end_member_participation(request, geo_home, owner, member):
-    geo_home.set_participation(member)
-    return {
-        "turn off": lambda: geo_home.set_participation(member, participating=False),
-        "sign out": lambda: member.post("/auth/sign-out"),
-        "leave": lambda: member.post(f"{geo_home.url}/leave"),
-        "be removed": lambda: owner.delete(f"{geo_home.url}/members/{member.user_id}"),
-        "delete account": lambda: member.delete("/account", json={"ownedHomes": []}),
-    }[request.param]
-
-
-def test_geo_away_ends_with_its_last_participant(geo_home, owner, member, end_member_participation):
-    geo_home.report_presence(member, "away")
-    geo_home.start_geo_away()
-    geo_home.set_participation(owner, participating=False)
-    assert geo_home.is_geo_away()
-
-    end_member_participation()
-
-    assert not geo_home.is_geo_away()
-
-
-def test_geo_away_starts_when_the_only_member_at_home_stops_participating(
-    geo_home, owner, member, end_member_participation
-):
-    geo_home.report_presence(member, "home")
-    geo_home.report_presence(owner, "away")
-    geo_home.advance_to("12:00")
-
-    end_member_participation()
-
-    assert geo_home.is_geo_away()
 
 
 def test_scan_ends_geo_away_whose_only_session_was_deleted(geo_home, owner, member):

@@ -67,6 +67,25 @@ def test_claim_reaches_other_members_live(claim_code, device, member):
     assert live.list_events("thermostatChanged")[0]["thermostat"]["name"] == "Living"
 
 
+def test_retried_claim_returns_the_same_thermostat_and_creates_one_home(owner, device):
+    responses = [
+        send_claim_with_fields(owner, newHome=NEW_HOME, allowExisting=True) for _ in range(2)
+    ]
+
+    assert responses[0].json["id"] == responses[1].json["id"]
+    assert len(owner.get("/homes").json["homes"]) == 1
+
+
+def test_allow_existing_does_not_return_the_thermostat_of_another_owner(
+    claim_code, device, stranger
+):
+    claim_code()
+
+    response = send_claim_with_fields(stranger, newHome=NEW_HOME, allowExisting=True)
+
+    assert get_error(response) == (409, "already_claimed")
+
+
 def test_claim_creates_the_new_home(owner, device):
     thermostat = send_claim_with_fields(owner, newHome=NEW_HOME).json
 

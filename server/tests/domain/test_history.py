@@ -3,7 +3,13 @@ from itertools import pairwise
 
 import pytest
 
-from tepore.domain.history import is_stale, list_bucket_increments, merge_increments, sum_totals
+from tepore.domain.history import (
+    Totals,
+    is_stale,
+    list_bucket_increments,
+    merge_increments,
+    sum_totals,
+)
 from tests.support.history import START, build_reading
 
 
@@ -94,3 +100,7 @@ def test_bucket_keeps_its_latest_setpoint():
     increments = list_increments(build_reading(0), build_reading(2, setpoint_c=None))
 
     assert merge_increments(increments).setpoint_c is None
+
+
+def test_average_is_not_rounded_ahead_of_the_display():
+    assert Totals(measured_seconds=1000, degree_seconds=19_845.1).average_c == 19.8451

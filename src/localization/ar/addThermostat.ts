@@ -17,4 +17,6 @@ export const addThermostat: Catalog<'ar'>['addThermostat'] = {
   timeZoneHint: 'تتبع البرامج هذا التوقيت.',
   submit: 'إقران منظم الحرارة',
   paired: 'تم إقران {{name}}.',
+  alreadyPaired: 'منظم الحرارة هذا مقترن لديك بالفعل باسم {{name}}.',
+  loadingHomes: 'ما زال تحميل منازلك جاريًا.',
 };

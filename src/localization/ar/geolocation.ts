@@ -43,6 +43,10 @@ export const geolocation: Catalog<'ar'>['geolocation'] = {
   participation: {
     label: 'جهازي يشارك',
     otherPhone: 'هاتفك الآخر هو المشارك. فعّل الخيار لاستخدام هذا الهاتف بدلًا منه.',
+    moveTitle: 'استخدام هذا الهاتف بدلًا منه؟',
+    moveMessage: 'هاتفك الآخر يشارك في {{home}} ولن يُحتسب بعد ذلك. اختر الهاتف الذي تحمله دائمًا.',
+    moveConfirm: 'استخدام هذا الهاتف',
+    moveCancel: 'الإبقاء على الهاتف الآخر',
   },
   homeSwitch: {
     label: 'تحديد الموقع لهذا المنزل',
@@ -91,5 +95,11 @@ export const geolocation: Catalog<'ar'>['geolocation'] = {
     title: 'الجميع خارج المنزل',
     resume: 'استئناف البرنامج',
     resumed: 'تم استئناف البرنامج.',
+  },
+  interruption: {
+    locationOffTitle: 'الموقع متوقف',
+    locationOff: 'ما زال هذا الهاتف يشارك، لكن وضع التوفير لن يبدأ حتى تعيد تشغيل الموقع.',
+    unsentTitle: 'يتعذر على هذا الهاتف تحديد موقعه',
+    unsent: 'ما زال Tepore يحاول الإبلاغ بذلك. وحتى ذلك الحين يُحتسب آخر تحديث له.',
   },
 };

@@ -105,6 +105,11 @@ export const history: Catalog<'ar'>['history'] = {
       geoAwayStarted: 'توفير أثناء الغياب',
       geoAwayEnded: 'استئناف البرنامج',
       arrival: 'استئناف البرنامج عند الوصول',
+      renamed: 'تغيير الاسم من «{{previousName}}» إلى «{{name}}»',
+    },
+    holidayActions: {
+      off: '{{change}} (التدفئة متوقفة)',
+      antifreeze: '{{change}} (منع التجمد {{temperature}})',
     },
   },
 };

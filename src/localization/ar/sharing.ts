@@ -15,7 +15,7 @@ export const sharing: Catalog<'ar'>['sharing'] = {
     message: 'يرى الأعضاء كل منظمات الحرارة ويتحكمون بها. الدعوة وإلغاء الاقتران لك وحدك.',
     emailLabel: 'البريد الإلكتروني',
     send: 'إرسال الدعوة',
-    sent: 'أُرسلت الدعوة إلى {{email}}.',
+    sent: 'تمت دعوة {{email}}.',
   },
   invited: {
     title: 'المدعوون',
@@ -36,6 +36,11 @@ export const sharing: Catalog<'ar'>['sharing'] = {
     revoked: 'تم سحب دعوة {{email}}.',
     resend: 'إعادة الدعوة',
     dismiss: 'إزالة من القائمة',
+    mail: {
+      sending: 'جارٍ إرسال الرسالة…',
+      delayed: 'لم تُرسل الرسالة بعد. يواصل Tepore المحاولة.',
+      refused: 'رُفضت الرسالة. تحقق من العنوان.',
+    },
   },
   remove: {
     action: 'إزالة من المنزل',

@@ -38,7 +38,8 @@ export const account: Catalog<'de'>['account'] = {
     transferTo: 'An {{member}} übertragen',
     transferEffect: 'Programme und Verlauf bleiben erhalten.',
     deleteHome: 'Für alle löschen',
-    deleteEffect: 'Die Thermostate werden entkoppelt und folgen dem Standardprogramm.',
+    deleteEffect:
+      'Die Thermostate werden entkoppelt und folgen dem Standardprogramm, sobald sie verbunden sind.',
     deletedHomes: 'Wird mit deinem Konto gelöscht',
     joinedHomes: 'Hier trittst du aus',
     leaveEffect: 'Die anderen Mitglieder behalten es.',

@@ -17,4 +17,6 @@ export const addThermostat: Catalog<'de'>['addThermostat'] = {
   timeZoneHint: 'Die Programme folgen dieser Uhrzeit.',
   submit: 'Thermostat koppeln',
   paired: '{{name}} ist gekoppelt.',
+  alreadyPaired: 'Dieses Thermostat gehört dir bereits, als {{name}}.',
+  loadingHomes: 'Deine Zuhause werden noch geladen.',
 };

@@ -105,6 +105,11 @@ export const history: Catalog<'de'>['history'] = {
       geoAwayStarted: 'Eco bei Abwesenheit',
       geoAwayEnded: 'Programm fortgesetzt',
       arrival: 'Programm bei Ankunft fortgesetzt',
+      renamed: 'Von „{{previousName}}“ in „{{name}}“ umbenannt',
+    },
+    holidayActions: {
+      off: '{{change}} (Heizung aus)',
+      antifreeze: '{{change}} (Frostschutz {{temperature}})',
     },
   },
 };

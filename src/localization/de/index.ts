@@ -14,6 +14,7 @@ import { homeList } from './homeList';
 import { homeMenu } from './homeMenu';
 import { invites } from './invites';
 import { locationDisclosure } from './locationDisclosure';
+import { notices } from './notices';
 import { notifications } from './notifications';
 import { preferences } from './preferences';
 import { program } from './program';
@@ -39,6 +40,7 @@ export const de: Catalog<'de'> = {
   homeMenu,
   invites,
   locationDisclosure,
+  notices,
   notifications,
   preferences,
   program,

@@ -30,5 +30,7 @@ export const settings: Catalog<'de'>['settings'] = {
       'Wochenprogramm, Urlaub, Verlauf und Aktivität werden für alle in diesem Zuhause gelöscht. Das Thermostat folgt dann dem Standardprogramm und lässt sich mit seinem Code erneut koppeln.',
     confirm: 'Entkoppeln und löschen',
     done: '{{name}} wurde entkoppelt.',
+    offlineMessage:
+      'Wochenprogramm, Urlaub, Verlauf und Aktivität werden für alle in diesem Zuhause gelöscht. Das Thermostat ist offline und behält vorerst seine Einstellungen. Sobald es wieder verbunden ist, folgt es dem Standardprogramm und lässt sich mit seinem Code erneut koppeln.',
   },
 };

@@ -16,7 +16,7 @@ export const sharing: Catalog<'de'>['sharing'] = {
       'Mitglieder können alle Thermostate sehen und steuern. Einladen und entkoppeln kannst nur du.',
     emailLabel: 'E-Mail-Adresse',
     send: 'Einladung senden',
-    sent: 'Einladung an {{email}} gesendet.',
+    sent: '{{email}} ist eingeladen.',
   },
   invited: {
     title: 'Eingeladen',
@@ -33,6 +33,11 @@ export const sharing: Catalog<'de'>['sharing'] = {
     revoked: 'Die Einladung an {{email}} wurde widerrufen.',
     resend: 'Erneut einladen',
     dismiss: 'Aus Liste entfernen',
+    mail: {
+      sending: 'E-Mail wird gesendet…',
+      delayed: 'E-Mail noch nicht gesendet. Tepore versucht es weiter.',
+      refused: 'Die E-Mail wurde abgelehnt. Prüfe die Adresse.',
+    },
   },
   remove: {
     action: 'Aus Zuhause entfernen',

@@ -35,7 +35,8 @@ export const account = {
     transferTo: 'Transfer to {{member}}',
     transferEffect: 'Programs and history are kept.',
     deleteHome: 'Delete it for everyone',
-    deleteEffect: 'Its thermostats are unpaired and will follow the default program.',
+    deleteEffect:
+      'Its thermostats are unpaired and will follow the default program, an offline one once it reconnects.',
     deletedHomes: 'Deleted with your account',
     joinedHomes: 'Homes you will leave',
     leaveEffect: 'The other members keep it.',

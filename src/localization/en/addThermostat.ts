@@ -15,4 +15,6 @@ export const addThermostat = {
   timeZoneHint: 'Programs follow this clock.',
   submit: 'Pair thermostat',
   paired: '{{name}} is paired.',
+  alreadyPaired: 'This thermostat is already yours, as {{name}}.',
+  loadingHomes: 'Your homes are still loading.',
 } as const;

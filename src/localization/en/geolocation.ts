@@ -41,6 +41,11 @@ export const geolocation = {
   participation: {
     label: 'My device participates',
     otherPhone: 'Your other phone participates. Turn on to use this one instead.',
+    moveTitle: 'Use this phone instead?',
+    moveMessage:
+      'Your other phone participates in {{home}} and will stop counting. Choose the phone that you always carry.',
+    moveConfirm: 'Use this phone',
+    moveCancel: 'Keep the other phone',
   },
   homeSwitch: {
     label: 'Geolocation for this home',
@@ -92,5 +97,12 @@ export const geolocation = {
     title: 'Everyone is away',
     resume: 'Resume program',
     resumed: 'Program resumed.',
+  },
+  interruption: {
+    locationOffTitle: 'Location is off',
+    locationOff:
+      'This phone still participates, but eco cannot start until you switch location back on.',
+    unsentTitle: 'This phone cannot tell where it is',
+    unsent: 'Tepore is still trying to pass that on. Until then, its last report counts.',
   },
 } as const;

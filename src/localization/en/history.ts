@@ -93,6 +93,11 @@ export const history = {
       geoAwayStarted: 'Eco while away',
       geoAwayEnded: 'Program resumed',
       arrival: 'Program resumed on arrival',
+      renamed: 'Renamed from “{{previousName}}” to “{{name}}”',
+    },
+    holidayActions: {
+      off: '{{change}} (heating off)',
+      antifreeze: '{{change}} (Antifreeze {{temperature}})',
     },
   },
 } as const;

@@ -21,5 +21,6 @@ export const homeMenu = {
     message:
       'Every member loses this home. Its thermostats are unpaired, lose their programs and history, and will follow the default program. This cannot be undone.',
     done: '{{home}} was deleted.',
+    offlineNote: 'An offline thermostat keeps its present settings until it reconnects.',
   },
 } as const;

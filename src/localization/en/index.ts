@@ -13,6 +13,7 @@ import { homeList } from './homeList';
 import { homeMenu } from './homeMenu';
 import { invites } from './invites';
 import { locationDisclosure } from './locationDisclosure';
+import { notices } from './notices';
 import { notifications } from './notifications';
 import { preferences } from './preferences';
 import { program } from './program';
@@ -38,6 +39,7 @@ export const en = {
   homeMenu,
   invites,
   locationDisclosure,
+  notices,
   notifications,
   preferences,
   program,

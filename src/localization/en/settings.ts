@@ -28,5 +28,7 @@ export const settings = {
       'Its weekly program, holiday, history and activity are deleted for everyone in this home. The thermostat will follow the default program, and can be paired again with its code.',
     confirm: 'Unpair and delete',
     done: '{{name}} was unpaired.',
+    offlineMessage:
+      'Its weekly program, holiday, history and activity are deleted for everyone in this home. It is offline, so it keeps its present settings for now. Once it reconnects, it will follow the default program and can be paired again with its code.',
   },
 } as const;

@@ -10,7 +10,7 @@ export const sharing = {
     message: 'Members can see and control every thermostat. Only you can invite people or unpair.',
     emailLabel: 'E-mail address',
     send: 'Send invite',
-    sent: 'Invite sent to {{email}}.',
+    sent: '{{email}} is invited.',
   },
   invited: {
     title: 'Invited',
@@ -24,6 +24,11 @@ export const sharing = {
     revoked: 'The invite to {{email}} was withdrawn.',
     resend: 'Invite again',
     dismiss: 'Remove from list',
+    mail: {
+      sending: 'Sending the e-mail…',
+      delayed: 'E-mail not sent yet. Tepore keeps trying.',
+      refused: 'The e-mail was refused. Check the address.',
+    },
   },
   remove: {
     action: 'Remove from home',

@@ -38,7 +38,8 @@ export const account: Catalog<'es'>['account'] = {
     transferTo: 'Transferir a {{member}}',
     transferEffect: 'Se conservan los programas y el historial.',
     deleteHome: 'Eliminarla para todos',
-    deleteEffect: 'Sus termostatos se desvinculan y seguirán el programa predeterminado.',
+    deleteEffect:
+      'Sus termostatos se desvinculan y seguirán el programa predeterminado en cuanto tengan conexión.',
     deletedHomes: 'Se eliminan con tu cuenta',
     joinedHomes: 'Casas que abandonarás',
     leaveEffect: 'Los demás miembros la conservan.',

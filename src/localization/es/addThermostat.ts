@@ -17,4 +17,6 @@ export const addThermostat: Catalog<'es'>['addThermostat'] = {
   timeZoneHint: 'Los programas siguen esta hora.',
   submit: 'Vincular termostato',
   paired: 'Se ha vinculado «{{name}}».',
+  alreadyPaired: 'Este termostato ya es tuyo, como «{{name}}».',
+  loadingHomes: 'Tus casas aún se están cargando.',
 };

@@ -43,6 +43,11 @@ export const geolocation: Catalog<'es'>['geolocation'] = {
   participation: {
     label: 'Mi teléfono participa',
     otherPhone: 'Participa tu otro teléfono. Actívalo para usar este en su lugar.',
+    moveTitle: '¿Usar este teléfono en su lugar?',
+    moveMessage:
+      'Tu otro teléfono participa en {{home}} y dejará de contar. Elige el teléfono que llevas siempre contigo.',
+    moveConfirm: 'Usar este teléfono',
+    moveCancel: 'Mantener el otro',
   },
   homeSwitch: {
     label: 'Geolocalización de esta casa',
@@ -95,5 +100,12 @@ export const geolocation: Catalog<'es'>['geolocation'] = {
     title: 'No hay nadie en casa',
     resume: 'Reanudar programa',
     resumed: 'Programa reanudado.',
+  },
+  interruption: {
+    locationOffTitle: 'Ubicación desactivada',
+    locationOff:
+      'Este teléfono sigue participando, pero Eco no puede empezar hasta que actives la ubicación.',
+    unsentTitle: 'Este teléfono no sabe dónde está',
+    unsent: 'Tepore sigue intentando comunicarlo. Hasta entonces cuenta su último informe.',
   },
 };

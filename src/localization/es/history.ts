@@ -106,6 +106,11 @@ export const history: Catalog<'es'>['history'] = {
       geoAwayStarted: 'Eco por ausencia',
       geoAwayEnded: 'Programa reanudado',
       arrival: 'Programa reanudado al llegar',
+      renamed: 'Nombre cambiado de «{{previousName}}» a «{{name}}»',
+    },
+    holidayActions: {
+      off: '{{change}} (calefacción apagada)',
+      antifreeze: '{{change}} (Antihielo {{temperature}})',
     },
   },
 };

@@ -28,5 +28,6 @@ export const homeMenu: Catalog<'es'>['homeMenu'] = {
     message:
       'Todos los miembros pierden esta casa. Sus termostatos se desvinculan, pierden sus programas y su historial, y seguirán el programa predeterminado. No se puede deshacer.',
     done: 'Se ha eliminado «{{home}}».',
+    offlineNote: 'Un termostato sin conexión conserva sus ajustes hasta que se reconecte.',
   },
 };

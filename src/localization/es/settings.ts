@@ -30,5 +30,7 @@ export const settings: Catalog<'es'>['settings'] = {
       'Su programa semanal, vacaciones, historial y actividad se eliminan para todos en esta casa. El termostato seguirá el programa predeterminado y se podrá volver a vincular con su código.',
     confirm: 'Desvincular y eliminar',
     done: 'Se ha desvinculado «{{name}}».',
+    offlineMessage:
+      'Su programa semanal, vacaciones, historial y actividad se eliminan para todos en esta casa. Está sin conexión, así que por ahora conserva sus ajustes. Cuando se reconecte, seguirá el programa predeterminado y se podrá volver a vincular con su código.',
   },
 };

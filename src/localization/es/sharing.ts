@@ -16,7 +16,7 @@ export const sharing: Catalog<'es'>['sharing'] = {
       'Los miembros ven y controlan todos los termostatos. Solo tú puedes invitar o desvincular.',
     emailLabel: 'Correo electrónico',
     send: 'Enviar invitación',
-    sent: 'Invitación enviada a {{email}}.',
+    sent: 'Has invitado a {{email}}.',
   },
   invited: {
     title: 'Invitados',
@@ -33,6 +33,11 @@ export const sharing: Catalog<'es'>['sharing'] = {
     revoked: 'Se ha anulado la invitación a {{email}}.',
     resend: 'Volver a invitar',
     dismiss: 'Quitar de la lista',
+    mail: {
+      sending: 'Enviando el correo…',
+      delayed: 'Correo aún no enviado. Tepore lo sigue intentando.',
+      refused: 'El correo fue rechazado. Revisa la dirección.',
+    },
   },
   remove: {
     action: 'Quitar de la casa',

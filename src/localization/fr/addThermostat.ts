@@ -17,4 +17,6 @@ export const addThermostat: Catalog<'fr'>['addThermostat'] = {
   timeZoneHint: 'Les programmes suivent cette heure.',
   submit: 'Associer le thermostat',
   paired: 'Thermostat « {{name}} » associé.',
+  alreadyPaired: 'Ce thermostat est déjà à vous, sous le nom « {{name}} ».',
+  loadingHomes: 'Vos domiciles sont en cours de chargement.',
 };

@@ -44,6 +44,11 @@ export const geolocation: Catalog<'fr'>['geolocation'] = {
   participation: {
     label: 'Mon appareil participe',
     otherPhone: 'Votre autre téléphone participe. Activez pour utiliser celui-ci à la place.',
+    moveTitle: 'Utiliser plutôt ce téléphone ?',
+    moveMessage:
+      'Votre autre téléphone participe pour {{home}} et ne sera plus compté. Choisissez celui que vous avez toujours sur vous.',
+    moveConfirm: 'Utiliser ce téléphone',
+    moveCancel: 'Garder l’autre téléphone',
   },
   homeSwitch: {
     label: 'Géolocalisation du domicile',
@@ -95,5 +100,12 @@ export const geolocation: Catalog<'fr'>['geolocation'] = {
     title: 'Tout le monde est sorti',
     resume: 'Retour au programme',
     resumed: 'Le programme a repris.',
+  },
+  interruption: {
+    locationOffTitle: 'Localisation désactivée',
+    locationOff:
+      'Ce téléphone participe toujours, mais le mode Éco ne peut pas démarrer tant que la localisation est désactivée.',
+    unsentTitle: 'Ce téléphone ne peut pas se localiser',
+    unsent: 'Tepore essaie encore de le signaler. D’ici là, son dernier état compte.',
   },
 };

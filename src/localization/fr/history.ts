@@ -107,6 +107,11 @@ export const history: Catalog<'fr'>['history'] = {
       geoAwayStarted: 'Éco pendant l’absence',
       geoAwayEnded: 'Reprise du programme',
       arrival: 'Reprise du programme au retour',
+      renamed: '« {{previousName}} » renommé en « {{name}} »',
+    },
+    holidayActions: {
+      off: '{{change}} (chauffage arrêté)',
+      antifreeze: '{{change}} (Hors-gel {{temperature}})',
     },
   },
 };

@@ -27,5 +27,6 @@ export const homeMenu: Catalog<'fr'>['homeMenu'] = {
     message:
       'Tous les membres perdent ce domicile. Ses thermostats sont dissociés, perdent leurs programmes et leur historique, et suivront le programme par défaut. Cette action est irréversible.',
     done: 'Domicile « {{home}} » supprimé.',
+    offlineNote: 'Un thermostat hors ligne garde ses réglages jusqu’à sa reconnexion.',
   },
 };

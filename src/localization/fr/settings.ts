@@ -30,5 +30,7 @@ export const settings: Catalog<'fr'>['settings'] = {
       'Son programme, ses vacances, son historique et son activité sont supprimés pour tous les membres. Le thermostat suivra le programme par défaut et pourra être réassocié avec son code.',
     confirm: 'Dissocier et supprimer',
     done: 'Thermostat « {{name}} » dissocié.',
+    offlineMessage:
+      'Son programme, ses vacances, son historique et son activité sont supprimés pour tous les membres. Il est hors ligne et garde donc ses réglages pour l’instant. Une fois reconnecté, il suivra le programme par défaut et pourra être réassocié avec son code.',
   },
 };

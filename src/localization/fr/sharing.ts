@@ -16,7 +16,7 @@ export const sharing: Catalog<'fr'>['sharing'] = {
       'Les membres voient et pilotent tous les thermostats. Inviter et dissocier vous sont réservés.',
     emailLabel: 'Adresse e-mail',
     send: 'Envoyer l’invitation',
-    sent: 'Invitation envoyée à {{email}}.',
+    sent: 'Vous avez invité {{email}}.',
   },
   invited: {
     title: 'Invités',
@@ -33,6 +33,11 @@ export const sharing: Catalog<'fr'>['sharing'] = {
     revoked: 'L’invitation envoyée à {{email}} a été révoquée.',
     resend: 'Réinviter',
     dismiss: 'Retirer de la liste',
+    mail: {
+      sending: 'Envoi de l’e-mail…',
+      delayed: 'E-mail pas encore envoyé. Tepore réessaie.',
+      refused: 'L’e-mail a été refusé. Vérifiez l’adresse.',
+    },
   },
   remove: {
     action: 'Retirer du domicile',

@@ -17,4 +17,6 @@ export const addThermostat: Catalog<'he'>['addThermostat'] = {
   timeZoneHint: 'התוכניות פועלות לפי השעון הזה.',
   submit: 'צימוד התרמוסטט',
   paired: 'הצימוד של {{name}} הושלם.',
+  alreadyPaired: 'התרמוסטט הזה כבר שלך, בשם {{name}}.',
+  loadingHomes: 'הבתים שלך עדיין נטענים.',
 };

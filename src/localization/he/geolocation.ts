@@ -43,6 +43,11 @@ export const geolocation: Catalog<'he'>['geolocation'] = {
   participation: {
     label: 'המכשיר שלי משתתף',
     otherPhone: 'הטלפון האחר שלך משתתף. אפשר להפעיל כדי להשתמש בזה במקומו.',
+    moveTitle: 'להשתמש בטלפון הזה במקום?',
+    moveMessage:
+      'הטלפון האחר שלך משתתף בבית {{home}} ולא ייספר עוד. כדאי לבחור בטלפון שנמצא איתך תמיד.',
+    moveConfirm: 'שימוש בטלפון הזה',
+    moveCancel: 'להישאר עם הטלפון האחר',
   },
   homeSwitch: {
     label: 'זיהוי מיקום לבית הזה',
@@ -91,5 +96,11 @@ export const geolocation: Catalog<'he'>['geolocation'] = {
     title: 'כולם יצאו',
     resume: 'חזרה לתוכנית',
     resumed: 'התוכנית חודשה.',
+  },
+  interruption: {
+    locationOffTitle: 'המיקום כבוי',
+    locationOff: 'הטלפון הזה עדיין משתתף, אבל מצב החיסכון לא יתחיל עד שהמיקום יופעל שוב.',
+    unsentTitle: 'הטלפון הזה לא יכול לזהות את מיקומו',
+    unsent: 'Tepore עדיין מנסה לדווח על כך. עד אז הדיווח האחרון שלו נספר.',
   },
 };

@@ -105,6 +105,11 @@ export const history: Catalog<'he'>['history'] = {
       geoAwayStarted: 'חיסכון בזמן היעדרות',
       geoAwayEnded: 'התוכנית חודשה',
       arrival: 'התוכנית חודשה עם ההגעה',
+      renamed: 'השם שונה מ־״{{previousName}}״ ל־״{{name}}״',
+    },
+    holidayActions: {
+      off: '{{change}} (החימום כבוי)',
+      antifreeze: '{{change}} (מניעת קיפאון {{temperature}})',
     },
   },
 };

@@ -15,7 +15,7 @@ export const sharing: Catalog<'he'>['sharing'] = {
     message: 'חברים יכולים לראות כל תרמוסטט ולשלוט בו. הזמנה וביטול צימוד שמורים רק לך.',
     emailLabel: 'כתובת אימייל',
     send: 'שליחת הזמנה',
-    sent: 'ההזמנה נשלחה אל {{email}}.',
+    sent: 'נוצרה הזמנה עבור {{email}}.',
   },
   invited: {
     title: 'מוזמנים',
@@ -33,6 +33,11 @@ export const sharing: Catalog<'he'>['sharing'] = {
     revoked: 'ההזמנה של {{email}} בוטלה.',
     resend: 'הזמנה מחדש',
     dismiss: 'הסרה מהרשימה',
+    mail: {
+      sending: 'הדוא״ל נשלח כעת…',
+      delayed: 'הדוא״ל עוד לא נשלח. Tepore ממשיך לנסות.',
+      refused: 'הדוא״ל נדחה. יש לבדוק את הכתובת.',
+    },
   },
   remove: {
     action: 'הסרה מהבית',

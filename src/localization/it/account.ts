@@ -38,7 +38,8 @@ export const account: Catalog<'it'>['account'] = {
     transferTo: 'Trasferisci a {{member}}',
     transferEffect: 'Programmi e storico vengono conservati.',
     deleteHome: 'Eliminala per tutti',
-    deleteEffect: 'I termostati vengono dissociati e seguiranno il programma predefinito.',
+    deleteEffect:
+      'I termostati vengono dissociati e seguiranno il programma predefinito appena sono connessi.',
     deletedHomes: 'Eliminate con l’account',
     joinedHomes: 'Case che abbandonerai',
     leaveEffect: 'Resta agli altri membri.',

@@ -17,4 +17,6 @@ export const addThermostat: Catalog<'it'>['addThermostat'] = {
   timeZoneHint: 'I programmi seguono questo orario.',
   submit: 'Abbina termostato',
   paired: 'Termostato «{{name}}» abbinato.',
+  alreadyPaired: 'Questo termostato è già tuo, con il nome «{{name}}».',
+  loadingHomes: 'Le tue case sono ancora in caricamento.',
 };

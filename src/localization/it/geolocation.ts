@@ -44,6 +44,11 @@ export const geolocation: Catalog<'it'>['geolocation'] = {
   participation: {
     label: 'Il mio telefono partecipa',
     otherPhone: 'Partecipa l’altro tuo telefono. Attiva per usare questo al suo posto.',
+    moveTitle: 'Usare questo telefono al suo posto?',
+    moveMessage:
+      'L’altro tuo telefono partecipa in {{home}} e non verrà più contato. Scegli il telefono che porti sempre con te.',
+    moveConfirm: 'Usa questo telefono',
+    moveCancel: 'Tieni l’altro telefono',
   },
   homeSwitch: {
     label: 'Geolocalizzazione della casa',
@@ -96,5 +101,13 @@ export const geolocation: Catalog<'it'>['geolocation'] = {
     title: 'Sono tutti fuori',
     resume: 'Riprendi programma',
     resumed: 'Programma ripreso.',
+  },
+  interruption: {
+    locationOffTitle: 'Posizione disattivata',
+    locationOff:
+      'Questo telefono partecipa ancora, ma Eco non può partire finché non riattivi la posizione.',
+    unsentTitle: 'Questo telefono non sa dove si trova',
+    unsent:
+      'Tepore sta ancora cercando di comunicarlo. Fino ad allora vale il suo ultimo aggiornamento.',
   },
 };

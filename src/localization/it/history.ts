@@ -106,6 +106,11 @@ export const history: Catalog<'it'>['history'] = {
       geoAwayStarted: 'Eco durante l’assenza',
       geoAwayEnded: 'Programma ripreso',
       arrival: 'Programma ripreso al rientro',
+      renamed: 'Rinominato da «{{previousName}}» a «{{name}}»',
+    },
+    holidayActions: {
+      off: '{{change}} (riscaldamento spento)',
+      antifreeze: '{{change}} (Antigelo {{temperature}})',
     },
   },
 };

@@ -28,5 +28,6 @@ export const homeMenu: Catalog<'it'>['homeMenu'] = {
     message:
       'Tutti i membri perdono questa casa. I termostati vengono dissociati, perdono programmi e storico e seguiranno il programma predefinito. L’operazione è irreversibile.',
     done: 'Hai eliminato «{{home}}».',
+    offlineNote: 'Un termostato offline mantiene le sue impostazioni finché non si ricollega.',
   },
 };

@@ -30,5 +30,7 @@ export const settings: Catalog<'it'>['settings'] = {
       'Programma settimanale, vacanza, storico e attività vengono eliminati per tutti in questa casa. Il termostato seguirà il programma predefinito e potrà essere riabbinato con il suo codice.',
     confirm: 'Dissocia ed elimina',
     done: 'Termostato «{{name}}» dissociato.',
+    offlineMessage:
+      'Programma settimanale, vacanza, storico e attività vengono eliminati per tutti in questa casa. È offline, quindi per ora mantiene le sue impostazioni. Quando si ricollega, seguirà il programma predefinito e potrà essere riabbinato con il suo codice.',
   },
 };

@@ -15,7 +15,7 @@ export const sharing: Catalog<'it'>['sharing'] = {
     message: 'I membri vedono e comandano tutti i termostati. Solo tu puoi invitare o dissociare.',
     emailLabel: 'Indirizzo e-mail',
     send: 'Invia invito',
-    sent: 'Invito inviato a {{email}}.',
+    sent: 'Hai invitato {{email}}.',
   },
   invited: {
     title: 'Invitati',
@@ -32,6 +32,11 @@ export const sharing: Catalog<'it'>['sharing'] = {
     revoked: 'L’invito a {{email}} è stato revocato.',
     resend: 'Invita di nuovo',
     dismiss: 'Rimuovi dall’elenco',
+    mail: {
+      sending: 'Invio dell’e-mail…',
+      delayed: 'E-mail non ancora inviata. Tepore continua a provare.',
+      refused: 'L’e-mail è stata rifiutata. Controlla l’indirizzo.',
+    },
   },
   remove: {
     action: 'Rimuovi dalla casa',

@@ -17,4 +17,6 @@ export const addThermostat: Catalog<'zh'>['addThermostat'] = {
   timeZoneHint: '程序按此时区运行。',
   submit: '配对温控器',
   paired: '“{{name}}”已配对。',
+  alreadyPaired: '此温控器已属于你，名为“{{name}}”。',
+  loadingHomes: '仍在加载你的家庭。',
 };

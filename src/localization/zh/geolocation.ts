@@ -43,6 +43,10 @@ export const geolocation: Catalog<'zh'>['geolocation'] = {
   participation: {
     label: '我的设备参与定位',
     otherPhone: '你的另一部手机正在参与。开启后将改用此手机。',
+    moveTitle: '改用此手机？',
+    moveMessage: '你的另一部手机正在参与{{home}}的定位，之后将不再计入。请选择你随身携带的手机。',
+    moveConfirm: '使用此手机',
+    moveCancel: '保留另一部手机',
   },
   homeSwitch: {
     label: '此家庭的定位功能',
@@ -89,5 +93,11 @@ export const geolocation: Catalog<'zh'>['geolocation'] = {
     title: '所有人都已外出',
     resume: '恢复程序',
     resumed: '已恢复程序。',
+  },
+  interruption: {
+    locationOffTitle: '定位已关闭',
+    locationOff: '此手机仍在参与，但在重新打开定位之前无法开始节能。',
+    unsentTitle: '此手机无法确定位置',
+    unsent: 'Tepore 仍在尝试上报此情况。在此之前，以它最后一次上报为准。',
   },
 };

@@ -105,6 +105,11 @@ export const history: Catalog<'zh'>['history'] = {
       geoAwayStarted: '外出节能',
       geoAwayEnded: '已恢复程序',
       arrival: '回家后恢复程序',
+      renamed: '已从“{{previousName}}”重命名为“{{name}}”',
+    },
+    holidayActions: {
+      off: '{{change}}（关闭供暖）',
+      antifreeze: '{{change}}（防冻 {{temperature}}）',
     },
   },
 };

@@ -25,5 +25,6 @@ export const homeMenu: Catalog<'zh'>['homeMenu'] = {
     message:
       '所有成员都将失去此家庭。其中的温控器将解除配对，清除程序和历史记录，并按默认程序运行。此操作无法撤销。',
     done: '“{{home}}”已删除。',
+    offlineNote: '离线的温控器在重新连接前会保留现有设置。',
   },
 };

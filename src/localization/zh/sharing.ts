@@ -15,7 +15,7 @@ export const sharing: Catalog<'zh'>['sharing'] = {
     message: '成员可以查看和控制所有温控器。只有你能邀请他人或解除配对。',
     emailLabel: '邮箱地址',
     send: '发送邀请',
-    sent: '已向 {{email}} 发送邀请。',
+    sent: '已邀请 {{email}}。',
   },
   invited: {
     title: '已邀请',
@@ -31,6 +31,11 @@ export const sharing: Catalog<'zh'>['sharing'] = {
     revoked: '已撤回对 {{email}} 的邀请。',
     resend: '再次邀请',
     dismiss: '从列表中移除',
+    mail: {
+      sending: '正在发送邮件…',
+      delayed: '邮件尚未发出，Tepore 会继续尝试。',
+      refused: '邮件被拒收，请检查地址。',
+    },
   },
   remove: {
     action: '移出家庭',

@@ -2,12 +2,15 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useEffect } from 'react';
 
 import { getHistory, listActivity, type History } from '@/api/generated';
+import { zActivityEntry } from '@/api/generated/zod.gen';
 import { subscribeToLiveEvent } from '@/api/liveSocket';
 import { queryClient } from '@/api/queryClient';
 
 import type { HistoryPeriod } from './historyPeriod';
 
 const REPORT_INTERVAL_MS = 60_000;
+/** Naming them keeps a newer server from sending a kind that this app cannot describe. */
+const ACTIVITY_KINDS = zActivityEntry.shape.kind.options;
 
 /** The period is kept with its history, which stays on screen while the next one loads. */
 export interface PeriodHistory {
@@ -37,7 +40,7 @@ export function useActivityQuery(thermostatId: string, { startDate, endDate }: H
   return useInfiniteQuery({
     queryKey: [...getQueryKey(thermostatId), 'activity', startDate, endDate],
     queryFn: async ({ pageParam }: { pageParam: string | undefined }) => {
-      const query = { startDate, endDate, cursor: pageParam };
+      const query = { startDate, endDate, kinds: ACTIVITY_KINDS, cursor: pageParam };
       const { data } = await listActivity({ path: { thermostatId }, query });
       return data;
     },

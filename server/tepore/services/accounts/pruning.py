@@ -1,4 +1,4 @@
-"""Deletes expired codes, invites and sessions. Each stops working at its expiry regardless."""
+"""Deletes expired codes, invites and sessions, which stop working regardless, and old notices."""
 
 from datetime import timedelta
 
@@ -6,12 +6,14 @@ from sqlalchemy import delete, select
 
 from tepore.clock import get_current_time
 from tepore.extensions import db
-from tepore.models import Invite, SignInCode, UserSession
+from tepore.models import Invite, Notice, SignInCode, UserSession
 from tepore.services.accounts.sign_out import end_sessions
 from tepore.services.transaction import commit
 
 # Long enough for the owner to see that an invite expired, and to renew it.
 EXPIRED_INVITE_RETENTION = timedelta(days=30)
+# Longer than a session lasts unused, so that a member who rarely opens the app is still told.
+NOTICE_RETENTION = timedelta(days=365)
 SESSION_BATCH_SIZE = 500
 
 
@@ -19,6 +21,7 @@ def prune_expired_account_rows() -> None:
     now = get_current_time()
     db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
     db.session.execute(delete(Invite).where(Invite.expires_at <= now - EXPIRED_INVITE_RETENTION))
+    db.session.execute(delete(Notice).where(Notice.created_at <= now - NOTICE_RETENTION))
     commit()
 
     batch = select(UserSession.id).where(UserSession.expires_at <= now).limit(SESSION_BATCH_SIZE)

@@ -9,8 +9,8 @@ from sqlalchemy import delete, select
 from tepore.extensions import db
 from tepore.models import Membership, UserSession
 from tepore.schemas.live_events import EventName
-from tepore.services.homes.members import apply_membership_change
-from tepore.services.live_events import LiveEvent, emit_to_sessions
+from tepore.services.geolocation.presence import end_participation
+from tepore.services.live_events import LiveEvent, emit_home_changed, emit_to_sessions
 from tepore.services.locks import lock_homes
 from tepore.services.transaction import commit, run_after_commit
 
@@ -29,5 +29,5 @@ def _end_participation(session_ids: Collection[UUID]) -> None:
     for home in lock_homes(home_ids):
         for membership in home.memberships:
             if membership.geo_session_id in session_ids:
-                membership.end_participation()
-        apply_membership_change(home)
+                end_participation(home, membership)
+        run_after_commit(partial(emit_home_changed, home.id))

@@ -1,6 +1,6 @@
 """Finds the homes in which a geo-away transition may be due.
 
-These queries only narrow the search: `evaluate_home` decides, under the home's lock.
+These queries only narrow the search: each home is evaluated under its lock.
 """
 
 from collections.abc import Sequence
@@ -9,7 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, and_, func, or_, select
 
-from tepore.domain.geo_away import GEO_AWAY_DELAY, Presence
+from tepore.domain.geo_away import AWAY_LIFETIME, AWAY_REMINDER_DELAY, GEO_AWAY_DELAY, Presence
 from tepore.extensions import db
 from tepore.models import Home, Membership, Thermostat
 
@@ -32,7 +32,7 @@ def list_starting_home_ids(now: datetime) -> Sequence[UUID]:
             Home.geo_enabled,
             Home.geo_away_since.is_(None),
             departed_at <= now - GEO_AWAY_DELAY,
-            or_(Home.geo_away_resumed_at.is_(None), Home.geo_away_resumed_at <= departed_at),
+            Home.geo_away_resumed_at.is_(None),
         )
         .order_by(departed_at)
     ).all()
@@ -57,6 +57,19 @@ def list_ending_home_ids(now: datetime) -> Sequence[UUID]:
         )
     )
     return db.session.scalars(occupied_homes.union(changed_homes)).all()
+
+
+def list_stale_presence_home_ids(now: datetime) -> Sequence[UUID]:
+    reported_at = Membership.presence_reported_at
+    is_reminder_due = and_(reported_at <= now - AWAY_REMINDER_DELAY, ~Membership.away_reminder_sent)
+    return db.session.scalars(
+        select(Membership.home_id)
+        .distinct()
+        .where(
+            Membership.presence == Presence.AWAY,
+            or_(is_reminder_due, reported_at <= now - AWAY_LIFETIME),
+        )
+    ).all()
 
 
 def _extract_config_instant(*path: str) -> ColumnElement[datetime]:

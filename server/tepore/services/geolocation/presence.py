@@ -1,14 +1,16 @@
 """Participation and presence. Each function takes a home that the caller has locked."""
 
+from datetime import datetime
 from functools import partial
 
 from tepore.clock import get_current_time
 from tepore.domain.activity import EventKind
 from tepore.domain.commands import decide_arrival_changes
 from tepore.domain.geo_away import Presence
+from tepore.domain.notices import NoticeKind
 from tepore.errors import ErrorCode, RequestError
 from tepore.models import Home, Membership, UserSession
-from tepore.services.geolocation.geo_away import apply_due_transition
+from tepore.services.geolocation.geo_away import apply_due_transition, suspend_geo_away
 from tepore.services.history.activity import record_home_activity
 from tepore.services.live_events import emit_home_changed
 from tepore.services.thermostats.config_sync import change_home_configs
@@ -19,9 +21,17 @@ def set_participation(home: Home, session: UserSession, participating: bool) -> 
     """Turning it on takes over from the user's other phone; turning it off leaves that one on."""
     membership = _get_membership(home, session)
     if participating != (membership.geo_session_id == session.id):
+        end_participation(home, membership)
         membership.geo_session_id = session.id if participating else None
-        membership.clear_presence()
     _commit_presence_change(home)
+
+
+def end_participation(home: Home, membership: Membership) -> None:
+    """Stop counting the member's phone, if there is one, in the caller's transaction."""
+    if membership.geo_participating:
+        membership.geo_session_id = None
+        membership.clear_presence()
+        suspend_geo_away(home, membership.user_id, NoticeKind.PARTICIPATION_ENDED)
 
 
 def report_presence(home: Home, session: UserSession, presence: Presence) -> None:
@@ -32,7 +42,7 @@ def report_presence(home: Home, session: UserSession, presence: Presence) -> Non
         )
     # Not an error: a phone learns from the reply that it can remove its geofence.
     if home.geo_enabled:
-        _store_presence(membership, presence)
+        _store_presence(home, membership, presence)
     _commit_presence_change(home)
 
 
@@ -40,6 +50,7 @@ def reset_presence(home: Home) -> None:
     """Discard reports that refer to a previous geofence, in the caller's transaction."""
     for membership in home.memberships:
         membership.clear_presence()
+    home.geo_away_resumed_at = get_current_time()
     apply_due_transition(home)
 
 
@@ -47,16 +58,28 @@ def _get_membership(home: Home, session: UserSession) -> Membership:
     return next(member for member in home.memberships if member.user_id == session.user_id)
 
 
-def _store_presence(membership: Membership, presence: Presence) -> None:
+def _store_presence(home: Home, membership: Membership, presence: Presence) -> None:
     now = get_current_time()
-    # A first or repeated "home" is no arrival: it would end a Leaving early chosen at the door.
-    if (membership.presence, presence) == (Presence.AWAY, Presence.HOME):
-        record_home_activity(membership.home_id, EventKind.ARRIVAL, now)
-        change_home_configs(membership.home_id, partial(decide_arrival_changes, now=now))
     if membership.presence != presence:
         membership.presence = presence
         membership.presence_at = now
+        _apply_presence_change(home, membership, now)
     membership.presence_reported_at = now
+    membership.away_reminder_sent = False
+
+
+def _apply_presence_change(home: Home, membership: Membership, now: datetime) -> None:
+    if membership.presence == Presence.UNKNOWN:
+        suspend_geo_away(home, membership.user_id, NoticeKind.LOCATION_OFF)
+        return
+    was_away = membership.last_known_presence == Presence.AWAY
+    membership.last_known_presence = membership.presence
+    if membership.presence == Presence.AWAY and not was_away:
+        home.geo_away_resumed_at = None
+    # A first or repeated "home" is no arrival: it would end a Leaving early chosen at the door.
+    elif membership.presence == Presence.HOME and was_away:
+        record_home_activity(home.id, EventKind.ARRIVAL, now)
+        change_home_configs(home.id, partial(decide_arrival_changes, now=now))
 
 
 def _commit_presence_change(home: Home) -> None:

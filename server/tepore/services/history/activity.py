@@ -37,7 +37,7 @@ def record_dial_turns(turns: Mapping[UUID, DialTurn]) -> None:
                 "kind": EventKind.DIAL_TURNED,
                 "occurred_at": turn.at,
                 "outcome": ActivityOutcome.APPLIED,
-                "setpoint_c": turn.setpoint_c,
+                "details": {"setpointC": turn.setpoint_c},
             }
             for thermostat_id, turn in turns.items()
         ]
@@ -52,6 +52,19 @@ def record_holiday_transitions(changes: Sequence[TimedChange], now: datetime) ->
             for transition in list_holiday_transitions(change.config, change.due_at, now)
         ]
     )
+
+
+def record_rename(thermostat: Thermostat, name: str, user_id: UUID, now: datetime) -> None:
+    """Call before storing `name`."""
+    event = {
+        "thermostat_id": thermostat.id,
+        "user_id": user_id,
+        "kind": EventKind.RENAMED,
+        "occurred_at": now,
+        "outcome": ActivityOutcome.APPLIED,
+        "details": {"name": name, "previousName": thermostat.name},
+    }
+    _insert_events([event])
 
 
 def record_home_activity(

@@ -1,6 +1,6 @@
 """Merges the command log and the activity events into one list, newest first."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -44,14 +44,18 @@ class ActivityPage:
 
 
 def get_activity_page(
-    thermostat_id: UUID, interval: Interval, cursor: ActivityCursor | None, limit: int
+    thermostat_id: UUID,
+    interval: Interval,
+    kinds: Collection[str],
+    cursor: ActivityCursor | None,
+    limit: int,
 ) -> ActivityPage:
     interval_end = ActivityCursor(interval.ends_at, UUID(int=0))
     before = min(cursor or interval_end, interval_end)
     # One entry more than the page holds shows whether there is a next page.
     entries = [
-        *_list_commands(thermostat_id, interval.starts_at, before, limit + 1),
-        *_list_events(thermostat_id, interval.starts_at, before, limit + 1),
+        *_list_commands(thermostat_id, kinds, interval.starts_at, before, limit + 1),
+        *_list_events(thermostat_id, kinds, interval.starts_at, before, limit + 1),
     ]
     entries.sort(key=lambda entry: entry.cursor, reverse=True)
     next_cursor = entries[limit - 1].cursor if len(entries) > limit else None
@@ -59,13 +63,14 @@ def get_activity_page(
 
 
 def _list_commands(
-    thermostat_id: UUID, since: datetime, before: ActivityCursor, limit: int
+    thermostat_id: UUID, kinds: Collection[str], since: datetime, before: ActivityCursor, limit: int
 ) -> list[ActivityEntry]:
     now = get_current_time()
     rows = db.session.execute(
         select(CommandLog, User)
         .outerjoin(User, User.id == CommandLog.user_id)
         .where(CommandLog.thermostat_id == thermostat_id, CommandLog.sent_at >= since)
+        .where(CommandLog.kind.in_(kinds))
         .where(tuple_(CommandLog.sent_at, CommandLog.id) < before)
         .order_by(CommandLog.sent_at.desc(), CommandLog.id.desc())
         .limit(limit)
@@ -85,12 +90,13 @@ def _list_commands(
 
 
 def _list_events(
-    thermostat_id: UUID, since: datetime, before: ActivityCursor, limit: int
+    thermostat_id: UUID, kinds: Collection[str], since: datetime, before: ActivityCursor, limit: int
 ) -> list[ActivityEntry]:
     rows = db.session.execute(
         select(ActivityEvent, User)
         .outerjoin(User, User.id == ActivityEvent.user_id)
         .where(ActivityEvent.thermostat_id == thermostat_id, ActivityEvent.occurred_at >= since)
+        .where(ActivityEvent.kind.in_(kinds))
         .where(tuple_(ActivityEvent.occurred_at, ActivityEvent.id) < before)
         .order_by(ActivityEvent.occurred_at.desc(), ActivityEvent.id.desc())
         .limit(limit)
@@ -102,7 +108,7 @@ def _list_events(
             occurred_at=event.occurred_at,
             outcome=event.outcome,
             author=author,
-            details={"setpointC": event.setpoint_c},
+            details=event.details,
         )
         for event, author in rows
     ]

@@ -8,13 +8,15 @@ from uuid import UUID
 from marshmallow import ValidationError
 
 from tepore.clock import get_current_time
+from tepore.domain.notices import NoticeKind
 from tepore.extensions import db
-from tepore.models import Home
+from tepore.models import Home, Notice
 from tepore.services.geolocation.presence import reset_presence
 from tepore.services.homes.invites import list_invitee_ids, queue_invites_changed_event
 from tepore.services.homes.members import add_membership, emit_home_removed
 from tepore.services.live_events import emit_home_changed
 from tepore.services.locks import lock_user
+from tepore.services.notifications.notices import add_notices, delete_notices
 from tepore.services.thermostats.config_sync import change_home_configs
 from tepore.services.thermostats.pairing import unpair_home_thermostats
 from tepore.services.transaction import commit, run_after_commit
@@ -62,8 +64,9 @@ def delete_home(home: Home) -> None:
 
 
 def delete_home_rows(home: Home) -> None:
-    member_ids = [membership.user_id for membership in home.memberships]
-    run_after_commit(partial(emit_home_removed, home.id, member_ids))
+    run_after_commit(partial(emit_home_removed, home.id, home.member_ids))
+    delete_notices(Notice.home_id == home.id, Notice.user_id.in_(home.member_ids))
+    add_notices(home, NoticeKind.HOME_DELETED, set(home.member_ids) - {home.owner_id})
     queue_invites_changed_event(list_invitee_ids(home.id))
     unpair_home_thermostats(home)
     db.session.delete(home)

@@ -7,10 +7,11 @@ from flask import current_app
 from sqlalchemy import select
 
 from tepore.clock import get_current_time
+from tepore.domain.sharing import InviteMailStatus
 from tepore.extensions import db
 from tepore.gateways.mail import MailDeliveryError, RecipientRefusedError, send_mail
 from tepore.models import Invite, User
-from tepore.services.homes.invites import INVITE_LIFETIME, IS_PENDING
+from tepore.services.homes.invites import INVITE_LIFETIME, IS_PENDING, queue_invites_changed_event
 from tepore.services.transaction import commit
 
 logger = logging.getLogger(__name__)
@@ -20,16 +21,31 @@ RETRY_DELAY = timedelta(minutes=5)
 
 def send_due_invite_mail() -> None:
     while invite := _claim_due_invite(get_current_time()):
-        try:
-            _send_invite(invite)
-        except RecipientRefusedError as error:
-            logger.warning("Mail of invite %s dropped: %s", invite.id, error)
-        except MailDeliveryError as error:
-            # Stopping here keeps an SMTP outage from holding a worker for one timeout per invite.
-            logger.warning("Mail of invite %s postponed: %s", invite.id, error)
+        mail_status = _attempt_delivery(invite)
+        _store_mail_status(invite, mail_status)
+        # Stopping here keeps an SMTP outage from holding a worker for one timeout per invite.
+        if mail_status is InviteMailStatus.DELAYED:
             return
+
+
+def _attempt_delivery(invite: Invite) -> InviteMailStatus:
+    try:
+        _send_invite(invite)
+    except RecipientRefusedError as error:
+        logger.warning("Mail of invite %s dropped: %s", invite.id, error)
+        return InviteMailStatus.REFUSED
+    except MailDeliveryError as error:
+        logger.warning("Mail of invite %s postponed: %s", invite.id, error)
+        return InviteMailStatus.DELAYED
+    return InviteMailStatus.SENT
+
+
+def _store_mail_status(invite: Invite, mail_status: InviteMailStatus) -> None:
+    invite.mail_status = mail_status
+    if mail_status is not InviteMailStatus.DELAYED:
         invite.mail_due_at = None
-        commit()
+    queue_invites_changed_event([invite.home.owner_id])
+    commit()
 
 
 def _claim_due_invite(now: datetime) -> Invite | None:

@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 
 from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.domain.notification_event import NotificationEvent
-from tepore.domain.sharing import InviteStatus
+from tepore.domain.sharing import InviteMailStatus, InviteStatus
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.limits import MAX_PENDING_INVITES_PER_HOME
@@ -133,6 +133,7 @@ def _store_pending_invite(home_id: UUID, email: str, now: datetime) -> Invite:
     invite.stored_status = InviteStatus.PENDING
     invite.expires_at = now + INVITE_LIFETIME
     invite.mail_due_at = now
+    invite.mail_status = InviteMailStatus.SENDING
     db.session.add(invite)
     return invite
 

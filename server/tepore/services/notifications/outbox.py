@@ -21,6 +21,10 @@ KIND_BY_EVENT = {
     NotificationEvent.NOT_WARMING: NotificationKind.NOT_WARMING,
     NotificationEvent.GEO_AWAY_STARTED: NotificationKind.GEO_AWAY,
     NotificationEvent.GEO_AWAY_ENDED: NotificationKind.GEO_AWAY,
+    NotificationEvent.GEO_AWAY_PARTICIPATION_ENDED: NotificationKind.GEO_AWAY,
+    NotificationEvent.GEO_AWAY_LOCATION_OFF: NotificationKind.GEO_AWAY,
+    NotificationEvent.GEO_AWAY_PRESENCE_EXPIRED: NotificationKind.GEO_AWAY,
+    NotificationEvent.GEO_AWAY_REMINDER: NotificationKind.GEO_AWAY,
 }
 
 _NO_THERMOSTAT = literal(None, Uuid)

@@ -15,7 +15,9 @@ from tepore.extensions import db
 from tepore.limits import MAX_THERMOSTATS_PER_HOME
 from tepore.models import Device, DeviceTelemetry, Home, Thermostat
 from tepore.schemas.live_events import EventName
+from tepore.services.history.activity import record_rename
 from tepore.services.live_events import LiveEvent, emit_to_homes
+from tepore.services.locks import lock_user
 from tepore.services.thermostats.config_sync import (
     advance_config_version,
     lock_thermostats,
@@ -27,6 +29,18 @@ from tepore.services.thermostats.thermostat_state import (
     get_thermostat_state,
 )
 from tepore.services.transaction import commit, run_after_commit
+
+
+def find_owned_thermostat(user_id: UUID, pairing_code: str) -> ThermostatState | None:
+    """Lock the user first, so that a retried claim waits for an attempt that is still running."""
+    lock_user(user_id)
+    thermostat_id = db.session.scalar(
+        select(Thermostat.id)
+        .join(Thermostat.device)
+        .join(Home, Home.id == Thermostat.home_id)
+        .where(Device.pairing_code == pairing_code, Home.owner_id == user_id)
+    )
+    return get_thermostat_state(thermostat_id, get_current_time()) if thermostat_id else None
 
 
 def claim_thermostat(home: Home, pairing_code: str, name: str) -> ThermostatState:
@@ -54,8 +68,10 @@ def claim_thermostat(home: Home, pairing_code: str, name: str) -> ThermostatStat
     return _commit_and_read_state(thermostat.id)
 
 
-def rename_thermostat(thermostat: Thermostat, name: str) -> ThermostatState:
-    thermostat.name = name
+def rename_thermostat(thermostat: Thermostat, name: str, user_id: UUID) -> ThermostatState:
+    if name != thermostat.name:
+        record_rename(thermostat, name, user_id, get_current_time())
+        thermostat.name = name
     return _commit_and_read_state(thermostat.id)
 
 

@@ -97,3 +97,29 @@ def test_refused_address_is_not_retried(sent_mail, clock):
     send_due_invite_mail()
 
     assert sent_mail == []
+
+
+@pytest.mark.parametrize(
+    ("error_type", "expected"),
+    [(None, "sent"), (MailDeliveryError, "delayed"), (RecipientRefusedError, "refused")],
+)
+def test_owner_sees_the_result_of_the_delivery(home, owner, error_type, expected):
+    fail_delivery(error_type)
+
+    assert owner.get(f"/homes/{home.id}/invites").json[0]["mailStatus"] == expected
+
+
+def test_refusal_reaches_the_owner_live(owner):
+    live = owner.connect_live()
+
+    fail_delivery(RecipientRefusedError)
+
+    assert live.list_events("invitesChanged") == [{}]
+
+
+def test_renewal_clears_a_refusal(home, owner):
+    fail_delivery(RecipientRefusedError)
+
+    invite = owner.post(f"/homes/{home.id}/invites", json={"email": GUEST_EMAIL}).json
+
+    assert invite["mailStatus"] == "sending"

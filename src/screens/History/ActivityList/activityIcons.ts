@@ -5,6 +5,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Power from 'lucide-react-native/icons/power';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -27,6 +28,7 @@ const kindIcons: Record<Exclude<ActivityEntry['kind'], 'mode'>, LucideIcon> = {
   geoAwayStarted: MODE_ICONS.geoAway,
   geoAwayEnded: House,
   arrival: House,
+  renamed: Pencil,
 };
 
 export const outcomeIcons = {

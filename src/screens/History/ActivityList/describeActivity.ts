@@ -24,9 +24,9 @@ export function describeSource(
 }
 
 export function describeChange(entry: ActivityEntry, format: Formatters, t: Translate): string {
-  const { kind, details, occurredAt } = entry;
+  const { kind, details } = entry;
   // One type holds the details of every kind, so a value that its kind always has is optional.
-  const { minutes = 0, offsetC = 0, startAt = occurredAt, endAt = occurredAt } = details;
+  const { minutes = 0, offsetC = 0 } = details;
   switch (kind) {
     case 'setpoint':
     case 'dialTurned':
@@ -45,13 +45,32 @@ export function describeChange(entry: ActivityEntry, format: Formatters, t: Tran
         difference: format.formatDegreeDifference(offsetC),
       });
     case 'holiday':
-      return t('history.activity.changes.holiday', {
-        start: format.formatDay(startAt, 'short'),
-        end: format.formatDay(endAt, 'short'),
+    case 'holidayStarted':
+      return describeHoliday(kind, entry, format, t);
+    case 'renamed':
+      return t('history.activity.changes.renamed', {
+        name: details.name ?? '',
+        previousName: details.previousName ?? '',
       });
     default:
       return t(`history.activity.changes.${kind}`);
   }
+}
+
+function describeHoliday(
+  kind: 'holiday' | 'holidayStarted',
+  { details, occurredAt }: ActivityEntry,
+  format: Formatters,
+  t: Translate,
+): string {
+  const { action, antifreezeC = 0, startAt = occurredAt, endAt = occurredAt } = details;
+  const change = t(`history.activity.changes.${kind}`, {
+    start: format.formatDay(startAt, 'short'),
+    end: format.formatDay(endAt, 'short'),
+  });
+  if (!action) return change;
+  const temperature = format.formatDegrees(antifreezeC);
+  return t(`history.activity.holidayActions.${action}`, { change, temperature });
 }
 
 function describeModeChange(entry: ActivityEntry, format: Formatters, t: Translate): string {
