@@ -15,6 +15,7 @@ from tepore.domain.errors import RuleViolationError
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import jwt, limiter
 from tepore.schemas.base import flatten_messages
+from tepore.services.accounts.code_limits import CodeLimitError
 
 logger = logging.getLogger(__name__)
 
@@ -32,6 +33,7 @@ CODES_BY_HTTP_STATUS: dict[int | None, ErrorCode] = {
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(RequestError, _handle_request_error)
+    app.register_error_handler(CodeLimitError, _handle_code_limit_error)
     app.register_error_handler(RuleViolationError, _handle_rule_violation)
     app.register_error_handler(ValidationError, _handle_validation_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
@@ -54,6 +56,12 @@ def _build_reply(
 
 def _handle_request_error(error: RequestError) -> Response:
     return _build_reply(error.code, error.message, error.details)
+
+
+def _handle_code_limit_error(error: CodeLimitError) -> Response:
+    reply = _handle_request_error(error)
+    reply.headers["Retry-After"] = math.ceil(error.retry_after.total_seconds())
+    return reply
 
 
 def _handle_rule_violation(error: RuleViolationError) -> Response:

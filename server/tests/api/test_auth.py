@@ -71,7 +71,7 @@ def test_address_with_spaces_and_capitals_names_the_same_account(
 def test_code_is_stored_hashed(request_code):
     code = request_code()
 
-    assert db.session.get(SignInCode, EMAIL).code_hash != code
+    assert db.session.scalars(select(SignInCode.code_hash)).one() != code
 
 
 def test_code_is_single_use(request_code, verify_code):

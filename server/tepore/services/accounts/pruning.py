@@ -7,6 +7,7 @@ from sqlalchemy import delete, select
 from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.models import Invite, Notice, SignInCode, UserSession
+from tepore.services.accounts.code_limits import get_expired_code_retention
 from tepore.services.accounts.sign_out import end_sessions
 from tepore.services.transaction import commit
 
@@ -19,7 +20,8 @@ SESSION_BATCH_SIZE = 500
 
 def prune_expired_account_rows() -> None:
     now = get_current_time()
-    db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+    code_cutoff = now - get_expired_code_retention()
+    db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= code_cutoff))
     db.session.execute(delete(Invite).where(Invite.expires_at <= now - EXPIRED_INVITE_RETENTION))
     db.session.execute(delete(Notice).where(Notice.created_at <= now - NOTICE_RETENTION))
     commit()

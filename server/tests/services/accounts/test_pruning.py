@@ -12,7 +12,7 @@ from tepore.services.accounts.pruning import prune_expired_account_rows
 @pytest.mark.parametrize(
     ("model", "retention"),
     [
-        (SignInCode, timedelta(minutes=10)),
+        (SignInCode, timedelta(days=1, minutes=10)),
         (Invite, timedelta(days=37)),
         (UserSession, timedelta(days=90)),
     ],
