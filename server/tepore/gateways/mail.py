@@ -1,7 +1,11 @@
 """Sends e-mail through Flask-Mail."""
 
 import smtplib
+import socket
 import ssl
+from concurrent.futures import ThreadPoolExecutor, wait
+from contextlib import suppress
+from contextvars import copy_context
 
 from flask import current_app, render_template
 from flask_mail import Connection, Message
@@ -9,7 +13,7 @@ from flask_mail import Connection, Message
 from tepore.localization.catalogs import translate_message
 from tepore.localization.languages import Language
 
-# Per socket operation; well inside the app's 15 s request timeout.
+# For a whole send, name resolution included. Well inside the app's request timeout.
 SMTP_TIMEOUT_SECONDS = 8
 
 
@@ -23,6 +27,36 @@ class RecipientRefusedError(MailDeliveryError):
 
 class VerifiedConnection(Connection):
     """Adds what Flask-Mail's connection lacks: a timeout and certificate verification."""
+
+    _is_aborted = False
+
+    def send_with_timeout(self, message: Message) -> None:
+        """Send from another thread, because a socket's timeout restarts with each reply."""
+        executor = ThreadPoolExecutor(1)
+        sending = executor.submit(copy_context().run, self._connect_and_send, message)
+        executor.shutdown(wait=False)
+        if not wait([sending], SMTP_TIMEOUT_SECONDS).done:
+            self._abort()
+            raise TimeoutError(f"timed out after {SMTP_TIMEOUT_SECONDS} s")
+        sending.result()
+
+    def _connect_and_send(self, message: Message) -> None:
+        with self:
+            if not self._is_aborted:
+                self.send(message)
+
+    def _abort(self) -> None:
+        self._is_aborted = True
+        if self.host and (connection := self.host.sock):
+            with suppress(OSError):
+                connection.shutdown(socket.SHUT_RDWR)
+
+    def __exit__(self, *_exception_details: object) -> None:
+        # The reply to QUIT is not awaited: it cannot change whether the message was accepted.
+        if self.host:
+            with suppress(OSError):
+                self.host.putcmd("quit")
+            self.host.close()
 
     def configure_host(self) -> smtplib.SMTP:
         address = (self.mail.server, self.mail.port)
@@ -59,8 +93,7 @@ def send_mail(
         html=render_template("mail.html", language=language, link=link, **texts),
     )
     try:
-        with VerifiedConnection(current_app.extensions["mail"]) as connection:
-            connection.send(message)
+        VerifiedConnection(current_app.extensions["mail"]).send_with_timeout(message)
     except smtplib.SMTPRecipientsRefused as error:
         ((reply_code, _reply_text),) = error.recipients.values()
         error_type = RecipientRefusedError if reply_code >= 500 else MailDeliveryError

@@ -1,6 +1,7 @@
 """SQLAlchemy models. Importing the package registers every table on `Base.metadata`."""
 
 from tepore.models.activity_event import ActivityEvent as ActivityEvent
+from tepore.models.alert_mail import AlertMail as AlertMail
 from tepore.models.command_log import CommandLog as CommandLog
 from tepore.models.device import Device as Device
 from tepore.models.device_telemetry import DeviceTelemetry as DeviceTelemetry

@@ -1,3 +1,4 @@
+import asyncio
 import socket
 import ssl
 from contextlib import ExitStack
@@ -6,6 +7,7 @@ from email import message_from_bytes, policy
 import pytest
 import trustme
 from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import MISSING
 
 from dev.stack.addresses import LOOPBACK_HOST, find_free_port
 from tepore.gateways.mail import MailDeliveryError, RecipientRefusedError, send_mail
@@ -13,6 +15,7 @@ from tepore.localization.languages import Language
 
 RECIPIENT = "you@example.com"
 PARAMETERS_BY_MESSAGE = {
+    "alert": {"title": "Frost risk: غرفة", "body": "<b>Den</b> {home}"},
     "sign_in_code": {"code": "123456", "minutes": "10"},
     "invite": {
         "owner": "غرفة",
@@ -116,6 +119,32 @@ def test_silent_server_times_out(smtp_port, monkeypatch):
         pytest.raises(MailDeliveryError, match="timed"),
     ):
         send_code()
+
+
+def test_timeout_covers_the_whole_send(start_smtp_server, monkeypatch):
+    async def answer_slowly(*_arguments):
+        await asyncio.sleep(0.2)
+        return MISSING
+
+    for hook_name in ("handle_MAIL", "handle_RCPT", "handle_DATA"):
+        monkeypatch.setattr(RecordingHandler, hook_name, answer_slowly, raising=False)
+    monkeypatch.setattr("tepore.gateways.mail.SMTP_TIMEOUT_SECONDS", 0.3)
+    start_smtp_server()
+
+    with pytest.raises(MailDeliveryError, match="timed out"):
+        send_code()
+
+
+def test_message_counts_as_sent_if_quit_fails(start_smtp_server, monkeypatch):
+    async def drop_connection(_handler, server, _session, _envelope):
+        server.transport.abort()
+
+    monkeypatch.setattr(RecordingHandler, "handle_QUIT", drop_connection, raising=False)
+    messages = start_smtp_server()
+
+    send_code()
+
+    assert len(messages) == 1
 
 
 def test_trusted_certificate_is_accepted(tls_server, monkeypatch):

@@ -10,11 +10,13 @@ from sqlalchemy import delete, select, update
 
 from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.domain.accounts import PushPlatform
+from tepore.domain.notification_event import NotificationEvent
 from tepore.extensions import db
 from tepore.gateways.push import PushMessage, PushResult, PushSender, PushStatus
 from tepore.localization.catalogs import translate_message
 from tepore.localization.languages import Language
 from tepore.models import Home, Notification, Thermostat, User, UserSession
+from tepore.services.notifications.alert_mail import cancel_alert_mail
 from tepore.services.notifications.push_tokens import remove_push_token
 from tepore.services.transaction import commit
 
@@ -30,6 +32,8 @@ MAX_RUN_DURATION = timedelta(seconds=5)
 @dataclass(frozen=True)
 class Delivery:
     notification_id: UUID
+    user_id: UUID
+    event: NotificationEvent
     attempt_number: int
     platform: PushPlatform | None
     token: str | None
@@ -67,6 +71,8 @@ def _claim_delivery(now: datetime) -> Delivery | None:
     notification.next_attempt_at = now + _get_retry_delay(notification.attempt_count)
     delivery = Delivery(
         notification_id=notification.id,
+        user_id=session.user_id,
+        event=notification.event,
         attempt_number=notification.attempt_count,
         platform=session.push_platform,
         token=session.push_token,
@@ -89,7 +95,9 @@ def _get_retry_delay(attempt_number: int) -> timedelta:
 
 
 def _record_result(delivery: Delivery, result: PushResult) -> None:
-    if result.status != PushStatus.ACCEPTED:
+    if result.status == PushStatus.ACCEPTED:
+        cancel_alert_mail(delivery.user_id, delivery.message.collapse_key, delivery.event)
+    else:
         logger.warning(
             "Push to %s not accepted: notification_id=%s attempt=%d status=%s reason=%s",
             delivery.platform,

@@ -1,17 +1,17 @@
-"""Adds push messages to the outbox, with one SQL statement in the caller's transaction."""
+"""Adds messages to the outboxes, with one SQL statement in the caller's transaction."""
 
 from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Delete, Select, Uuid, delete, func, literal, select, tuple_
+from sqlalchemy.dialects.postgresql import Insert, insert
 
 from tepore.clock import DATABASE_TIME
 from tepore.domain.accounts import NotificationKind
-from tepore.domain.notification_event import NotificationEvent, get_collapse_group
+from tepore.domain.notification_event import MAILED_EVENTS, NotificationEvent, get_collapse_group
 from tepore.extensions import db
-from tepore.models import Membership, Notification, Thermostat, User, UserSession
+from tepore.models import AlertMail, Membership, Notification, Thermostat, User, UserSession
 
 KIND_BY_EVENT = {
     NotificationEvent.INVITE: NotificationKind.INVITE,
@@ -55,36 +55,55 @@ def notify_thermostats(thermostat_ids: Collection[UUID], event: NotificationEven
 
 
 def _insert_notifications(event: NotificationEvent, recipients: Select[UUID, UUID, Any]) -> None:
-    """Insert a row per phone. `recipients` selects (user_id, home_id, thermostat_id or NULL)."""
+    """Insert a row per phone, and one per member for an event that is also sent by e-mail.
+
+    `recipients` selects (user_id, home_id, thermostat_id or NULL).
+    """
     recipient_rows = recipients.subquery()
     user_id, home_id, thermostat_id = recipient_rows.columns
-    subject_id = func.coalesce(thermostat_id, home_id)
-    columns: dict[str, Any] = {
-        "id": func.gen_random_uuid(),
-        "session_id": UserSession.id,
-        "collapse_key": func.concat(f"{get_collapse_group(event)}:", subject_id),
-        "event": literal(event.value),
-        "home_id": home_id,
-        "thermostat_id": thermostat_id,
-        "attempt_count": literal(0),
-        "next_attempt_at": DATABASE_TIME,
-    }
-    rows = (
-        select(*columns.values())
-        .join_from(recipient_rows, User, User.id == user_id)
-        .join(UserSession, UserSession.user_id == User.id)
-        .where(
-            UserSession.push_token.is_not(None),
-            UserSession.expires_at > DATABASE_TIME,
-            ~User.muted_notification_kinds.contains([KIND_BY_EVENT[event].value]),
-        )
+    collapse_key = func.concat(
+        f"{get_collapse_group(event)}:", func.coalesce(thermostat_id, home_id)
     )
-    statement = insert(Notification).from_select(list(columns), rows)
+    messages = (
+        select(
+            func.gen_random_uuid().label("id"),
+            collapse_key.label("collapse_key"),
+            literal(event.value).label("event"),
+            home_id.label("home_id"),
+            thermostat_id.label("thermostat_id"),
+            DATABASE_TIME.label("next_attempt_at"),
+        )
+        .join_from(recipient_rows, User, User.id == user_id)
+        .where(~User.muted_notification_kinds.contains([KIND_BY_EVENT[event].value]))
+    )
+    push_rows = (
+        messages.add_columns(UserSession.id.label("session_id"), literal(0).label("attempt_count"))
+        .join(UserSession, UserSession.user_id == User.id)
+        .where(UserSession.push_token.is_not(None), UserSession.expires_at > DATABASE_TIME)
+    )
+    mail_statement: Insert | Delete
+    if event in MAILED_EVENTS:
+        mail_rows = messages.add_columns(
+            User.id.label("user_id"), DATABASE_TIME.label("created_at")
+        )
+        mail_statement = _build_upsert(AlertMail, "user_id", mail_rows)
+    else:
+        # An unsent "offline" is no longer true after "back online", even if that is switched off.
+        mail_statement = delete(AlertMail).where(
+            tuple_(AlertMail.user_id, AlertMail.collapse_key).in_(select(user_id, collapse_key))
+        )
+    push_statement = _build_upsert(Notification, "session_id", push_rows)
+    db.session.execute(push_statement.add_cte(mail_statement.cte()))
+
+
+def _build_upsert(
+    model: type[Notification | AlertMail],
+    recipient_column_name: str,
+    rows: Select[*tuple[Any, ...]],
+) -> Insert:
+    statement = insert(model).from_select(rows.selected_columns.keys(), rows)
     # Replacing an unsent row keeps a retried "offline" from arriving after "back online".
     # The id is replaced too, so that a delivery in progress does not delete the newer message.
-    db.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Notification.session_id, Notification.collapse_key],
-            set_=statement.excluded,
-        )
+    return statement.on_conflict_do_update(
+        index_elements=[recipient_column_name, "collapse_key"], set_=statement.excluded
     )

@@ -18,6 +18,12 @@ def save_push_token(session: UserSession, token: str, platform: PushPlatform) ->
     commit()
 
 
+def clear_push_token(session: UserSession) -> None:
+    if session.push_token:
+        remove_push_token(session.push_token)
+        commit()
+
+
 def remove_push_token(token: str) -> None:
     db.session.execute(
         update(UserSession).filter_by(push_token=token).values(push_token=None, push_platform=None)
