@@ -20,7 +20,8 @@ from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Home, Membership, Thermostat, User
 from tepore.schemas.device_messages import TelemetryMessage
 from tepore.services.devices.provisioning import find_device, provision_device
-from tepore.services.devices.telemetry import TelemetryReport, record_telemetry
+from tepore.services.devices.reports import TelemetryReport
+from tepore.services.devices.telemetry import record_telemetry
 from tepore.services.history.recording import record_telemetry_batch
 from tepore.services.thermostats.config_sync import advance_config_version, publish_after_commit
 

@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from dev.demo.room_simulation import RoomSimulation
+from dev.room_model import RoomParameters
 from tepore.domain.program import WEEKDAYS
 
 OWNER_EMAIL = "giulia@example.com"
@@ -14,6 +15,7 @@ DISPLAY_NAMES = {OWNER_EMAIL: "Giulia", MEMBER_EMAIL: "Marco"}
 TIME_ZONE = "Europe/Rome"
 HOME_LOCATIONS = {"City flat": (45.4642, 9.19), "Lake house": (45.9876, 9.2618)}
 SATURDAY = 5
+UNINSULATED_ROOM = RoomParameters(heating_rate_c_per_h=6, mass_air_tau_h=3, air_outdoor_tau_h=5)
 LIVING_BANDS = {"00:00": 17, "06:00": 20.5, "08:30": 19, "12:00": 20, "16:30": 21, "22:30": 17}
 
 
@@ -65,6 +67,7 @@ def simulate_guest_room(simulation: RoomSimulation, users: DemoUsers) -> None:
 
 
 def simulate_boathouse(simulation: RoomSimulation, users: DemoUsers) -> None:
+    simulation.room.parameters = UNINSULATED_ROOM
     simulation.run_until(simulation.list_remaining_dates()[-7], "17:20")
     simulation.send_command(users.member_id, "power", powered=False)
 

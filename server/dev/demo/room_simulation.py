@@ -4,7 +4,7 @@ import math
 from datetime import date, datetime, time, timedelta
 from uuid import UUID, uuid4
 
-from dev.device_simulator.room import Room
+from dev.room_model import RoomModel
 from tepore.device.hysteresis import decide_heating
 from tepore.domain.activity import (
     ActivityOutcome,
@@ -40,7 +40,8 @@ class RoomSimulation:
     def __init__(self, time_zone: str, starts_at: datetime, ends_at: datetime) -> None:
         self.thermostat_id = uuid4()
         self.config = create_default_config(time_zone, starts_at)
-        self.room = Room()
+        self.room = RoomModel()
+        self.is_heating = False
         self.now = starts_at
         self.ends_at = ends_at
         self.readings: list[Reading] = []
@@ -97,7 +98,8 @@ class RoomSimulation:
             self.config = apply_changes(self.config, command.changes)
 
     def turn_dial(self, setpoint_c: float) -> None:
-        changes = decide_dial_turn_changes(self.config, DialTurn(setpoint_c, self.now))
+        turn = DialTurn(setpoint_c, at=self.now, order=self.now)
+        changes = decide_dial_turn_changes(self.config, turn)
         self.config = apply_changes(self.config, changes)
         self._add_event(
             EventKind.DIAL_TURNED, self.now, ActivityOutcome.APPLIED, {"setpointC": setpoint_c}
@@ -131,19 +133,19 @@ class RoomSimulation:
             step = min(MAX_READING_INTERVAL, ends_at - self.now)
             # Ending in a cold spell leaves an unheated room with a frost risk.
             self.room.outdoor_c = calculate_outdoor_c(self.now, coldest_at=self.ends_at)
-            self.room.advance_time(step, self.room.is_relay_closed)
+            self.room.advance_time(step.total_seconds(), self.is_heating)
             self.now += step
 
     def _record_reading(self) -> None:
-        measured_c = self.room.read_temperature()
+        measured_c = self.room.read_room_sensor()
         setpoint_c = get_effective_setpoint(self.config, self.now).setpoint_c
-        self.room.set_relay(decide_heating(measured_c, setpoint_c, self.room.is_relay_closed))
+        self.is_heating = decide_heating(measured_c, setpoint_c, self.is_heating)
         reading = Reading(
             thermostat_id=self.thermostat_id,
             time_zone=self.config.time_zone,
             reported_at=self.now,
             measured_c=measured_c,
             setpoint_c=setpoint_c,
-            heating_active=self.room.is_relay_closed,
+            heating_active=self.is_heating,
         )
         self.readings.append(reading)

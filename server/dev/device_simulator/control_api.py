@@ -7,6 +7,7 @@ from flask import Flask, abort, request
 from marshmallow import ValidationError, fields, validate
 
 from dev.device_simulator.fleet import Fleet
+from dev.device_simulator.hardware import SensorFailure
 from dev.device_simulator.simulated_thermostat import SimulatedThermostat
 from tepore.schemas.base import BaseSchema
 from tepore.schemas.fields import SensorTemperature, Setpoint, StrictBoolean, StrictFloat
@@ -18,6 +19,15 @@ class ControlsSchema(BaseSchema):
     online = StrictBoolean()
     raw_temperature_c = SensorTemperature()
     hold_temperature = StrictBoolean()
+    outdoor_c = SensorTemperature()
+    window_open = StrictBoolean()
+    has_window_contact = StrictBoolean()
+    sensor_failure = fields.Enum(SensorFailure, by_value=True, allow_none=True)
+    sensor_noise_c = StrictFloat(validate=validate.Range(0, 5))
+    sensor_glitch_c = StrictFloat()
+    battery_percent = StrictFloat(allow_none=True, validate=validate.Range(0, 100))
+    clock_offset_seconds = StrictFloat(validate=validate.Range(-(10**10), 10**10))
+    skip_seconds = StrictFloat(validate=validate.Range(0, 3600))
 
 
 class NewDeviceSchema(ControlsSchema):
@@ -57,6 +67,11 @@ def create_control_api(fleet: Fleet) -> Flask:
     @api.post("/devices/<serial>/dial")
     def turn_dial(serial: str) -> dict[str, Any]:
         load_thermostat(serial).turn_dial(DialSchema().load(request.get_json())["setpoint_c"])
+        return fleet.describe_device(serial)
+
+    @api.post("/devices/<serial>/restart")
+    def restart_device(serial: str) -> dict[str, Any]:
+        load_thermostat(serial).restart_runtime()
         return fleet.describe_device(serial)
 
     @api.errorhandler(ValidationError)

@@ -40,7 +40,7 @@ class Fleet:
             self._pairing_codes[serial] = pairing_code
             write_file_atomically(self._index_path, json.dumps(self._pairing_codes).encode())
             if serial not in self.thermostats:
-                self.thermostats[serial] = self._create_thermostat(serial)
+                self.thermostats[serial] = self._create_thermostat(serial, controls)
             self.thermostats[serial].apply_controls(Controls(online=True) | controls)
         return serial
 
@@ -62,11 +62,12 @@ class Fleet:
             device = device or provision_device(serial, pairing_code)
             return device.serial, device.pairing_code
 
-    def _create_thermostat(self, serial: str) -> SimulatedThermostat:
+    def _create_thermostat(self, serial: str, controls: Controls) -> SimulatedThermostat:
         settings = self._server_app.config
         return SimulatedThermostat(
             serial,
             FileStateStore(self._state_directory / f"{serial}.json"),
             parse_mqtt_url(settings["MQTT_URL"]),
             settings["MQTT_TOPIC_PREFIX"],
+            controls,
         )

@@ -10,7 +10,8 @@ from tepore.consumer.topic_consumer import TopicConsumer
 from tepore.gateways.mqtt_subscriber import ReceivedMessage
 from tepore.schemas.device_messages import TELEMETRY_CODEC, TelemetryMessage, TopicKind
 from tepore.services.devices.offline_detection import notify_offline_thermostats
-from tepore.services.devices.telemetry import TelemetryReport, record_telemetry
+from tepore.services.devices.reports import TelemetryReport
+from tepore.services.devices.telemetry import record_telemetry
 
 BATCH_INTERVAL_SECONDS = 1
 OFFLINE_SCAN_INTERVAL_SECONDS = 5

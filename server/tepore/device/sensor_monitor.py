@@ -27,8 +27,10 @@ class SensorMonitor:
         """Return the last sample if it was plausible."""
         return self._filter.accepted_c if self._missing_since is None else None
 
-    def is_in_glitch(self, now: float) -> bool:
-        return self._missing_since is not None and now - self._missing_since < GLITCH_SECONDS
+    def get_recent_reading(self, now: float) -> float | None:
+        """Return the reading to regulate on, which outlasts a glitch."""
+        is_recent = self._missing_since is None or now - self._missing_since < GLITCH_SECONDS
+        return self._filter.accepted_c if is_recent else None
 
     def get_fault(self, now: float) -> SensorFault | None:
         if self._missing_since is None:

@@ -1,21 +1,26 @@
 import logging
 import os
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from pathlib import Path
-from typing import Protocol
+from typing import Any, Generic, Protocol, TypeVar
 
-from marshmallow import ValidationError, fields
+from marshmallow import ValidationError, fields, post_load
 
+from tepore.device.device_clock import StoredTime
 from tepore.domain.dial_turns import DialTurn
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
+from tepore.schemas.base import ExtensibleSchema
 from tepore.schemas.device_messages import (
     DialTurnSchema,
     JsonCodec,
     SetpointRangeSchema,
     VersionedMessageSchema,
 )
+from tepore.schemas.fields import Instant
 from tepore.schemas.thermostat_config import ThermostatConfigSchema
+
+StateT = TypeVar("StateT")
 
 logger = logging.getLogger(__name__)
 
@@ -31,39 +36,59 @@ class DeviceState:
     config: ThermostatConfig
     dial_turn: DialTurn | None
     setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
+    stored_time: StoredTime = field(default_factory=StoredTime)
+
+
+class StoredTimeSchema(ExtensibleSchema):
+    device_time = Instant(required=True)
+    earliest_time = Instant(required=True)
+
+    @post_load
+    def build_stored_time(self, data: dict[str, Any], **kwargs: Any) -> StoredTime:
+        return StoredTime(**data)
 
 
 class DeviceStateSchema(VersionedMessageSchema):
     config = fields.Nested(ThermostatConfigSchema, required=True)
     dial_turn = fields.Nested(DialTurnSchema, required=True, allow_none=True)
     setpoint_range = fields.Nested(SetpointRangeSchema)
+    stored_time = fields.Nested(StoredTimeSchema)
 
 
 STATE_CODEC = JsonCodec(DeviceState, DeviceStateSchema())
 
 
-class StateStore(Protocol):
-    def load_state(self) -> DeviceState | None: ...
+class Store(Protocol[StateT]):
+    def load_state(self) -> StateT | None: ...
 
-    def save_state(self, state: DeviceState) -> None:
+    def save_state(self, state: StateT) -> None:
         """Return only once state is durable."""
 
 
-class FileStateStore:
-    def __init__(self, path: Path) -> None:
-        self._path = path
+StateStore = Store[DeviceState]
 
-    def load_state(self) -> DeviceState | None:
+
+class FileStore(Generic[StateT]):
+    def __init__(self, path: Path, codec: JsonCodec[StateT]) -> None:
+        self._path = path
+        self._codec = codec
+
+    def load_state(self) -> StateT | None:
         try:
-            return STATE_CODEC.decode_message(self._path.read_bytes())
+            return self._codec.decode_message(self._path.read_bytes())
         except FileNotFoundError:
             return None
         except ValidationError as error:
-            logger.error("Ignoring %s until the server sends a config: %s", self._path, error)
+            logger.error("Ignoring the malformed file %s: %s", self._path, error)
             return None
 
-    def save_state(self, state: DeviceState) -> None:
-        write_file_atomically(self._path, STATE_CODEC.encode_message(state))
+    def save_state(self, state: StateT) -> None:
+        write_file_atomically(self._path, self._codec.encode_message(state))
+
+
+class FileStateStore(FileStore[DeviceState]):
+    def __init__(self, path: Path) -> None:
+        super().__init__(path, STATE_CODEC)
 
 
 def write_file_atomically(path: Path, content: bytes) -> None:

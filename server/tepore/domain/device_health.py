@@ -6,6 +6,7 @@ from enum import StrEnum
 
 SENSOR_TIMEOUT = timedelta(minutes=10)
 LOW_BATTERY_PERCENT = 15
+MAX_DEVICE_NAME_LENGTH = 64
 
 
 class SensorFault(StrEnum):
@@ -33,3 +34,8 @@ def build_battery(
         return None
     is_low = bool(has_low_flag) or (level is not None and level <= LOW_BATTERY_PERCENT)
     return Battery(level, is_low, device_name)
+
+
+def clean_device_name(name: str) -> str:
+    """Return the printable start of name. PostgreSQL refuses a NUL and an unpaired surrogate."""
+    return "".join(filter(str.isprintable, name))[:MAX_DEVICE_NAME_LENGTH]

@@ -2,12 +2,16 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger, ForeignKey, Index, false
+from sqlalchemy.orm import Mapped, composite, mapped_column
 
+from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.dial_turns import DialTurn
 from tepore.domain.setpoint_range import SetpointRange
+from tepore.domain.temperature import SampleFilter
 from tepore.models.base import Base
+from tepore.models.schema_type import SchemaType
+from tepore.schemas.device_health import BatterySchema
 from tepore.schemas.device_messages import DeviceFault
 
 OFFLINE_TIMEOUT = timedelta(minutes=5)
@@ -45,6 +49,11 @@ class DeviceTelemetry(Base):
     setpoint_step_c: Mapped[float]
     dial_setpoint_c: Mapped[float | None]
     dial_turned_at: Mapped[datetime | None]
+    dial_order: Mapped[datetime | None]
+    is_valve_turn: Mapped[bool] = mapped_column(server_default=false())
+    sensor_fault: Mapped[SensorFault | None]
+    battery: Mapped[Battery | None] = mapped_column(SchemaType(BatterySchema))
+    sample_filter: Mapped[SampleFilter] = composite(SampleFilter)
 
     @property
     def setpoint_range(self) -> SetpointRange:
@@ -52,9 +61,11 @@ class DeviceTelemetry(Base):
 
     @property
     def dial_turn(self) -> DialTurn | None:
-        if self.dial_setpoint_c is None or self.dial_turned_at is None:
+        if self.dial_setpoint_c is None or self.dial_turned_at is None or self.dial_order is None:
             return None
-        return DialTurn(self.dial_setpoint_c, self.dial_turned_at)
+        return DialTurn(
+            self.dial_setpoint_c, self.dial_turned_at, self.dial_order, self.is_valve_turn
+        )
 
     def is_online(self, now: datetime) -> bool:
         return now - self.last_seen <= OFFLINE_TIMEOUT

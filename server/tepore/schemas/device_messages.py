@@ -9,12 +9,21 @@ from typing import Any, Generic, TypeVar
 
 from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
 
+from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.dial_turns import DialTurn
 from tepore.domain.protocol import FIRST_PROTOCOL_VERSION
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.schemas.base import ExtensibleSchema
-from tepore.schemas.fields import Instant, SensorTemperature, Setpoint, StrictBoolean, StrictInteger
+from tepore.schemas.device_health import BatterySchema
+from tepore.schemas.fields import (
+    Instant,
+    NullIfInvalid,
+    SensorTemperature,
+    Setpoint,
+    StrictBoolean,
+    StrictInteger,
+)
 from tepore.schemas.thermostat_config import ThermostatConfigSchema
 
 DEFAULT_TOPIC_PREFIX = "thermostats"
@@ -43,10 +52,19 @@ class DeviceFault(StrEnum):
 
 
 @dataclass(frozen=True)
+class TimeReply:
+    """The server's time, in answer to the report whose sent_at was report_sent_at."""
+
+    report_sent_at: datetime
+    server_time: datetime
+
+
+@dataclass(frozen=True)
 class ConfigMessage:
     config_version: int
     config: ThermostatConfig
     apply_by: datetime | None = None
+    time_reply: TimeReply | None = None
 
 
 @dataclass(frozen=True)
@@ -64,16 +82,30 @@ class TelemetryMessage:
     dial_turn: DialTurn | None = None
     setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
     fault: DeviceFault | None = None
+    sensor_fault: SensorFault | None = None
+    battery: Battery | None = None
     sent_at: datetime | None = None
+    needs_time: bool = False
 
 
 class DialTurnSchema(ExtensibleSchema):
     setpoint_c = Setpoint(required=True)
     at = Instant(required=True)
+    order = Instant()
+    is_valve = StrictBoolean()
 
     @post_load
     def build_dial_turn(self, data: dict[str, Any], **kwargs: Any) -> DialTurn:
-        return DialTurn(**data)
+        return DialTurn(**{"order": data["at"]} | data)
+
+
+class TimeReplySchema(ExtensibleSchema):
+    report_sent_at = Instant(required=True)
+    server_time = Instant(required=True)
+
+    @post_load
+    def build_reply(self, data: dict[str, Any], **kwargs: Any) -> TimeReply:
+        return TimeReply(**data)
 
 
 class SetpointRangeSchema(ExtensibleSchema):
@@ -101,11 +133,12 @@ class VersionedMessageSchema(ExtensibleSchema):
 
 class ConfigMessageSchema(VersionedMessageSchema):
     apply_by = Instant(allow_none=True)
+    time_reply = fields.Nested(TimeReplySchema, allow_none=True)
     config = fields.Nested(ThermostatConfigSchema, required=True)
 
 
 class TelemetryMessageSchema(VersionedMessageSchema):
-    measured_raw_c = SensorTemperature(required=True, allow_none=True)
+    measured_raw_c = NullIfInvalid(SensorTemperature(), required=True)
     heating_active = StrictBoolean(required=True, allow_none=True)
     firmware_version = fields.String(
         required=True,
@@ -116,10 +149,13 @@ class TelemetryMessageSchema(VersionedMessageSchema):
     protocol_version = StrictInteger(
         validate=validate.Range(FIRST_PROTOCOL_VERSION, MAX_PROTOCOL_VERSION)
     )
-    dial_turn = fields.Nested(DialTurnSchema, allow_none=True)
+    dial_turn = NullIfInvalid(fields.Nested(DialTurnSchema))
     setpoint_range = fields.Nested(SetpointRangeSchema)
-    fault = fields.Enum(DeviceFault, by_value=True, allow_none=True)
-    sent_at = Instant(allow_none=True)
+    fault = NullIfInvalid(fields.Enum(DeviceFault, by_value=True))
+    sensor_fault = NullIfInvalid(fields.Enum(SensorFault, by_value=True))
+    battery = NullIfInvalid(fields.Nested(BatterySchema))
+    sent_at = NullIfInvalid(Instant())
+    needs_time = StrictBoolean()
 
 
 @dataclass(frozen=True)

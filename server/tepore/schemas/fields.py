@@ -85,6 +85,23 @@ class SensorTemperature(StrictFloat):
         super().__init__(validate=sensor_range, **kwargs)
 
 
+class NullIfInvalid(fields.Field[Any]):
+    """Loads a value that inner_field refuses as None, so that the rest of a report still counts."""
+
+    def __init__(self, inner_field: fields.Field[Any], **kwargs: Any) -> None:
+        super().__init__(allow_none=True, **kwargs)
+        self.inner_field = inner_field
+
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
+        return self.inner_field.serialize("value", {"value": value})
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
+        try:
+            return self.inner_field.deserialize(value)
+        except ValidationError:
+            return None
+
+
 @cache
 def _list_time_zones() -> set[str]:
     # These two are files in the system's zone directory that name no place.

@@ -2,12 +2,15 @@ from unittest.mock import patch
 
 import pytest
 
+from tepore.device.device_clock import StoredTime
 from tepore.device.state_store import DeviceState, FileStateStore
 from tepore.domain.dial_turns import DialTurn
 from tepore.domain.setpoint_range import SetpointRange
 from tests.support.configs import build_config, parse_time
 
-STATE = DeviceState(7, build_config(), DialTurn(21, parse_time("12:00")), SetpointRange(7, 30, 1))
+TURN = DialTurn(21, parse_time("12:00"), parse_time("11:00"), is_valve=True)
+STORED_TIME = StoredTime(parse_time("12:30"), parse_time("12:20"))
+STATE = DeviceState(7, build_config(), TURN, SetpointRange(7, 30, 1), STORED_TIME)
 
 
 @pytest.fixture

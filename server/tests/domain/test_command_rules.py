@@ -33,7 +33,9 @@ def get_refusal_code(config, refused_request):
 
 
 def apply_dial_turn(config, setpoint_c, turned_at):
-    return apply_changes(config, decide_dial_turn_changes(config, DialTurn(setpoint_c, turned_at)))
+    return apply_changes(
+        config, decide_dial_turn_changes(config, DialTurn(setpoint_c, turned_at, turned_at))
+    )
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,6 @@
 """Brings a device and the server back into agreement after a report that shows a difference."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from datetime import datetime
 from uuid import UUID
 
@@ -10,6 +10,7 @@ from sqlalchemy.orm import undefer
 from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Thermostat
+from tepore.schemas.device_messages import TimeReply
 from tepore.services.thermostats.command_settlement import fail_overdue_commands
 from tepore.services.thermostats.config_sync import (
     advance_config_version,
@@ -21,6 +22,9 @@ from tepore.services.thermostats.config_sync import (
 from tepore.services.thermostats.manual_changes import find_unstored_dial_turn, store_dial_turns
 from tepore.services.transaction import commit
 
+# By device id, the sent_at of each report that is answered with the server's time.
+TimeRequests = Mapping[UUID, datetime]
+
 
 def needs_repair(thermostat: Thermostat, now: datetime) -> bool:
     return (
@@ -30,7 +34,7 @@ def needs_repair(thermostat: Thermostat, now: datetime) -> bool:
     )
 
 
-def repair_thermostats(thermostat_ids: Collection[UUID]) -> None:
+def repair_thermostats(thermostat_ids: Collection[UUID], time_requests: TimeRequests) -> None:
     thermostats, now = lock_thermostats(Thermostat.id.in_(thermostat_ids))
     rolled_back_ids = fail_overdue_commands(thermostats, now)
     republished_ids = {*rolled_back_ids, *store_dial_turns(thermostats, now)}
@@ -40,18 +44,21 @@ def repair_thermostats(thermostat_ids: Collection[UUID]) -> None:
         if reported_version > current_version:
             # The database was restored from a backup that is older than the device's config.
             publish_rollback(thermostat, now)
-        elif reported_version < current_version and thermostat.id not in republished_ids:
-            publish_current_version(thermostat)
+        is_behind = reported_version < current_version and thermostat.id not in republished_ids
+        time_reply = _build_time_reply(time_requests, thermostat.device_id, now)
+        if is_behind or time_reply:
+            publish_current_version(thermostat, time_reply)
     commit()
 
 
-def repair_unpaired_devices(device_ids: Collection[UUID]) -> None:
+def repair_unpaired_devices(device_ids: Collection[UUID], time_requests: TimeRequests) -> None:
     query = (
         select(Device, DeviceTelemetry.config_version)
         .join(DeviceTelemetry)
         .where(
             Device.id.in_(device_ids),
-            Device.config_version != DeviceTelemetry.config_version,
+            (Device.config_version != DeviceTelemetry.config_version)
+            | Device.id.in_(time_requests),
             ~exists().where(Thermostat.device_id == Device.id),
         )
         .order_by(Device.id)
@@ -66,5 +73,10 @@ def repair_unpaired_devices(device_ids: Collection[UUID]) -> None:
     for device, reported_version in rows:
         if reported_version > device.config_version:
             advance_config_version(device, reported_version, now)
-        publish_after_commit(device, device.unpaired_config)
+        time_reply = _build_time_reply(time_requests, device.id, now)
+        publish_after_commit(device, device.unpaired_config, time_reply=time_reply)
     commit()
+
+
+def _build_time_reply(requests: TimeRequests, device_id: UUID, now: datetime) -> TimeReply | None:
+    return TimeReply(requests[device_id], now) if device_id in requests else None

@@ -1,9 +1,9 @@
 """Writes device reports in batches. The result does not depend on the order of their arrival."""
 
 import logging
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
@@ -15,14 +15,13 @@ from tepore.domain.history import Reading
 from tepore.domain.temperature import correct_temperature
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Thermostat
-from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.models.device_telemetry import OutageStage
-from tepore.schemas.device_messages import DeviceFault, TelemetryMessage
 from tepore.services.devices.config_repair import (
     needs_repair,
     repair_thermostats,
     repair_unpaired_devices,
 )
+from tepore.services.devices.reports import TelemetryReport, filter_readings
 from tepore.services.history.recording import record_telemetry_batch
 from tepore.services.thermostats.config_sync import get_published_config
 from tepore.services.thermostats.thermostat_state import emit_watched_thermostats, load_thermostats
@@ -32,25 +31,6 @@ logger = logging.getLogger(__name__)
 
 # A report that seems older than one received this long before it comes from a clock stepped back.
 MAX_REORDERING_DELAY = timedelta(seconds=30)
-# Longer than any queueing delay, which looks the same as a device clock that is behind.
-MAX_CLOCK_LAG = timedelta(minutes=5)
-
-
-@dataclass(frozen=True)
-class TelemetryReport:
-    serial: str
-    message: TelemetryMessage
-    received_at: datetime
-
-    @property
-    def sent_at(self) -> datetime:
-        return self.message.sent_at or self.received_at
-
-    @property
-    def fault(self) -> DeviceFault | None:
-        # A device that is ahead by COMMAND_TIMEOUT discards every command as expired.
-        is_clock_correct = -MAX_CLOCK_LAG <= self.sent_at - self.received_at < COMMAND_TIMEOUT
-        return self.message.fault or (None if is_clock_correct else DeviceFault.WRONG_CLOCK)
 
 
 def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
@@ -69,11 +49,21 @@ def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
     )
 
     now = max(report.received_at for report in reports)
-    if repair_ids := [thermostat.id for thermostat in thermostats if needs_repair(thermostat, now)]:
-        run_after_commit(partial(repair_thermostats, repair_ids))
+    time_requests = {
+        device_id: report.message.sent_at
+        for device_id, (*_, report) in reports_by_device.items()
+        if report.needs_time and report.message.sent_at
+    }
+    repair_ids = [
+        thermostat.id
+        for thermostat in thermostats
+        if thermostat.device_id in time_requests or needs_repair(thermostat, now)
+    ]
+    if repair_ids:
+        run_after_commit(partial(repair_thermostats, repair_ids, time_requests))
     paired_device_ids = {thermostat.device_id for thermostat in thermostats}
     if unpaired_device_ids := reports_by_device.keys() - paired_device_ids:
-        run_after_commit(partial(repair_unpaired_devices, unpaired_device_ids))
+        run_after_commit(partial(repair_unpaired_devices, unpaired_device_ids, time_requests))
     # Building a state costs more than storing its report, and most have no phone to show them.
     thermostat_ids = [thermostat.id for thermostat in thermostats]
     run_after_commit(partial(emit_watched_thermostats, thermostat_ids))
@@ -83,17 +73,28 @@ def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
 def _group_reports_by_device(
     reports: Sequence[TelemetryReport],
 ) -> dict[UUID, list[TelemetryReport]]:
-    """Group reports by device id, oldest first, without those of unknown serials."""
-    serials = {report.serial for report in reports}
-    rows = db.session.execute(select(Device.serial, Device.id).where(Device.serial.in_(serials)))
-    device_ids = {row.serial: row.id for row in rows}
-    reports_by_device: dict[UUID, list[TelemetryReport]] = {}
+    """Group the plausible reports of known serials by device id, oldest first."""
+    rows = db.session.execute(
+        select(Device.serial, Device.id, Device.config_version, DeviceTelemetry.sample_filter)
+        .outerjoin(DeviceTelemetry)
+        .where(Device.serial.in_({report.serial for report in reports}))
+    )
+    devices = {row.serial: row for row in rows}
+    reports_by_serial = defaultdict(list)
     for report in sorted(reports, key=lambda report: report.sent_at):
-        if report.serial in device_ids:
-            reports_by_device.setdefault(device_ids[report.serial], []).append(report)
-        else:
+        if report.serial not in devices:
             logger.warning("Dropped telemetry from the unknown serial %.64r", report.serial)
-    return reports_by_device
+        elif not report.has_plausible_version(devices[report.serial].config_version):
+            version = report.message.config_version
+            logger.warning(
+                "Dropped telemetry from %s with configVersion %d", report.serial, version
+            )
+        else:
+            reports_by_serial[report.serial].append(report)
+    return {
+        devices[serial].id: list(filter_readings(device_reports, devices[serial].sample_filter))
+        for serial, device_reports in reports_by_serial.items()
+    }
 
 
 def _store_latest_reports(reports_by_device: Mapping[UUID, Sequence[TelemetryReport]]) -> None:
@@ -115,7 +116,7 @@ def _store_latest_reports(reports_by_device: Mapping[UUID, Sequence[TelemetryRep
 
 
 def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, object]:
-    message = report.message
+    message, turn = report.message, report.dial_turn
     return {
         "device_id": device_id,
         "last_seen": report.received_at,
@@ -130,8 +131,13 @@ def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, 
         "min_setpoint_c": message.setpoint_range.min_c,
         "max_setpoint_c": message.setpoint_range.max_c,
         "setpoint_step_c": message.setpoint_range.step_c,
-        "dial_setpoint_c": message.dial_turn.setpoint_c if message.dial_turn else None,
-        "dial_turned_at": message.dial_turn.at if message.dial_turn else None,
+        "dial_setpoint_c": turn.setpoint_c if turn else None,
+        "dial_turned_at": turn.at if turn else None,
+        "dial_order": turn.order if turn else None,
+        "is_valve_turn": turn.is_valve if turn else False,
+        "sensor_fault": message.sensor_fault,
+        "battery": message.battery,
+        **vars(report.sample_filter),
     }
 
 

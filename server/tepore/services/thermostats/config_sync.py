@@ -17,7 +17,7 @@ from tepore.domain.thermostat_status import find_next_status_change
 from tepore.extensions import db
 from tepore.gateways import mqtt_publisher
 from tepore.models import Device, Thermostat
-from tepore.schemas.device_messages import ConfigMessage
+from tepore.schemas.device_messages import ConfigMessage, TimeReply
 from tepore.services.thermostats.thermostat_state import emit_thermostats_changed, load_thermostats
 from tepore.services.transaction import run_after_commit
 
@@ -77,9 +77,9 @@ def advance_config_version(device: Device, reported_version: int, now: datetime)
     return device.config_version
 
 
-def publish_current_version(thermostat: Thermostat) -> None:
+def publish_current_version(thermostat: Thermostat, time_reply: TimeReply | None = None) -> None:
     apply_by = min((command.deadline for command in thermostat.pending_commands), default=None)
-    publish_after_commit(thermostat.device, get_published_config(thermostat), apply_by)
+    publish_after_commit(thermostat.device, get_published_config(thermostat), apply_by, time_reply)
 
 
 def publish_new_version(thermostat: Thermostat, now: datetime) -> None:
@@ -94,7 +94,10 @@ def publish_rollback(thermostat: Thermostat, now: datetime) -> None:
 
 
 def publish_after_commit(
-    device: Device, config: ThermostatConfig, apply_by: datetime | None = None
+    device: Device,
+    config: ThermostatConfig,
+    apply_by: datetime | None = None,
+    time_reply: TimeReply | None = None,
 ) -> None:
-    message = ConfigMessage(device.config_version, config, apply_by)
+    message = ConfigMessage(device.config_version, config, apply_by, time_reply)
     run_after_commit(partial(mqtt_publisher.publish_config, device.serial, message))

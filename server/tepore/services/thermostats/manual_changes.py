@@ -1,6 +1,7 @@
 """Stores the changes that people make, in the app or on the device's dial."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime
 from functools import partial
 from uuid import UUID
@@ -44,6 +45,6 @@ def store_dial_turns(thermostats: Sequence[Thermostat], now: datetime) -> list[U
             changes = decide_dial_turn_changes(thermostat.config, turn, server_time=now)
             store_manual_change(thermostat, apply_changes(thermostat.config, changes), now)
             publish_new_version(thermostat, now)
-            stored_turns[thermostat.id] = DialTurn(turn.setpoint_c, min(turn.at, now))
+            stored_turns[thermostat.id] = replace(turn, at=min(turn.at, now))
     record_dial_turns(stored_turns)
     return list(stored_turns)

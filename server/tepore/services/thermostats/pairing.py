@@ -112,7 +112,7 @@ def _create_reset_config(
     time_zone: str, telemetry: DeviceTelemetry, now: datetime
 ) -> ThermostatConfig:
     """Create a default config that also supersedes a dial turn stamped by a clock that is ahead."""
-    return create_default_config(time_zone, max(now, telemetry.dial_turned_at or now))
+    return create_default_config(time_zone, max(now, telemetry.dial_order or now))
 
 
 def _commit_and_read_state(thermostat_id: UUID) -> ThermostatState:

@@ -8,6 +8,7 @@ from tepore.schemas.device_messages import DeviceFault
 from tepore.services.devices.telemetry import record_telemetry
 from tests.support.clients import run_concurrently
 from tests.support.devices import run_service
+from tests.support.history import get_history
 
 
 def test_report_reaches_members_live(thermostat, member):
@@ -83,3 +84,49 @@ def test_concurrent_batches_in_opposite_orders_do_not_deadlock(pair_thermostat):
     run_concurrently(partial(record_telemetry, reports), partial(record_telemetry, reports[::-1]))
 
     assert {thermostat.get_state()["measuredC"] for thermostat in thermostats} == {22}
+
+
+def send_first_protocol_report(thermostat, measured_raw_c):
+    thermostat.device.clock.advance_time(minutes=1)
+    message = thermostat.device.build_report(measured_raw_c=measured_raw_c).message
+    thermostat.device.send_messages([replace(message, protocol_version=1)])
+    return thermostat.get_state()
+
+
+def test_glitch_from_a_first_protocol_device_opens_no_alert_and_enters_no_history(thermostat):
+    states = [send_first_protocol_report(thermostat, value) for value in (20, 20, 0, 20, 20)]
+
+    assert [state["measuredC"] for state in states] == [20, 20, None, 20, 20]
+    assert not any(state["alerts"] for state in states)
+    assert get_history(thermostat)["totals"]["minC"] == 20
+
+
+def test_confirmed_jump_from_a_first_protocol_device_counts(thermostat):
+    states = [send_first_protocol_report(thermostat, value) for value in (20, 12, 12)]
+
+    assert [state["measuredC"] for state in states] == [20, None, 12]
+
+
+def test_report_with_an_absurd_version_is_ignored(thermostat):
+    message = thermostat.device.build_report().message
+
+    thermostat.device.send_messages([replace(message, config_version=2**53 - 1)])
+
+    assert thermostat.device.inbox == []
+    thermostat.send_command("setpoint", setpointC=22)
+    assert thermostat.device.inbox[0].config_version <= message.config_version + 1
+
+
+@pytest.mark.parametrize("is_paired", [True, False])
+def test_device_that_boots_late_is_sent_the_time(thermostat, clock, is_paired):
+    device, stopped_at = thermostat.device, clock.now
+    if not is_paired:
+        thermostat.client.delete(thermostat.url)
+        device.exchange_messages()
+    clock.advance_time(hours=6)
+    device.restart_runtime()
+
+    device.send_messages(device.runtime.handle_connect(stopped_at))
+    [telemetry] = device.runtime.handle_config(device.inbox.pop(), stopped_at)
+
+    assert telemetry.sent_at == clock.now

@@ -1,7 +1,9 @@
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 
+from tepore.domain.dial_turns import DialTurn
 from tepore.domain.thermostat_config import ConfigChanges
 from tepore.schemas.fields import MAX_INSTANT
 from tepore.services.thermostats.command_settlement import expire_pending_commands
@@ -71,29 +73,52 @@ def test_command_supersedes_a_turn_stamped_by_a_clock_that_is_ahead(thermostat, 
     assert get_agreed_setpoint(thermostat) == 18
 
 
+def report_first_protocol_turn(device, setpoint_c, device_time):
+    turn = DialTurn(setpoint_c, at=device_time, order=device_time)
+    message = replace(device.build_report().message, protocol_version=1, sent_at=device_time)
+    device.send_messages([replace(message, dial_turn=turn)])
+
+
 @pytest.mark.parametrize("device_time", [START_TIME + timedelta(days=30), MAX_INSTANT])
-def test_dial_turn_stamped_in_the_future_ends_two_hours_after_its_report(
+def test_first_protocol_turn_stamped_in_the_future_ends_two_hours_after_its_report(
     thermostat, clock, device_time
 ):
-    device = thermostat.device
-    device.send_messages(device.runtime.turn_dial(21, device_time))
+    report_first_protocol_turn(thermostat.device, 21, device_time)
+    assert get_agreed_setpoint(thermostat) == 21
 
     clock.advance_time(hours=2)
 
     assert get_agreed_setpoint(thermostat) == 18
 
 
-def test_dial_turn_lasts_two_hours_after_the_device_clock_is_corrected(thermostat, clock):
+def test_turn_made_a_year_ahead_is_stored_with_the_time_of_the_server(thermostat, clock):
     device = thermostat.device
-    device.send_messages(device.runtime.turn_dial(21, clock.now + timedelta(days=30)))
+    device.send_messages(device.runtime.turn_dial(21, clock.now + timedelta(days=365)))
+
     device.exchange_messages()
-    clock.advance_time(days=1)
-    device.turn_dial(23)
-    assert get_agreed_setpoint(thermostat) == 23
+
+    state = thermostat.get_state()
+    assert (state["manualUntil"], state["fault"]) == (
+        (clock.now + timedelta(hours=2)).isoformat(),
+        None,
+    )
+
+
+def test_offline_turn_lasts_two_hours_after_a_turn_a_year_ahead_and_a_new_pairing(
+    thermostat, home, clock
+):
+    device = thermostat.device
+    report_first_protocol_turn(device, 21, clock.now + timedelta(days=365))
+    thermostat.client.delete(thermostat.url)
+    body = {"code": device.pairing_code, "name": "Den", "homeId": str(home.id)}
+    assert thermostat.client.post("/thermostats/claim", json=body).status_code == 201
+    device.exchange_messages()
+
+    device.runtime.turn_dial(23, clock.now)
+    assert device.get_setpoint() == 23
 
     clock.advance_time(hours=2)
-
-    assert get_agreed_setpoint(thermostat) == 18
+    assert device.get_setpoint() == 18
 
 
 def test_dial_turn_is_stored_once_the_pending_command_is_acknowledged(thermostat):
