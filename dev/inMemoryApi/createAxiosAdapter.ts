@@ -1,5 +1,7 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
+import { API_VERSION, API_VERSION_HEADER } from '@/api/apiVersion';
+
 import type { InMemoryApi } from './InMemoryApi';
 import { matchRoute, RouteError } from './route';
 
@@ -47,7 +49,7 @@ export function createAxiosAdapter(api: InMemoryApi): AxiosAdapter {
     const response = {
       ...(await createResponse(api, config)),
       statusText: '',
-      headers: {},
+      headers: { [API_VERSION_HEADER]: String(API_VERSION) },
       config,
     };
     if (responseDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, responseDelayMs));

@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     CONFLICT = "conflict", HTTPStatus.CONFLICT
     PAYLOAD_TOO_LARGE = "payload_too_large", HTTPStatus.REQUEST_ENTITY_TOO_LARGE
     VALIDATION_FAILED = "validation_failed", HTTPStatus.UNPROCESSABLE_ENTITY
+    APP_OUTDATED = "app_outdated", HTTPStatus.UPGRADE_REQUIRED
     RATE_LIMITED = "rate_limited", HTTPStatus.TOO_MANY_REQUESTS
     INTERNAL_ERROR = "internal_error", HTTPStatus.INTERNAL_SERVER_ERROR
     SERVICE_UNAVAILABLE = "service_unavailable", HTTPStatus.SERVICE_UNAVAILABLE

@@ -1,5 +1,6 @@
 import { isAxiosError } from 'axios';
 
+import { API_VERSION, API_VERSION_HEADER } from './apiVersion';
 import type { ErrorCode } from './generated';
 import { zErrorReply } from './generated/zod.gen';
 
@@ -11,6 +12,7 @@ export type RequestErrorCode = ErrorCode | ClientErrorCode;
 interface RequestErrorOptions extends ErrorOptions {
   status?: number;
   details?: Record<string, string[]>;
+  isServerOlder?: boolean;
 }
 
 export class RequestError extends Error {
@@ -19,13 +21,19 @@ export class RequestError extends Error {
   readonly status?: number;
   /** The server's messages by field path. They are technical English, not text for users. */
   readonly details: Record<string, string[]>;
+  /** True if the response came from a server whose API version is below the app's. */
+  readonly isServerOlder: boolean;
 
-  constructor(code: RequestErrorCode, { status, details = {}, cause }: RequestErrorOptions = {}) {
+  constructor(
+    code: RequestErrorCode,
+    { status, details = {}, isServerOlder = false, cause }: RequestErrorOptions = {},
+  ) {
     super(`Request failed with code ${code}`, { cause });
     this.name = 'RequestError';
     this.code = code;
     this.status = status;
     this.details = details;
+    this.isServerOlder = isServerOlder;
   }
 
   /** True if the server certainly did not apply the request, so repeating it cannot help. */
@@ -39,11 +47,13 @@ export function toRequestError(cause: unknown): RequestError {
   if (!isAxiosError(cause)) return new RequestError('unexpected_response', { cause });
   if (!cause.response) return new RequestError('no_connection', { cause });
 
-  const { status, data } = cause.response;
+  const { status, data, headers } = cause.response;
   const body = zErrorReply.safeParse(data).data;
   return new RequestError(body?.code ?? 'unexpected_response', {
     status,
     details: body?.details,
+    // Release 1.0.0 has API version 1, and sends no header.
+    isServerOlder: Number(headers[API_VERSION_HEADER] ?? 1) < API_VERSION,
     cause,
   });
 }

@@ -2,12 +2,16 @@ import { create, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { getServices } from '@/services/services';
 
+import { API_VERSION, API_VERSION_HEADER } from './apiVersion';
 import type { CreateClientConfig } from './generated/client.gen';
 import { RequestError, toRequestError } from './RequestError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export const axiosInstance = create({ timeout: REQUEST_TIMEOUT_MS });
+export const axiosInstance = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  headers: { [API_VERSION_HEADER]: API_VERSION },
+});
 
 interface ClientSession {
   getToken: () => string | null;

@@ -1,9 +1,14 @@
 import { AxiosError } from 'axios';
 
+import { API_VERSION, API_VERSION_HEADER } from './apiVersion';
 import { getErrorMessage } from './getErrorMessage';
 
-function buildResponseError(status, data) {
-  return new AxiosError('Request failed', undefined, undefined, undefined, { status, data });
+function buildResponseError(status, data, headers = { [API_VERSION_HEADER]: String(API_VERSION) }) {
+  return new AxiosError('Request failed', undefined, undefined, undefined, {
+    status,
+    data,
+    headers,
+  });
 }
 
 test.each([
@@ -26,6 +31,16 @@ test.each([
     'a code from a newer server',
     buildResponseError(409, { code: 'new_code', message: '' }),
     /^Something went wrong/,
+  ],
+  [
+    'a missing row',
+    buildResponseError(404, { code: 'not_found', message: '' }),
+    /no longer available/,
+  ],
+  [
+    'a route that an older server lacks',
+    buildResponseError(404, { code: 'not_found', message: '' }, {}),
+    /server runs an older version/,
   ],
   [
     'an HTML page from a proxy',

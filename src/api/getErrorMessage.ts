@@ -1,12 +1,21 @@
 import { translate } from '@/localization/translate';
 
-import { toRequestError } from './RequestError';
+import { toRequestError, type RequestErrorCode } from './RequestError';
+
+/** How a server answers a route or a field that was added after its release. */
+const UNSUPPORTED_REQUEST_CODES: RequestErrorCode[] = [
+  'not_found',
+  'method_not_allowed',
+  'validation_failed',
+];
 
 /** Returns text for the user about any value that a request has thrown. */
 export function getErrorMessage(error: unknown): string {
-  const { code, details } = toRequestError(error);
+  const { code, details, isServerOlder } = toRequestError(error);
   // The server's check of an address is stricter than `emailSchema`.
   if (code === 'validation_failed' && 'email' in details)
     return translate('errors.input.emailInvalid');
+  if (isServerOlder && UNSUPPORTED_REQUEST_CODES.includes(code))
+    return translate('update.serverOlder');
   return translate(`errors.codes.${code}`);
 }

@@ -21,6 +21,7 @@ import {
   zThermostatChangedEvent,
   zThermostatRemovedEvent,
 } from './generated/zod.gen';
+import { parseReply } from './parseReply';
 
 export interface LiveEvents {
   thermostatChanged: ThermostatChangedEvent;
@@ -45,6 +46,18 @@ const EVENT_SCHEMAS: { [Name in keyof LiveEvents]: ZodType<LiveEvents[Name]> } =
 // Subscriptions are kept apart from the socket, which is replaced on each return to the foreground.
 const listeners = new Set<(name: string, payload: unknown) => void>();
 
+function parseEvent<Name extends keyof LiveEvents>(
+  name: Name,
+  payload: unknown,
+): LiveEvents[Name] | null {
+  try {
+    return parseReply(EVENT_SCHEMAS[name], payload);
+  } catch (error) {
+    console.warn(`Ignored an invalid ${name} event`, error);
+    return null;
+  }
+}
+
 /** Calls `handler` with each valid event of that name. Returns a function that unsubscribes. */
 export function subscribeToLiveEvent<Name extends keyof LiveEvents>(
   name: Name,
@@ -52,9 +65,8 @@ export function subscribeToLiveEvent<Name extends keyof LiveEvents>(
 ): () => void {
   const listener = (receivedName: string, payload: unknown): void => {
     if (receivedName !== name) return;
-    const result = EVENT_SCHEMAS[name].safeParse(payload);
-    if (result.success) handler(result.data);
-    else console.warn(`Ignored an invalid ${name} event`, result.error.issues);
+    const event = parseEvent(name, payload);
+    if (event) handler(event);
   };
   listeners.add(listener);
   return () => {

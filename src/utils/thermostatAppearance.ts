@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Hand from 'lucide-react-native/icons/hand';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Snowflake from 'lucide-react-native/icons/snowflake';
@@ -14,6 +15,7 @@ export const MODE_ICONS: Record<Thermostat['mode'], LucideIcon> = {
   permManual: Hand,
   holiday: Snowflake,
   geoAway: Leaf,
+  unknown: CircleQuestionMark,
 };
 
 /** A bridge stays online while the valve behind it is unreachable. */

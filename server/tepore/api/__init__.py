@@ -22,6 +22,7 @@ from tepore.api import (
 )
 from tepore.api.error_handlers import register_error_handlers
 from tepore.api.openapi import create_api
+from tepore.api.versioning import register_version_check
 
 ROUTE_MODULES = (
     auth,
@@ -47,4 +48,5 @@ def register_api(app: Flask) -> Api:
         api.register_blueprint(module.blueprint)
     app.register_blueprint(join_page.blueprint)
     register_error_handlers(app)
+    register_version_check(app)
     return api

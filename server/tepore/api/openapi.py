@@ -12,6 +12,7 @@ from flask_smorest.spec.plugins import FlaskPlugin
 from marshmallow import Schema, fields
 from werkzeug.routing import Rule
 
+from tepore.api.versioning import API_VERSION
 from tepore.schemas.base import convert_to_camel_case
 from tepore.schemas.errors import ErrorReplySchema
 from tepore.schemas.live_events import EVENT_SCHEMAS
@@ -46,7 +47,8 @@ class SchemaConverter(OpenAPIConverter):
             values = [member.value for member in field.enum]
             self.spec.components.schema(name, {"type": "string", "enum": values})
         reference = {"$ref": f"#/components/schemas/{name}"}
-        return {"anyOf": [reference, {"type": "null"}]} if field.allow_none else reference
+        schema = {"anyOf": [reference, {"type": "null"}]} if field.allow_none else reference
+        return {**schema, **self.field2default(field)} if field.required else schema
 
     def schema2jsonschema(self, schema: Schema) -> dict[str, Any]:
         """Document a schema that has `variants` as their union."""
@@ -65,7 +67,7 @@ def create_api(app: Flask) -> Api:
         app,
         spec_kwargs={
             "title": "Tepore API",
-            "version": "1",
+            "version": str(API_VERSION),
             "openapi_version": "3.1.0",
             "flask_plugin": CamelCasePathPlugin(),
             "marshmallow_plugin": SchemaPlugin(),
@@ -73,6 +75,7 @@ def create_api(app: Flask) -> Api:
         },
     )
     api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
+    api.spec.components.schema("ApiVersion", {"type": "integer", "const": API_VERSION})
     for schema in EVENT_SCHEMAS.values():
         api.spec.components.schema(type(schema).__name__.removesuffix("Schema"), schema=schema)
     return api

@@ -40,6 +40,14 @@ export function AlertBanner({ thermostat, alert }: AlertBannerProps): ReactEleme
           message={t('alerts.notWarming.message')}
         />
       );
+    case 'unknown':
+      return (
+        <NoticeBanner
+          tone="warning"
+          title={t('update.unknownAlert.title', { name })}
+          message={t('update.unknownAlert.message')}
+        />
+      );
     case 'backOnline':
       return (
         <NoticeBanner

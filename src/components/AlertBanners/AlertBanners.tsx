@@ -8,7 +8,11 @@ export function AlertBanners({ thermostats }: { thermostats: Thermostat[] }) {
       // A thermostat can go offline again before its "back online" has expired.
       .filter(({ kind }) => kind !== 'backOnline' || thermostat.online)
       .map((alert) => (
-        <AlertBanner key={`${thermostat.id}:${alert.kind}`} thermostat={thermostat} alert={alert} />
+        <AlertBanner
+          key={`${thermostat.id}:${alert.kind}:${alert.since}`}
+          thermostat={thermostat}
+          alert={alert}
+        />
       )),
   );
 }

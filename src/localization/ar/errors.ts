@@ -42,6 +42,7 @@ export const errors: Catalog<'ar'>['errors'] = {
     device_update_required: 'يحتاج منظم الحرارة هذا إلى تحديث ليتمكن من ذلك.',
     auto_mode_required: 'يمكن تمديد الفترة في الوضع التلقائي فقط.',
     not_participating: 'تحديد الموقع غير مفعّل لهذا الهاتف.',
+    app_outdated: 'حدّث Tepore. هذا الإصدار أقدم من أن يعمل.',
   },
   input: {
     nameBlank: 'أدخل اسمًا.',

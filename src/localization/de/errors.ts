@@ -48,6 +48,7 @@ export const errors: Catalog<'de'>['errors'] = {
     device_update_required: 'Dafür braucht dieses Thermostat ein Update.',
     auto_mode_required: 'Eine Phase lässt sich nur im Auto-Modus verlängern.',
     not_participating: 'Geofencing ist für dieses Handy nicht eingeschaltet.',
+    app_outdated: 'Aktualisiere Tepore. Diese Version ist zu alt.',
   },
   input: {
     nameBlank: 'Gib einen Namen ein.',

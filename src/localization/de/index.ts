@@ -23,6 +23,7 @@ import { settings } from './settings';
 import { sharing } from './sharing';
 import { signIn } from './signIn';
 import { thermostat } from './thermostat';
+import { update } from './update';
 
 export const de: Catalog<'de'> = {
   about,
@@ -49,4 +50,5 @@ export const de: Catalog<'de'> = {
   sharing,
   signIn,
   thermostat,
+  update,
 };

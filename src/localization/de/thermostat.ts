@@ -8,6 +8,7 @@ export const thermostat: Catalog<'de'>['thermostat'] = {
     permManual: 'Dauerhaft',
     holiday: 'Urlaub',
     geoAway: 'Abwesend',
+    unknown: 'Anderer Modus',
   },
   heating: 'Heizt',
   online: 'Online',
@@ -18,6 +19,7 @@ export const thermostat: Catalog<'de'>['thermostat'] = {
     unreachable: 'Das Gerät antwortet nicht. Prüfe Batterien und Empfang.',
     wrongClock:
       'Die Uhr des Geräts geht falsch. Die Heizung kann daher von dieser Anzeige abweichen.',
+    unknown: 'Das Gerät meldet ein Problem. Aktualisiere Tepore, um zu sehen, welches.',
   },
   offlineTitle: 'Thermostat offline',
   offlineMessage: 'Zuletzt online: {{time}}. Prüfe Stromversorgung und WLAN.',

@@ -45,6 +45,7 @@ export const errors = {
     auto_mode_required: 'A stage can be extended only in Auto.',
 
     not_participating: 'Geolocation is not turned on for this phone.',
+    app_outdated: 'Update Tepore. This version is too old to work.',
   },
   input: {
     nameBlank: 'Enter a name.',

@@ -22,6 +22,7 @@ import { settings } from './settings';
 import { sharing } from './sharing';
 import { signIn } from './signIn';
 import { thermostat } from './thermostat';
+import { update } from './update';
 
 export const en = {
   about,
@@ -48,4 +49,5 @@ export const en = {
   sharing,
   signIn,
   thermostat,
+  update,
 } as const;

@@ -44,6 +44,7 @@ export const errors: Catalog<'es'>['errors'] = {
     device_update_required: 'Este termostato necesita una actualización para hacer eso.',
     auto_mode_required: 'Un tramo solo se puede ampliar en Auto.',
     not_participating: 'La geolocalización no está activada en este teléfono.',
+    app_outdated: 'Actualiza Tepore. Esta versión es demasiado antigua.',
   },
   input: {
     nameBlank: 'Escribe un nombre.',

@@ -8,6 +8,7 @@ export const thermostat: Catalog<'es'>['thermostat'] = {
     permManual: 'Fijo',
     holiday: 'Vacaciones',
     geoAway: 'Fuera',
+    unknown: 'Otro modo',
   },
   heating: 'Calentando',
   online: 'En línea',
@@ -18,6 +19,7 @@ export const thermostat: Catalog<'es'>['thermostat'] = {
     unreachable: 'El dispositivo no responde. Revisa las pilas y la señal.',
     wrongClock:
       'La hora del dispositivo es incorrecta, así que la calefacción puede no coincidir con lo que ves aquí.',
+    unknown: 'El dispositivo informa de un problema. Actualiza Tepore para saber cuál.',
   },
   offlineTitle: 'Termostato sin conexión',
   offlineMessage: 'Última conexión: {{time}}. Revisa la alimentación y el wifi.',

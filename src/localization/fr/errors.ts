@@ -46,6 +46,7 @@ export const errors: Catalog<'fr'>['errors'] = {
     device_update_required: 'Ce thermostat doit être mis à jour pour faire cela.',
     auto_mode_required: 'Une plage ne se prolonge qu’en Auto.',
     not_participating: 'La géolocalisation n’est pas activée pour ce téléphone.',
+    app_outdated: 'Mettez à jour Tepore. Cette version est trop ancienne.',
   },
   input: {
     nameBlank: 'Saisissez un nom.',

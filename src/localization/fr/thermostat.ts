@@ -8,6 +8,7 @@ export const thermostat: Catalog<'fr'>['thermostat'] = {
     permManual: 'Permanent',
     holiday: 'Vacances',
     geoAway: 'Absence',
+    unknown: 'Autre mode',
   },
   heating: 'Chauffe',
   online: 'En ligne',
@@ -18,6 +19,7 @@ export const thermostat: Catalog<'fr'>['thermostat'] = {
     unreachable: 'L’appareil ne répond pas. Vérifiez ses piles et le signal.',
     wrongClock:
       'L’appareil n’est pas à l’heure : le chauffage peut différer de ce qui est affiché ici.',
+    unknown: 'L’appareil signale un problème. Mettez à jour Tepore pour savoir lequel.',
   },
   offlineTitle: 'Thermostat hors ligne',
   offlineMessage: 'Dernier contact {{time}}. Vérifiez son alimentation et le Wi-Fi.',

@@ -42,6 +42,7 @@ export const errors: Catalog<'he'>['errors'] = {
     device_update_required: 'כדי לעשות זאת צריך לעדכן את התרמוסטט.',
     auto_mode_required: 'אפשר להאריך שלב רק במצב אוטומטי.',
     not_participating: 'זיהוי המיקום לא מופעל בטלפון הזה.',
+    app_outdated: 'יש לעדכן את Tepore. הגרסה הזו ישנה מדי.',
   },
   input: {
     nameBlank: 'יש להזין שם.',

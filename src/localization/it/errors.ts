@@ -44,6 +44,7 @@ export const errors: Catalog<'it'>['errors'] = {
     device_update_required: 'Per farlo, questo termostato deve essere aggiornato.',
     auto_mode_required: 'Puoi prolungare una fascia solo in Auto.',
     not_participating: 'La geolocalizzazione non è attiva su questo telefono.',
+    app_outdated: 'Aggiorna Tepore. Questa versione è troppo vecchia per funzionare.',
   },
   input: {
     nameBlank: 'Inserisci un nome.',

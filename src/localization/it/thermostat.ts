@@ -8,6 +8,7 @@ export const thermostat: Catalog<'it'>['thermostat'] = {
     permManual: 'Fissa',
     holiday: 'Vacanza',
     geoAway: 'Fuori casa',
+    unknown: 'Altra modalità',
   },
   heating: 'Scalda',
   online: 'Online',
@@ -18,6 +19,7 @@ export const thermostat: Catalog<'it'>['thermostat'] = {
     unreachable: 'Il dispositivo non risponde. Controlla batterie e segnale.',
     wrongClock:
       'L’ora del dispositivo è sbagliata: il riscaldamento potrebbe non corrispondere a ciò che vedi qui.',
+    unknown: 'Il dispositivo segnala un problema. Aggiorna Tepore per sapere quale.',
   },
   offlineTitle: 'Termostato offline',
   offlineMessage: 'Ultimo contatto {{time}}. Controlla alimentazione e Wi-Fi.',

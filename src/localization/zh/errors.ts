@@ -41,6 +41,7 @@ export const errors: Catalog<'zh'>['errors'] = {
     device_update_required: '此温控器需要更新后才能执行该操作。',
     auto_mode_required: '仅在自动模式下才能延长时段。',
     not_participating: '此手机未参与定位。',
+    app_outdated: '请更新 Tepore。此版本过旧，无法使用。',
   },
   input: {
     nameBlank: '请输入名称。',

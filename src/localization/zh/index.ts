@@ -23,6 +23,7 @@ import { settings } from './settings';
 import { sharing } from './sharing';
 import { signIn } from './signIn';
 import { thermostat } from './thermostat';
+import { update } from './update';
 
 export const zh: Catalog<'zh'> = {
   about,
@@ -49,4 +50,5 @@ export const zh: Catalog<'zh'> = {
   sharing,
   signIn,
   thermostat,
+  update,
 };

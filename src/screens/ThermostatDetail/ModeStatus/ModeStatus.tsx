@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Thermostat } from '@/api/generated';
 import { submitCommand } from '@/commands/submitCommand';
+import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useControlBlock } from '@/hooks/useControlBlock';
@@ -56,6 +57,11 @@ function PausedProgramStatus({ thermostat }: { thermostat: Thermostat }): ReactE
   );
 }
 
+function UnknownModeStatus(): ReactElement {
+  const t = useTranslation();
+  return <NoticeBanner title={t('update.title')} message={t('update.unknownMode')} />;
+}
+
 /** Returns null for a running setback or holiday, which have a panel from when they are scheduled. */
 function CurrentModeStatus(props: LoadedThermostat): ReactElement | null {
   const { thermostat } = props;
@@ -70,6 +76,8 @@ function CurrentModeStatus(props: LoadedThermostat): ReactElement | null {
       return <PausedProgramStatus thermostat={thermostat} />;
     case 'holiday':
       return null;
+    case 'unknown':
+      return <UnknownModeStatus />;
   }
 }
 
