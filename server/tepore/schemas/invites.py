@@ -14,7 +14,11 @@ class InviteSchema(ExtensibleSchema):
     email = fields.String(required=True, attribute="invite.email")
     status = fields.Enum(InviteStatus, by_value=True, required=True)
     mail_status = fields.Enum(
-        InviteMailStatus, by_value=True, required=True, attribute="invite.mail_status"
+        InviteMailStatus,
+        by_value=True,
+        required=True,
+        attribute="invite.mail_status",
+        metadata={"default": InviteMailStatus.SENT.value},
     )
     expires_at = Instant(required=True, attribute="invite.expires_at")
 
