@@ -39,7 +39,8 @@ test('24-character names, a 12-hour clock and Fahrenheit @main', async ({
   await captureScreen(page, 'account-clock');
   await page.getByRole('radio', { name: t('preferences.twelveHour') }).click();
 
-  await captureEveryScreen(page.getByRole('heading'), thermostat, 'long');
+  const loadedPage = page.locator('body:not(:has([aria-busy=true]))');
+  await captureEveryScreen(loadedPage.getByRole('heading'), thermostat, 'long');
 
   await page.goto('/');
   await openDetail(page, ROOM_NAME);
