@@ -9,6 +9,9 @@ class NotificationKind(StrEnum):
     BACK_ONLINE = "backOnline"
     FROST_RISK = "frostRisk"
     NOT_WARMING = "notWarming"
+    SENSOR_FAULT = "sensorFault"
+    LOW_BATTERY = "lowBattery"
+    WINDOW_OPEN = "windowOpen"
     GEO_AWAY = "geoAway"
 
 

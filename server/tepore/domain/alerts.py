@@ -4,7 +4,9 @@ from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from enum import StrEnum
 
+from tepore.domain.device_health import SENSOR_TIMEOUT
 from tepore.domain.history import Reading, is_continuous
+from tepore.domain.notification_event import NotificationEvent
 
 FROST_RISK_BELOW_C = 5.0
 FROST_RISK_CLEARED_C = 6.0
@@ -18,8 +20,16 @@ MIN_WARMING_RISE_C = 0.3
 
 BACK_ONLINE_DURATION = timedelta(minutes=15)
 
+SENSOR_FAULT_CLEARED_DURATION = timedelta(hours=1)
+LOW_BATTERY_CLEARED_PERCENT = 30
+# A weak battery's level and flag come and go with the motor's load.
+LOW_BATTERY_CLEARED_DURATION = timedelta(days=1)
+WINDOW_LEFT_OPEN_DURATION = timedelta(minutes=30)
+
 
 class AlertKind(StrEnum):
+    """Closed for a 1.0.0 app. A state shows the other episodes through fields of their own."""
+
     FROST_RISK = "frostRisk"
     NOT_WARMING = "notWarming"
     BACK_ONLINE = "backOnline"
@@ -45,6 +55,12 @@ class AlertState:
     back_online_since: datetime | None = None
     baseline_at: datetime | None = None
     baseline_c: float | None = None
+    no_reading_since: datetime | None = None
+    sensor_fault_since: datetime | None = None
+    last_no_reading_at: datetime | None = None
+    low_battery_since: datetime | None = None
+    last_low_battery_at: datetime | None = None
+    window_left_open_since: datetime | None = None
 
 
 def list_alerts(state: AlertState) -> list[Alert]:
@@ -57,10 +73,34 @@ def list_alerts(state: AlertState) -> list[Alert]:
     return [Alert(kind, since) for kind, since in episodes if since is not None]
 
 
+def list_opened_events(previous: AlertState, state: AlertState) -> list[NotificationEvent]:
+    """Return the events of the episodes that have opened since previous."""
+    previous_starts = _get_episode_starts(previous)
+    return [
+        event
+        for event, since in _get_episode_starts(state).items()
+        if since not in (None, previous_starts[event])
+    ]
+
+
+def _get_episode_starts(state: AlertState) -> dict[NotificationEvent, datetime | None]:
+    return {
+        NotificationEvent.FROST_RISK: state.frost_risk_since,
+        NotificationEvent.NOT_WARMING: state.not_warming_since,
+        NotificationEvent.BACK_ONLINE: state.back_online_since,
+        NotificationEvent.SENSOR_FAULT: state.sensor_fault_since,
+        NotificationEvent.LOW_BATTERY: state.low_battery_since,
+        NotificationEvent.WINDOW_OPEN: state.window_left_open_since,
+    }
+
+
 def advance_alert_state(
     state: AlertState, previous: Reading | None, reading: Reading
 ) -> AlertState:
     state = _advance_back_online(state, reading.reported_at)
+    state = _advance_sensor_fault(state, previous, reading)
+    state = _advance_low_battery(state, reading)
+    state = _advance_window_left_open(state, reading)
     if state.not_warming_since is None and not _continues_heating_run(previous, reading):
         state = replace(state, baseline_at=None, baseline_c=None)
     if reading.measured_c is None:
@@ -79,6 +119,51 @@ def _advance_back_online(state: AlertState, reported_at: datetime) -> AlertState
     return state
 
 
+def _advance_sensor_fault(
+    state: AlertState, previous: Reading | None, reading: Reading
+) -> AlertState:
+    now = reading.reported_at
+    if reading.measured_c is not None:
+        is_cleared = now - (state.last_no_reading_at or now) >= SENSOR_FAULT_CLEARED_DURATION
+        fault_since = None if is_cleared else state.sensor_fault_since
+        return replace(state, no_reading_since=None, sensor_fault_since=fault_since)
+    # Some valves have no temperature to report, which is no fault.
+    is_lost = reading.is_unreachable or (previous is not None and previous.measured_c is not None)
+    no_reading_since = state.no_reading_since or (now if is_lost else None)
+    has_fault = reading.has_sensor_fault or now - (no_reading_since or now) >= SENSOR_TIMEOUT
+    return replace(
+        state,
+        no_reading_since=no_reading_since,
+        sensor_fault_since=state.sensor_fault_since or (now if has_fault else None),
+        last_no_reading_at=now,
+    )
+
+
+def _advance_low_battery(state: AlertState, reading: Reading) -> AlertState:
+    battery, now = reading.battery, reading.reported_at
+    if battery is None:
+        return state
+    if battery.is_low:
+        since = state.low_battery_since or now
+        return replace(state, low_battery_since=since, last_low_battery_at=now)
+    is_charged = (
+        battery.level_percent is None or battery.level_percent >= LOW_BATTERY_CLEARED_PERCENT
+    )
+    has_lasted = now - (state.last_low_battery_at or now) >= LOW_BATTERY_CLEARED_DURATION
+    return replace(state, low_battery_since=None) if is_charged and has_lasted else state
+
+
+def _advance_window_left_open(state: AlertState, reading: Reading) -> AlertState:
+    if reading.contact_open_since is None:
+        return replace(state, window_left_open_since=None)
+    if state.window_left_open_since or reading.measured_c is None:
+        return state
+    is_left_open = reading.reported_at - reading.contact_open_since >= WINDOW_LEFT_OPEN_DURATION
+    needs_heat = _get_shortfall_c(reading, reading.measured_c) > 0
+    since = reading.reported_at if is_left_open and needs_heat else None
+    return replace(state, window_left_open_since=since)
+
+
 def _advance_frost_risk(state: AlertState, reading: Reading, measured_c: float) -> AlertState:
     if state.frost_risk_since is None and measured_c < FROST_RISK_BELOW_C:
         return replace(state, frost_risk_since=reading.reported_at)
@@ -88,7 +173,9 @@ def _advance_frost_risk(state: AlertState, reading: Reading, measured_c: float) 
 
 
 def _continues_heating_run(previous: Reading | None, reading: Reading) -> bool:
-    if previous is None or not is_continuous(previous, reading) or not reading.heating_active:
+    if previous is None or not is_continuous(previous, reading):
+        return False
+    if not reading.heating_active or reading.is_window_paused:
         return False
     # A valve heats for hours to hold its setpoint. That time does not count towards a new one.
     was_holding = (

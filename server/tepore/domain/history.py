@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from tepore.domain.device_health import Battery
+
 BUCKET_SECONDS = 300
 # Equal to the offline timeout: the time between readings further apart than this is unmeasured.
 MAX_READING_INTERVAL = timedelta(minutes=5)
@@ -20,6 +22,11 @@ class Reading:
     measured_c: float | None
     setpoint_c: float | None
     heating_active: bool | None
+    has_sensor_fault: bool = False
+    is_unreachable: bool = False
+    battery: Battery | None = None
+    is_window_paused: bool = False
+    contact_open_since: datetime | None = None
 
 
 @dataclass(frozen=True)

@@ -9,6 +9,9 @@ class NotificationEvent(StrEnum):
     BACK_ONLINE = "backOnline"
     FROST_RISK = "frostRisk"
     NOT_WARMING = "notWarming"
+    SENSOR_FAULT = "sensorFault"
+    LOW_BATTERY = "lowBattery"
+    WINDOW_OPEN = "windowOpen"
     GEO_AWAY_STARTED = "geoAwayStarted"
     GEO_AWAY_ENDED = "geoAwayEnded"
     GEO_AWAY_PARTICIPATION_ENDED = "geoAwayParticipationEnded"
@@ -21,6 +24,8 @@ class NotificationEvent(StrEnum):
 MAILED_EVENTS = {
     NotificationEvent.OFFLINE,
     NotificationEvent.FROST_RISK,
+    NotificationEvent.SENSOR_FAULT,
+    NotificationEvent.LOW_BATTERY,
     NotificationEvent.GEO_AWAY_REMINDER,
 }
 

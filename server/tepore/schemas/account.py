@@ -8,7 +8,10 @@ from tepore.schemas.fields import Instant, StrictBoolean
 from tepore.schemas.text_fields import Name
 
 NotificationSwitchesSchema = ExtensibleSchema.from_dict(
-    {kind.value: fields.Boolean(required=True) for kind in NotificationKind},
+    {
+        kind.value: fields.Boolean(required=True, metadata={"default": True})
+        for kind in NotificationKind
+    },
     name="NotificationSwitchesSchema",
 )
 NotificationSwitchesRequestSchema = BaseSchema.from_dict(

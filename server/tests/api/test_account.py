@@ -6,7 +6,18 @@ def test_new_account_has_no_name_and_every_notification_on(owner):
 
     assert account["displayName"] == ""
     assert account["notifications"] == dict.fromkeys(
-        ["invite", "offline", "backOnline", "frostRisk", "notWarming", "geoAway"], True
+        [
+            "invite",
+            "offline",
+            "backOnline",
+            "frostRisk",
+            "notWarming",
+            "sensorFault",
+            "lowBattery",
+            "windowOpen",
+            "geoAway",
+        ],
+        True,
     )
 
 

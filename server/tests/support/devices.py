@@ -8,6 +8,7 @@ from flask import current_app
 from dev.device_simulator.memory_store import MemoryStateStore
 from tepore.device.driver import DriverReading
 from tepore.device.runtime import ThermostatRuntime
+from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.extensions import db
 from tepore.schemas.device_messages import AckMessage, DeviceFault
@@ -29,6 +30,9 @@ class FakeDriver:
     measured_raw_c: float | None = 20.0
     heating_active: bool | None = False
     fault: DeviceFault | None = None
+    sensor_fault: SensorFault | None = None
+    battery: Battery | None = None
+    is_contact_open: bool | None = None
     setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
 
     def get_setpoint_range(self, offset_c):
@@ -38,7 +42,14 @@ class FakeDriver:
         pass
 
     def get_reading(self):
-        return DriverReading(self.measured_raw_c, self.heating_active, self.fault)
+        return DriverReading(
+            self.measured_raw_c,
+            self.heating_active,
+            self.fault,
+            self.sensor_fault,
+            self.battery,
+            self.is_contact_open,
+        )
 
 
 class InProcessDevice:

@@ -10,12 +10,14 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.dialects.postgresql import insert
 
+from tepore.domain.device_health import SensorFault
 from tepore.domain.effective_setpoint import get_effective_setpoint
 from tepore.domain.history import Reading
 from tepore.domain.temperature import correct_temperature
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Thermostat
 from tepore.models.device_telemetry import OutageStage
+from tepore.schemas.device_messages import DeviceFault
 from tepore.services.devices.config_repair import (
     needs_repair,
     repair_thermostats,
@@ -157,4 +159,7 @@ def _build_reading(thermostat: Thermostat, report: TelemetryReport) -> Reading:
         measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
         setpoint_c=get_effective_setpoint(config, reported_at, message.setpoint_range).setpoint_c,
         heating_active=message.heating_active,
+        has_sensor_fault=message.sensor_fault == SensorFault.NO_READING,
+        is_unreachable=message.fault == DeviceFault.UNREACHABLE,
+        battery=message.battery,
     )

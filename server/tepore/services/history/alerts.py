@@ -1,12 +1,13 @@
 """Reads open alerts, and sends one push message per episode. Nothing here commits."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, update
 
-from tepore.domain.alerts import Alert, AlertKind, list_alerts
+from tepore.domain.alerts import Alert, list_alerts
 from tepore.domain.notification_event import NotificationEvent
 from tepore.extensions import db
 from tepore.models import RecorderState
@@ -40,9 +41,9 @@ def open_offline_alerts(thermostat_ids: Collection[UUID], now: datetime) -> None
     notify_thermostats(opened_ids, NotificationEvent.OFFLINE)
 
 
-def notify_opened_alerts(opened_alerts: Sequence[tuple[UUID, AlertKind]]) -> None:
-    for kind in AlertKind:
-        thermostat_ids = [
-            thermostat_id for thermostat_id, opened_kind in opened_alerts if opened_kind == kind
-        ]
-        notify_thermostats(thermostat_ids, NotificationEvent(kind))
+def notify_opened_alerts(opened_events: Sequence[tuple[UUID, NotificationEvent]]) -> None:
+    thermostat_ids_by_event = defaultdict(list)
+    for thermostat_id, event in opened_events:
+        thermostat_ids_by_event[event].append(thermostat_id)
+    for event, thermostat_ids in thermostat_ids_by_event.items():
+        notify_thermostats(thermostat_ids, event)

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from itertools import groupby
 from uuid import UUID
 
-from tepore.domain.alerts import AlertState, advance_alert_state, list_alerts
+from tepore.domain.alerts import AlertState, advance_alert_state, list_opened_events
 from tepore.domain.history import (
     BucketIncrement,
     Reading,
@@ -50,10 +50,9 @@ def record_telemetry_batch(readings: Sequence[Reading]) -> None:
     merge_rows(HistoryDay, list(_build_day_rows(recordings)))
     notify_opened_alerts(
         [
-            (recording.last_reading.thermostat_id, alert.kind)
+            (recording.last_reading.thermostat_id, event)
             for recording in recordings
-            for alert in list_alerts(recording.alert_state)
-            if alert not in list_alerts(recording.previous_alert_state)
+            for event in list_opened_events(recording.previous_alert_state, recording.alert_state)
         ]
     )
 

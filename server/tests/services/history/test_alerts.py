@@ -3,8 +3,9 @@
 import pytest
 from sqlalchemy import delete
 
+from tepore.domain.device_health import build_battery
 from tepore.extensions import db
-from tepore.models import Notification
+from tepore.models import Notification, RecorderState
 from tepore.services.devices.offline_detection import (
     emit_offline_thermostats,
     notify_offline_thermostats,
@@ -111,3 +112,45 @@ def test_second_outage_closes_back_online(thermostat, clock):
     announce_outage(clock)
 
     assert list_alert_kinds(thermostat) == []
+
+
+def test_ten_minutes_without_a_reading_notify_once(thermostat):
+    assert send_reports(thermostat, [20, None, None]) == []
+    assert send_reports(thermostat, [None, None, 20, None, None, None]) == ["sensorFault"]
+
+
+def test_sensor_that_fails_again_after_an_hour_of_readings_notifies_again(thermostat):
+    temperatures = [20, None, None, None, *[20] * 12, None, None, None]
+
+    assert send_reports(thermostat, temperatures) == ["sensorFault", "sensorFault"]
+
+
+@pytest.mark.parametrize("driver_values", [{"sensor_fault": "noReading"}, {"fault": "unreachable"}])
+def test_device_that_never_had_a_reading_notifies_of_its_fault(thermostat, driver_values):
+    db.session.execute(delete(RecorderState))
+
+    assert send_reports(thermostat, [None] * 3, **driver_values) == ["sensorFault"]
+
+
+def test_valve_without_a_thermometer_has_no_fault(thermostat):
+    db.session.execute(delete(RecorderState))
+
+    assert send_reports(thermostat, [None] * 4) == []
+
+
+@pytest.mark.parametrize(
+    "batteries",
+    [[(3, None), (16, None), (14, None)], [(None, True), (None, False), (None, True)]],
+)
+def test_low_battery_notifies_once(thermostat, batteries):
+    events = [send_reports(thermostat, [20], battery=build_battery(*item)) for item in batteries]
+
+    assert events == [["lowBattery"], [], []]
+
+
+def test_replaced_battery_notifies_again_when_it_runs_low(thermostat, clock):
+    send_reports(thermostat, [20], battery=build_battery(3, None))
+    clock.advance_time(days=1)
+    send_reports(thermostat, [20], battery=build_battery(100, None))
+
+    assert send_reports(thermostat, [20], battery=build_battery(9, None)) == ["lowBattery"]
