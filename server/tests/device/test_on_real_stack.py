@@ -9,9 +9,9 @@ from click.testing import CliRunner
 
 from benchmarks.harness.environment import run_environment
 from benchmarks.harness.phone import Phone
-from dev.bridge_process import run_bridge
 from dev.stack.polling import wait_until
-from dev.zigbee_simulator import SETPOINT_PROPERTY, create_valves
+from dev.zigbee.bridge_process import run_bridge
+from dev.zigbee.devices import SETPOINT_PROPERTY, create_valves
 from tepore.device.zigbee.cli import run_cli
 from tepore.schemas.program import ProgramSchema
 from tests.support.configs import build_program
@@ -126,7 +126,7 @@ class TestBridge:
         valve.is_asleep = True
 
         apply_setpoint(phone, thermostat, 24)
-        bridge.zigbee.wake_valve(valve)
+        bridge.zigbee.wake_device(valve)
 
         wait_for_valve(valve, 24)
 

@@ -1,5 +1,6 @@
 """The bridge's TOML config file."""
 
+import json
 import tomllib
 from dataclasses import dataclass, replace
 from pathlib import Path
@@ -8,7 +9,7 @@ from typing import Any
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
 from tepore.device.broker_address import BrokerAddress, load_tls_context, parse_mqtt_url
-from tepore.device.zigbee.device_list import DEFAULT_BASE_TOPIC, ValveAddress
+from tepore.device.zigbee.device_list import DEFAULT_BASE_TOPIC, build_device_id
 from tepore.schemas.base import flatten_messages
 from tepore.schemas.device_messages import DEFAULT_TOPIC_PREFIX, SERIAL_PATTERN
 
@@ -23,7 +24,9 @@ class BridgeConfigError(Exception):
 
 @dataclass(frozen=True)
 class BridgedDevice:
-    address: ValveAddress
+    """A valve that the operator has provisioned as a thermostat."""
+
+    valve_id: str
     serial: str
     server_broker: BrokerAddress
 
@@ -35,6 +38,8 @@ class BridgeConfig:
     zigbee_broker: BrokerAddress
     base_topic: str
     devices: list[BridgedDevice]
+    bridge_broker: BrokerAddress | None
+    """The server's broker with the bridge's own credentials. None until `connect` has run."""
 
 
 class BrokerUrl(fields.Field[BrokerAddress]):
@@ -76,9 +81,7 @@ class ZigbeeSchema(BrokerSchema):
     base_topic = fields.String(load_default=DEFAULT_BASE_TOPIC, validate=validate_topic)
 
 
-class DeviceSchema(Schema):
-    ieee_address = IeeeAddress(required=True)
-    endpoint = fields.String(load_default=None)
+class CredentialsSchema(Schema):
     serial = fields.String(
         required=True,
         validate=validate.Regexp(
@@ -91,11 +94,22 @@ class DeviceSchema(Schema):
     )
 
 
+class DeviceSchema(CredentialsSchema):
+    ieee_address = IeeeAddress(required=True)
+    endpoint = fields.String(load_default=None)
+
+
 class BridgeConfigSchema(Schema):
     state_directory = fields.String(load_default="state")
     server = fields.Nested(ServerSchema, required=True)
     zigbee2mqtt = fields.Nested(ZigbeeSchema, required=True)
-    devices = fields.List(fields.Nested(DeviceSchema), required=True, validate=validate.Length(1))
+    bridge = fields.Nested(CredentialsSchema, load_default=None)
+    devices = fields.List(fields.Nested(DeviceSchema), load_default=list)
+
+    @validates_schema
+    def validate_credentials(self, data: dict[str, Any], **kwargs: Any) -> None:
+        if not data["bridge"] and not data["devices"]:
+            raise ValidationError("Missing. Run `tepore-bridge connect`.", "bridge")
 
     @validates_schema
     def validate_unique_devices(self, data: dict[str, Any], **kwargs: Any) -> None:
@@ -107,11 +121,36 @@ class BridgeConfigSchema(Schema):
                     raise ValidationError(message, f"devices.{index}.{keys[0]}")
 
 
-def load_bridge_config(path: Path) -> BridgeConfig:
+def read_config_document(path: Path) -> dict[str, Any]:
     try:
-        data = BridgeConfigSchema().load(tomllib.loads(path.read_text(encoding="utf-8-sig")))
+        return tomllib.loads(path.read_text(encoding="utf-8-sig"))
     except ValueError as error:
         raise BridgeConfigError(f"{path} is not valid TOML: {error}") from error
+
+
+def format_config_document(document: dict[str, Any]) -> str:
+    """Format as TOML a document that BridgeConfigSchema accepts, whose values are all strings."""
+
+    def format_table(header: str, table: dict[str, Any]) -> str:
+        # A JSON string is also a TOML string.
+        lines = [
+            f"{key} = {json.dumps(value, ensure_ascii=False)}"
+            for key, value in table.items()
+            if isinstance(value, str)
+        ]
+        return "\n".join([header, *lines])
+
+    tables = [format_table("# Holds passwords: keep this file private.", document)]
+    tables += [
+        format_table(f"[{key}]", document[key]) for key in ("server", "zigbee2mqtt", "bridge")
+    ]
+    tables += [format_table("[[devices]]", device) for device in document.get("devices", [])]
+    return "\n\n".join(tables) + "\n"
+
+
+def load_bridge_config(path: Path) -> BridgeConfig:
+    try:
+        data = BridgeConfigSchema().load(read_config_document(path))
     except ValidationError as error:
         lines = (
             f"{path}: {key}: {' '.join(messages)}"
@@ -119,7 +158,11 @@ def load_bridge_config(path: Path) -> BridgeConfig:
         )
         raise BridgeConfigError("\n".join(lines)) from error
     server, zigbee = data["server"], data["zigbee2mqtt"]
-    server_broker = replace(server["url"], ca_file=server["ca_file"])
+
+    def build_server_broker(credentials: dict[str, Any]) -> BrokerAddress:
+        address: BrokerAddress = replace(server["url"], ca_file=server["ca_file"])
+        return replace(address, username=credentials["serial"], password=credentials["password"])
+
     return BridgeConfig(
         state_directory=path.parent / Path(data["state_directory"]).expanduser(),
         topic_prefix=server["topic_prefix"],
@@ -127,10 +170,11 @@ def load_bridge_config(path: Path) -> BridgeConfig:
         base_topic=zigbee["base_topic"],
         devices=[
             BridgedDevice(
-                ValveAddress(device["ieee_address"], device["endpoint"]),
+                build_device_id(device["ieee_address"], device["endpoint"]),
                 device["serial"],
-                replace(server_broker, username=device["serial"], password=device["password"]),
+                build_server_broker(device),
             )
             for device in data["devices"]
         ],
+        bridge_broker=build_server_broker(data["bridge"]) if data["bridge"] else None,
     )

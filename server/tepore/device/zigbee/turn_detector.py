@@ -1,9 +1,14 @@
+import math
+
 from tepore.device.zigbee.capabilities import PropertyValues, ValveCapabilities
+from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
 
 # Both windows start at the valve's first message after the writes are confirmed, because a
 # sleeping valve can publish its old setpoint long after Zigbee2MQTT has echoed the new one.
 STALE_VALUE_WINDOW_SECONDS = 120
 SIDE_EFFECT_WINDOW_SECONDS = 15
+# Some dials turn past the range that Zigbee2MQTT can write, as far as this and the app's maximum.
+MIN_DIAL_SETPOINT_C = 4
 
 
 class TurnDetector:
@@ -16,6 +21,7 @@ class TurnDetector:
         self._expects_side_effects = False
         self._may_have_missed_reports = False
         self._first_report_at: float | None = None
+        self._ignored_until = -math.inf
 
     def record_writes(self, writes: PropertyValues, reported: PropertyValues, now: float) -> None:
         self._expire_windows(now)
@@ -35,6 +41,14 @@ class TurnDetector:
     def record_outage(self) -> None:
         self._may_have_missed_reports = True
 
+    def ignore_changes(self, until: float) -> None:
+        """Call when something other than a person explains the valve's next values."""
+        self._ignored_until = max(self._ignored_until, until)
+
+    def is_recent_value(self, name: str, value: float, now: float) -> bool:
+        self._expire_windows(now)
+        return (name, value) in self._recent_values
+
     def reset_baseline(self, reported: PropertyValues) -> None:
         self._previous = dict(reported)
 
@@ -46,7 +60,7 @@ class TurnDetector:
         previous, self._previous = self._previous, dict(reported)
         unexplained = reported.items() - previous.items() - target.items() - self._recent_values
         changed_properties = {name for name, _value in unexplained if name in previous}
-        if self._expects_side_effects or not changed_properties:
+        if self._expects_side_effects or changed_at < self._ignored_until or not changed_properties:
             return None
         setpoint_c = self._interpret_change(reported, target, changed_properties)
         had_followed = self._first_report_at is not None and target.items() <= previous.items()
@@ -66,9 +80,11 @@ class TurnDetector:
             if name in changed_properties and reported[name] != value:
                 return None
         setpoint_c = reported.get(capabilities.setpoint_property)
-        # Unless the range includes it, 0 is the value of an uninitialized attribute.
-        is_uninitialized = setpoint_c == 0 and capabilities.valve_range.min_c > 0
-        return None if setpoint_c is None or is_uninitialized else float(setpoint_c)
+        min_c = min(capabilities.valve_range.min_c, MIN_DIAL_SETPOINT_C)
+        max_c = max(capabilities.valve_range.max_c, FULL_SETPOINT_RANGE.max_c)
+        if isinstance(setpoint_c, int | float) and min_c <= setpoint_c <= max_c:
+            return setpoint_c
+        return None
 
     def _expire_windows(self, now: float) -> None:
         if self._first_report_at is None:

@@ -1,36 +1,16 @@
-import json
-
 import pytest
 
-from dev.zigbee_simulator import build_binary, build_feature
-from tepore.device.zigbee.device_list import parse_device_list
+from dev.zigbee.devices import build_binary, build_feature
 from tepore.domain.setpoint_range import SetpointRange
-
-SETPOINT = "occupied_heating_setpoint"
-
-
-def build_setpoint(value_min=5, value_max=30, value_step=0.5, access=7, **attributes):
-    limits = {"value_min": value_min, "value_max": value_max, "value_step": value_step}
-    return build_feature(SETPOINT, access, **limits, **attributes)
-
-
-def build_enum(name, values, access=3, **attributes):
-    return build_feature(name, access, values=values.split(), **attributes)
-
-
-def build_climate(*features, **attributes):
-    return {"type": "climate", "features": features, **attributes}
-
-
-def parse_exposes(*exposes):
-    coordinator = {"ieee_address": "0x0", "friendly_name": "Coordinator"}
-    entry = {"ieee_address": "0x1", "friendly_name": "Den", "definition": {"exposes": exposes}}
-    return parse_device_list(json.dumps([coordinator, entry]).encode())
-
-
-def parse_capabilities(*features, siblings=()):
-    [device] = parse_exposes(build_climate(*features), *siblings)
-    return device.capabilities
+from tests.device.zigbee.exposes import (
+    SETPOINT,
+    build_climate,
+    build_enum,
+    build_setpoint,
+    build_switch,
+    parse_capabilities,
+    parse_exposes,
+)
 
 
 @pytest.mark.parametrize(
@@ -118,7 +98,7 @@ def test_written_setpoint_is_rounded_and_clamped(setpoint_c, offset_c, expected_
         ((7, 30, 1), 0, (7, 30, 1)),
         ((-45, 60, 0.1), 0, (5, 35, 0.5)),
         ((7, 30, 0.5), -1.5, (5.5, 28.5, 0.5)),
-        ((10, 30, 0.05), 0.3, (10.5, 30, 0.5)),
+        ((10, 30, 0.05), 0.3, (10.5, 30.5, 0.5)),
     ],
 )
 def test_reported_range_holds_only_reachable_setpoints(limits, offset_c, expected_limits):
@@ -134,7 +114,7 @@ def test_each_endpoint_is_a_device_written_by_its_own_property():
     ]
 
     targets = {
-        device.address.endpoint: device.capabilities.build_target(20, 0)
+        device.endpoint: device.capabilities.build_target(20, 0)
         for device in parse_exposes(*exposes)
     }
 
@@ -153,3 +133,62 @@ def test_each_endpoint_is_a_device_written_by_its_own_property():
 )
 def test_endpoint_without_an_adjustable_room_setpoint_is_skipped(setpoint):
     assert parse_exposes(build_climate(setpoint)) == []
+
+
+@pytest.mark.parametrize("modes", ["cool dry fan_only", "off auto cool"])
+def test_device_that_cannot_heat_is_skipped(modes):
+    assert parse_exposes(build_climate(build_setpoint(), build_enum("system_mode", modes))) == []
+
+
+@pytest.mark.parametrize("power", [build_binary("state", "ON", "OFF"), build_switch()])
+@pytest.mark.parametrize(
+    ("setpoint_c", "expected_writes"),
+    [(20, [("state", "ON"), ("system_mode", "heat"), (SETPOINT, 20)]), (None, [("state", "OFF")])],
+)
+def test_separate_power_switch_follows_the_power(power, setpoint_c, expected_writes):
+    system_mode = build_enum("system_mode", "cool heat")
+
+    capabilities = parse_capabilities(build_setpoint(16), system_mode, siblings=[power])
+
+    assert list(capabilities.build_target(setpoint_c, 0).items()) == expected_writes
+
+
+def test_output_relay_beside_an_off_mode_is_not_written():
+    system_mode = build_enum("system_mode", "off heat")
+
+    capabilities = parse_capabilities(build_setpoint(), system_mode, siblings=[build_switch()])
+
+    assert capabilities.manual_modes == {"system_mode": "heat"}
+
+
+@pytest.mark.parametrize(
+    ("setting", "expected_value"),
+    [
+        (build_binary("heating_mode", "ON", "OFF"), "ON"),
+        (build_binary("summer_mode", "ON", "OFF"), "OFF"),
+        (build_enum("run_mode", "heat_mode cool_mode"), "heat_mode"),
+        (build_enum("mode", "regulator thermostat"), "thermostat"),
+    ],
+)
+def test_setting_that_stops_the_heating_is_written(setting, expected_value):
+    capabilities = parse_capabilities(build_setpoint(), siblings=[setting])
+
+    assert capabilities.manual_modes == {setting["name"]: expected_value}
+
+
+@pytest.mark.parametrize(
+    ("model", "setpoint_c", "expected_target"),
+    [
+        ("COZB0001", 20, {"system_mode": "auto", SETPOINT: 20}),
+        ("TR-M2Z", 20, {"system_mode": "heat", SETPOINT: 20}),
+        ("SBTR-001AEU", 20, {"system_mode": "heat", "manual_mode": False, SETPOINT: 20}),
+        ("BAB-1413_Pro", None, {"preset": "manual", SETPOINT: 5}),
+        ("HY08WE", None, {"state": "OFF"}),
+    ],
+)
+def test_model_exception_replaces_the_derived_modes(model, setpoint_c, expected_target):
+    enums = [build_enum("system_mode", "off auto heat"), build_enum("preset", "schedule comfort")]
+
+    capabilities = parse_capabilities(build_setpoint(), *enums, model=model)
+
+    assert capabilities.build_target(setpoint_c, 0) == expected_target

@@ -8,7 +8,7 @@ from tepore.device.zigbee.cli import run_cli
     ("arguments", "expected_error"),
     [
         (["zigbee.test"], "URL: Must be a URL"),
-        (["mqtts://zigbee.test", "--ca-file", "missing.pem"], "--ca-file: Cannot load"),
+        (["mqtts://zigbee.test", "--ca-file", "missing.pem"], "'--ca-file': Cannot load"),
     ],
 )
 def test_list_names_the_wrong_argument(arguments, expected_error):

@@ -1,6 +1,6 @@
 import pytest
 
-from dev.zigbee_simulator import SETPOINT_PROPERTY, SimulatedValve
+from dev.zigbee.devices import SETPOINT_PROPERTY, SimulatedValve
 from tepore.domain.setpoint_range import SetpointRange
 
 AVAILABILITY_TOPICS = ["valves/0/availability", "bridge/state"]
@@ -50,7 +50,7 @@ def test_renamed_valve_is_heard_under_its_new_name(bridge, valve):
 def test_device_that_takes_over_the_old_name_is_ignored(bridge, valve):
     other_valve = SimulatedValve(valve.friendly_name, "0x00000000000000ff")
     valve.friendly_name = "study"
-    bridge.zigbee.valves.append(other_valve)
+    bridge.zigbee.devices.append(other_valve)
     bridge.zigbee.publish_device_list()
 
     bridge.zigbee.turn_valve(other_valve, 23)
@@ -93,7 +93,7 @@ def test_malformed_message_changes_nothing(bridge, topic, payload):
 
 
 def test_malformed_device_entry_affects_no_other_device(bridge):
-    bridge.zigbee.valves.insert(0, SimulatedValve("broken", "0x00000000000000ff", features=[7]))
+    bridge.zigbee.devices.insert(0, SimulatedValve("broken", "0x00000000000000ff", features=[7]))
 
     bridge.zigbee.publish_device_list()
 

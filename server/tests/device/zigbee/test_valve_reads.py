@@ -1,42 +1,45 @@
 """Reads from a valve whose properties are gettable."""
 
+import json
+
 import pytest
 
-from tepore.device.zigbee.capabilities import ValveCapabilities
-from tepore.device.zigbee.valve import Valve
-from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
-
-CAPABILITIES = ValveCapabilities(
-    setpoint_property="setpoint",
-    valve_range=FULL_SETPOINT_RANGE,
-    temperature_property="temperature",
-    running_state_property=None,
-    gettable_properties=("setpoint", "temperature"),
-    manual_modes={},
-    off_modes={},
-)
+from dev.zigbee.devices import SETPOINT_PROPERTY
 
 
 @pytest.fixture
-def sent_requests():
-    return []
+def valve(valve):
+    valve.features = [feature | {"access": feature["access"] | 4} for feature in valve.features]
+    return valve
 
 
-@pytest.fixture
-def gettable_valve(sent_requests):
-    return Valve(CAPABILITIES, lambda *request: sent_requests.append(request))
+def test_state_is_read_when_the_valve_becomes_reachable(new_bridge):
+    new_bridge.advance_time(seconds=1)
+
+    assert new_bridge.get_telemetry().measured_raw_c == 19
 
 
-def test_state_is_read_when_the_valve_becomes_reachable(gettable_valve, sent_requests):
-    gettable_valve.resume_contact()
+def test_confirmed_write_is_read_back(bridge, valve):
+    requests = []
+    bridge.zigbee.handle_request = lambda *request: requests.append(request)
+    bridge.send_setpoint(21)
+    response = {"status": "ok", "transaction": json.loads(requests.pop()[1])["transaction"]}
 
-    assert sent_requests == [("get", {"setpoint": "", "temperature": ""})]
+    bridge.zigbee.publish_json(f"{valve.friendly_name}/response/set", response)
+    bridge.deliver_requests()
+
+    assert requests == [(f"{valve.ieee_address}/get", json.dumps({SETPOINT_PROPERTY: ""}).encode())]
 
 
-def test_confirmed_write_is_read_back(gettable_valve, sent_requests):
-    gettable_valve.hold_setpoint(21, offset_c=0, now=0)
-    _topic, write = sent_requests.pop()
+def test_quiet_valve_that_answers_a_read_stays_reachable(bridge):
+    bridge.advance_time(hours=12)
 
-    gettable_valve.confirm_write(write["transaction"])
+    assert bridge.get_telemetry().fault is None
 
-    assert sent_requests == [("get", {"setpoint": ""})]
+
+def test_valve_that_answers_no_read_is_unreachable(bridge, valve):
+    valve.is_silent = True
+
+    bridge.advance_time(hours=4)
+
+    assert bridge.get_telemetry().fault == "unreachable"

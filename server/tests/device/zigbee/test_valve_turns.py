@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from dev.zigbee_simulator import SETPOINT_PROPERTY, build_binary
+from dev.zigbee.devices import SETPOINT_PROPERTY, build_binary
 from tests.support.configs import build_holiday
 
 
@@ -81,7 +81,7 @@ def test_turn_wins_over_a_write_that_is_still_queued(bridge, valve):
     bridge.zigbee.turn_valve(valve, 25)
     bridge.advance_time(seconds=5)
 
-    bridge.zigbee.wake_valve(valve)
+    bridge.zigbee.wake_device(valve)
 
     assert bridge.get_outcome() == ("permManual", 25)
     assert valve.state[SETPOINT_PROPERTY] == 25

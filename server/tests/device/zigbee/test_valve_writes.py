@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from dev.zigbee_simulator import SETPOINT_PROPERTY, build_feature
+from dev.zigbee.devices import SETPOINT_PROPERTY, build_feature
 from tepore.schemas.device_messages import AckMessage
 from tests.support.configs import build_program
 
@@ -98,7 +98,7 @@ def test_cached_match_does_not_hide_a_queued_write(bridge, valve):
     bridge.send_setpoint(22)
     bridge.send_setpoint(18)
 
-    bridge.zigbee.wake_valve(valve)
+    bridge.zigbee.wake_device(valve)
 
     assert valve.state[SETPOINT_PROPERTY] == 18
 
@@ -137,7 +137,7 @@ def test_fault_clears_when_the_valve_follows(bridge, valve):
     bridge.send_setpoint(22)
     bridge.advance_time(minutes=11)
 
-    bridge.zigbee.wake_valve(valve)
+    bridge.zigbee.wake_device(valve)
 
     assert bridge.get_telemetry().fault is None
 
@@ -166,7 +166,7 @@ def test_running_state_is_reported(bridge, valve, state, expected):
     assert bridge.get_telemetry().heating_active is expected
 
 
-@pytest.mark.parametrize("temperature", [-327.68, None, "19", True, float("nan")])
+@pytest.mark.parametrize("temperature", [-327.68, None, "warm", "NaN", True, float("nan")])
 def test_invalid_temperature_is_reported_as_none(bridge, valve, temperature):
     bridge.zigbee.report_state(valve, local_temperature=temperature)
 

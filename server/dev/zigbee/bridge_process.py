@@ -11,7 +11,8 @@ from dev.stack.addresses import LOOPBACK_HOST, find_free_port, is_port_open
 from dev.stack.child_process import ChildProcess
 from dev.stack.polling import wait_until
 from dev.stack.server_stack import ServerStack
-from dev.zigbee_simulator import ConnectedZigbee2Mqtt, SimulatedValve
+from dev.zigbee.devices import SimulatedValve
+from dev.zigbee.zigbee2mqtt import ConnectedZigbee2Mqtt
 
 
 @dataclass(frozen=True)
@@ -73,7 +74,7 @@ def _format_config(
         "[zigbee2mqtt]",
         f'url = "{zigbee.mqtt_url}"',
     ]
-    for valve, device in zip(zigbee.valves, devices, strict=True):
+    for valve, device in zip(zigbee.devices, devices, strict=True):
         lines += [
             "[[devices]]",
             f'ieee_address = "{valve.ieee_address}"',
