@@ -2,6 +2,7 @@ import type * as Api from '@/api/generated';
 import type { CommandInput } from '@/commands/commandInput';
 import { applyOverlays, createOverlay } from '@/commands/overlay';
 
+import { buildHoliday } from './fixtures';
 import type { InMemoryApi } from './InMemoryApi';
 import { defineRoute, RouteError, type Route } from './route';
 
@@ -13,7 +14,7 @@ function getStoredFields(thermostat: Api.Thermostat, input: CommandInput): Parti
     case 'program':
       return input.payload;
     case 'holiday':
-      return { holiday: { antifreezeC: 7, ...input.payload, status: 'scheduled' } };
+      return { holiday: buildHoliday({ ...input.payload, status: 'scheduled' }) };
     case 'cancelHoliday':
       return { holiday: null, mode: thermostat.storedMode };
     default:

@@ -4,6 +4,8 @@ from enum import StrEnum
 from http import HTTPStatus
 from typing import Self
 
+from tepore.domain.errors import RuleViolationError
+
 
 class ErrorCode(StrEnum):
     """The `code` of an error reply, with the HTTP status that it is sent with."""
@@ -58,6 +60,8 @@ class ErrorCode(StrEnum):
     HOLIDAY_ACTIVE = "holiday_active", HTTPStatus.CONFLICT
     AUTO_MODE_REQUIRED = "auto_mode_required", HTTPStatus.CONFLICT
     EXTENSION_LIMIT_EXCEEDED = "extension_limit_exceeded", HTTPStatus.CONFLICT
+    OVERRIDE_LIMIT_REACHED = "override_limit_reached", HTTPStatus.CONFLICT
+    ACTION_ENDED = "action_ended", HTTPStatus.CONFLICT
     DEVICE_UPDATE_REQUIRED = "device_update_required", HTTPStatus.CONFLICT
 
     # Geolocation
@@ -74,3 +78,8 @@ class RequestError(Exception):
         self.code = code
         self.message = message
         self.details = details
+
+
+def convert_rule_violation(error: RuleViolationError) -> RequestError:
+    details = {f"payload.{error.field}": [error.message]} if error.field else None
+    return RequestError(ErrorCode(error.code), error.message, details)

@@ -1,10 +1,10 @@
 import type { CommandRequest } from '@/api/generated';
 import { setpointSchema } from '@/api/inputSchemas';
-import { programSchema, type Program } from '@/api/programSchema';
+import { programSchema } from '@/api/programSchema';
 
 type WithoutId<Request> = Request extends unknown ? Omit<Request, 'id'> : never;
 
-export type CommandInput = WithoutId<CommandRequest> | { kind: 'program'; payload: Program };
+export type CommandInput = WithoutId<CommandRequest>;
 
 /** Checks the setpoints and the program in `input`. The server checks every other rule. */
 export function isValidCommand({ kind, payload }: CommandInput): boolean {

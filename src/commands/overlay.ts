@@ -76,6 +76,12 @@ export function createOverlay(thermostat: Thermostat, { kind, payload }: Command
     case 'program':
     case 'holiday':
     case 'cancelHoliday':
+    case 'setback':
+    case 'boost':
+    case 'holidayPause':
+    case 'dayProgram':
+    case 'frostOnly':
+    case 'endAction':
       return {};
   }
 }

@@ -1,15 +1,22 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from tepore.api.access import get_current_session, load_member_thermostat
+from tepore.api.access import get_current_session, load_member_home, load_member_thermostat
 from tepore.api.blueprint import ApiBlueprint
 from tepore.api.rate_limits import limit_commands_per_user
 from tepore.schemas.command_requests import (
     CommandRequestSchema,
     CommandSubmission,
+    HomeCommandRequestSchema,
     ProgramRequestSchema,
 )
-from tepore.schemas.commands import CommandResultSchema, CommandSchema
+from tepore.schemas.commands import (
+    CommandResultSchema,
+    CommandSchema,
+    HomeCommandPreviewSchema,
+    HomeCommandResultSchema,
+)
+from tepore.services.thermostats import home_commands
 from tepore.services.thermostats.commands import (
     CommandResult,
     CommandState,
@@ -56,3 +63,30 @@ def save_program(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
 def get_command(thermostat_id: UUID, command_id: UUID) -> CommandResult:
     """Read a command's status together with the thermostat's state."""
     return get_command_result(load_member_thermostat(thermostat_id).id, command_id)
+
+
+@blueprint.declare_route(
+    "POST",
+    "/homes/<uuid:home_id>/commands",
+    body=HomeCommandRequestSchema,
+    response=HomeCommandResultSchema,
+    status=HTTPStatus.ACCEPTED,
+)
+@limit_commands_per_user
+def send_home_command(home_id: UUID, body: CommandSubmission) -> dict[str, object]:
+    """Send one command to several rooms, with a result for each. Repeating its id is safe."""
+    home = load_member_home(home_id)
+    return {
+        "results": home_commands.submit_home_command(home.id, get_current_session().user_id, body)
+    }
+
+
+@blueprint.declare_route(
+    "POST",
+    "/homes/<uuid:home_id>/command-previews",
+    body=HomeCommandRequestSchema,
+    response=HomeCommandPreviewSchema,
+)
+def preview_home_command(home_id: UUID, body: CommandSubmission) -> dict[str, object]:
+    """Get what a command would do to each room, without sending it."""
+    return {"previews": home_commands.preview_home_command(load_member_home(home_id).id, body)}

@@ -12,7 +12,7 @@ from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, TooManyRequests
 
 from tepore.domain.errors import RuleViolationError
-from tepore.errors import ErrorCode, RequestError
+from tepore.errors import ErrorCode, RequestError, convert_rule_violation
 from tepore.extensions import jwt, limiter
 from tepore.schemas.base import flatten_messages
 from tepore.services.accounts.code_limits import CodeLimitError
@@ -65,8 +65,7 @@ def _handle_code_limit_error(error: CodeLimitError) -> Response:
 
 
 def _handle_rule_violation(error: RuleViolationError) -> Response:
-    details = {f"payload.{error.field}": [error.message]} if error.field else None
-    return _build_reply(ErrorCode(error.code), error.message, details)
+    return _handle_request_error(convert_rule_violation(error))
 
 
 def _handle_validation_error(error: ValidationError) -> Response:

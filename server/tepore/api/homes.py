@@ -4,13 +4,14 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from tepore.api.access import get_current_session, load_owned_home
+from tepore.api.access import get_current_session, load_member_home, load_owned_home
 from tepore.api.blueprint import ApiBlueprint
 from tepore.clock import get_current_time
 from tepore.schemas.homes import (
     CreateHomeRequestSchema,
     HomeListSchema,
     HomeSchema,
+    RoomOrderRequestSchema,
     UpdateHomeRequestSchema,
 )
 from tepore.services.homes import homes
@@ -52,6 +53,15 @@ def create_home(body: dict[str, Any]) -> HomeState:
 def update_home(home_id: UUID, body: dict[str, Any]) -> HomeState:
     """Change the given fields of a home. Owner only."""
     homes.update_home(load_owned_home(home_id, lock=True), body)
+    return get_home_state(home_id)
+
+
+@blueprint.declare_route(
+    "PUT", "/homes/<uuid:home_id>/room-order", body=RoomOrderRequestSchema, response=HomeSchema
+)
+def save_room_order(home_id: UUID, body: dict[str, Any]) -> HomeState:
+    """Set the order in which every member sees the rooms."""
+    homes.save_room_order(load_member_home(home_id, lock=True), body["thermostat_ids"])
     return get_home_state(home_id)
 
 

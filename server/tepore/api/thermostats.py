@@ -5,7 +5,9 @@ from uuid import UUID
 from tepore.api.access import get_current_session, load_member_thermostat, load_owned_home
 from tepore.api.blueprint import ApiBlueprint
 from tepore.api.rate_limits import limit_claims_per_user
+from tepore.domain.starting_weeks import STARTING_WEEKS
 from tepore.schemas.pairing import ClaimRequestSchema
+from tepore.schemas.program import StartingWeekListSchema
 from tepore.schemas.thermostats import RenameRequestSchema, ThermostatSchema
 from tepore.services.homes import homes
 from tepore.services.thermostats import pairing
@@ -53,3 +55,9 @@ def unpair_thermostat(thermostat_id: UUID) -> None:
     """Delete a thermostat's data, reset its device and free its pairing code. Owner only."""
     load_owned_home(load_member_thermostat(thermostat_id).home_id, lock=True)
     pairing.unpair_thermostat(thermostat_id)
+
+
+@blueprint.declare_route("GET", "/starting-weeks", response=StartingWeekListSchema)
+def list_starting_weeks() -> dict[str, object]:
+    """Get a program for each kind of room, to offer after pairing."""
+    return {"weeks": [{"room_kind": kind, **vars(week)} for kind, week in STARTING_WEEKS.items()]}

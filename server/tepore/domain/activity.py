@@ -6,8 +6,8 @@ from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
-from tepore.domain.commands import decide_arrival_changes
 from tepore.domain.effective_setpoint import Mode, get_effective_setpoint
+from tepore.domain.override_changes import decide_arrival_changes
 from tepore.domain.overrides import is_holiday_active
 from tepore.domain.thermostat_config import ThermostatConfig
 

@@ -3,7 +3,8 @@ from datetime import datetime, timedelta
 
 from tepore.domain.errors import RuleCode, RuleViolationError
 from tepore.domain.overrides import get_active_extension, get_stored_mode
-from tepore.domain.program import BandPeriod, find_period
+from tepore.domain.program import BandPeriod
+from tepore.domain.schedule import find_period
 from tepore.domain.thermostat_config import BandExtension, StoredMode, ThermostatConfig
 
 EXTENSION_STEP_MINUTES = 30
@@ -17,7 +18,7 @@ def get_current_band(config: ThermostatConfig, now: datetime) -> BandPeriod:
     """Return the band that Auto follows at now, with any extension included in its end."""
     if extension := get_active_extension(config, now):
         return replace(extension.band, ends_at=extension.until)
-    return find_period(config.program, config.time_zone, now)
+    return find_period(config, now)
 
 
 def get_extension_minutes_left(config: ThermostatConfig, now: datetime) -> int:

@@ -11,6 +11,12 @@ class CommandKind(StrEnum):
     OFFSET = "offset"
     ECO = "eco"
     PROGRAM = "program"
+    SETBACK = "setback"
+    BOOST = "boost"
+    HOLIDAY_PAUSE = "holidayPause"
+    DAY_PROGRAM = "dayProgram"
+    FROST_ONLY = "frostOnly"
+    END_ACTION = "endAction"
 
 
 class CommandStatus(StrEnum):

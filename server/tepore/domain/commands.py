@@ -1,72 +1,76 @@
-"""Decides which config fields a command or an arrival changes."""
+"""Decides which config fields a command changes."""
 
+from collections.abc import Collection
 from dataclasses import replace
 from datetime import datetime
+from uuid import UUID
 
+from tepore.domain import requests
 from tepore.domain.band_extension import extend_band
 from tepore.domain.errors import InvalidFieldError, RuleCode, RuleViolationError
-from tepore.domain.holiday import Holiday, HolidayStatus
+from tepore.domain.holiday import Holiday
 from tepore.domain.mode_changes import (
     AUTO_MODE_CHANGES,
+    decide_frost_only_changes,
     decide_mode_changes,
     decide_step_changes,
+    mark_manual_change,
 )
+from tepore.domain.override_changes import build_removals, decide_override_changes
 from tepore.domain.overrides import (
-    get_holiday_status,
+    find_boost,
+    find_open_holiday,
     get_last_manual_change,
     is_holiday_active,
-    is_manual_in_force,
 )
-from tepore.domain.requests import (
-    CancelHolidayRequest,
-    CommandRequest,
-    ExtendRequest,
-    HolidayRequest,
-    ModeRequest,
-    SetpointRequest,
-    SettingRequest,
+from tepore.domain.thermostat_config import ConfigChanges, Override, OverrideKind, ThermostatConfig
+
+REQUESTS_REFUSED_IN_HOLIDAY = (
+    requests.SetpointRequest,
+    requests.ModeRequest,
+    requests.ExtendRequest,
+    requests.FrostOnlyRequest,
 )
-from tepore.domain.thermostat_config import ConfigChanges, StoredMode, ThermostatConfig
 
 
 def decide_changes(
-    config: ThermostatConfig, request: CommandRequest, now: datetime
+    config: ThermostatConfig, request: requests.CommandRequest, now: datetime
 ) -> ConfigChanges:
     """Return the changes that request makes to config, or raise RuleViolationError."""
     _check_request_allowed(config, request, now)
     match request:
-        case SetpointRequest():
+        case requests.SetpointRequest():
             return decide_step_changes(config, request.setpoint_c, now)
-        case ModeRequest():
+        case requests.ModeRequest():
             return decide_mode_changes(config, request, now)
-        case ExtendRequest():
-            auto_changes = decide_mode_changes(config, ModeRequest(StoredMode.AUTO), now)
-            return auto_changes | ConfigChanges(extension=extend_band(config, request.minutes, now))
-        case HolidayRequest():
+        case requests.ExtendRequest():
+            changes = AUTO_MODE_CHANGES | mark_manual_change(config, now)
+            return changes | ConfigChanges(extension=extend_band(config, request.minutes, now))
+        case requests.HolidayRequest():
             return _decide_holiday_changes(config, request, now)
-        case CancelHolidayRequest():
+        case requests.CancelHolidayRequest():
             return _decide_cancellation_changes(config, now)
-        case SettingRequest():
+        case requests.SettingRequest():
             return request.changes
-
-
-def decide_arrival_changes(config: ThermostatConfig, now: datetime) -> ConfigChanges:
-    """End a setback that is in force. Return no changes for any other config."""
-    if config.manual_reason is not None and is_manual_in_force(config, now):
-        return AUTO_MODE_CHANGES.copy()
-    return ConfigChanges()
+        case requests.FrostOnlyRequest():
+            return decide_frost_only_changes(config, request.action_id, now)
+        case requests.EndActionRequest():
+            return _decide_end_changes(config, request.action_ids, now)
+        case _:
+            return decide_override_changes(config, request, now)
 
 
 def _check_request_allowed(
-    config: ThermostatConfig, request: CommandRequest, now: datetime
+    config: ThermostatConfig, request: requests.CommandRequest, now: datetime
 ) -> None:
-    is_power_request = isinstance(request, SettingRequest) and "powered" in request.changes
+    is_power_request = isinstance(request, requests.SettingRequest) and "powered" in request.changes
     if not config.powered and not is_power_request:
         raise RuleViolationError(
             RuleCode.POWERED_OFF, "Only the power command is accepted while powered is false."
         )
-    is_heating_request = isinstance(request, SetpointRequest | ModeRequest | ExtendRequest)
-    if is_heating_request and is_holiday_active(config, now):
+    if isinstance(request, requests.SetpointRequest) and find_boost(config, now):
+        return
+    if isinstance(request, REQUESTS_REFUSED_IN_HOLIDAY) and is_holiday_active(config, now):
         raise RuleViolationError(
             RuleCode.HOLIDAY_ACTIVE,
             "Mode, setpoint and extend commands are refused while a holiday is active.",
@@ -74,21 +78,50 @@ def _check_request_allowed(
 
 
 def _decide_holiday_changes(
-    config: ThermostatConfig, request: HolidayRequest, now: datetime
+    config: ThermostatConfig, request: requests.HolidayRequest, now: datetime
 ) -> ConfigChanges:
     if request.end_at <= request.start_at:
         raise InvalidFieldError("endAt", "must be after startAt")
     if request.end_at <= now:
         raise InvalidFieldError("endAt", "must be in the future")
+    holiday = Holiday(
+        request.start_at, request.end_at, request.action, request.antifreeze_c, id=request.action_id
+    )
     return ConfigChanges(
-        holiday=Holiday(request.start_at, request.end_at, request.action, request.antifreeze_c),
+        holiday=holiday,
+        override_changes=build_removals(
+            pause
+            for pause in _list_holiday_pauses(config)
+            if pause.end_at <= holiday.start_at or pause.start_at >= holiday.end_at
+        ),
         # The end of the replaced holiday may be the manual change that ended geo-away.
         manual_change_at=get_last_manual_change(config, now),
     )
 
 
 def _decide_cancellation_changes(config: ThermostatConfig, now: datetime) -> ConfigChanges:
-    is_over = get_holiday_status(config, now) in (HolidayStatus.ENDED, HolidayStatus.CANCELLED)
-    if config.holiday is None or is_over:
+    holiday = find_open_holiday(config, now)
+    if holiday is None:
         return ConfigChanges()
-    return ConfigChanges(holiday=replace(config.holiday, cancelled=True), manual_change_at=now)
+    return ConfigChanges(
+        holiday=replace(holiday, cancelled=True),
+        override_changes=build_removals(_list_holiday_pauses(config)),
+        manual_change_at=now,
+    )
+
+
+def _decide_end_changes(
+    config: ThermostatConfig, action_ids: Collection[UUID], now: datetime
+) -> ConfigChanges:
+    changes = ConfigChanges()
+    if config.holiday and config.holiday.id in action_ids:
+        changes |= _decide_cancellation_changes(config, now)
+    if config.frost_only_id in action_ids:
+        changes |= AUTO_MODE_CHANGES | mark_manual_change(config, now)
+    removals = build_removals(item for item in config.overrides if item.id in action_ids)
+    changes["override_changes"] = changes.get("override_changes", {}) | removals
+    return changes
+
+
+def _list_holiday_pauses(config: ThermostatConfig) -> list[Override]:
+    return [item for item in config.overrides if item.kind == OverrideKind.HOLIDAY_PAUSE]

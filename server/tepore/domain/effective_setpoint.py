@@ -1,17 +1,20 @@
-import heapq
-from collections.abc import Iterable
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
+from itertools import zip_longest
 
 from tepore.domain.band_extension import get_current_band
 from tepore.domain.overrides import (
+    find_boost,
+    find_setback,
     is_geo_away_in_force,
     is_holiday_active,
+    is_holiday_paused,
     is_manual_in_force,
     list_override_boundaries,
 )
-from tepore.domain.program import iterate_periods
+from tepore.domain.schedule import iterate_periods
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
 
@@ -53,10 +56,8 @@ def get_effective_setpoint(
     return EffectiveSetpoint(mode, setpoint_range.fit_setpoint(setpoint_c))
 
 
-def get_setback_setpoint(config: ThermostatConfig, now: datetime) -> float:
-    """Return the eco setpoint, or the band's where that is lower."""
-    band = get_current_band(config, now)
-    return FULL_SETPOINT_RANGE.fit_setpoint(min(config.eco_setpoint_c, band.setpoint_c))
+def get_eco_setpoint(config: ThermostatConfig) -> float:
+    return FULL_SETPOINT_RANGE.fit_setpoint(config.eco_setpoint_c)
 
 
 def find_next_change(
@@ -66,7 +67,7 @@ def find_next_change(
     if not config.powered:
         return None
     current = get_effective_setpoint(config, now, setpoint_range)
-    for instant in _iterate_change_candidates(config, current.mode, now):
+    for instant in _iterate_change_candidates(config, now):
         upcoming = get_effective_setpoint(config, instant, setpoint_range)
         if upcoming != current:
             return NextChange(instant, upcoming.mode, upcoming.setpoint_c)
@@ -75,27 +76,33 @@ def find_next_change(
 
 def _select_by_priority(config: ThermostatConfig, now: datetime) -> tuple[Mode, float | None]:
     if config.holiday and is_holiday_active(config, now):
-        return Mode.HOLIDAY, config.holiday.setpoint_c
+        mode, setpoint_c = Mode.HOLIDAY, config.holiday.setpoint_c
+    else:
+        mode, setpoint_c = _select_by_mode(config, now)
+        if setback := find_setback(config, now):
+            mode = Mode.TEMP_MANUAL
+            setpoint_c = min(filter(None, (setpoint_c, setback.setpoint_c)))
+    if boost := find_boost(config, now):
+        setpoint_c = max(filter(None, (setpoint_c, boost.setpoint_c)))
+    return mode, setpoint_c
+
+
+def _select_by_mode(config: ThermostatConfig, now: datetime) -> tuple[Mode, float | None]:
     if is_manual_in_force(config, now):
-        return Mode(config.mode), _get_manual_setpoint(config, now)
-    if is_geo_away_in_force(config, now):
-        return Mode.GEO_AWAY, get_setback_setpoint(config, now)
-    return Mode.AUTO, get_current_band(config, now).setpoint_c
+        return Mode(config.mode), config.manual_setpoint_c
+    band_setpoint_c = get_current_band(config, now).setpoint_c
+    if is_geo_away_in_force(config, now) and not is_holiday_paused(config, now):
+        return Mode.GEO_AWAY, min(get_eco_setpoint(config), band_setpoint_c)
+    return Mode.AUTO, band_setpoint_c
 
 
-def _get_manual_setpoint(config: ThermostatConfig, now: datetime) -> float | None:
-    """Return manual_setpoint_c. A setback is capped at the band's, so that it never adds heat."""
-    if config.manual_reason is None or config.manual_setpoint_c is None:
-        return config.manual_setpoint_c
-    return min(config.manual_setpoint_c, get_current_band(config, now).setpoint_c)
-
-
-def _iterate_change_candidates(
-    config: ThermostatConfig, mode: Mode, now: datetime
-) -> Iterable[datetime]:
+def _iterate_change_candidates(config: ThermostatConfig, now: datetime) -> Iterator[datetime]:
+    """Yield in order the boundaries of overrides, and the band ends that matter between them."""
     boundaries = list_override_boundaries(config, now)
-    is_setback = mode == Mode.TEMP_MANUAL and config.manual_reason is not None
-    if mode not in (Mode.AUTO, Mode.GEO_AWAY) and not is_setback:
-        return boundaries
-    periods = iterate_periods(config.program, config.time_zone, now, now + PROGRAM_SEARCH_DURATION)
-    return heapq.merge(boundaries, (period.ends_at for period in periods))
+    for start, end in zip_longest([now, *boundaries], boundaries):
+        if not is_holiday_active(config, start) and not is_manual_in_force(config, start):
+            search_end = min(filter(None, (end, start + PROGRAM_SEARCH_DURATION)))
+            for period in iterate_periods(config, start, search_end):
+                yield min(period.ends_at, search_end)
+        if end:
+            yield end

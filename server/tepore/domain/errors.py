@@ -3,10 +3,12 @@ from enum import StrEnum
 
 class RuleCode(StrEnum):
     VALIDATION_FAILED = "validation_failed"
+    THERMOSTAT_OFFLINE = "thermostat_offline"
     POWERED_OFF = "powered_off"
     HOLIDAY_ACTIVE = "holiday_active"
     AUTO_MODE_REQUIRED = "auto_mode_required"
     EXTENSION_LIMIT_EXCEEDED = "extension_limit_exceeded"
+    OVERRIDE_LIMIT_REACHED = "override_limit_reached"
     DEVICE_UPDATE_REQUIRED = "device_update_required"
 
 

@@ -1,9 +1,11 @@
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
 DEFAULT_ANTIFREEZE_C = 7.0
 MAX_ANTIFREEZE_C = 10.0
+NIL_ID = UUID(int=0)
 
 
 class HolidayAction(StrEnum):
@@ -25,6 +27,8 @@ class Holiday:
     action: HolidayAction
     antifreeze_c: float = DEFAULT_ANTIFREEZE_C
     cancelled: bool = False
+    # Shared by the rooms of one request. The default is for a protocol version 1 config.
+    id: UUID = NIL_ID
 
     @property
     def setpoint_c(self) -> float | None:
@@ -36,8 +40,3 @@ class Holiday:
         if now < self.start_at:
             return HolidayStatus.SCHEDULED
         return HolidayStatus.ACTIVE if now < self.end_at else HolidayStatus.ENDED
-
-
-def postpone_holiday(holiday: Holiday, start_at: datetime) -> Holiday | None:
-    """Return the part of the holiday from start_at on, or None if nothing remains."""
-    return replace(holiday, start_at=start_at) if start_at < holiday.end_at else None

@@ -1,10 +1,9 @@
-from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, time
 from functools import lru_cache
 from itertools import pairwise
 
-from tepore.domain.local_time import get_day_end, get_local_date, resolve_local_time
+from tepore.domain.local_time import get_day_end, resolve_local_time
 
 WEEKDAYS = range(7)
 SCENARIO_COUNTS = (4, 6)
@@ -53,14 +52,10 @@ DEFAULT_PROGRAM = Program(
 )
 
 
-def list_day_periods(program: Program, time_zone: str, day: date) -> tuple[BandPeriod, ...]:
-    """List the periods of a local date, without the bands that a clock jump skips whole."""
-    return _resolve_bands(program.days[day.weekday()].bands, time_zone, day)
-
-
 # One thermostat status reads the same day about ten times.
 @lru_cache(maxsize=256)
-def _resolve_bands(bands: tuple[Band, ...], time_zone: str, day: date) -> tuple[BandPeriod, ...]:
+def resolve_bands(bands: tuple[Band, ...], time_zone: str, day: date) -> tuple[BandPeriod, ...]:
+    """List the periods of bands on a local date, without those that a clock jump skips whole."""
     starts = [resolve_local_time(day, band.start, time_zone) for band in bands]
     intervals = pairwise([*starts, get_day_end(day, time_zone)])
     periods: list[BandPeriod] = []
@@ -68,20 +63,3 @@ def _resolve_bands(bands: tuple[Band, ...], time_zone: str, day: date) -> tuple[
         if starts_at < ends_at:
             periods.append(BandPeriod(len(periods), band.setpoint_c, starts_at, ends_at))
     return tuple(periods)
-
-
-def iterate_periods(
-    program: Program, time_zone: str, start: datetime, end: datetime
-) -> Iterator[BandPeriod]:
-    """Yield in order the periods that overlap the half-open interval from start to end."""
-    day = get_local_date(start, time_zone)
-    while day <= get_local_date(end, time_zone):
-        for period in list_day_periods(program, time_zone, day):
-            if period.ends_at > start and period.starts_at < end:
-                yield period
-        day += timedelta(days=1)
-
-
-def find_period(program: Program, time_zone: str, instant: datetime) -> BandPeriod:
-    periods = list_day_periods(program, time_zone, get_local_date(instant, time_zone))
-    return next(period for period in periods if instant < period.ends_at)

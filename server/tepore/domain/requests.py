@@ -1,7 +1,9 @@
 """What a user can ask of a thermostat."""
 
-from dataclasses import dataclass
-from datetime import datetime
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import date, datetime
+from uuid import UUID, uuid4
 
 from tepore.domain.holiday import DEFAULT_ANTIFREEZE_C, HolidayAction
 from tepore.domain.thermostat_config import ConfigChanges, ManualReason, StoredMode
@@ -27,7 +29,26 @@ class ExtendRequest:
 
 
 @dataclass(frozen=True)
-class HolidayRequest:
+class CancelHolidayRequest:
+    pass
+
+
+@dataclass(frozen=True)
+class SettingRequest:
+    """Sets config fields to the given values, such as power, eco or the program."""
+
+    changes: ConfigChanges
+
+
+@dataclass(frozen=True)
+class ActionRequest:
+    """Creates the action with action_id, or edits it in a room that has it."""
+
+    action_id: UUID = field(default_factory=uuid4, kw_only=True)
+
+
+@dataclass(frozen=True)
+class HolidayRequest(ActionRequest):
     start_at: datetime
     end_at: datetime
     action: HolidayAction
@@ -35,17 +56,45 @@ class HolidayRequest:
 
 
 @dataclass(frozen=True)
-class CancelHolidayRequest:
+class SetbackRequest(ActionRequest):
+    start_at: datetime | None = None
+    end_at: datetime | None = None
+    setpoint_c: float | None = None
+    reason: ManualReason | None = None
+
+
+@dataclass(frozen=True)
+class BoostRequest(ActionRequest):
+    start_at: datetime | None = None
+    end_at: datetime | None = None
+    setpoint_c: float | None = None
+    minutes: int | None = None
+    reason: str | None = None
+
+
+@dataclass(frozen=True)
+class HolidayPauseRequest(ActionRequest):
+    end_at: datetime
+    start_at: datetime | None = None
+
+
+@dataclass(frozen=True)
+class DayProgramRequest(ActionRequest):
+    local_date: date
+    weekday: int
+
+
+@dataclass(frozen=True)
+class FrostOnlyRequest(ActionRequest):
     pass
 
 
 @dataclass(frozen=True)
-class SettingRequest:
-    """Sets config fields to the given values: power, offset, eco or the program."""
-
-    changes: ConfigChanges
+class EndActionRequest:
+    action_ids: Sequence[UUID]
 
 
+OverrideRequest = SetbackRequest | BoostRequest | HolidayPauseRequest | DayProgramRequest
 CommandRequest = (
     SetpointRequest
     | ModeRequest
@@ -53,4 +102,7 @@ CommandRequest = (
     | HolidayRequest
     | CancelHolidayRequest
     | SettingRequest
+    | OverrideRequest
+    | FrostOnlyRequest
+    | EndActionRequest
 )

@@ -1,7 +1,8 @@
 from dataclasses import dataclass, replace
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from enum import StrEnum
-from typing import TypedDict
+from typing import Any, TypedDict
+from uuid import UUID
 
 from tepore.domain.holiday import Holiday
 from tepore.domain.program import DEFAULT_PROGRAM, BandPeriod, Program
@@ -16,10 +17,47 @@ class StoredMode(StrEnum):
 
 
 class ManualReason(StrEnum):
-    """Marks a Temporary Manual override as a setback."""
+    """Makes a `mode` command a setback. Its values are also those of OverrideReason."""
 
     LEAVING_EARLY = "leavingEarly"
     HOME_LATE = "homeLate"
+
+
+class OverrideKind(StrEnum):
+    SETBACK = "setback"
+    BOOST = "boost"
+    HOLIDAY_PAUSE = "holidayPause"
+    DAY_PROGRAM = "dayProgram"
+
+
+class OverrideReason(StrEnum):
+    """Names an override on screen. It has no effect on the setpoint."""
+
+    LEAVING_EARLY = "leavingEarly"
+    HOME_LATE = "homeLate"
+    KEEP_WARM = "keepWarm"
+    DIAL = "dial"
+
+
+@dataclass(frozen=True)
+class Override:
+    """A setback and a boost have setpoint_c. A day program runs weekday's bands on local_date."""
+
+    id: UUID
+    kind: OverrideKind
+    start_at: datetime
+    end_at: datetime
+    setpoint_c: float | None = None
+    reason: OverrideReason | None = None
+    local_date: date | None = None
+    weekday: int | None = None
+
+    def is_running(self, now: datetime) -> bool:
+        return self.start_at <= now < self.end_at
+
+
+# The overrides to add or replace, by id. None removes one.
+OverrideChanges = dict[UUID, Override | None]
 
 
 @dataclass(frozen=True)
@@ -34,9 +72,9 @@ class BandExtension:
 class ThermostatConfig:
     """Everything that determines a thermostat's setpoint at any instant.
 
-    Overrides stay stored after they expire, so read them through the functions that take `now`.
+    Timed values stay stored after they expire, so read them through the functions that take `now`.
     mode_changed_at orders commands against dial turns. manual_change_at is compared with
-    geo_away_since; unlike mode_changed_at, a setback leaves it as it is.
+    geo_away_since.
 
     A new field needs a default, which configs that were stored without it take.
     """
@@ -49,7 +87,9 @@ class ThermostatConfig:
     manual_setpoint_c: float | None = None
     manual_from: datetime | None = None
     manual_until: datetime | None = None
-    manual_reason: ManualReason | None = None
+    # The id of the Frost only action that chose the mode, if one did.
+    frost_only_id: UUID | None = None
+    overrides: tuple[Override, ...] = ()
     extension: BandExtension | None = None
     holiday: Holiday | None = None
     geo_away_since: datetime | None = None
@@ -59,7 +99,10 @@ class ThermostatConfig:
 
 
 class ConfigChanges(TypedDict, total=False):
-    """Changed fields of a ThermostatConfig, as absolute values."""
+    """Changed fields of a ThermostatConfig, as absolute values.
+
+    Overrides change one by one, so that a pending command cannot restore one that has since ended.
+    """
 
     time_zone: str
     powered: bool
@@ -69,7 +112,8 @@ class ConfigChanges(TypedDict, total=False):
     manual_setpoint_c: float | None
     manual_from: datetime | None
     manual_until: datetime | None
-    manual_reason: ManualReason | None
+    frost_only_id: UUID | None
+    override_changes: OverrideChanges
     extension: BandExtension | None
     holiday: Holiday | None
     geo_away_since: datetime | None
@@ -83,4 +127,9 @@ def create_default_config(time_zone: str, now: datetime) -> ThermostatConfig:
 
 
 def apply_changes(config: ThermostatConfig, changes: ConfigChanges) -> ThermostatConfig:
-    return replace(config, **changes)
+    values: dict[str, Any] = dict(changes)
+    if override_changes := values.pop("override_changes", None):
+        overrides_by_id = {override.id: override for override in config.overrides}
+        overrides = filter(None, (overrides_by_id | override_changes).values())
+        values["overrides"] = tuple(sorted(overrides, key=lambda item: (item.start_at, item.id)))
+    return replace(config, **values)

@@ -38,6 +38,8 @@ class CommandLog(Base):
     )
     kind: Mapped[CommandKind]
     payload: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # The action that the command saved or ended, with the values that `payload` left to defaults.
+    details: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict, server_default="{}")
     changes: Mapped[ConfigChanges] = mapped_column(ConfigChangesType)
     # The first published version that contains `changes`.
     config_version: Mapped[int] = mapped_column(BigInteger)

@@ -1,5 +1,6 @@
 """JSONB columns that are read and written as domain values."""
 
+from dataclasses import replace
 from datetime import time
 from functools import cache
 from typing import Any
@@ -9,7 +10,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 
 from tepore.domain.program import Band, DayProgram, Program
 from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig
-from tepore.schemas.thermostat_config import dump_changes, dump_config, load_changes
+from tepore.schemas.thermostat_config import dump_changes, dump_config, load_changes, load_config
 
 
 class ConfigType(TypeDecorator[ThermostatConfig]):
@@ -36,10 +37,9 @@ class ConfigChangesType(TypeDecorator[ConfigChanges]):
 
 def _read_config(data: dict[str, Any]) -> ThermostatConfig:
     """Read a stored config. Validating its program again would cost 20 times all the rest."""
-    values = load_changes({key: value for key, value in data.items() if key != "program"})
+    config = load_config({key: value for key, value in data.items() if key != "program"})
     days = tuple(map(_read_day, data["program"]["days"]))
-    values["program"] = Program(data["program"]["scenarioCount"], days)
-    return ThermostatConfig(**values)
+    return replace(config, program=Program(data["program"]["scenarioCount"], days))
 
 
 def _read_day(data: dict[str, Any]) -> DayProgram:

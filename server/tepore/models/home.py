@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tepore.models.base import Base, UuidPrimaryKey
@@ -26,6 +26,8 @@ class Home(Base):
     geo_away_since: Mapped[datetime | None]
     # While set, geo-away cannot start. The next departure clears it.
     geo_away_resumed_at: Mapped[datetime | None]
+    # Thermostat ids. Rooms that it omits follow, and an id may belong to an unpaired thermostat.
+    room_order: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
     created_at: Mapped[datetime]
 
     owner: Mapped[User] = relationship()

@@ -25,6 +25,8 @@ class Thermostat(Base):
     name: Mapped[str]
     # The stored config, which excludes pending commands.
     config: Mapped[ThermostatConfig] = mapped_column(ConfigType)
+    # The protocol version in which configs are published. It follows the one in the telemetry.
+    protocol_version: Mapped[int] = mapped_column(server_default="1")
     # The config is unconfirmed until the device reports at least this version.
     rollback_version: Mapped[int] = mapped_column(BigInteger, default=NO_CONFIG_VERSION)
     # The next instant at which the state changes with no write, such as the start of a band.

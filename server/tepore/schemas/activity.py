@@ -2,10 +2,12 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, pre_dump, validate
 
+from tepore.domain.actions import Action, ActionKind
 from tepore.domain.activity import ActivityCursor, ActivityOutcome, EventKind
 from tepore.domain.command_enums import CommandKind
 from tepore.domain.holiday import HolidayAction
-from tepore.domain.thermostat_config import ManualReason, StoredMode
+from tepore.domain.thermostat_config import ManualReason, OverrideReason, StoredMode
+from tepore.schemas.actions import ActionSchema
 from tepore.schemas.base import ExtensibleSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.history import DateRangeQuerySchema
@@ -81,6 +83,10 @@ class ActivityDetailsSchema(OptionalFieldsSchema):
     end_at = Instant()
     action = fields.Enum(HolidayAction, by_value=True)
     antifreeze_c = fields.Float()
+    action_kind = fields.Enum(ActionKind, by_value=True)
+    reason = fields.Enum(OverrideReason, by_value=True)
+    date = fields.Date()
+    weekday = fields.Integer()
     name = fields.String()
     previous_name = fields.String()
 
@@ -101,3 +107,13 @@ class ActivityEntrySchema(ExtensibleSchema):
 class ActivityPageSchema(ExtensibleSchema):
     entries = fields.List(fields.Nested(ActivityEntrySchema), required=True)
     next_cursor = Cursor(required=True, allow_none=True)
+
+
+_action_details_schema = ActionSchema(exclude=("id", "status", "holiday_action"))
+
+
+def dump_action_details(action: Action) -> dict[str, Any]:
+    """Return an action in the JSON form that ActivityDetailsSchema reads."""
+    details = _action_details_schema.dump(action)
+    details["actionKind"] = details.pop("kind")
+    return {key: value for key, value in details.items() if value is not None}

@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, fields
+from marshmallow import EXCLUDE, Schema, fields, post_dump
 from marshmallow.exceptions import SCHEMA
 
 
@@ -31,3 +31,11 @@ class ExtensibleSchema(BaseSchema):
 
     class Meta:
         unknown = EXCLUDE
+
+
+class SparseSchema(ExtensibleSchema):
+    """Omits the keys whose value is None."""
+
+    @post_dump
+    def omit_nulls(self, data: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+        return {key: value for key, value in data.items() if value is not None}

@@ -1,7 +1,9 @@
 from marshmallow import fields
 
 from tepore.domain.command_enums import CommandKind, CommandStatus
+from tepore.schemas.actions import RoomPreviewSchema
 from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.errors import ErrorReplySchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.thermostats import ThermostatSchema
 
@@ -22,3 +24,23 @@ class CommandSchema(SettledCommandSchema):
 class CommandResultSchema(ExtensibleSchema):
     command = fields.Nested(CommandSchema, required=True)
     thermostat = fields.Nested(ThermostatSchema, required=True)
+
+
+class RoomResultSchema(ExtensibleSchema):
+    """Holds the room's command, or the reason why it was refused."""
+
+    thermostat_id = fields.UUID(required=True)
+    command = fields.Nested(CommandSchema, required=True, allow_none=True)
+    error = fields.Nested(ErrorReplySchema, required=True, allow_none=True)
+
+
+class HomeCommandResultSchema(ExtensibleSchema):
+    results = fields.Nested(RoomResultSchema, many=True, required=True)
+
+
+class HomeRoomPreviewSchema(RoomPreviewSchema):
+    thermostat_id = fields.UUID(required=True)
+
+
+class HomeCommandPreviewSchema(ExtensibleSchema):
+    previews = fields.Nested(HomeRoomPreviewSchema, many=True, required=True)

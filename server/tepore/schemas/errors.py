@@ -1,10 +1,10 @@
 from marshmallow import fields
 
 from tepore.errors import ErrorCode
-from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.base import SparseSchema
 
 
-class ErrorReplySchema(ExtensibleSchema):
+class ErrorReplySchema(SparseSchema):
     code = fields.Enum(ErrorCode, by_value=True, required=True)
     message = fields.String(required=True)
     details = fields.Dict(keys=fields.String(), values=fields.List(fields.String()))

@@ -3,6 +3,7 @@ from marshmallow import fields
 from tepore.domain.holiday import (
     DEFAULT_ANTIFREEZE_C,
     MAX_ANTIFREEZE_C,
+    NIL_ID,
     HolidayAction,
     HolidayStatus,
 )
@@ -22,5 +23,7 @@ class HolidayFieldsSchema(BaseSchema):
 class HolidaySchema(ExtensibleSchema, HolidayFieldsSchema):
     """Dumps a HolidayState, whose antifreezeC is raised to the device's lowest setpoint."""
 
+    id = fields.UUID(required=True, metadata={"default": str(NIL_ID)})
+    paused = fields.Boolean(required=True, metadata={"default": False})
     antifreeze_c = Setpoint(required=True)
     status = fields.Enum(HolidayStatus, by_value=fields.String, required=True)

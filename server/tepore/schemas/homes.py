@@ -4,8 +4,16 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 
 from tepore.domain.geo_away import Presence
 from tepore.domain.sharing import Role
+from tepore.limits import MAX_THERMOSTATS_PER_HOME
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
-from tepore.schemas.fields import Instant, StrictBoolean, StrictFloat, StrictInteger, TimeZone
+from tepore.schemas.fields import (
+    BoundedList,
+    Instant,
+    StrictBoolean,
+    StrictFloat,
+    StrictInteger,
+    TimeZone,
+)
 from tepore.schemas.text_fields import Name
 from tepore.schemas.thermostats import ThermostatSchema
 
@@ -38,6 +46,9 @@ class HomeSchema(ExtensibleSchema):
     geo_away_since = Instant(required=True, allow_none=True, attribute="home.geo_away_since")
     geo_away_starts_at = Instant(required=True, allow_none=True)
     created_at = Instant(required=True, attribute="home.created_at")
+    room_order = fields.List(
+        fields.UUID(), required=True, attribute="home.room_order", metadata={"default": []}
+    )
     members = fields.List(fields.Nested(MemberSchema), required=True, attribute="home.memberships")
 
 
@@ -65,6 +76,10 @@ class UpdateHomeRequestSchema(BaseSchema):
         if ("lat" in data) != ("lng" in data):
             missing_field = "lng" if "lat" in data else "lat"
             raise ValidationError("lat and lng must be sent together.", missing_field)
+
+
+class RoomOrderRequestSchema(BaseSchema):
+    thermostat_ids = BoundedList(fields.UUID(), MAX_THERMOSTATS_PER_HOME, required=True)
 
 
 class TransferHomeRequestSchema(BaseSchema):

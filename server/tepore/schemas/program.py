@@ -15,6 +15,7 @@ from tepore.domain.program import (
     DayProgram,
     Program,
 )
+from tepore.domain.starting_weeks import RoomKind
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.fields import BoundedList, Setpoint, StrictInteger
 
@@ -36,6 +37,11 @@ class BandStart(fields.Field[time]):
         if start.minute % BAND_STEP_MINUTES:
             raise ValidationError(f"Must be on a {BAND_STEP_MINUTES}-minute step.")
         return start
+
+
+class Weekday(StrictInteger):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(validate=validate.Range(WEEKDAYS[0], WEEKDAYS[-1]), **kwargs)
 
 
 class BandSchema(ExtensibleSchema):
@@ -60,7 +66,7 @@ class BandList(BoundedList):
 
 
 class DayProgramSchema(ExtensibleSchema):
-    weekday = StrictInteger(required=True, validate=validate.Range(WEEKDAYS[0], WEEKDAYS[-1]))
+    weekday = Weekday(required=True)
     bands = BandList(fields.Nested(BandSchema), max(SCENARIO_COUNTS), required=True)
 
     @validates_schema
@@ -122,6 +128,14 @@ class ProgramSchema(ExtensibleSchema, ProgramFieldsSchema):
     @post_load
     def build_result(self, data: dict[str, Any], **kwargs: Any) -> Program:
         return build_program(data)
+
+
+class StartingWeekSchema(ExtensibleSchema, ProgramFieldsSchema):
+    room_kind = fields.Enum(RoomKind, by_value=True, required=True)
+
+
+class StartingWeekListSchema(ExtensibleSchema):
+    weeks = fields.Nested(StartingWeekSchema, many=True, required=True)
 
 
 def build_program(data: dict[str, Any]) -> Program:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_load
+from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from tepore.domain.holiday import Holiday
 from tepore.domain.program import BandPeriod
@@ -10,10 +10,14 @@ from tepore.domain.thermostat_config import (
     BandExtension,
     ConfigChanges,
     ManualReason,
+    Override,
+    OverrideKind,
+    OverrideReason,
     StoredMode,
     ThermostatConfig,
 )
-from tepore.schemas.base import ExtensibleSchema
+from tepore.domain.version_1_config import convert_version_1_setback
+from tepore.schemas.base import ExtensibleSchema, SparseSchema
 from tepore.schemas.fields import (
     Instant,
     Setpoint,
@@ -22,7 +26,7 @@ from tepore.schemas.fields import (
     TimeZone,
 )
 from tepore.schemas.holiday import HolidayFieldsSchema
-from tepore.schemas.program import ProgramSchema
+from tepore.schemas.program import ProgramSchema, Weekday
 from tepore.schemas.settings import OptionalFieldsSchema
 
 
@@ -47,11 +51,32 @@ class BandExtensionSchema(ExtensibleSchema):
 
 
 class StoredHolidaySchema(ExtensibleSchema, HolidayFieldsSchema):
+    id = fields.UUID()
     cancelled = StrictBoolean(required=True)
 
     @post_load
     def build_holiday(self, data: dict[str, Any], **kwargs: Any) -> Holiday:
         return Holiday(**data)
+
+
+class OverrideSchema(SparseSchema):
+    id = fields.UUID(required=True)
+    kind = fields.Enum(OverrideKind, by_value=True, required=True)
+    start_at = Instant(required=True)
+    end_at = Instant(required=True)
+    setpoint_c = Setpoint()
+    reason = fields.Enum(OverrideReason, by_value=True)
+    local_date = fields.Date(data_key="date")
+    weekday = Weekday()
+
+    @validates_schema
+    def validate_setpoint(self, data: dict[str, Any], **kwargs: Any) -> None:
+        if data["kind"] in (OverrideKind.SETBACK, OverrideKind.BOOST) and "setpoint_c" not in data:
+            raise ValidationError(f"Required when kind is {data['kind']}.", "setpointC")
+
+    @post_load
+    def build_override(self, data: dict[str, Any], **kwargs: Any) -> Override:
+        return Override(**data)
 
 
 class ConfigFieldsSchema(OptionalFieldsSchema):
@@ -64,28 +89,43 @@ class ConfigFieldsSchema(OptionalFieldsSchema):
     manual_setpoint_c = Setpoint(allow_none=True)
     manual_from = Instant(allow_none=True)
     manual_until = Instant(allow_none=True)
-    manual_reason = fields.Enum(ManualReason, by_value=True, allow_none=True)
+    frost_only_id = fields.UUID(allow_none=True)
     extension = fields.Nested(BandExtensionSchema, allow_none=True)
     holiday = fields.Nested(StoredHolidaySchema, allow_none=True)
     geo_away_since = Instant(allow_none=True)
     program = fields.Nested(ProgramSchema)
 
 
+class ConfigChangesSchema(ConfigFieldsSchema):
+    override_changes = fields.Dict(fields.UUID(), fields.Nested(OverrideSchema, allow_none=True))
+
+
 class ThermostatConfigSchema(ConfigFieldsSchema):
+    overrides = fields.List(fields.Nested(OverrideSchema))
+    # Only a Version1Config has a value, but a version 1 device requires the key.
+    manual_reason = fields.Enum(ManualReason, by_value=True, allow_none=True, dump_default=None)
+
     @post_load
     def build_config(self, data: dict[str, Any], **kwargs: Any) -> ThermostatConfig:
         if "time_zone" not in data:
             raise ValidationError("Missing data for required field.", "timeZone")
-        return ThermostatConfig(**data)
+        manual_reason = data.pop("manual_reason", None)
+        config = ThermostatConfig(overrides=tuple(data.pop("overrides", ())), **data)
+        return convert_version_1_setback(config, manual_reason) if manual_reason else config
 
 
 _config_schema = ThermostatConfigSchema()
-_changes_schema = ConfigFieldsSchema()
+_changes_schema = ConfigChangesSchema()
 
 
 def dump_config(config: ThermostatConfig) -> dict[str, Any]:
     data: dict[str, Any] = _config_schema.dump(config)
     return data
+
+
+def load_config(data: dict[str, Any]) -> ThermostatConfig:
+    config: ThermostatConfig = _config_schema.load(data)
+    return config
 
 
 def dump_changes(changes: ConfigChanges) -> dict[str, Any]:

@@ -2,9 +2,11 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from tepore.domain.displayed_bands import BandPhase
 from tepore.domain.effective_setpoint import Mode
 from tepore.domain.program import SCENARIO_COUNTS
 from tepore.domain.thermostat_config import ManualReason, StoredMode
+from tepore.schemas.actions import ActionSchema, DefaultPreviewsSchema
 from tepore.schemas.alerts import AlertSchema
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.device_messages import DeviceFault, SetpointRangeSchema
@@ -31,6 +33,16 @@ class SetbackProposalSchema(ExtensibleSchema):
     max_setpoint_c = Setpoint(required=True)
     manual_from = Instant(required=True, allow_none=True)
     manual_until = Instant(required=True)
+
+
+class BoostProposalSchema(ExtensibleSchema):
+    setpoint_c = Setpoint(required=True)
+    minutes = fields.Integer(required=True)
+    keep_warm_setpoint_c = Setpoint(required=True)
+
+
+class DisplayedBandSchema(BandPeriodSchema):
+    phase = fields.Enum(BandPhase, by_value=True, required=True)
 
 
 class ThermostatSchema(SettingsSchema):
@@ -64,15 +76,28 @@ class ThermostatSchema(SettingsSchema):
     manual_from = Instant(required=True, allow_none=True)
     manual_until = Instant(required=True, allow_none=True)
     manual_reason = fields.Enum(ManualReason, by_value=True, required=True, allow_none=True)
+    actions = fields.Nested(ActionSchema, many=True, required=True, metadata={"default": []})
+    active_action = fields.Nested(
+        ActionSchema, required=True, allow_none=True, metadata={"default": None}
+    )
     extend_until = Instant(required=True, allow_none=True)
     holiday = fields.Nested(HolidaySchema, required=True, allow_none=True)
     current_band = fields.Nested(BandPeriodSchema, required=True)
     today_bands = fields.Nested(BandPeriodSchema, many=True, required=True)
+    displayed_bands = fields.Nested(
+        DisplayedBandSchema, many=True, required=True, metadata={"default": []}
+    )
     next_change = fields.Nested(NextChangeSchema, required=True, allow_none=True)
     extension_minutes_left = fields.Integer(required=True)
     latest_manual_until = Instant(required=True)
     leaving_early = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
     home_late = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
+    boost = fields.Nested(
+        BoostProposalSchema, required=True, allow_none=True, metadata={"default": None}
+    )
+    previews = fields.Nested(
+        DefaultPreviewsSchema, required=True, allow_none=True, metadata={"default": None}
+    )
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)

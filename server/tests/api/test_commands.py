@@ -73,7 +73,7 @@ def test_acknowledged_command_is_in_force_on_server_and_device(thermostat, kind,
         ("holiday", {**HOLIDAY, "antifreezeC": 10.5}, "payload.antifreezeC"),
         ("offset", {"offsetC": 3.6}, "payload.offsetC"),
         ("eco", {"ecoSetpointC": -0.5}, "payload.ecoSetpointC"),
-        ("program", {}, "kind"),
+        ("defrost", {}, "kind"),
         (["setpoint"], {}, "kind"),
     ],
 )

@@ -149,15 +149,15 @@ def test_command_supersedes_a_dial_turn_from_a_fast_clock():
 
 @pytest.mark.parametrize(
     ("clock_time", "expected"),
-    [("13:59", ("tempManual", 21)), ("14:00", ("holiday", 7)), ("18:00", ("auto", 20))],
+    [("13:59", ("holiday", 21)), ("14:00", ("holiday", 7)), ("18:00", ("auto", 20))],
 )
-def test_dial_turn_postpones_a_holiday_for_two_hours(clock_time, expected):
+def test_dial_turn_in_a_holiday_is_a_boost_of_two_hours(clock_time, expected):
     config = apply_dial_turn(build_config(holiday=build_holiday()), 21, NOON)
 
     assert get_outcome(config, parse_time(clock_time)) == expected
 
 
-def test_dial_turn_in_the_last_two_hours_ends_the_holiday():
+def test_dial_turn_keeps_the_dates_of_a_holiday():
     config = apply_dial_turn(build_config(holiday=build_holiday()), 21, parse_time("16:00"))
 
-    assert config.holiday is None
+    assert config.holiday == build_holiday()

@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
 from tepore.domain.effective_setpoint import NextChange, find_next_change
 from tepore.domain.holiday import HolidayAction
+from tepore.domain.thermostat_config import Override
 from tests.support.configs import (
     build_config,
     build_holiday,
@@ -22,7 +25,10 @@ ACROSS_COOL_BAND = {
     "manual_setpoint_c": 16,
     "manual_until": parse_time("18:00"),
 }
-SETBACK = ACROSS_COOL_BAND | {"manual_reason": "leavingEarly"}
+SETBACK = {
+    "program": ACROSS_COOL_BAND["program"],
+    "overrides": (Override(uuid4(), "setback", parse_time("08:00"), parse_time("18:00"), 16),),
+}
 
 
 @pytest.mark.parametrize(

@@ -3,14 +3,15 @@ from datetime import date, datetime
 
 import pytest
 
-from tepore.domain.program import DEFAULT_PROGRAM, find_period, list_day_periods
-from tests.support.configs import build_program, parse_time
+from tepore.domain.program import DEFAULT_PROGRAM
+from tepore.domain.schedule import find_period, list_day_periods
+from tests.support.configs import build_config, build_program, parse_time
 
 NIGHT_PROGRAM = build_program({"00:00": 16, "02:30": 21, "08:00": 18, "17:00": 20})
 
 
 def find_setpoint(program, instant):
-    return find_period(program, "Europe/Rome", instant).setpoint_c
+    return find_period(build_config(program=program), instant).setpoint_c
 
 
 @pytest.mark.parametrize(
@@ -27,7 +28,7 @@ def test_weekday_zero_is_monday_in_the_home_time_zone():
 
 
 def test_last_band_ends_at_midnight():
-    period = find_period(DEFAULT_PROGRAM, "Europe/Rome", parse_time("18:00"))
+    period = find_period(build_config(), parse_time("18:00"))
 
     assert period.ends_at == parse_time("00:00", day=1)
 
@@ -49,6 +50,6 @@ def test_band_in_a_repeated_hour_starts_once(utc_time, expected_c):
 def test_band_wholly_inside_a_skipped_hour_never_runs():
     program = build_program({"00:00": 16, "02:15": 25, "02:45": 18, "17:00": 20})
 
-    periods = list_day_periods(program, "Europe/Rome", date(2027, 3, 28))
+    periods = list_day_periods(build_config(program=program), date(2027, 3, 28))
 
     assert [(period.index, period.setpoint_c) for period in periods] == [(0, 16), (1, 18), (2, 20)]

@@ -1,7 +1,7 @@
 import pytest
 
+from tepore.domain.proposals import SetbackProposal
 from tepore.domain.requests import ExtendRequest, SetpointRequest
-from tepore.domain.setback_proposals import SetbackProposal
 from tepore.domain.setpoint_range import SetpointRange
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_status import find_next_status_change, get_thermostat_status

@@ -39,6 +39,8 @@ export const errors: Catalog<'ar'>['errors'] = {
     powered_off: 'منظم الحرارة هذا متوقف. شغّله أولًا.',
     holiday_active: 'توجد عطلة جارية. ألغِها لتغيير التدفئة.',
     extension_limit_exceeded: 'يمكن تمديد الفترة 3 ساعات كحد أقصى.',
+    override_limit_reached: 'لهذه الغرفة 8 خطط بالفعل. ألغِ إحداها أولًا.',
+    action_ended: 'انتهى ذلك أو أُلغي بالفعل.',
     device_update_required: 'يحتاج منظم الحرارة هذا إلى تحديث ليتمكن من ذلك.',
     auto_mode_required: 'يمكن تمديد الفترة في الوضع التلقائي فقط.',
     not_participating: 'تحديد الموقع غير مفعّل لهذا الهاتف.',

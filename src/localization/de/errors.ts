@@ -45,6 +45,8 @@ export const errors: Catalog<'de'>['errors'] = {
     powered_off: 'Dieses Thermostat ist aus. Schalte es zuerst ein.',
     holiday_active: 'Ein Urlaub läuft. Hebe ihn auf, um die Heizung zu steuern.',
     extension_limit_exceeded: 'Eine Phase lässt sich um höchstens 3 Stunden verlängern.',
+    override_limit_reached: 'Dieser Raum hat schon 8 Pläne. Sage zuerst einen ab.',
+    action_ended: 'Das ist schon beendet oder wurde abgesagt.',
     device_update_required: 'Dafür braucht dieses Thermostat ein Update.',
     auto_mode_required: 'Eine Phase lässt sich nur im Auto-Modus verlängern.',
     not_participating: 'Geofencing ist für dieses Handy nicht eingeschaltet.',

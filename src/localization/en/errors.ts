@@ -41,6 +41,8 @@ export const errors = {
     powered_off: 'This thermostat is off. Turn it on first.',
     holiday_active: 'A holiday is in progress. Cancel it to change the heating.',
     extension_limit_exceeded: 'A stage can be extended by 3 hours at most.',
+    override_limit_reached: 'This room already has 8 plans. Cancel one first.',
+    action_ended: 'That has already ended or was cancelled.',
     device_update_required: 'This thermostat needs an update before it can do that.',
     auto_mode_required: 'A stage can be extended only in Auto.',
 

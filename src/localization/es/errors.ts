@@ -41,6 +41,8 @@ export const errors: Catalog<'es'>['errors'] = {
     powered_off: 'Este termostato está apagado. Enciéndelo primero.',
     holiday_active: 'Hay unas vacaciones en curso. Cancélalas para ajustar la calefacción.',
     extension_limit_exceeded: 'Un tramo se puede ampliar 3 horas como máximo.',
+    override_limit_reached: 'Esta habitación ya tiene 8 planes. Cancela uno primero.',
+    action_ended: 'Eso ya terminó o se canceló.',
     device_update_required: 'Este termostato necesita una actualización para hacer eso.',
     auto_mode_required: 'Un tramo solo se puede ampliar en Auto.',
     not_participating: 'La geolocalización no está activada en este teléfono.',

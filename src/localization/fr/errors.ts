@@ -43,6 +43,8 @@ export const errors: Catalog<'fr'>['errors'] = {
     powered_off: 'Ce thermostat est éteint. Allumez-le d’abord.',
     holiday_active: 'Des vacances sont en cours. Annulez-les pour régler le chauffage.',
     extension_limit_exceeded: 'Une plage se prolonge de 3 heures au plus.',
+    override_limit_reached: 'Cette pièce a déjà 8 changements prévus. Annulez-en un d’abord.',
+    action_ended: 'C’est déjà terminé ou annulé.',
     device_update_required: 'Ce thermostat doit être mis à jour pour faire cela.',
     auto_mode_required: 'Une plage ne se prolonge qu’en Auto.',
     not_participating: 'La géolocalisation n’est pas activée pour ce téléphone.',

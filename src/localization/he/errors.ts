@@ -39,6 +39,8 @@ export const errors: Catalog<'he'>['errors'] = {
     powered_off: 'התרמוסטט הזה כבוי. קודם יש להפעיל אותו.',
     holiday_active: 'יש חופשה פעילה. כדי לשנות את החימום, יש לבטל אותה.',
     extension_limit_exceeded: 'אפשר להאריך שלב ב־3 שעות לכל היותר.',
+    override_limit_reached: 'בחדר הזה כבר יש 8 תכנונים. צריך לבטל אחד קודם.',
+    action_ended: 'זה כבר הסתיים או בוטל.',
     device_update_required: 'כדי לעשות זאת צריך לעדכן את התרמוסטט.',
     auto_mode_required: 'אפשר להאריך שלב רק במצב אוטומטי.',
     not_participating: 'זיהוי המיקום לא מופעל בטלפון הזה.',

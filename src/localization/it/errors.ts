@@ -41,6 +41,8 @@ export const errors: Catalog<'it'>['errors'] = {
     powered_off: 'Questo termostato è spento. Prima accendilo.',
     holiday_active: 'È in corso una vacanza. Annullala per regolare il riscaldamento.',
     extension_limit_exceeded: 'Puoi prolungare una fascia di 3 ore al massimo.',
+    override_limit_reached: 'Questa stanza ha già 8 modifiche pianificate. Annullane prima una.',
+    action_ended: 'È già terminato o è stato annullato.',
     device_update_required: 'Per farlo, questo termostato deve essere aggiornato.',
     auto_mode_required: 'Puoi prolungare una fascia solo in Auto.',
     not_participating: 'La geolocalizzazione non è attiva su questo telefono.',

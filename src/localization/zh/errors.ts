@@ -38,6 +38,8 @@ export const errors: Catalog<'zh'>['errors'] = {
     powered_off: '此温控器已关闭，请先开启。',
     holiday_active: '假期进行中，取消后才能调节供暖。',
     extension_limit_exceeded: '一个时段最多可延长 3 小时。',
+    override_limit_reached: '此房间已有 8 项计划，请先取消一项。',
+    action_ended: '该操作已结束或已取消。',
     device_update_required: '此温控器需要更新后才能执行该操作。',
     auto_mode_required: '仅在自动模式下才能延长时段。',
     not_participating: '此手机未参与定位。',

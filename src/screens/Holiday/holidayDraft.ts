@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 
 import type { Holiday, HolidayPayload } from '@/api/generated';
 
-export type HolidayDraft = Required<HolidayPayload>;
+export type HolidayDraft = Required<Omit<HolidayPayload, 'actionId'>>;
 
 export const MIN_ANTIFREEZE_C = 5;
 export const MAX_ANTIFREEZE_C = 10;

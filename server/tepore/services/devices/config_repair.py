@@ -13,6 +13,7 @@ from tepore.models import Device, DeviceTelemetry, Thermostat
 from tepore.schemas.device_messages import TimeReply
 from tepore.services.thermostats.command_settlement import fail_overdue_commands
 from tepore.services.thermostats.config_sync import (
+    adopt_protocol_version,
     advance_config_version,
     lock_thermostats,
     publish_after_commit,
@@ -29,6 +30,7 @@ TimeRequests = Mapping[UUID, datetime]
 def needs_repair(thermostat: Thermostat, now: datetime) -> bool:
     return (
         thermostat.telemetry.config_version != thermostat.device.config_version
+        or thermostat.telemetry.protocol_version != thermostat.protocol_version
         or thermostat.has_overdue_command(now)
         or find_unstored_dial_turn(thermostat) is not None
     )
@@ -41,13 +43,15 @@ def repair_thermostats(thermostat_ids: Collection[UUID], time_requests: TimeRequ
     for thermostat in thermostats:
         reported_version = thermostat.telemetry.config_version
         current_version = thermostat.device.config_version
-        if reported_version > current_version:
+        if thermostat.telemetry.protocol_version != thermostat.protocol_version:
+            adopt_protocol_version(thermostat, now)
+        elif reported_version > current_version:
             # The database was restored from a backup that is older than the device's config.
             publish_rollback(thermostat, now)
         is_behind = reported_version < current_version and thermostat.id not in republished_ids
         time_reply = _build_time_reply(time_requests, thermostat.device_id, now)
         if is_behind or time_reply:
-            publish_current_version(thermostat, time_reply)
+            publish_current_version(thermostat, now, time_reply)
     commit()
 
 

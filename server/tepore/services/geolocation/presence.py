@@ -5,9 +5,9 @@ from functools import partial
 
 from tepore.clock import get_current_time
 from tepore.domain.activity import EventKind
-from tepore.domain.commands import decide_arrival_changes
 from tepore.domain.geo_away import Presence
 from tepore.domain.notices import NoticeKind
+from tepore.domain.override_changes import decide_arrival_changes
 from tepore.errors import ErrorCode, RequestError
 from tepore.models import Home, Membership, UserSession
 from tepore.services.geolocation.geo_away import apply_due_transition, suspend_geo_away

@@ -83,7 +83,7 @@ def _list_commands(
             occurred_at=command.sent_at,
             outcome=OUTCOME_BY_STATUS[command.get_status(now)],
             author=author,
-            details=command.payload,
+            details=command.details or command.payload,
         )
         for command, author in rows
     ]

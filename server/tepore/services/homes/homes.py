@@ -1,6 +1,6 @@
 """Creating, editing and deleting homes. A function that takes a home expects it locked."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -9,6 +9,7 @@ from marshmallow import ValidationError
 
 from tepore.clock import get_current_time
 from tepore.domain.notices import NoticeKind
+from tepore.domain.override_changes import decide_time_zone_changes
 from tepore.extensions import db
 from tepore.models import Home, Notice
 from tepore.services.geolocation.presence import reset_presence
@@ -51,9 +52,15 @@ def update_home(home: Home, values: Mapping[str, Any]) -> None:
         raise ValidationError("Requires the home's lat and lng.", "geoEnabled")
 
     if "time_zone" in changes:
-        change_home_configs(home.id, lambda _config: {"time_zone": home.time_zone})
+        change_home_configs(home.id, partial(decide_time_zone_changes, time_zone=home.time_zone))
     if changes.keys() & GEOFENCE_FIELDS:
         reset_presence(home)
+    run_after_commit(partial(emit_home_changed, home.id))
+    commit()
+
+
+def save_room_order(home: Home, thermostat_ids: Sequence[UUID]) -> None:
+    home.room_order = list(dict.fromkeys(thermostat_ids))
     run_after_commit(partial(emit_home_changed, home.id))
     commit()
 

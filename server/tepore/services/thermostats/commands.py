@@ -8,15 +8,14 @@ from uuid import UUID
 from sqlalchemy import select
 
 from tepore.clock import get_current_time
+from tepore.domain.actions import find_action, list_actions
 from tepore.domain.command_enums import CommandKind, CommandStatus
-from tepore.domain.commands import decide_changes
-from tepore.domain.errors import InvalidFieldError
-from tepore.domain.protocol import require_supported_fields
-from tepore.domain.requests import CommandRequest, ModeRequest, SetpointRequest
-from tepore.domain.setpoint_range import SetpointRange
+from tepore.domain.requests import CommandRequest, EndActionRequest, OverrideRequest
+from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig, apply_changes
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.models import CommandLog, Thermostat
+from tepore.schemas.activity import dump_action_details
 from tepore.schemas.command_requests import CommandSubmission
 from tepore.services.thermostats.command_settlement import fail_overdue_commands
 from tepore.services.thermostats.config_sync import (
@@ -25,6 +24,7 @@ from tepore.services.thermostats.config_sync import (
     lock_thermostats,
     publish_current_version,
 )
+from tepore.services.thermostats.room_decisions import decide_room_changes
 from tepore.services.thermostats.thermostat_state import (
     ThermostatNotFoundError,
     ThermostatState,
@@ -58,16 +58,26 @@ def submit_command(
     if not thermostats:
         raise ThermostatNotFoundError(thermostat_id)
     fail_overdue_commands(thermostats, now)
-    command = db.session.get(CommandLog, (thermostat_id, submission.id))
-    if command is None:
-        command = _add_command(thermostats[0], user_id, submission, now)
-    elif (command.kind, command.payload) != (submission.kind, submission.payload):
+    logged_command = db.session.get(CommandLog, (thermostat_id, submission.id))
+    state = submit_room_command(thermostats[0], logged_command, user_id, submission, now)
+    commit()
+    return state
+
+
+def submit_room_command(
+    thermostat: Thermostat,
+    logged_command: CommandLog | None,
+    user_id: UUID,
+    submission: CommandSubmission,
+    now: datetime,
+) -> CommandState:
+    """Add a command to a locked thermostat, unless it is `logged_command`. Runs no statement."""
+    command = logged_command or _add_command(thermostat, user_id, submission, now)
+    if (command.kind, command.payload) != (submission.kind, submission.payload):
         raise RequestError(
             ErrorCode.COMMAND_ID_CONFLICT, f"Command {command.id} has another kind or payload."
         )
-    state = _build_command_state(command, now)
-    commit()
-    return state
+    return _build_command_state(command, now)
 
 
 def get_command_result(thermostat_id: UUID, command_id: UUID) -> CommandResult:
@@ -87,17 +97,15 @@ def _add_command(
     thermostat: Thermostat, user_id: UUID, submission: CommandSubmission, now: datetime
 ) -> CommandLog:
     telemetry = thermostat.telemetry
-    if not telemetry.is_online(now):
-        raise RequestError(ErrorCode.THERMOSTAT_OFFLINE, "Thermostat offline.")
-    changes = decide_changes(get_published_config(thermostat), submission.request, now)
-    require_supported_fields(changes, telemetry.protocol_version)
-    _validate_chosen_setpoint(submission.request, telemetry.setpoint_range)
+    config = get_published_config(thermostat)
+    changes = decide_room_changes(thermostat, config, submission.request, now)
     command = CommandLog(
         thermostat_id=thermostat.id,
         id=submission.id,
         user_id=user_id,
         kind=submission.kind,
         payload=submission.payload,
+        details=_describe_action(config, submission.request, changes, now),
         changes=changes,
         config_version=advance_config_version(thermostat.device, telemetry.config_version, now),
         status=CommandStatus.PENDING,
@@ -105,23 +113,19 @@ def _add_command(
     )
     db.session.add(command)
     thermostat.pending_commands.append(command)
-    publish_current_version(thermostat)
+    publish_current_version(thermostat, now)
     return command
 
 
-def _validate_chosen_setpoint(request: CommandRequest, setpoint_range: SetpointRange) -> None:
-    """Refuse a setpoint that was chosen for this device and that the device cannot hold.
-
-    Programs, holidays and setbacks are shared between rooms, so each device fits those instead.
-    """
-    match request:
-        case SetpointRequest(setpoint_c) | ModeRequest(setpoint_c=setpoint_c, manual_reason=None):
-            if setpoint_c is not None and setpoint_range.fit_setpoint(setpoint_c) != setpoint_c:
-                raise InvalidFieldError(
-                    "setpointC",
-                    f"must be a multiple of {setpoint_range.step_c} from {setpoint_range.min_c}"
-                    f" to {setpoint_range.max_c} on this device",
-                )
+def _describe_action(
+    config: ThermostatConfig, request: CommandRequest, changes: ConfigChanges, now: datetime
+) -> dict[str, Any]:
+    action = None
+    if isinstance(request, EndActionRequest):
+        action = find_action(list_actions(config, now), *request.action_ids)
+    elif isinstance(request, OverrideRequest):
+        action = find_action(list_actions(apply_changes(config, changes), now), request.action_id)
+    return dump_action_details(action) if action else {}
 
 
 def _build_command_state(command: CommandLog, now: datetime) -> CommandState:

@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm.attributes import flag_modified
 
 from tepore.clock import DATABASE_TIME, get_current_time
+from tepore.domain.protocol import convert_for_device, remove_unsupported_values
 from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig, apply_changes
 from tepore.domain.thermostat_status import find_next_status_change
 from tepore.extensions import db
@@ -77,14 +78,32 @@ def advance_config_version(device: Device, reported_version: int, now: datetime)
     return device.config_version
 
 
-def publish_current_version(thermostat: Thermostat, time_reply: TimeReply | None = None) -> None:
+def publish_current_version(
+    thermostat: Thermostat, now: datetime, time_reply: TimeReply | None = None
+) -> None:
     apply_by = min((command.deadline for command in thermostat.pending_commands), default=None)
-    publish_after_commit(thermostat.device, get_published_config(thermostat), apply_by, time_reply)
+    config = convert_for_device(get_published_config(thermostat), thermostat.protocol_version, now)
+    publish_after_commit(thermostat.device, config, apply_by, time_reply)
 
 
 def publish_new_version(thermostat: Thermostat, now: datetime) -> None:
     advance_config_version(thermostat.device, thermostat.telemetry.config_version, now)
-    publish_current_version(thermostat)
+    publish_current_version(thermostat, now)
+
+
+def adopt_protocol_version(thermostat: Thermostat, now: datetime) -> None:
+    """Publish the config again after a firmware change, since the device kept only what it knew."""
+    thermostat.protocol_version = thermostat.telemetry.protocol_version
+    config = remove_unsupported_values(thermostat.config, thermostat.protocol_version)
+    store_config(thermostat, config, now)
+    publish_rollback(thermostat, now)
+
+
+def publish_if_conversion_changed(thermostat: Thermostat, since: datetime, now: datetime) -> None:
+    """Send a device that holds one interval at a time the one that has become due."""
+    config, version = get_published_config(thermostat), thermostat.protocol_version
+    if convert_for_device(config, version, since) != convert_for_device(config, version, now):
+        publish_new_version(thermostat, now)
 
 
 def publish_rollback(thermostat: Thermostat, now: datetime) -> None:

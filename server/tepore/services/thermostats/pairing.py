@@ -58,6 +58,7 @@ def claim_thermostat(home: Home, pairing_code: str, name: str) -> ThermostatStat
         device=device,
         name=name,
         config=config,
+        protocol_version=telemetry.protocol_version,
         next_change_at=find_next_status_change(config, now),
         created_at=now,
     )

@@ -13,6 +13,7 @@ from tepore.domain.alerts import Alert
 from tepore.domain.command_enums import CommandStatus
 from tepore.domain.program import DayProgram
 from tepore.domain.protocol import PROTOCOL_VERSION
+from tepore.domain.requests import BoostRequest, CommandRequest, FrostOnlyRequest, SetbackRequest
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
@@ -23,12 +24,19 @@ from tepore.schemas.device_messages import DeviceFault
 from tepore.schemas.live_events import EventName
 from tepore.services.history.alerts import list_open_alerts
 from tepore.services.live_events import LiveEvent, emit_to_homes
+from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
 
 HAS_CONNECTED_PHONE = exists().where(
     Membership.home_id == Thermostat.home_id,
     UserSession.user_id == Membership.user_id,
     UserSession.live_socket_id.is_not(None),
 )
+
+PREVIEWED_REQUESTS: dict[str, CommandRequest] = {
+    "setback": SetbackRequest(),
+    "boost": BoostRequest(),
+    "frost_only": FrostOnlyRequest(),
+}
 
 # Built once: a command's round trip runs it three times.
 THERMOSTATS_QUERY = (
@@ -65,6 +73,7 @@ class ThermostatState(ThermostatStatus):
     fault: DeviceFault | None
     alerts: Sequence[Alert]
     config: ThermostatConfig
+    previews: Mapping[str, RoomPreview]
     scenario_count: int
     days: Sequence[DayProgram]
 
@@ -159,6 +168,10 @@ def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime)
         fault=telemetry.fault,
         alerts=alerts,
         config=config,
+        previews={
+            name: preview_request(thermostat, config, request, now)
+            for name, request in PREVIEWED_REQUESTS.items()
+        },
         scenario_count=config.program.scenario_count,
         days=config.program.days,
     )

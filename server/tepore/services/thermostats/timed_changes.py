@@ -1,7 +1,7 @@
 """Sends phones the states that change with time alone: a band, an override or a holiday."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from functools import partial
 
 from sqlalchemy import ColumnElement
@@ -10,7 +10,7 @@ from tepore.clock import get_current_time
 from tepore.domain.thermostat_status import find_next_status_change
 from tepore.models import Thermostat
 from tepore.services.history.activity import TimedChange, record_holiday_transitions
-from tepore.services.thermostats.config_sync import lock_thermostats
+from tepore.services.thermostats.config_sync import lock_thermostats, publish_if_conversion_changed
 from tepore.services.thermostats.manual_changes import propagate_geo_away_end
 from tepore.services.thermostats.thermostat_state import (
     HAS_CONNECTED_PHONE,
@@ -34,7 +34,7 @@ def emit_timed_changes() -> None:
         thermostats, now = _advance_batch(is_due & HAS_CONNECTED_PHONE)
         if not thermostats:
             break
-        # No second read is needed, since a state holds nothing that this transaction writes.
+        # No second read is needed, since the loaded rows hold what this transaction writes.
         states = build_thermostat_states(thermostats, now)
         run_after_commit(partial(emit_thermostat_states, states, {}))
         commit()
@@ -48,6 +48,9 @@ def _advance_batch(criterion: ColumnElement[bool]) -> tuple[Sequence[Thermostat]
     changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
     record_holiday_transitions(changes, now)
     for thermostat in thermostats:
+        publish_if_conversion_changed(
+            thermostat, thermostat.next_change_at - timedelta.resolution, now
+        )
         thermostat.next_change_at = find_next_status_change(thermostat.config, now)
         propagate_geo_away_end(thermostat, now)
     return thermostats, now

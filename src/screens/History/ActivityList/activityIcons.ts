@@ -1,14 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import CircleGauge from 'lucide-react-native/icons/circle-gauge';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
+import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Power from 'lucide-react-native/icons/power';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Zap from 'lucide-react-native/icons/zap';
 
 import type { ActivityEntry } from '@/api/generated';
 import { MODE_ICONS } from '@/utils/thermostatAppearance';
@@ -22,6 +28,12 @@ const kindIcons: Record<Exclude<ActivityEntry['kind'], 'mode'>, LucideIcon> = {
   offset: SlidersHorizontal,
   eco: MODE_ICONS.geoAway,
   program: MODE_ICONS.auto,
+  setback: DoorOpen,
+  boost: Zap,
+  holidayPause: Pause,
+  dayProgram: CalendarPlus,
+  frostOnly: Snowflake,
+  endAction: Undo2,
   dialTurned: CircleGauge,
   holidayStarted: MODE_ICONS.holiday,
   holidayEnded: MODE_ICONS.holiday,

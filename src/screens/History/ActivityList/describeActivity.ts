@@ -3,6 +3,8 @@ import type { Formatters } from '@/hooks/useFormatters';
 import type { Translate } from '@/localization/types';
 import { getMemberName } from '@/utils/members';
 
+import { describeAction } from './describeAction';
+
 type AutomaticSource = 'dial' | 'holiday' | 'geolocation';
 
 const automaticSources: Partial<Record<ActivityEntry['kind'], AutomaticSource>> = {
@@ -47,6 +49,13 @@ export function describeChange(entry: ActivityEntry, format: Formatters, t: Tran
     case 'holiday':
     case 'holidayStarted':
       return describeHoliday(kind, entry, format, t);
+    case 'setback':
+    case 'boost':
+    case 'holidayPause':
+    case 'dayProgram':
+    case 'frostOnly':
+    case 'endAction':
+      return describeAction(entry, format, t);
     case 'renamed':
       return t('history.activity.changes.renamed', {
         name: details.name ?? '',
@@ -75,7 +84,9 @@ function describeHoliday(
 
 function describeModeChange(entry: ActivityEntry, format: Formatters, t: Translate): string {
   const { mode = 'auto', manualReason, manualUntil, setpointC } = entry.details;
-  const change = t(`history.activity.changes.${manualReason ?? mode}`);
+  const change = manualReason
+    ? t(`history.activity.actions.${manualReason}`)
+    : t(`history.activity.changes.${mode}`);
   if (typeof setpointC !== 'number') return change;
   const temperature = format.formatDegrees(setpointC);
   if (!manualUntil) return t('history.activity.changes.withTarget', { change, temperature });

@@ -7,13 +7,13 @@ import moment from 'moment-timezone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { DisplayedBand } from '@/api/generated';
 import { AppIcon } from '@/components/AppIcon/AppIcon';
 import { AppText } from '@/components/AppText/AppText';
 import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 
-import type { DisplayedBand } from './displayedBands';
 import { styles } from './TodayBands.styles';
 
 const TEXT_COLORS = { inactive: 'textMuted', current: 'textOnSelected', upcoming: 'text' } as const;

@@ -8,17 +8,16 @@ import { useIsRightToLeft } from '@/localization/useLanguage';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { BandCapsule } from './BandCapsule';
-import { listDisplayedBands } from './displayedBands';
 import { styles } from './TodayBands.styles';
 
 // The narrowest phone shows this many capsules, which is half of the longest day.
 const MIN_VISIBLE_BAND_COUNT = 3;
 
-export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement {
+export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement | null {
   const t = useTranslation();
   const isRightToLeft = useIsRightToLeft();
   const scrollRef = useRef<ScrollView>(null);
-  const bands = listDisplayedBands(thermostat);
+  const bands = thermostat.displayedBands;
   const isFollowingProgram =
     (thermostat.powered && thermostat.mode === 'auto') ||
     bands.some(({ phase }) => phase === 'current');
@@ -32,6 +31,9 @@ export function TodayBands({ thermostat, home }: LoadedThermostat): ReactElement
       });
     }
   }
+
+  // A 1.0.0 server sends none.
+  if (bands.length === 0) return null;
 
   return (
     <>

@@ -1,0 +1,134 @@
+"""One command for several rooms of a home. Each room then confirms or fails by itself."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from tepore.clock import get_current_time
+from tepore.domain.actions import find_action, list_actions
+from tepore.domain.command_enums import CommandKind
+from tepore.domain.errors import InvalidFieldError, RuleViolationError
+from tepore.domain.requests import ActionRequest, EndActionRequest
+from tepore.domain.thermostat_config import ThermostatConfig
+from tepore.errors import ErrorCode, RequestError, convert_rule_violation
+from tepore.extensions import db
+from tepore.models import CommandLog, Thermostat
+from tepore.schemas.command_requests import CommandSubmission
+from tepore.services.thermostats.command_settlement import fail_overdue_commands
+from tepore.services.thermostats.commands import CommandState, submit_room_command
+from tepore.services.thermostats.config_sync import get_published_config, lock_thermostats
+from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
+from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError, load_thermostats
+from tepore.services.transaction import commit
+
+# How long after an action was ended a retry of it is recognized. It bounds the search of the log.
+ENDED_ACTION_SEARCH_DURATION = timedelta(days=31)
+
+
+@dataclass(frozen=True)
+class RoomResult:
+    thermostat_id: UUID
+    command: CommandState | None = None
+    error: RequestError | None = None
+
+
+def submit_home_command(
+    home_id: UUID, user_id: UUID, submission: CommandSubmission
+) -> list[RoomResult]:
+    """Log and publish a command for each room. An invalid field refuses the request whole."""
+    thermostats, now = lock_thermostats(Thermostat.home_id == home_id)
+    fail_overdue_commands(thermostats, now)
+    rooms = {thermostat.id: thermostat for thermostat in thermostats}
+    query = select(CommandLog).where(
+        CommandLog.thermostat_id.in_(rooms), CommandLog.id == submission.id
+    )
+    logged_commands = {command.thermostat_id: command for command in db.session.scalars(query)}
+    room_ids = _choose_room_ids(thermostats, submission, now)
+    if _is_edit_of_ended_action(thermostats, submission, now):
+        if not logged_commands:
+            raise RequestError(ErrorCode.ACTION_ENDED, "The action with this actionId has ended.")
+        room_ids = []
+    results = []
+    for room_id in dict.fromkeys([*room_ids, *logged_commands]):
+        if room_id not in rooms:
+            results.append(RoomResult(room_id, error=ThermostatNotFoundError(room_id)))
+            continue
+        logged_command = logged_commands.get(room_id)
+        try:
+            command = submit_room_command(rooms[room_id], logged_command, user_id, submission, now)
+            results.append(RoomResult(room_id, command))
+        except InvalidFieldError:
+            raise
+        except RuleViolationError as error:
+            results.append(RoomResult(room_id, error=convert_rule_violation(error)))
+    commit()
+    return results
+
+
+def preview_home_command(home_id: UUID, submission: CommandSubmission) -> list[RoomPreview]:
+    now = get_current_time()
+    thermostats = load_thermostats(Thermostat.home_id == home_id)
+    room_ids = _choose_room_ids(thermostats, submission, now)
+    return [
+        preview_request(thermostat, get_published_config(thermostat), submission.request, now)
+        for thermostat in thermostats
+        if thermostat.id in room_ids
+    ]
+
+
+def _choose_room_ids(
+    thermostats: Sequence[Thermostat], submission: CommandSubmission, now: datetime
+) -> Sequence[UUID]:
+    """Choose the named rooms, or else those that have the action concerned, or else all."""
+    if submission.thermostat_ids is not None:
+        return submission.thermostat_ids
+    if isinstance(submission.request, EndActionRequest):
+        # The stored config counts too, since a pending command that ends the action may yet fail.
+        action_ids = submission.request.action_ids
+        return [
+            room.id
+            for room in thermostats
+            if _has_action(room.config, action_ids, now)
+            or _has_action(get_published_config(room), action_ids, now)
+        ]
+    if action_id := _get_edited_action_id(submission):
+        return _list_room_ids_with_action(thermostats, action_id, now)
+    return [room.id for room in thermostats]
+
+
+def _is_edit_of_ended_action(
+    thermostats: Sequence[Thermostat], submission: CommandSubmission, now: datetime
+) -> bool:
+    """An action that no room has can still be retried in named rooms, unless someone ended it."""
+    action_id = _get_edited_action_id(submission)
+    if action_id is None or _list_room_ids_with_action(thermostats, action_id, now):
+        return False
+    was_ended = exists().where(
+        CommandLog.thermostat_id.in_([room.id for room in thermostats]),
+        CommandLog.sent_at > now - ENDED_ACTION_SEARCH_DURATION,
+        CommandLog.kind == CommandKind.END_ACTION,
+        CommandLog.payload.contains({"actionIds": [str(action_id)]}),
+    )
+    return submission.thermostat_ids is None or db.session.scalars(select(was_ended)).one()
+
+
+def _get_edited_action_id(submission: CommandSubmission) -> UUID | None:
+    request = submission.request
+    if isinstance(request, ActionRequest) and request.action_id != submission.id:
+        return request.action_id
+    return None
+
+
+def _list_room_ids_with_action(
+    thermostats: Sequence[Thermostat], action_id: UUID, now: datetime
+) -> list[UUID]:
+    return [
+        room.id for room in thermostats if _has_action(get_published_config(room), [action_id], now)
+    ]
+
+
+def _has_action(config: ThermostatConfig, action_ids: Collection[UUID], now: datetime) -> bool:
+    return find_action(list_actions(config, now), *action_ids) is not None
