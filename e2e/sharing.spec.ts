@@ -86,13 +86,14 @@ test.describe('with an owner and a member signed in', () => {
     await expect(memberPhone.getByRole('radio', { name: '<b>Den</b> 🔥' })).toBeVisible();
   });
 
-  test('a removed member loses the home at once', async () => {
+  test('a removed member loses the home at once, and is told', async () => {
     await chooseFromHomeMenu(ownerPhone, /^Sharing/);
     await pressButton(ownerPhone, /, Member$/);
     await pressButton(ownerPhone, 'Remove from home');
     await confirmSheet(ownerPhone, /^Remove member/, 'Remove from home');
 
     await expect(memberPhone.getByText('Add your first thermostat')).toBeVisible();
+    await expect(memberPhone.getByText('You were removed from City flat')).toBeVisible();
   });
 
   test('deleting the account hands the home to the chosen member', async () => {

@@ -1,4 +1,12 @@
-import type { Account, Command, Home, Invite, ReceivedInvite, Thermostat } from '@/api/generated';
+import type {
+  Account,
+  Command,
+  Home,
+  Invite,
+  Notice,
+  ReceivedInvite,
+  Thermostat,
+} from '@/api/generated';
 import type { LiveEvents } from '@/api/liveSocket';
 
 import { commandRoutes } from './commandRoutes';
@@ -14,6 +22,7 @@ export interface InMemoryApiOptions {
   thermostats?: Thermostat[];
   receivedInvites?: ReceivedInvite[];
   sentInvites?: Invite[];
+  notices?: Notice[];
   /** Further routes, which take precedence over the built-in ones. */
   routes?: Route[];
 }
@@ -35,6 +44,7 @@ export class InMemoryApi {
   thermostats: Thermostat[];
   receivedInvites: ReceivedInvite[];
   sentInvites: Invite[];
+  notices: Notice[];
   /** The first match handles a request. */
   routes: Route[];
   readonly commands: Command[] = [];
@@ -59,6 +69,7 @@ export class InMemoryApi {
     thermostats = [buildThermostat()],
     receivedInvites = [],
     sentInvites = [],
+    notices = [],
     routes = [],
   }: InMemoryApiOptions = {}) {
     this.account = account;
@@ -66,6 +77,7 @@ export class InMemoryApi {
     this.thermostats = thermostats;
     this.receivedInvites = receivedInvites;
     this.sentInvites = sentInvites;
+    this.notices = notices;
     this.routes = [...routes, ...coreRoutes, ...commandRoutes, ...householdRoutes];
   }
 

@@ -13,6 +13,9 @@ import {
 import type { InMemoryApi } from './InMemoryApi';
 import { defineRoute, RouteError, type Route } from './route';
 
+/** The serial of the device whose code is `PAIRING_CODE`. */
+const CLAIMED_SERIAL = 'TP-CLAIMED';
+
 function addHome(api: InMemoryApi, fields: Api.CreateHomeRequest): Api.Home {
   const id = randomUUID();
   api.homes = [...api.homes, buildHome({ id, createdAt: new Date().toISOString() })];
@@ -52,13 +55,16 @@ export const coreRoutes: Route[] = [
   defineRoute<Api.ClaimThermostatData, Api.Thermostat>(
     'post',
     '/thermostats/claim',
-    ({ body: { code, newHome, ...fields } }, api) => {
+    ({ body: { code, newHome, allowExisting, ...fields } }, api) => {
       if (code !== PAIRING_CODE) throw new RouteError(404, 'code_unknown');
+      const existing = api.thermostats.find(({ serial }) => serial === CLAIMED_SERIAL);
+      if (existing && !allowExisting) throw new RouteError(409, 'already_claimed');
+      if (existing) return api.getThermostat(existing.id);
       const homeId = newHome ? addHome(api, newHome).id : fields.homeId;
       const id = randomUUID();
       api.thermostats = [
         ...api.thermostats,
-        buildThermostat({ id, createdAt: new Date().toISOString() }),
+        buildThermostat({ id, serial: CLAIMED_SERIAL, createdAt: new Date().toISOString() }),
       ];
       return api.updateThermostat(id, { ...fields, homeId });
     },

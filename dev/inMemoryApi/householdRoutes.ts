@@ -19,7 +19,7 @@ function takeReceivedInvite(api: InMemoryApi, inviteId: string): Api.ReceivedInv
   return invite;
 }
 
-/** The account, a home's settings, its members and invites. */
+/** The account, a home's settings, its members, invites and notices. */
 export const householdRoutes: Route[] = [
   defineRoute<Api.UpdateAccountData, Api.Account>('patch', '/account', ({ body }, api) => {
     const notifications = { ...api.account.notifications, ...body.notifications };
@@ -85,6 +85,12 @@ export const householdRoutes: Route[] = [
       api.sentInvites = api.sentInvites.filter(({ id }) => id !== path.inviteId);
     },
   ),
+
+  defineRoute<Api.ListNoticesData, Api.Notice[]>('get', '/notices', (_, api) => api.notices),
+
+  defineRoute<Api.DismissNoticeData, void>('delete', '/notices/{noticeId}', ({ path }, api) => {
+    api.notices = api.notices.filter(({ id }) => id !== path.noticeId);
+  }),
 
   defineRoute<Api.ListReceivedInvitesData, Api.ReceivedInvite[]>(
     'get',

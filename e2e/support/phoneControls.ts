@@ -19,11 +19,14 @@ export function setPromptAnswer(page: Page, answer: LocationPermission) {
   return page.evaluate((value) => teporeDev.location.setPromptAnswer(value), answer);
 }
 
-export function revokeLocationPermission(page: Page) {
-  return page.evaluate(() => {
-    teporeDev.location.setPermission('whileInUse');
+export function revokeLocationPermission(
+  page: Page,
+  permission: LocationPermission = 'whileInUse',
+) {
+  return page.evaluate((value) => {
+    teporeDev.location.setPermission(value);
     return teporeDev.location.runBackgroundRefresh();
-  });
+  }, permission);
 }
 
 export function revokePushPermission(page: Page) {

@@ -289,11 +289,77 @@ describe('a revoked permission', () => {
     api.isReachable = false;
     useConnectionStore.setState({ isServerReachable: false });
     await setAppState('active');
+    await advanceTime(7000);
 
     api.isReachable = true;
     useConnectionStore.setState({ isServerReachable: true });
     await advanceTime(0);
 
     expect(getStoredMember()?.geoParticipating).toBe(false);
+  });
+
+  describe('whose withdrawal gets a 500', () => {
+    beforeEach(async () => {
+      api.routes.unshift(
+        defineFailingRoute('put', '/homes/{homeId}/participation', 500, 'internal_error'),
+      );
+      await setAppState('active');
+    });
+
+    afterEach(() => advanceTime(7000));
+
+    it('is withdrawn 2 s later', async () => {
+      api.routes.shift();
+
+      await advanceTime(2000);
+
+      expect(getStoredMember()?.geoParticipating).toBe(false);
+    });
+
+    it('keeps the geofences, whose background task retries', async () => {
+      await advanceTime(7000);
+
+      expect(location.geofences).toHaveLength(1);
+    });
+
+    it('keeps participation if the permission is granted again', async () => {
+      await advanceTime(7000);
+      api.routes.shift();
+
+      location.setPermission('always');
+      await setAppState('active');
+      await advanceTime(20_000);
+
+      expect(getStoredMember()?.geoParticipating).toBe(true);
+    });
+  });
+});
+
+describe('location switched off', () => {
+  beforeEach(async () => {
+    location.setPermission('locationOff');
+    await location.runBackgroundRefresh();
+  });
+
+  it('makes the presence unknown and keeps participation', () => {
+    expect(getStoredMember()).toMatchObject({ presence: 'unknown', geoParticipating: true });
+  });
+
+  it('is reported once', async () => {
+    await advanceTime(60_000);
+
+    expect(listReports()).toEqual([{ presence: 'unknown' }]);
+  });
+
+  it.each<[string, () => unknown]>([
+    ['open', () => advanceTime(10_000)],
+    ['closed', () => location.runBackgroundRefresh()],
+  ])('is followed by a report once it is on again, with the app %s', async (_state, resume) => {
+    location.setPermission('always');
+
+    await resume();
+    await advanceTime(0);
+
+    expect(getStoredMember()?.presence).toBe('home');
   });
 });

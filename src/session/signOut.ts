@@ -5,7 +5,7 @@ import { endSession } from './endSession';
 
 /**
  * Clears the phone once `revocation` has succeeded, and not before: a session left on the server
- * would keep its last presence, which can hold a home in geo-away, and its notifications.
+ * would keep its notifications, and its last presence could hold a home in geo-away for 48 hours.
  */
 export async function endSessionAfter(revocation: Promise<unknown>): Promise<void> {
   try {

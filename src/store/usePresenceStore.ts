@@ -6,17 +6,25 @@ import { PERMISSION_PROBLEMS, REPORTED_PRESENCES } from '@/services/LocationServ
 
 import { createCacheOptions } from './createCacheOptions';
 
+/** `unknown` says that location is switched off, and `withdrawn` ends participation. */
+const presenceUpdateSchema = z.enum([...REPORTED_PRESENCES, 'unknown', 'withdrawn']);
+export type PresenceUpdate = z.infer<typeof presenceUpdateSchema>;
+
 const stateSchema = z.object({
-  /** The latest presence that the server has not yet received, by home id. */
-  unsentPresence: z.record(z.string(), z.enum(REPORTED_PRESENCES)),
-  /** The JSON of the geofences that the OS monitors. */
+  /** The latest update that the server has not yet received, by home id. */
+  unsentPresence: z.record(z.string(), presenceUpdateSchema),
+  /** The JSON of the geofences that the OS monitors, or empty if they must be registered again. */
   registeredGeofences: z.string(),
-  /** Why this phone's participation was refused or turned off. */
+  /** Why this phone's participation was refused, interrupted or turned off. */
   permissionProblem: z.enum(PERMISSION_PROBLEMS).nullable(),
   /** True from a revoked permission until the user has seen the Geolocation tab. */
   hasUnseenRevocation: z.boolean(),
   hasSeenExplainer: z.boolean(),
 });
+
+export function isLocationLoss(update: PresenceUpdate): boolean {
+  return update === 'unknown' || update === 'withdrawn';
+}
 
 type PresenceState = z.infer<typeof stateSchema>;
 

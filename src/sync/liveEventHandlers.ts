@@ -1,6 +1,7 @@
 import type { HomeChangedEvent } from '@/api/generated';
 import { refreshInvites } from '@/api/inviteQueries';
 import { subscribeToLiveEvent } from '@/api/liveSocket';
+import { refreshNotices } from '@/api/noticeQueries';
 import { endSession } from '@/session/endSession';
 import {
   applyHome,
@@ -27,6 +28,7 @@ export function subscribeStoresToLiveEvents(): () => void {
     subscribeToLiveEvent('homeChanged', handleHomeChanged),
     subscribeToLiveEvent('homeRemoved', ({ homeId, asOf }) => removeHome(homeId, asOf)),
     subscribeToLiveEvent('invitesChanged', () => void refreshInvites()),
+    subscribeToLiveEvent('noticesChanged', () => void refreshNotices()),
     subscribeToLiveEvent('sessionRevoked', () => void endSession()),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

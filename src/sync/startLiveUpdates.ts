@@ -1,5 +1,6 @@
 import { refreshInvites } from '@/api/inviteQueries';
 import { openLiveSocket } from '@/api/liveSocket';
+import { refreshNotices } from '@/api/noticeQueries';
 import { endSession } from '@/session/endSession';
 import { useConnectionStore } from '@/store/useConnectionStore';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -45,6 +46,7 @@ export function startLiveUpdates(): () => void {
     if (!isRefreshDue()) return;
     void refreshSnapshot();
     void refreshInvites();
+    void refreshNotices();
   }, POLL_INTERVAL_MS);
   void refreshSnapshot();
   // Otherwise setpoints from hours ago would look current until the request times out.

@@ -57,7 +57,9 @@ class Cursor(fields.Field[ActivityCursor]):
 
 class ActivityQuerySchema(DateRangeQuerySchema):
     kinds = fields.List(
-        fields.String(validate=validate.OneOf(ACTIVITY_KINDS)), load_default=list(DEFAULT_KINDS)
+        fields.String(),
+        load_default=list(DEFAULT_KINDS),
+        metadata={"description": "A kind that this server does not know matches nothing."},
     )
     cursor = Cursor()
     limit = fields.Integer(

@@ -105,6 +105,12 @@ def test_saving_the_same_name_is_no_rename(thermostat, owner):
     assert list_entries(thermostat, kinds="renamed") == []
 
 
+def test_unknown_kind_from_a_newer_client_is_ignored(thermostat):
+    thermostat.apply_command("setpoint", setpointC=22)
+
+    assert list_outcomes(thermostat, kinds=["setpoint", "future\0"]) == [("setpoint", "applied")]
+
+
 def test_client_that_names_no_kinds_gets_no_rename(thermostat, owner):
     owner.patch(thermostat.url, json={"name": "Den"})
 

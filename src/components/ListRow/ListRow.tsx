@@ -16,6 +16,9 @@ import { styles } from './ListRow.styles';
 interface ListRowProps extends DisabledProps {
   title: string;
   subtitle?: string;
+  subtitleColor?: 'textMuted' | 'warning' | 'danger';
+  /** Wraps a title that is an e-mail address, which is otherwise truncated. */
+  showFullTitle?: boolean;
   value?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -39,6 +42,8 @@ function getTruncationProps(text: string): TextProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleColor = 'textMuted',
+  showFullTitle = false,
   value,
   icon,
   leading,
@@ -59,11 +64,14 @@ export function ListRow({
       {icon && <AppIcon icon={icon} color={destructive ? 'danger' : 'accentOnDark'} />}
       <View style={styles.texts}>
         <View style={[styles.titles, Boolean(subtitle) && styles.titlesWithSubtitle]}>
-          <AppText color={destructive ? 'danger' : 'text'} {...getTruncationProps(title)}>
+          <AppText
+            color={destructive ? 'danger' : 'text'}
+            {...(showFullTitle ? {} : getTruncationProps(title))}
+          >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="textMuted" {...getTruncationProps(subtitle)}>
+            <AppText variant="caption" color={subtitleColor} {...getTruncationProps(subtitle)}>
               {subtitle}
             </AppText>
           ) : null}

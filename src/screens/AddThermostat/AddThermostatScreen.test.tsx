@@ -1,4 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { useSnapshotStore } from '@/store/useSnapshotStore';
+import { refreshSnapshot } from '@/sync/refreshSnapshot';
 
 import { buildHome, buildId, HOME_ID, PAIRING_CODE } from '../../../dev/inMemoryApi/fixtures';
 import { defineFailingRoute } from '../../../dev/inMemoryApi/route';
@@ -86,6 +89,40 @@ test('a retry after a failed claim creates no second home', async () => {
   await submitCode('0000-0000-0000');
   await submitCode(PAIRING_CODE, 'Try again');
   expect(api.homes).toMatchObject([{ id: api.thermostats[0].homeId }]);
+});
+
+test('a retry after a lost response ends with one thermostat in one home', async () => {
+  const api = await openForm({ homes: [] });
+  api.dropResponses = true;
+  await submitCode(PAIRING_CODE);
+  api.dropResponses = false;
+  await advanceTime(10_000);
+  await pressButton('Try again');
+  expect(screen.getByText('Study is paired.')).toBeOnTheScreen();
+  expect([api.homes.length, api.thermostats.length]).toEqual([1, 1]);
+});
+
+describe('while the homes are loading', () => {
+  async function openFormWithoutHomes() {
+    const api = await renderApp('/', { thermostats: [] });
+    act(() => void useSnapshotStore.setState(useSnapshotStore.getInitialState()));
+    await pressButton('Add thermostat');
+    await enterText('Name', 'Study');
+    return api;
+  }
+
+  test('pairing is disabled', async () => {
+    await openFormWithoutHomes();
+    expect(screen.getByRole('button', { name: 'Pair thermostat' })).toBeDisabled();
+  });
+
+  test('the home that then loads is selected', async () => {
+    const api = await openFormWithoutHomes();
+    void refreshSnapshot();
+    await advanceTime(500);
+    await submitCode(PAIRING_CODE);
+    expect(api.thermostats).toMatchObject([{ homeId: HOME_ID }]);
+  });
 });
 
 test('a failed claim creates no home, and its name can still be edited', async () => {

@@ -8,8 +8,10 @@ import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardCha
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
+import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
 import { TopBar } from '@/components/TopBar/TopBar';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
+import { useSnapshotStatus } from '@/hooks/useSnapshotStatus';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { HomeFields } from './HomeFields';
@@ -19,7 +21,13 @@ import { usePairingForm } from './usePairingForm';
 export function AddThermostatScreen(): ReactElement {
   const t = useTranslation();
   const connectionBlock = useConnectionBlock();
-  const { form, status, submitForm } = usePairingForm();
+  const snapshotStatus = useSnapshotStatus();
+  // Until the homes are known, a claim would create a second home.
+  const submitBlock =
+    snapshotStatus === 'loading'
+      ? { disabled: true, disabledReason: t('addThermostat.loadingHomes') }
+      : connectionBlock;
+  const { form, status, chooseHome, submitForm } = usePairingForm();
   const { errors, isDirty } = form.formState;
   const isPaired = status === 'success';
 
@@ -39,7 +47,7 @@ export function AddThermostatScreen(): ReactElement {
           <ActionButton
             label={t(status === 'error' ? 'common.tryAgain' : 'addThermostat.submit')}
             loading={status === 'pending'}
-            {...connectionBlock}
+            {...submitBlock}
             onPress={submitForm}
           />
         </>
@@ -67,7 +75,8 @@ export function AddThermostatScreen(): ReactElement {
         characterLimit={MAX_NAME_LENGTH}
         enterKeyHint="done"
       />
-      <HomeFields form={form} />
+      {snapshotStatus === 'loading' && <SkeletonBlock height={56} />}
+      {snapshotStatus === 'ready' && <HomeFields form={form} onChooseHome={chooseHome} />}
       <DiscardChangesGuard hasChanges={isDirty && !isPaired} />
     </ScreenLayout>
   );

@@ -20,9 +20,10 @@ import { useOwnedHomes } from './useOwnedHomes';
 
 interface HomeFieldsProps {
   form: UseFormReturn<PairingForm>;
+  onChooseHome: (homeId: string | null) => void;
 }
 
-function NewHomeFields({ form }: HomeFieldsProps): ReactElement {
+function NewHomeFields({ form }: Pick<HomeFieldsProps, 'form'>): ReactElement {
   const t = useTranslation();
   const timeZone = useWatch({ control: form.control, name: 'timeZone' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -56,16 +57,10 @@ function NewHomeFields({ form }: HomeFieldsProps): ReactElement {
   );
 }
 
-export function HomeFields({ form }: HomeFieldsProps): ReactElement {
+export function HomeFields({ form, onChooseHome }: HomeFieldsProps): ReactElement {
   const t = useTranslation();
   const homes = useOwnedHomes();
   const homeId = useWatch({ control: form.control, name: 'homeId' });
-
-  function selectExistingHome(id: string): void {
-    // An invalid name in the hidden field would block the form.
-    form.resetField('homeName');
-    form.setValue('homeId', id);
-  }
 
   return (
     <>
@@ -83,7 +78,7 @@ export function HomeFields({ form }: HomeFieldsProps): ReactElement {
                 role="radio"
                 label={name}
                 selected={id === homeId}
-                onPress={() => selectExistingHome(id)}
+                onPress={() => onChooseHome(id)}
               />
             ))}
             <PillButton
@@ -91,7 +86,7 @@ export function HomeFields({ form }: HomeFieldsProps): ReactElement {
               icon={Plus}
               label={t('addThermostat.newHome')}
               selected={homeId === null}
-              onPress={() => form.setValue('homeId', null)}
+              onPress={() => onChooseHome(null)}
             />
           </View>
         </>

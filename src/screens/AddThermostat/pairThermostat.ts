@@ -19,9 +19,12 @@ export type PairingForm = z.infer<typeof pairingFormSchema>;
 export async function pairThermostat(form: PairingForm): Promise<Thermostat> {
   const { code, name, homeId, homeName, timeZone } = form;
   const homeFields = homeId === null ? { newHome: { name: homeName, timeZone } } : { homeId };
-  const { data: thermostat } = await claimThermostat({ body: { code, name, ...homeFields } });
-  // The response does not contain the new home.
-  if (homeId === null) await refreshSnapshot();
+  const { data: thermostat } = await claimThermostat({
+    // An earlier attempt may have succeeded, and its response been lost.
+    body: { code, name, ...homeFields, allowExisting: true },
+  });
+  // The response does not contain a new home.
+  if (homeId !== thermostat.homeId) await refreshSnapshot();
   applyThermostat(thermostat);
   return thermostat;
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
@@ -25,6 +25,7 @@ const PAIRING_CODE_ERRORS: RequestErrorCode[] = [
 interface PairingFormState {
   form: UseFormReturn<PairingForm>;
   status: 'idle' | 'pending' | 'error' | 'success';
+  chooseHome: (homeId: string | null) => void;
   submitForm: () => void;
 }
 
@@ -38,18 +39,34 @@ export function usePairingForm(): PairingFormState {
   const selectedHome = useSelectedHome();
   const ownedHomes = useOwnedHomes();
   const defaultHome = ownedHomes.find((home) => home === selectedHome) ?? ownedHomes[0];
+  const defaultHomeId = defaultHome?.id ?? null;
   const { scannedCode } = useLocalSearchParams<{ scannedCode?: string }>();
   const form = useForm<PairingForm>({
     resolver: zodResolver(pairingFormSchema),
     defaultValues: {
       code: '',
       name: '',
-      homeId: defaultHome?.id ?? null,
+      homeId: defaultHomeId,
       homeName: t('addThermostat.defaultHomeName'),
       timeZone: getPhoneTimeZone(),
     },
   });
   const { setValue, setError, handleSubmit } = form;
+  const { dirtyFields } = form.formState;
+  const hasNamedNewHome = Boolean(dirtyFields.homeName);
+  const [hasChosenHome, setHasChosenHome] = useState(false);
+
+  // The homes can load, or gain one, after the form has opened.
+  useEffect(() => {
+    if (!hasChosenHome && !hasNamedNewHome) setValue('homeId', defaultHomeId);
+  }, [defaultHomeId, hasChosenHome, hasNamedNewHome, setValue]);
+
+  function chooseHome(homeId: string | null): void {
+    setHasChosenHome(true);
+    // An invalid name in the hidden field would block the form.
+    if (homeId !== null) form.resetField('homeName');
+    setValue('homeId', homeId);
+  }
 
   useEffect(() => {
     if (!scannedCode) return;
@@ -60,10 +77,12 @@ export function usePairingForm(): PairingFormState {
 
   const { mutate, status } = useMutation({
     mutationFn: pairThermostat,
-    onSuccess: ({ homeId, name }) => {
+    onSuccess: ({ homeId, name }, values) => {
+      const isAsRequested = name === values.name && (values.homeId ?? homeId) === homeId;
+      const message = t(`addThermostat.${isAsRequested ? 'paired' : 'alreadyPaired'}`, { name });
       selectHome(homeId);
       playSuccessHaptic();
-      showToast({ tone: 'success', message: t('addThermostat.paired', { name }) });
+      showToast({ tone: 'success', message });
     },
     onError: (error) => {
       const field = PAIRING_CODE_ERRORS.includes(toRequestError(error).code) ? 'code' : 'root';
@@ -76,5 +95,5 @@ export function usePairingForm(): PairingFormState {
     if (status !== 'pending') void handleSubmit((values) => mutate(values))();
   }
 
-  return { form, status, submitForm };
+  return { form, status, chooseHome, submitForm };
 }

@@ -164,6 +164,8 @@ describe('draft', () => {
 describe('summary', () => {
   test.each([
     [{}, '6 days to go'],
+    [{ endAt: '2027-01-18T22:45:00Z' }, '7 days to go'],
+    [{ endAt: '2027-01-17T23:00:00Z' }, '7 days to go'],
     [{ endAt: '2027-01-11T12:30:00Z' }, '1 h 30 min to go'],
     [{ status: 'scheduled', startAt: '2027-01-12T11:00:00Z' }, 'Starts in 1 day'],
     [{ status: 'cancelled' }, 'Going away?'],

@@ -1,7 +1,7 @@
 import Plane from 'lucide-react-native/icons/plane';
 import PowerOff from 'lucide-react-native/icons/power-off';
 import Snowflake from 'lucide-react-native/icons/snowflake';
-import moment from 'moment-timezone';
+import moment, { type MomentInput } from 'moment-timezone';
 import { View } from 'react-native';
 
 import type { Holiday, Thermostat } from '@/api/generated';
@@ -27,6 +27,12 @@ function getModeAfterHoliday({ storedMode, manualUntil }: Thermostat, { endAt }:
   return storedMode === 'tempManual' && !moment(manualUntil).isAfter(endAt) ? 'auto' : storedMode;
 }
 
+/** Counts dates, so that the result agrees with the date that is shown beside it. */
+function countCalendarDays(start: MomentInput, end: MomentInput, timeZone: string): number {
+  const getDate = (instant: MomentInput) => moment.tz(instant, timeZone).startOf('day');
+  return Math.round(getDate(end).diff(getDate(start), 'days', true));
+}
+
 /** Describes the saved holiday, never the draft. */
 export function HolidaySummary({ thermostat, timeZone, now }: HolidaySummaryProps) {
   const t = useTranslation();
@@ -35,9 +41,10 @@ export function HolidaySummary({ thermostat, timeZone, now }: HolidaySummaryProp
   const isActive = holiday?.status === 'active';
 
   function describeCountdown({ startAt, endAt }: Holiday) {
-    const remaining = moment.duration(moment(isActive ? endAt : startAt).diff(now));
+    const instant = isActive ? endAt : startAt;
+    const remaining = moment.duration(moment(instant).diff(now));
     if (remaining.asDays() >= 1) {
-      const count = Math.round(remaining.asDays());
+      const count = countCalendarDays(now, instant, timeZone);
       return t(isActive ? 'holiday.summary.daysLeft' : 'holiday.summary.startsInDays', { count });
     }
     const duration = format.formatDuration(Math.max(1, remaining.asMinutes()));

@@ -9,6 +9,7 @@ import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 
 import { GeoAwayBanner } from './GeoAwayBanner';
 import { styles } from './HomeListScreen.styles';
+import { MemberNotices } from './MemberNotices';
 import { RevokedLocationBanner } from './RevokedLocationBanner';
 
 export function HomeNotices({ home }: { home: Home }): ReactElement {
@@ -21,6 +22,7 @@ export function HomeNotices({ home }: { home: Home }): ReactElement {
       <ConnectionBanner />
       <AlertBanners thermostats={thermostats} />
       <GeoAwayBanner home={home} />
+      <MemberNotices />
       <RevokedLocationBanner />
       <TimeZoneNotice timeZone={home.timeZone} />
     </View>

@@ -12,6 +12,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { InviteOffer } from './InviteOffer';
+import { MemberNotices } from './MemberNotices';
 
 export function NoThermostats({ home }: { home: Home | undefined }): ReactElement {
   const t = useTranslation();
@@ -21,6 +22,7 @@ export function NoThermostats({ home }: { home: Home | undefined }): ReactElemen
   return (
     <>
       <ConnectionBanner />
+      <MemberNotices />
       <InviteOffer />
       <EmptyState
         icon={Thermometer}

@@ -20,6 +20,13 @@ import { ActionsSheet } from './ActionsSheet';
 import { revokeSentInvite, sendInvite } from './inviteRequests';
 import { styles } from './SentInviteRow.styles';
 
+const MAIL_STATUS_COLORS = {
+  sending: 'textMuted',
+  sent: 'textMuted',
+  delayed: 'warning',
+  refused: 'danger',
+} as const;
+
 export function SentInviteRow({ invite }: { invite: Invite }): ReactElement {
   return invite.status === 'pending' ? (
     <PendingInviteRow invite={invite} />
@@ -30,15 +37,18 @@ export function SentInviteRow({ invite }: { invite: Invite }): ReactElement {
 
 function PendingInviteRow({ invite }: { invite: Invite }): ReactElement {
   const t = useTranslation();
+  const { mailStatus } = invite;
   const expiry = useInviteExpiry(invite.expiresAt);
   const connectionBlock = useConnectionBlock();
   const revocation = useInviteMutation(() => revokeSentInvite(invite));
 
   return (
     <ListRow
-      leading={<Avatar icon={Mail} />}
+      leading={<Avatar icon={mailStatus === 'refused' ? MailX : Mail} />}
       title={invite.email}
-      subtitle={expiry}
+      showFullTitle
+      subtitle={mailStatus === 'sent' ? expiry : t(`sharing.invited.mail.${mailStatus}`)}
+      subtitleColor={MAIL_STATUS_COLORS[mailStatus]}
       trailing={
         <View style={styles.revokeButton}>
           <ActionButton
@@ -68,6 +78,7 @@ function InactiveInviteRow({ invite }: { invite: Invite }): ReactElement {
       <ListRow
         leading={<Avatar icon={MailX} />}
         title={invite.email}
+        showFullTitle
         subtitle={t(
           invite.status === 'declined' ? 'sharing.invited.declined' : 'sharing.invited.expired',
         )}

@@ -60,6 +60,13 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('shows that the e-mail was refused, with the whole address', async () => {
+  await renderSharing({ sentInvites: [buildSentInvite({ mailStatus: 'refused' })] });
+
+  expect(await screen.findByText('The e-mail was refused. Check the address.')).toBeOnTheScreen();
+  expect(screen.getByText('guest@example.com')).not.toHaveProp('numberOfLines');
+});
+
 test('revokes an invite', async () => {
   await renderSharing();
   await sendInvite('guest@example.com');

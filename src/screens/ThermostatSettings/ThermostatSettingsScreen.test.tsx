@@ -174,6 +174,12 @@ describe('unpair', () => {
     expect(screen.queryByRole('button', { name: 'Unpair thermostat' })).toBeNull();
   });
 
+  test('an offline thermostat is said to change only once it reconnects', async () => {
+    await renderSettings({ online: false });
+    await pressControl('button', 'Unpair thermostat');
+    expect(screen.getByText(/Once it reconnects, it will follow/)).toBeOnTheScreen();
+  });
+
   test('confirming returns to the home list, even with an unsaved name', async () => {
     const api = await renderSettings();
     await typeName('Den');

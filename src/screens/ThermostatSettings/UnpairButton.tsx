@@ -9,7 +9,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { removeThermostat } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
 
-export function UnpairButton({ thermostat: { id, name } }: { thermostat: Thermostat }) {
+export function UnpairButton({ thermostat: { id, name, online } }: { thermostat: Thermostat }) {
   const t = useTranslation();
   const connectionBlock = useConnectionBlock();
   const sheet = useSheetState();
@@ -32,7 +32,7 @@ export function UnpairButton({ thermostat: { id, name } }: { thermostat: Thermos
       <ConfirmRequestSheet
         {...sheet.props}
         title={t('settings.unpair.title', { name })}
-        message={t('settings.unpair.message')}
+        message={t(online ? 'settings.unpair.message' : 'settings.unpair.offlineMessage')}
         confirmLabel={t('settings.unpair.confirm')}
         destructive
         sendRequest={requestUnpairing}

@@ -32,6 +32,13 @@ test.each<[ActivityEntry['kind'], ActivityDetails, string]>([
     { startAt: '2027-01-12T08:00:00Z', endAt: '2027-01-17T23:30:00Z' },
     'Holiday set for 12 Jan – 18 Jan',
   ],
+  [
+    'holiday',
+    { startAt: '2027-01-12T08:00:00Z', endAt: '2027-01-17T08:00:00Z', action: 'off' },
+    'Holiday set for 12 Jan – 17 Jan (heating off)',
+  ],
+  ['holidayStarted', { action: 'antifreeze', antifreezeC: 7 }, 'Holiday started (Antifreeze 7.0°)'],
+  ['renamed', { name: 'Den', previousName: 'Living' }, 'Renamed from “Living” to “Den”'],
   ['holidayEnded', {}, 'Holiday ended'],
 ])('%s with %j is described as "%s"', (kind, details, expected) => {
   const entry = buildActivityEntry({ kind, details });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { deleteHome, leaveHome, type Home } from '@/api/generated';
+import { AppText } from '@/components/AppText/AppText';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
+import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 import type { SheetProps } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { removeHome } from '@/store/useSnapshotStore';
@@ -20,6 +22,7 @@ export function HomeRemovalSheet({
   ...sheetProps
 }: HomeRemovalSheetProps): ReactElement {
   const t = useTranslation();
+  const hasOfflineThermostat = useHomeThermostats(home.id).some(({ online }) => !online);
 
   async function sendRequest(): Promise<void> {
     await REQUESTS_BY_ACTION[action]({ path: { homeId: home.id } });
@@ -35,6 +38,10 @@ export function HomeRemovalSheet({
       message={t(`homeMenu.${action}.message`)}
       confirmLabel={t(`homeMenu.${action}.action`)}
       sendRequest={sendRequest}
-    />
+    >
+      {action === 'delete' && hasOfflineThermostat && (
+        <AppText color="warning">{t('homeMenu.delete.offlineNote')}</AppText>
+      )}
+    </ConfirmRequestSheet>
   );
 }
