@@ -29,6 +29,7 @@ def run_dev_stack() -> None:
             stack.start()
             click.echo(f"API: {stack.api_url}\nThermostat simulator: {stack.simulator_url}/devices")
             _connect_thermostats(stack)
+            _start_zigbee_house(stack)
             stack.run_module(["dev.seed_data", f"--simulator-url={stack.simulator_url}"])
             signal.pause()
     except ServiceUnavailableError as error:
@@ -69,6 +70,13 @@ def _connect_thermostats(stack: ServerStack) -> None:
         body = {"serial": serial, "pairingCode": pairing_code.replace("-", "")}
         requests.post(f"{stack.simulator_url}/devices", json=body, timeout=30).raise_for_status()
         click.secho(f"Pairing code of {serial}: {pairing_code}", bold=True)
+
+
+def _start_zigbee_house(stack: ServerStack) -> None:
+    houses_url = f"{stack.simulator_url}/houses"
+    requests.post(houses_url, json={"name": "demo"}, timeout=30).raise_for_status()
+    click.echo("To connect the simulated Zigbee house, use the code of Add, Zigbee bridge:")
+    click.secho(f"""  curl {houses_url}/demo/connect -d '{{"code": "CODE"}}'""", bold=True)
 
 
 run_dev_stack()
