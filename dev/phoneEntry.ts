@@ -4,5 +4,8 @@ import { createNativeServices } from '@/native/createNativeServices';
 import { startApp } from '@/startApp';
 
 import { getDevApiUrl } from './getDevApiUrl';
+import { DEV_PRIVACY_POLICY_URL } from './privacyPolicyUrl';
 
-startApp(createNativeServices(getDevApiUrl(`http://${Constants.expoConfig?.hostUri}`)));
+const apiUrl = getDevApiUrl(`http://${Constants.expoConfig?.hostUri}`);
+
+startApp(createNativeServices({ apiUrl, privacyPolicyUrl: DEV_PRIVACY_POLICY_URL }));

@@ -19,6 +19,7 @@ const getParticipationSwitch = (page: Page) =>
 async function startParticipation(page: Page) {
   await page.getByRole('tab', { name: 'Geolocation' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
+  await getParticipationSwitch(page).click();
   await expect(getParticipationSwitch(page)).toBeEnabled();
   await expect(getParticipationSwitch(page)).toBeChecked();
 }
@@ -62,7 +63,7 @@ test('acceptance 10: a denied permission turns participation off and is explaine
   const page = await openPhone(user);
   await setPromptAnswer(page, 'denied');
   await page.getByRole('tab', { name: 'Geolocation' }).click();
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
 
   await getParticipationSwitch(page).click();
   await page.getByRole('button', { name: 'Continue' }).click();

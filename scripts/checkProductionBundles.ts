@@ -27,6 +27,7 @@ describe('the production export', () => {
   before(() => {
     runExpo(['export', '--source-maps', '--dump-assetmap', '--output-dir', OUTPUT_DIRECTORY], {
       EXPO_PUBLIC_API_URL: 'https://api.example.com',
+      EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.com/privacy',
     });
   });
 

@@ -24,6 +24,10 @@ function addHome(api: InMemoryApi, fields: Api.CreateHomeRequest): Api.Home {
 
 /** Sign-in, the list of homes, and pairing. */
 export const coreRoutes: Route[] = [
+  defineRoute<Api.GetServerInfoData, Api.ServerInfo>('get', '/server', () => ({
+    pushAppIds: { ios: null, android: null },
+  })),
+
   defineRoute<Api.RequestSignInCodeData, void>('post', '/auth/request-code', () => undefined),
 
   defineRoute<Api.VerifySignInCodeData, Api.VerifySignInCodeResponse>(

@@ -5,11 +5,11 @@ import { API_VERSION, API_VERSION_HEADER } from '@/api/apiVersion';
 import type { InMemoryApi } from './InMemoryApi';
 import { matchRoute, RouteError } from './route';
 
-const PUBLIC_PATHS = ['/auth/request-code', '/auth/verify'];
+const PUBLIC_PATHS = ['/auth/request-code', '/auth/verify', '/health', '/server'];
 
 function dispatchRequest(api: InMemoryApi, config: InternalAxiosRequestConfig): unknown {
   const { method = 'get', url = '', baseURL, data, headers } = config;
-  const { pathname, searchParams } = new URL(url, baseURL);
+  const { pathname, searchParams } = new URL(url, baseURL || undefined);
   const body: unknown = data ? JSON.parse(data) : undefined;
   api.requests.push({ method, path: pathname, body });
 

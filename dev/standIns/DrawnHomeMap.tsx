@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { HomePin } from '@/components/HomePin/HomePin';
 import {
   getMetersPerLongitudeDegree,
   METERS_PER_LATITUDE_DEGREE,
@@ -12,6 +11,8 @@ import {
 } from '@/services/HomeMap';
 import type { Coordinates } from '@/services/LocationService';
 import { colors } from '@/styles/colors';
+
+import { HomePin } from './HomePin';
 
 const RIVER_PATH = 'M-10 162C40 128 100 136 140 168S230 204 360 162';
 const STREETS_PATH =

@@ -7,6 +7,8 @@ export class FakePushService implements PushService {
     token: `fake-${Math.random().toString(36).slice(2)}`,
     platform: 'ios',
   };
+  /** Set it to false for a server that has no push credentials for this build. */
+  isServerSupported = true;
   private readonly handlers = new Set<(message: PushMessage) => void>();
   private launchTap: PushMessage | null = null;
 
@@ -19,6 +21,10 @@ export class FakePushService implements PushService {
     const message = { data, wasTapped: true };
     if (this.handlers.size === 0) this.launchTap = message;
     this.handlers.forEach((handler) => handler(message));
+  }
+
+  canReceiveFrom(): boolean {
+    return this.isServerSupported;
   }
 
   register(): Promise<PushRegistration | null> {

@@ -21,6 +21,6 @@ export async function renderGeolocation(home: Home = buildPinnedHome()) {
     routes: geolocationRoutes,
     services: { location },
   });
-  await pressControl('button', 'Not now');
+  await pressControl('button', 'Continue');
   return { api, location };
 }

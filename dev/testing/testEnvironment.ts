@@ -4,6 +4,7 @@ import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { axiosInstance } from '@/api/client';
+import { useServerStore } from '@/api/useServerStore';
 import { startPresenceTracking } from '@/presence/startPresenceTracking';
 import { getServices, setServices, type Services } from '@/services/services';
 import { authorizeRequests } from '@/session/authorizeRequests';
@@ -53,6 +54,7 @@ export async function setUpTestEnvironment(
   authorizeRequests();
 
   dismissToast();
+  useServerStore.setState(useServerStore.getInitialState());
   usePresenceStore.setState(usePresenceStore.getInitialState());
   await endSession();
   if (signedIn) {

@@ -8,6 +8,7 @@ import {
   HOME_POSITION,
   movePhone,
   revokeLocationPermission,
+  setPromptAnswer,
 } from '../support/phoneControls';
 import { createEmail, TestUser } from '../support/TestUser';
 import { OTHER_TIME_ZONE } from '../support/timeZones';
@@ -30,6 +31,12 @@ test('geolocation, from the explainer to geo-away @main', async ({ stack, user, 
   await page.getByRole('tab', { name: t('common.tabs.geolocation') }).click();
   await captureScreen(page, 'geolocation-explainer');
   await getButton(t('common.continue')).click();
+  await setPromptAnswer(page, 'always');
+  await page.getByRole('switch', { name: t('geolocation.participation.label') }).click();
+  await page.getByText(t('locationDisclosure.title')).waitFor();
+  await captureScreen(page, 'geolocation-disclosure');
+  await getButton(t('common.continue')).click();
+  await page.getByRole('switch', { name: t('geolocation.participation.label') }).waitFor();
   await captureScreen(page, 'geolocation-not-set-up');
   await getButton(t('geolocation.area.useMyPosition')).click();
   await captureScreen(page, 'geolocation-draft');
@@ -62,6 +69,7 @@ test('geolocation problems', async ({ user, openPhone, t }) => {
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await page.getByRole('tab', { name: t('common.tabs.geolocation') }).click();
   await getButton(t('common.continue')).click();
+  await page.getByRole('switch', { name: t('geolocation.participation.label') }).click();
   await page.getByText(t('geolocation.status.homeDetail')).waitFor();
 
   await page.getByRole('tab', { name: t('common.tabs.homes') }).click();
@@ -91,7 +99,7 @@ test('geolocation as a member', async ({ stack, user, openPhone, t }) => {
   await owner.callApi('PUT', `/homes/${home.id}`, HOME_POSITION);
   await owner.callApi('PUT', `/homes/${home.id}/participation`, { participating: true });
   await owner.addMember(home, user);
-  await page.getByRole('button', { name: t('common.notNow') }).click();
+  await page.getByRole('button', { name: t('common.continue') }).click();
   await captureScreen(page, 'geolocation-member');
 
   await page.context().setOffline(true);

@@ -48,3 +48,10 @@ export function setPhoneLocale(page: Page, locale: string) {
     window.dispatchEvent(new Event('languagechange'));
   }, locale);
 }
+
+export function removeServerPushSupport(page: Page) {
+  return page.evaluate(() => {
+    teporeDev.push.isServerSupported = false;
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}

@@ -1,10 +1,9 @@
 import { create, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-import { getServices } from '@/services/services';
-
 import { API_VERSION, API_VERSION_HEADER } from './apiVersion';
 import type { CreateClientConfig } from './generated/client.gen';
 import { RequestError, toRequestError } from './RequestError';
+import { getServerUrl } from './useServerStore';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -32,11 +31,12 @@ function getAuthorization(): string | undefined {
 
 /** A late response must not write to the stores of the next session, nor end it with a 401. */
 function assertSameSession(request: InternalAxiosRequestConfig): void {
-  if (request.headers.Authorization !== getAuthorization()) throw new RequestError('session_ended');
+  if (request.baseURL !== getServerUrl() || request.headers.Authorization !== getAuthorization())
+    throw new RequestError('session_ended');
 }
 
 axiosInstance.interceptors.request.use((request) => {
-  request.baseURL = getServices().apiUrl;
+  request.baseURL = getServerUrl();
   request.headers.Authorization = getAuthorization();
   return request;
 });

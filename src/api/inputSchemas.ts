@@ -20,7 +20,7 @@ export function countNameCharacters(name: string): number {
 }
 
 /** The server's `typed_text.py` applies the same rules. */
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text.normalize('NFKC').replace(FORMAT_CHARACTERS, '').trim();
 }
 

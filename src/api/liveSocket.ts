@@ -1,8 +1,6 @@
 import { io, type Socket } from 'socket.io-client';
 import type { ZodType } from 'zod';
 
-import { getServices } from '@/services/services';
-
 import type {
   HomeChangedEvent,
   HomeRemovedEvent,
@@ -22,6 +20,7 @@ import {
   zThermostatRemovedEvent,
 } from './generated/zod.gen';
 import { parseReply } from './parseReply';
+import { getServerUrl } from './useServerStore';
 
 export interface LiveEvents {
   thermostatChanged: ThermostatChangedEvent;
@@ -75,8 +74,8 @@ export function subscribeToLiveEvent<Name extends keyof LiveEvents>(
 }
 
 export function openLiveSocket(token: string | null): Socket {
-  // Socket.IO would read a path prefix in apiUrl as a namespace.
-  const { origin, pathname } = new URL(`${getServices().apiUrl}/live`);
+  // Socket.IO would read a path prefix in the server's URL as a namespace.
+  const { origin, pathname } = new URL(`${getServerUrl()}/live`);
   const socket = io(origin, { path: pathname, transports: ['websocket'], auth: { token } });
   socket.onAny((name: string, payload: unknown) => {
     listeners.forEach((listener) => listener(name, payload));

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import MapView, {
@@ -9,9 +8,7 @@ import MapView, {
   type MapStyleElement,
   type Region,
 } from 'react-native-maps';
-import * as z from 'zod';
 
-import { HomePin } from '@/components/HomePin/HomePin';
 import {
   METERS_PER_LATITUDE_DEGREE,
   RADIUS_FILL_COLOR,
@@ -20,9 +17,11 @@ import {
 } from '@/services/HomeMap';
 import { colors } from '@/styles/colors';
 
+import { getBuildConfig } from './buildConfig';
+
 const VISIBLE_RADIUS_COUNT = 2.6;
 const CAMERA_ANIMATION_MS = 250;
-const PIN_ANCHOR = { x: 0.5, y: 0.5 };
+const CENTER_DOT_RADIUS_RATIO = 0.08;
 
 const NIGHT_MAP_STYLE: MapStyleElement[] = [
   { elementType: 'geometry', stylers: [{ color: colors.sheet }] },
@@ -33,15 +32,6 @@ const NIGHT_MAP_STYLE: MapStyleElement[] = [
   { featureType: 'road', elementType: 'geometry', stylers: [{ color: colors.border }] },
   { featureType: 'water', elementType: 'geometry', stylers: [{ color: '#233EA8' }] },
 ];
-
-const buildConfigSchema = z.object({ hasGoogleMapsKey: z.record(z.string(), z.boolean()) });
-
-function hasGoogleMapsKey(): boolean {
-  return (
-    buildConfigSchema.safeParse(Constants.expoConfig?.extra).data?.hasGoogleMapsKey[Platform.OS] ===
-    true
-  );
-}
 
 /** The map is wider than it is tall, so the latitude span alone decides the zoom. */
 function getRegion(center: LatLng, radiusM: number): Region {
@@ -63,7 +53,7 @@ export function GoogleHomeMap({ label, pin, radiusM, onMovePin, style }: HomeMap
   }, [latitude, longitude, radiusM]);
 
   // Without a key, the map crashes on Android and stays blank on iOS.
-  if (!hasGoogleMapsKey()) return null;
+  if (!getBuildConfig().hasGoogleMapsKey[Platform.OS]) return null;
 
   const center = pin ? { latitude: pin.lat, longitude: pin.lng } : undefined;
   const movePin = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
@@ -91,14 +81,21 @@ export function GoogleHomeMap({ label, pin, radiusM, onMovePin, style }: HomeMap
             strokeColor={colors.accentOnDark}
             strokeWidth={RADIUS_STROKE_WIDTH}
           />
+          {/* On iOS a marker with children draws nothing, and even a plain one may not
+              (react-native-maps#5964, #5973). The dot then shows the home, and a tap moves it. */}
+          <Circle
+            center={center}
+            radius={radiusM * CENTER_DOT_RADIUS_RATIO}
+            fillColor={colors.selectedFill}
+            strokeColor={colors.accent}
+            strokeWidth={RADIUS_STROKE_WIDTH}
+          />
           <Marker
             coordinate={center}
-            anchor={PIN_ANCHOR}
+            pinColor={colors.accent}
             draggable={onMovePin !== undefined}
             onDragEnd={movePin}
-          >
-            <HomePin />
-          </Marker>
+          />
         </>
       )}
     </MapView>

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Services } from '@/services/services';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { getAppVersion } from './buildConfig';
 import { CameraQrScanner } from './CameraQrScanner';
 import { GoogleHomeMap } from './GoogleHomeMap';
 import { IosDateTimePicker } from './IosDateTimePicker';
@@ -10,9 +11,12 @@ import { nativeLocationService } from './nativeLocationService';
 import { nativePushService } from './nativePushService';
 import { secureTokenStorage } from './secureTokenStorage';
 
-export function createNativeServices(apiUrl: string): Services {
+export function createNativeServices(
+  urls: Pick<Services, 'apiUrl' | 'privacyPolicyUrl'>,
+): Services {
   return {
-    apiUrl,
+    ...urls,
+    appVersion: getAppVersion(),
     tokenStorage: secureTokenStorage,
     location: nativeLocationService,
     push: nativePushService,

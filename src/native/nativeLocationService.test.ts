@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 import {
   BACKGROUND_REFRESH_TASK,
@@ -32,6 +33,7 @@ function runTask(
 
 beforeEach(() => {
   jest.resetAllMocks();
+  AppState.currentState = 'active';
   nativeLocationService.setHandlers(handlers);
   locationMock.hasServicesEnabledAsync.mockResolvedValue(true);
   locationMock.getForegroundPermissionsAsync.mockResolvedValue(DENIED);

@@ -1,7 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import type {
   Geofence,
@@ -48,6 +48,17 @@ async function getPermission(): Promise<LocationPermission> {
   return isApproximate ? 'approximate' : 'always';
 }
 
+function waitUntilAppIsActive(): Promise<void> {
+  if (AppState.currentState === 'active') return Promise.resolve();
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 async function startMonitoring(geofences: Geofence[]): Promise<void> {
   await BackgroundTask.registerTaskAsync(BACKGROUND_REFRESH_TASK, {
     minimumInterval: BACKGROUND_REFRESH_MINUTES,
@@ -78,8 +89,13 @@ export const nativeLocationService: LocationService = {
   },
 
   async requestPermission() {
-    const foreground = await Location.requestForegroundPermissionsAsync();
-    if (foreground.granted) await Location.requestBackgroundPermissionsAsync();
+    if (!(await Location.hasServicesEnabledAsync())) return 'locationOff';
+    if ((await Location.requestForegroundPermissionsAsync()).granted) {
+      // On iOS the first request resolves while its dialog still keeps the app inactive. The second
+      // detects its own dialog by the app resigning active, and otherwise reports a denial at 1.5 s.
+      await waitUntilAppIsActive();
+      await Location.requestBackgroundPermissionsAsync();
+    }
     return getPermission();
   },
 

@@ -4,6 +4,10 @@ import { Linking, Platform } from 'react-native';
 import { translate } from '@/localization/translate';
 import type { PushService } from '@/services/PushService';
 
+import { getBuildConfig } from './buildConfig';
+
+const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+
 /** The server addresses its FCM messages to this channel. */
 const ANDROID_CHANNEL_ID = 'default';
 
@@ -29,8 +33,11 @@ async function obtainPermission(): Promise<boolean> {
 }
 
 export const nativePushService: PushService = {
+  canReceiveFrom(pushAppIds) {
+    return pushAppIds[platform] === getBuildConfig().pushAppIds[platform];
+  },
+
   async register() {
-    const platform = Platform.OS === 'ios' ? 'ios' : 'android';
     try {
       // Android shows its permission prompt only once a channel exists.
       if (platform === 'android') {

@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import { AppState } from 'react-native';
 import * as z from 'zod';
 
-import { savePushToken } from '@/api/generated';
+import { getServerInfo, savePushToken } from '@/api/generated';
 import type { PushMessage } from '@/services/PushService';
 import { getServices } from '@/services/services';
 import { usePushStore } from '@/store/usePushStore';
@@ -31,7 +31,19 @@ function handleMessage({ data, wasTapped }: PushMessage): void {
   router.navigate(getRoute(payload));
 }
 
+async function canServerPush(): Promise<boolean> {
+  try {
+    return getServices().push.canReceiveFrom((await getServerInfo()).data.pushAppIds);
+  } catch {
+    // The next return to the foreground asks again.
+    return !usePushStore.getState().isUnsupportedByServer;
+  }
+}
+
 async function registerPushToken(): Promise<void> {
+  const isUnsupportedByServer = !(await canServerPush());
+  usePushStore.setState({ isUnsupportedByServer });
+  if (isUnsupportedByServer) return;
   const registration = await getServices().push.register();
   usePushStore.setState({ isUnavailable: !registration });
   // A failed request is repeated on the next return to the foreground.

@@ -32,7 +32,7 @@ export interface LocationHandlers {
 export interface LocationService {
   setHandlers(handlers: LocationHandlers): void;
   getPermission(): Promise<LocationPermission>;
-  /** Asks for foreground and then for background permission. */
+  /** Asks for foreground and then for background permission, unless location is switched off. */
   requestPermission(): Promise<LocationPermission>;
   /** Opens the app's page in the phone's settings, where a refused permission can be granted. */
   openSettings(): Promise<void>;

@@ -1,3 +1,5 @@
+import type { PushAppIds } from '@/api/generated';
+
 export interface PushRegistration {
   token: string;
   platform: 'ios' | 'android';
@@ -11,6 +13,8 @@ export interface PushMessage {
 }
 
 export interface PushService {
+  /** Whether a server that holds the push credentials for `pushAppIds` can reach this build. */
+  canReceiveFrom(pushAppIds: PushAppIds): boolean;
   /** Asks for permission if necessary. Resolves to null if it is refused or registration fails. */
   register(): Promise<PushRegistration | null>;
   /** Opens the app's page in the phone's settings, where notifications can be allowed. */

@@ -9,7 +9,10 @@ import type { TokenStorage } from './TokenStorage';
 
 /** What the entry point hands to the app: everything that depends on the phone or the deployment. */
 export interface Services {
+  /** The default server. Requests go to `getServerUrl()`. */
   apiUrl: string;
+  privacyPolicyUrl: string;
+  appVersion: string;
   tokenStorage: TokenStorage;
   location: LocationService;
   push: PushService;

@@ -2,6 +2,7 @@ import { queryClient } from '@/api/queryClient';
 import { usePendingCommandStore } from '@/commands/usePendingCommandStore';
 import { getServices } from '@/services/services';
 import { useConnectionStore } from '@/store/useConnectionStore';
+import { usePushStore } from '@/store/usePushStore';
 import { useSessionStore } from '@/store/useSessionStore';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
@@ -11,6 +12,7 @@ export async function endSession(): Promise<void> {
   useSnapshotStore.setState(useSnapshotStore.getInitialState());
   usePendingCommandStore.setState(usePendingCommandStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
+  usePushStore.setState(usePushStore.getInitialState());
   queryClient.clear();
   await getServices().tokenStorage.clearToken();
 }

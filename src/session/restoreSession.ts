@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { getDefaultServerUrl, getServerUrl, useServerStore } from '@/api/useServerStore';
 import { getServices } from '@/services/services';
 import { usePresenceStore } from '@/store/usePresenceStore';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -12,6 +13,7 @@ let restoration: Promise<void> | null = null;
 async function loadStoredSession(): Promise<void> {
   const [tokenRead] = await Promise.allSettled([
     getServices().tokenStorage.readToken(),
+    useServerStore.persist.rehydrate(),
     useSessionStore.persist.rehydrate(),
     useSnapshotStore.persist.rehydrate(),
     usePresenceStore.persist.rehydrate(),
@@ -20,9 +22,12 @@ async function loadStoredSession(): Promise<void> {
   if (tokenRead.status === 'rejected' && AppState.currentState === 'background') return;
   // In the foreground an unreadable entry is lost, as after a backup is restored.
   const token = tokenRead.status === 'fulfilled' ? tokenRead.value : null;
-  // The iOS keychain outlives an uninstall, so a token alone is not a session.
-  if (token === null || useSessionStore.getState().sessionId === null) await endSession();
-  else useSessionStore.setState({ status: 'signedIn', token });
+  const { sessionId, serverUrl: storedServerUrl } = useSessionStore.getState();
+  const serverUrl = storedServerUrl ?? getDefaultServerUrl();
+  // The iOS keychain outlives an uninstall, so a token alone is not a session. An update of the app
+  // can change the default server, which must not receive the previous one's token.
+  if (token === null || sessionId === null || serverUrl !== getServerUrl()) await endSession();
+  else useSessionStore.setState({ status: 'signedIn', token, serverUrl });
 }
 
 /**

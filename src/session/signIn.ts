@@ -1,4 +1,5 @@
 import { requestSignInCode, verifySignInCode } from '@/api/generated';
+import { getServerUrl } from '@/api/useServerStore';
 import { getLanguage } from '@/localization/translate';
 import { getServices } from '@/services/services';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -10,8 +11,9 @@ export async function sendSignInCode(email: string): Promise<void> {
 }
 
 export async function signInWithCode(email: string, code: string): Promise<void> {
+  const serverUrl = getServerUrl();
   const response = await verifySignInCode({ body: { email, code, language: getLanguage() } });
   const { token, sessionId, account } = response.data;
   await getServices().tokenStorage.writeToken(token);
-  useSessionStore.setState({ status: 'signedIn', token, sessionId, account });
+  useSessionStore.setState({ status: 'signedIn', token, sessionId, serverUrl, account });
 }

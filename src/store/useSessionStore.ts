@@ -12,12 +12,18 @@ interface SessionState {
   /** Persisted only by `TokenStorage`, never with the rest of this store. */
   token: string | null;
   sessionId: string | null;
+  /** The server that issued the token. An entry of release 1.0.0 has none, which means the default. */
+  serverUrl: string | null;
   account: Account | null;
   /** The address to which a sign-in code was last sent. */
   signInEmail: string | null;
 }
 
-const cacheSchema = z.object({ sessionId: z.string().nullable(), account: zAccount.nullable() });
+const cacheSchema = z.object({
+  sessionId: z.string().nullable(),
+  serverUrl: z.string().nullable().default(null),
+  account: zAccount.nullable(),
+});
 
 export const useSessionStore = create<SessionState>()(
   persist(
@@ -25,6 +31,7 @@ export const useSessionStore = create<SessionState>()(
       status: 'restoring',
       token: null,
       sessionId: null,
+      serverUrl: null,
       account: null,
       signInEmail: null,
     }),
@@ -32,7 +39,11 @@ export const useSessionStore = create<SessionState>()(
       name: 'tepore.session',
       version: 1,
       schema: cacheSchema,
-      partialize: ({ sessionId, account }: SessionState) => ({ sessionId, account }),
+      partialize: ({ sessionId, serverUrl, account }: SessionState) => ({
+        sessionId,
+        serverUrl,
+        account,
+      }),
     }),
   ),
 );

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { getServices } from '@/services/services';
+import { getServerUrl } from '@/api/useServerStore';
 import { useConnectionStore } from '@/store/useConnectionStore';
 
 import { refreshAllData } from './refreshAllData';
@@ -8,7 +8,7 @@ import { refreshAllData } from './refreshAllData';
 /** Tracks whether the server is reachable, and refreshes on reconnect. Returns a stop function. */
 export function watchReachability(): () => void {
   NetInfo.configure({
-    reachabilityUrl: `${getServices().apiUrl}/health`,
+    reachabilityUrl: `${getServerUrl()}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
     // Android's own check probes the internet, which says nothing about this server.
     useNativeReachability: false,

@@ -59,7 +59,7 @@ export const geolocation: Catalog<'ar'>['geolocation'] = {
     useMyPosition: 'استخدام موقعي',
     coordinates: 'الإحداثيات',
     ownerOnly: 'يمكن للمالك فقط تحريك الدبوس أو تغيير النطاق.',
-    saveHint: 'اضغط مطولًا على الدبوس لسحبه. يراه كل الأعضاء.',
+    saveHint: 'انقر على الخريطة أو اضغط مطولًا على الدبوس لنقله. يراه كل الأعضاء.',
     save: 'حفظ الموقع',
     saved: 'تم حفظ الموقع.',
     positionDenied: 'ليس لدى Tepore إذن باستخدام موقعك.',

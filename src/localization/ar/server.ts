@@ -15,7 +15,7 @@ export const server: Catalog<'ar'>['server'] = {
     unreachable:
       'لا استجابة من {{server}}. تحقق من العنوان ومن اتصالك. يحتاج الخادم أيضًا إلى شهادة HTTPS صالحة.',
     notTepore: 'العنوان {{server}} يستجيب، لكنه ليس خادم Tepore.',
-    outdated: 'يعمل {{server}} بإصدار أقدم من Tepore، أو في العنوان جزء زائد. راجع من يدير الخادم.',
+    wrongPath: 'لا يوجد Tepore على {{server}}. جرّب العنوان دون جزئه الأخير.',
     failing: 'يواجه {{server}} مشكلة الآن. حاول لاحقًا.',
   },
   switch: {

@@ -61,7 +61,7 @@ export const geolocation: Catalog<'de'>['geolocation'] = {
     useMyPosition: 'Mein Standort',
     coordinates: 'Koordinaten',
     ownerOnly: 'Nur der Eigentümer kann Markierung und Radius ändern.',
-    saveHint: 'Pin halten und ziehen. Alle Mitglieder sehen ihn.',
+    saveHint: 'Tippe auf die Karte oder halte den Pin. Alle Mitglieder sehen ihn.',
     save: 'Standort speichern',
     saved: 'Standort gespeichert.',
     positionDenied: 'Tepore darf deinen Standort nicht verwenden.',

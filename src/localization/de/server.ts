@@ -16,8 +16,8 @@ export const server: Catalog<'de'>['server'] = {
     unreachable:
       'Keine Antwort von {{server}}. Prüfe die Adresse und deine Verbindung. Der Server braucht auch ein gültiges HTTPS-Zertifikat.',
     notTepore: '{{server}} antwortet, ist aber kein Tepore-Server.',
-    outdated:
-      'Auf {{server}} läuft eine ältere Tepore-Version, oder die Adresse ist zu lang. Frag die Person, die den Server betreibt.',
+    wrongPath:
+      'Unter {{server}} ist Tepore nicht zu finden. Versuche die Adresse ohne ihren letzten Teil.',
     failing: '{{server}} hat gerade ein Problem. Versuche es später noch einmal.',
   },
   switch: {

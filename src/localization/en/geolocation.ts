@@ -58,7 +58,7 @@ export const geolocation = {
     useMyPosition: 'Use my position',
     coordinates: 'Coordinates',
     ownerOnly: 'Only the owner can move the pin or change the radius.',
-    saveHint: 'Hold the pin to move it. All members can see it.',
+    saveHint: 'Tap the map or hold the pin to move it. All members can see it.',
     save: 'Save location',
     saved: 'Location saved.',
     positionDenied: 'Tepore is not allowed to use your position.',

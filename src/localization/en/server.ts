@@ -14,8 +14,7 @@ export const server = {
     unreachable:
       'No answer from {{server}}. Check the address and your connection. The server also needs a valid HTTPS certificate.',
     notTepore: '{{server}} answers, but it isn’t a Tepore server.',
-    outdated:
-      '{{server}} runs an older version of Tepore, or the address has an extra part. Check it with whoever runs the server.',
+    wrongPath: 'Tepore isn’t at {{server}}. Try the address without its last part.',
     failing: '{{server}} has a problem right now. Try again later.',
   },
   switch: {

@@ -60,7 +60,7 @@ export const geolocation: Catalog<'es'>['geolocation'] = {
     useMyPosition: 'Mi ubicación',
     coordinates: 'Coordenadas',
     ownerOnly: 'Solo el propietario puede mover el marcador o cambiar el radio.',
-    saveHint: 'Mantén pulsado el marcador para moverlo. Lo ven todos los miembros.',
+    saveHint: 'Toca el mapa o mantén pulsado el marcador. Lo ven todos los miembros.',
     save: 'Guardar ubicación',
     saved: 'Ubicación guardada.',
     positionDenied: 'Tepore no tiene permiso para usar tu ubicación.',

@@ -16,8 +16,7 @@ export const server: Catalog<'es'>['server'] = {
     unreachable:
       '{{server}} no responde. Comprueba la dirección y tu conexión. El servidor también necesita un certificado HTTPS válido.',
     notTepore: '{{server}} responde, pero no es un servidor Tepore.',
-    outdated:
-      '{{server}} usa una versión anterior de Tepore, o a la dirección le sobra una parte. Consulta a quien administra el servidor.',
+    wrongPath: 'Tepore no está en {{server}}. Prueba la dirección sin su última parte.',
     failing: '{{server}} tiene un problema ahora mismo. Inténtalo más tarde.',
   },
   switch: {

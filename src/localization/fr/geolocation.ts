@@ -61,7 +61,7 @@ export const geolocation: Catalog<'fr'>['geolocation'] = {
     useMyPosition: 'Ma position',
     coordinates: 'Coordonnées',
     ownerOnly: 'Seul le propriétaire peut déplacer le repère ou modifier le rayon.',
-    saveHint: 'Maintenez le repère pour le déplacer. Tous les membres le voient.',
+    saveHint: 'Touchez la carte ou maintenez le repère. Tous les membres le voient.',
     save: 'Enregistrer le lieu',
     saved: 'Lieu enregistré.',
     positionDenied: 'Tepore n’a pas accès à votre position.',

@@ -17,8 +17,7 @@ export const server: Catalog<'fr'>['server'] = {
     unreachable:
       'Aucune réponse de {{server}}. Vérifiez l’adresse et votre connexion. Le serveur doit aussi avoir un certificat HTTPS valide.',
     notTepore: '{{server}} répond, mais ce n’est pas un serveur Tepore.',
-    outdated:
-      '{{server}} utilise une ancienne version de Tepore, ou l’adresse contient une partie en trop. Voyez avec la personne qui gère le serveur.',
+    wrongPath: 'Tepore ne se trouve pas à {{server}}. Essayez l’adresse sans sa dernière partie.',
     failing: '{{server}} rencontre un problème. Réessayez plus tard.',
   },
   switch: {

@@ -60,7 +60,7 @@ export const geolocation: Catalog<'he'>['geolocation'] = {
     useMyPosition: 'המיקום שלי',
     coordinates: 'קואורדינטות',
     ownerOnly: 'רק הבעלים יכולים להזיז את הסיכה או לשנות את הרדיוס.',
-    saveHint: 'לגרירת הסיכה, לוחצים עליה ארוכות. כל החברים רואים אותה.',
+    saveHint: 'אפשר להקיש על המפה או ללחוץ ארוכות על הסיכה. כל החברים רואים אותה.',
     save: 'שמירת המיקום',
     saved: 'המיקום נשמר.',
     positionDenied: 'אין ל־Tepore הרשאה להשתמש במיקום שלך.',

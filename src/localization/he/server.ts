@@ -15,8 +15,7 @@ export const server: Catalog<'he'>['server'] = {
     unreachable:
       'אין תשובה מ־{{server}}. יש לבדוק את הכתובת ואת החיבור. השרת צריך גם אישור HTTPS תקף.',
     notTepore: 'הכתובת {{server}} עונה, אבל זה לא שרת Tepore.',
-    outdated:
-      'בשרת {{server}} פועלת גרסה ישנה של Tepore, או שיש בכתובת חלק מיותר. כדאי לבדוק עם מי שמנהל את השרת.',
+    wrongPath: 'אין שרת Tepore בכתובת {{server}}. כדאי לנסות אותה בלי החלק האחרון.',
     failing: 'יש כרגע תקלה בשרת {{server}}. אפשר לנסות שוב מאוחר יותר.',
   },
   switch: {

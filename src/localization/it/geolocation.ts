@@ -61,7 +61,7 @@ export const geolocation: Catalog<'it'>['geolocation'] = {
     useMyPosition: 'La mia posizione',
     coordinates: 'Coordinate',
     ownerOnly: 'Solo il proprietario può spostare il segnaposto o cambiare il raggio.',
-    saveHint: 'Tieni premuto il segnaposto per spostarlo. Lo vedono tutti i membri.',
+    saveHint: 'Tocca la mappa o tieni premuto il segnaposto. Lo vedono tutti i membri.',
     save: 'Salva posizione',
     saved: 'Posizione salvata.',
     positionDenied: 'Tepore non ha il permesso di usare la tua posizione.',

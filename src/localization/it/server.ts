@@ -16,8 +16,7 @@ export const server: Catalog<'it'>['server'] = {
     unreachable:
       'Nessuna risposta da {{server}}. Controlla l’indirizzo e la connessione. Il server deve anche avere un certificato HTTPS valido.',
     notTepore: '{{server}} risponde, ma non è un server Tepore.',
-    outdated:
-      '{{server}} usa una versione precedente di Tepore, oppure l’indirizzo ha una parte in più. Chiedi a chi gestisce il server.',
+    wrongPath: 'Tepore non si trova su {{server}}. Prova l’indirizzo senza l’ultima parte.',
     failing: '{{server}} ha un problema in questo momento. Riprova più tardi.',
   },
   switch: {

@@ -59,7 +59,7 @@ export const geolocation: Catalog<'zh'>['geolocation'] = {
     useMyPosition: '使用我的位置',
     coordinates: '坐标',
     ownerOnly: '只有所有者才能移动图钉或更改半径。',
-    saveHint: '长按图钉即可拖动，所有成员可见。',
+    saveHint: '点按地图或长按图钉即可移动，所有成员可见。',
     save: '保存位置',
     saved: '位置已保存。',
     positionDenied: 'Tepore 无权使用你的位置。',

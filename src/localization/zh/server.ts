@@ -14,7 +14,7 @@ export const server: Catalog<'zh'>['server'] = {
     notHttps: 'Tepore 只使用安全连接，地址必须以 https:// 开头。',
     unreachable: '{{server}} 没有响应。请检查地址和网络连接。服务器还需要有效的 HTTPS 证书。',
     notTepore: '{{server}} 有响应，但它不是 Tepore 服务器。',
-    outdated: '{{server}} 运行的是旧版 Tepore，或地址中有多余部分。请向服务器管理员确认。',
+    wrongPath: '{{server}} 上没有 Tepore。请去掉地址的最后一部分再试。',
     failing: '{{server}} 暂时出现问题，请稍后再试。',
   },
   switch: {

@@ -8,6 +8,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTranslation } from '@/localization/useTranslation';
 import { useSessionStore } from '@/store/useSessionStore';
 
+import { AboutPanel } from './AboutPanel';
 import { AccountActions } from './AccountActions';
 import { DisplayPreferences } from './DisplayPreferences';
 import { NotificationSettings } from './NotificationSettings';
@@ -33,6 +34,7 @@ export function AccountScreen(): ReactElement {
         </>
       )}
       <DisplayPreferences />
+      <AboutPanel />
       <AccountActions />
     </ScreenLayout>
   );

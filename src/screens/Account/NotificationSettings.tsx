@@ -1,4 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 
 import type { NotificationSwitches } from '@/api/generated';
@@ -23,6 +24,7 @@ export function NotificationSettings({
 }): ReactElement {
   const t = useTranslation();
   const isPushUnavailable = usePushStore((state) => state.isUnavailable);
+  const isUnsupportedByServer = usePushStore((state) => state.isUnsupportedByServer);
 
   return (
     <>
@@ -31,7 +33,14 @@ export function NotificationSettings({
         {NOTIFICATION_KINDS.map((kind) => (
           <NotificationRow key={kind} kind={kind} savedValue={switches[kind]} />
         ))}
-        {isPushUnavailable && (
+        {isUnsupportedByServer && (
+          <ListRow
+            icon={Mail}
+            title={t('server.noPush.title')}
+            subtitle={t('server.noPush.detail')}
+          />
+        )}
+        {isPushUnavailable && !isUnsupportedByServer && (
           <ListRow
             icon={BellOff}
             title={t('account.notifications.unavailable')}

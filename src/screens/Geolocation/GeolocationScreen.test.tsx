@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { Home } from '@/api/generated';
 
@@ -27,13 +28,45 @@ const COUNTDOWN = { members: AWAY_MEMBERS, geoAwayStartsAt: '2027-01-11T11:07:00
 const getParticipationSwitch = () => screen.getByRole('switch', { name: PARTICIPATION });
 
 describe('participation', () => {
-  it('starts from the explainer, which is shown first', async () => {
+  it('is explained first, and is still off after the explainer', async () => {
     await renderApp('/geolocation', { homes: [buildPinnedHome()], routes: geolocationRoutes });
+    expect(screen.getByRole('link', { name: 'Privacy policy' })).toBeOnTheScreen();
 
+    await pressControl('button', 'Continue');
+
+    expect(getParticipationSwitch()).not.toBeChecked();
+  });
+
+  it('starts once the permission is granted', async () => {
+    const { location } = await renderGeolocation();
+    location.setPromptAnswer('always');
+
+    await pressControl('switch', PARTICIPATION);
     await pressControl('button', 'Continue');
 
     expect(getParticipationSwitch()).toBeChecked();
     expect(screen.getByRole('summary', { name: /^Home\./ })).toBeOnTheScreen();
+  });
+
+  it('discloses the use of location before the prompt, also after a while-in-use grant', async () => {
+    const { location } = await renderGeolocation();
+    location.setPermission('whileInUse');
+    const requestPermission = jest.spyOn(location, 'requestPermission');
+
+    await pressControl('switch', PARTICIPATION);
+
+    expect(screen.getByText(/uses location data .* even when the app is closed/)).toBeOnTheScreen();
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('has a disclosure that can be declined on Android only', async () => {
+    const { location } = await renderGeolocation();
+    location.setPromptAnswer('always');
+
+    await pressControl('switch', PARTICIPATION);
+
+    const declineButtons = screen.queryAllByRole('button', { name: 'Not now' });
+    expect(declineButtons).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   });
 
   it.each([

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 
 import type { Home } from '@/api/generated';
 import { findParticipant, requestParticipation, saveParticipation } from '@/presence/participation';
@@ -14,8 +15,15 @@ export interface Participation {
   /** When a change was last requested, in epoch milliseconds. */
   requestedAt: number;
   isExplainerVisible: boolean;
-  changeParticipation: (participating: boolean) => Promise<void>;
-  closeExplainer: (isAccepted: boolean) => void;
+  changeParticipation: (participating: boolean) => void;
+  closeExplainer: () => void;
+}
+
+/** Both stores require the disclosure directly before each prompt for background location. */
+async function startParticipation(homeId: string): Promise<void> {
+  const permission = await getServices().location.getPermission();
+  if (permission === 'always' || permission === 'locationOff') await requestParticipation(homeId);
+  else router.navigate({ pathname: '/location-permission', params: { homeId } });
 }
 
 export function useParticipation(home: Home): Participation {
@@ -24,30 +32,16 @@ export function useParticipation(home: Home): Participation {
   const isStored = findParticipant(home, sessionId) !== undefined;
   const { mutate, isPending, variables, submittedAt } = useMutation({
     mutationFn: ({ homeId, participating }: { homeId: string; participating: boolean }) =>
-      participating ? requestParticipation(homeId) : saveParticipation(homeId, false),
+      participating ? startParticipation(homeId) : saveParticipation(homeId, false),
     onError: showErrorToast,
   });
-
-  async function changeParticipation(participating: boolean): Promise<void> {
-    // The OS's prompt cannot be repeated, so the explainer always comes directly before it.
-    if (participating && (await getServices().location.getPermission()) === 'undetermined') {
-      usePresenceStore.setState({ hasSeenExplainer: false });
-    } else {
-      mutate({ homeId: home.id, participating });
-    }
-  }
-
-  function closeExplainer(isAccepted: boolean): void {
-    usePresenceStore.setState({ hasSeenExplainer: true });
-    if (isAccepted) mutate({ homeId: home.id, participating: true });
-  }
 
   return {
     isParticipating: isPending && variables.homeId === home.id ? variables.participating : isStored,
     isPending,
     requestedAt: submittedAt,
     isExplainerVisible: !hasSeenExplainer,
-    changeParticipation,
-    closeExplainer,
+    changeParticipation: (participating) => mutate({ homeId: home.id, participating }),
+    closeExplainer: () => usePresenceStore.setState({ hasSeenExplainer: true }),
   };
 }

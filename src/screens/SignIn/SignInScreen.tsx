@@ -9,13 +9,14 @@ import * as z from 'zod';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { emailSchema } from '@/api/inputSchemas';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
-import { AppText } from '@/components/AppText/AppText';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { EMAIL_FIELD_PROPS } from '@/components/FormTextField/emailFieldProps';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { useTranslation } from '@/localization/useTranslation';
 import { sendSignInCode } from '@/session/signIn';
+
+import { SignInLinks } from './SignInLinks';
 
 const formSchema = z.object({ email: emailSchema });
 
@@ -53,9 +54,7 @@ export function SignInScreen(): ReactElement {
             loading={codeRequest.isPending}
             onPress={submitForm}
           />
-          <AppText variant="secondary" color="textMuted" align="center">
-            {t('signIn.noPassword')}
-          </AppText>
+          <SignInLinks />
         </>
       }
     >

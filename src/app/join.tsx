@@ -1,0 +1,1 @@
+export { SwitchServerScreen as default } from '@/screens/Server/SwitchServerScreen';
