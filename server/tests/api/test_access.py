@@ -44,7 +44,7 @@ ROUTES = {
     "account.update_account": Route(SIGNED_IN, 200, {"displayName": "Ada"}),
     "account.delete_account": Route(SIGNED_IN, 204, resource_fields={"ownedHomes": "owned_homes"}),
     "push_tokens.save_push_token": Route(SIGNED_IN, 204, {"token": "abc", "platform": "ios"}),
-    "push_tokens.delete_push_token": Route(SIGNED_IN, 204, {"token": "abc", "platform": "ios"}),
+    "push_tokens.delete_push_token": Route(SIGNED_IN, 204),
     "homes.list_homes": Route(SIGNED_IN, 200),
     "homes.create_home": Route(SIGNED_IN, 201, {"name": "Villa", "timeZone": "UTC"}),
     "homes.update_home": Route(OWNER_ONLY, 200, {"name": "Villa"}),
