@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { backdateDepartures } from '../support/backdateDepartures';
 import { buildHoliday } from '../support/buildHoliday';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { simulateDeviceFault } from '../support/simulateDeviceFault';
 import {
   captureSheet,
@@ -41,8 +41,12 @@ test('thermostat detail and its sheets @main', async ({ user, openPhone, t }) =>
   await getButton(t('detail.setback.homeLate.title')).click();
   await captureScreen(page, 'detail-home-late');
   await getButton(t('detail.setback.apply', { count: 2 })).click();
-  await captureSheet(getButton(t('detail.setback.homeLate.cancel')), 'detail-home-late-cancel');
+  // Cancel offers a choice of rooms only when both have confirmed.
+  await expect
+    .poll(() => user.callApi('GET', '/homes'))
+    .toMatchObject({ thermostats: Array(2).fill({ manualReason: 'homeLate' }) });
   await captureScreen(page, 'detail-home-late-scheduled');
+  await captureSheet(getButton(t('detail.setback.homeLate.cancel')), 'detail-home-late-cancel');
 
   await getButton(t('detail.links.settings')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'detail-links');
