@@ -14,6 +14,7 @@ TASK_NAMES = [
     "prune_expired_account_rows",
     "prune_history",
     "repair_geo_away",
+    "send_due_alert_mail",
     "send_due_invite_mail",
     "send_notifications",
 ]
