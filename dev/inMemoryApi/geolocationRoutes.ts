@@ -3,6 +3,7 @@ import type {
   Member,
   ReportPresenceData,
   ResumeProgramData,
+  DeletePushTokenData,
   SavePushTokenData,
   SetParticipationData,
   UpdateHomeData,
@@ -54,4 +55,5 @@ export const geolocationRoutes = [
   ),
 
   defineRoute<SavePushTokenData, void>('put', '/account/push-token', () => {}),
+  defineRoute<DeletePushTokenData, void>('delete', '/account/push-token', () => {}),
 ];

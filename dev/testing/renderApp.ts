@@ -1,7 +1,12 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { renderRouter, screen } from 'expo-router/testing-library';
 
 import type { InMemoryApi } from '../inMemoryApi/InMemoryApi';
-import { advanceTime, setUpTestEnvironment, type TestEnvironmentOptions } from './testEnvironment';
+import {
+  advanceTime,
+  setUpTestEnvironment,
+  unloadStores,
+  type TestEnvironmentOptions,
+} from './testEnvironment';
 
 /** Starts the whole app at `url` against an in-memory API, and waits for its first responses. */
 export async function renderApp(
@@ -12,4 +17,12 @@ export async function renderApp(
   renderRouter('./src/app', { initialUrl: url });
   await advanceTime(0);
   return api;
+}
+
+/** Closes the rendered app, and starts it again on what it has persisted. */
+export async function restartApp(): Promise<void> {
+  screen.unmount();
+  await unloadStores();
+  renderRouter('./src/app', { initialUrl: '/' });
+  await advanceTime(0);
 }

@@ -33,7 +33,7 @@ let stopPresenceTracking: (() => void) | undefined;
 afterEach(() => stopPresenceTracking?.());
 
 /** Empties the stores and keeps what they have persisted, as a restart of the app does. */
-async function unloadStores(): Promise<void> {
+export async function unloadStores(): Promise<void> {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   useSessionStore.setState(useSessionStore.getInitialState());
   useSnapshotStore.setState(useSnapshotStore.getInitialState());

@@ -41,12 +41,14 @@ describe('registration', () => {
     expect(listRequestBodies(api, '/push-token')).toEqual([REGISTRATION]);
   });
 
-  it('leaves the app working without a token when it fails', async () => {
+  it('withdraws the token, and leaves the app working, when it fails', async () => {
     push.registration = null;
 
     const api = await renderWithPush();
 
-    expect(listRequestBodies(api, '/push-token')).toEqual([]);
+    expect(api.requests).toContainEqual(
+      expect.objectContaining({ method: 'delete', path: '/account/push-token' }),
+    );
     expect(screen.getByRole('button', { name: /^Living,/ })).toBeOnTheScreen();
   });
 
@@ -57,7 +59,7 @@ describe('registration', () => {
 
     await setAppState('active');
 
-    expect(listRequestBodies(api, '/push-token')).toEqual([REGISTRATION]);
+    expect(listRequestBodies(api, '/push-token').at(-1)).toEqual(REGISTRATION);
   });
 });
 

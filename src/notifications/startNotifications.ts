@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import { AppState } from 'react-native';
 import * as z from 'zod';
 
-import { getServerInfo, savePushToken } from '@/api/generated';
+import { deletePushToken, getServerInfo, savePushToken } from '@/api/generated';
 import type { PushMessage } from '@/services/PushService';
 import { getServices } from '@/services/services';
 import { usePushStore } from '@/store/usePushStore';
@@ -47,7 +47,10 @@ async function registerPushToken(): Promise<void> {
   const registration = await getServices().push.register();
   usePushStore.setState({ isUnavailable: !registration });
   // A failed request is repeated on the next return to the foreground.
-  if (registration) await Promise.allSettled([savePushToken({ body: registration })]);
+  // The platform accepts messages that a phone may not show, so only a deletion brings the e-mail.
+  await Promise.allSettled([
+    registration ? savePushToken({ body: registration }) : deletePushToken(),
+  ]);
 }
 
 /** Registers for push and opens the screen of a tapped notification. Returns a stop function. */

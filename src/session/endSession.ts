@@ -3,12 +3,19 @@ import { usePendingCommandStore } from '@/commands/usePendingCommandStore';
 import { getServices } from '@/services/services';
 import { useConnectionStore } from '@/store/useConnectionStore';
 import { usePushStore } from '@/store/usePushStore';
-import { useSessionStore } from '@/store/useSessionStore';
+import { useSessionStore, type PendingSignIn } from '@/store/useSessionStore';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
-/** Clears the token and all of the account's data from the phone, which returns it to Sign-in. */
-export async function endSession(): Promise<void> {
-  useSessionStore.setState({ ...useSessionStore.getInitialState(), status: 'signedOut' });
+/**
+ * Clears the token and all of the account's data from the phone, which returns it to Sign-in, or to
+ * the code screen of `pendingSignIn`.
+ */
+export async function endSession(pendingSignIn: PendingSignIn | null = null): Promise<void> {
+  useSessionStore.setState({
+    ...useSessionStore.getInitialState(),
+    status: 'signedOut',
+    pendingSignIn,
+  });
   useSnapshotStore.setState(useSnapshotStore.getInitialState());
   usePendingCommandStore.setState(usePendingCommandStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());

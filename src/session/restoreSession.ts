@@ -7,6 +7,7 @@ import { useSessionStore } from '@/store/useSessionStore';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { endSession } from './endSession';
+import { getUnexpiredSignIn } from './signIn';
 
 let restoration: Promise<void> | null = null;
 
@@ -26,7 +27,8 @@ async function loadStoredSession(): Promise<void> {
   const serverUrl = storedServerUrl ?? getDefaultServerUrl();
   // The iOS keychain outlives an uninstall, so a token alone is not a session. An update of the app
   // can change the default server, which must not receive the previous one's token.
-  if (token === null || sessionId === null || serverUrl !== getServerUrl()) await endSession();
+  if (token === null || sessionId === null || serverUrl !== getServerUrl())
+    await endSession(getUnexpiredSignIn());
   else useSessionStore.setState({ status: 'signedIn', token, serverUrl });
 }
 

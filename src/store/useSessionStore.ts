@@ -7,6 +7,11 @@ import { zAccount } from '@/api/generated/zod.gen';
 
 import { createCacheOptions } from './createCacheOptions';
 
+const pendingSignInSchema = z.object({ email: z.string(), sentAt: z.number() });
+
+/** The address to which a sign-in code was last sent, and when, in epoch milliseconds. */
+export type PendingSignIn = z.infer<typeof pendingSignInSchema>;
+
 interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** Persisted only by `TokenStorage`, never with the rest of this store. */
@@ -15,14 +20,15 @@ interface SessionState {
   /** The server that issued the token. An entry of release 1.0.0 has none, which means the default. */
   serverUrl: string | null;
   account: Account | null;
-  /** The address to which a sign-in code was last sent. */
-  signInEmail: string | null;
+  /** Persisted, because the OS may close the app while the user reads the e-mail. */
+  pendingSignIn: PendingSignIn | null;
 }
 
 const cacheSchema = z.object({
   sessionId: z.string().nullable(),
   serverUrl: z.string().nullable().default(null),
   account: zAccount.nullable(),
+  pendingSignIn: pendingSignInSchema.nullable().default(null),
 });
 
 export const useSessionStore = create<SessionState>()(
@@ -33,16 +39,17 @@ export const useSessionStore = create<SessionState>()(
       sessionId: null,
       serverUrl: null,
       account: null,
-      signInEmail: null,
+      pendingSignIn: null,
     }),
     createCacheOptions({
       name: 'tepore.session',
       version: 1,
       schema: cacheSchema,
-      partialize: ({ sessionId, serverUrl, account }: SessionState) => ({
+      partialize: ({ sessionId, serverUrl, account, pendingSignIn }: SessionState) => ({
         sessionId,
         serverUrl,
         account,
+        pendingSignIn,
       }),
     }),
   ),

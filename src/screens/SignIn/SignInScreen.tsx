@@ -18,10 +18,13 @@ import { sendSignInCode } from '@/session/signIn';
 
 import { SignInLinks } from './SignInLinks';
 
+import { useResumeSignIn } from './useResumeSignIn';
+
 const formSchema = z.object({ email: emailSchema });
 
 export function SignInScreen(): ReactElement {
   const t = useTranslation();
+  useResumeSignIn();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },

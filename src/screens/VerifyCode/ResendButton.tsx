@@ -17,14 +17,15 @@ const RESEND_DELAY_SECONDS = 30;
 
 interface ResendButtonProps {
   email: string;
+  initialSentAt: number;
   onResent: () => void;
 }
 
-export function ResendButton({ email, onResent }: ResendButtonProps): ReactElement {
+export function ResendButton({ email, initialSentAt, onResent }: ResendButtonProps): ReactElement {
   const t = useTranslation();
   const format = useFormatters();
   const now = useServerTime(1000);
-  const [sentAt, setSentAt] = useState(now);
+  const [sentAt, setSentAt] = useState(initialSentAt);
   const codeRequest = useMutation({
     mutationFn: sendSignInCode,
     onSuccess: () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getServices } from '@/services/services';
 
 import { SESSION_TOKEN } from '../../../dev/inMemoryApi/fixtures';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { advanceTime } from '../../../dev/testing/testEnvironment';
 
 let api;
@@ -38,4 +38,28 @@ test('a new code can be requested after 30 s', async () => {
     { path: '/auth/request-code' },
     { path: '/auth/request-code' },
   ]);
+});
+
+test('the app reopens on the code screen, with its countdown', async () => {
+  await advanceTime(10_000);
+  await restartApp();
+
+  expect(screen.getByText('Send a new code in 20 s')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), '123456');
+  expect(await screen.findByRole('heading', { name: 'Homes' })).toBeOnTheScreen();
+});
+
+test('the app reopens on Sign-in once the code has expired', async () => {
+  jest.setSystemTime(Date.now() + 10 * 60_000);
+  await restartApp();
+
+  expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+test('the app reopens on Sign-in after the user has gone back', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await advanceTime(0);
+  await restartApp();
+
+  expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
 });

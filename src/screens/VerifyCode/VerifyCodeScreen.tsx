@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { Redirect } from 'expo-router';
+import { Redirect, useNavigation } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
@@ -17,8 +17,8 @@ import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { TopBar } from '@/components/TopBar/TopBar';
 import { useTranslation } from '@/localization/useTranslation';
-import { signInWithCode } from '@/session/signIn';
-import { useSessionStore } from '@/store/useSessionStore';
+import { cancelSignIn, signInWithCode } from '@/session/signIn';
+import { useSessionStore, type PendingSignIn } from '@/store/useSessionStore';
 import { playErrorHaptic } from '@/utils/haptics';
 
 import { ResendButton } from './ResendButton';
@@ -27,11 +27,14 @@ import { styles } from './VerifyCodeScreen.styles';
 const formSchema = z.object({ code: signInCodeSchema });
 
 export function VerifyCodeScreen(): ReactElement {
-  const email = useSessionStore((state) => state.signInEmail);
-  return email === null ? <Redirect href="/sign-in" /> : <CodeForm email={email} />;
+  const navigation = useNavigation();
+  // Read once, so that the screen keeps its content while it slides out.
+  const [signIn] = useState(() => useSessionStore.getState().pendingSignIn);
+  useEffect(() => navigation.addListener('beforeRemove', cancelSignIn), [navigation]);
+  return signIn === null ? <Redirect href="/sign-in" /> : <CodeForm {...signIn} />;
 }
 
-function CodeForm({ email }: { email: string }): ReactElement {
+function CodeForm({ email, sentAt }: PendingSignIn): ReactElement {
   const t = useTranslation();
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -83,7 +86,7 @@ function CodeForm({ email }: { email: string }): ReactElement {
         onChangeText={submitIfComplete}
         onSubmitEditing={() => submitForm()}
       />
-      <ResendButton email={email} onResent={() => reset()} />
+      <ResendButton email={email} initialSentAt={sentAt} onResent={() => reset()} />
     </ScreenLayout>
   );
 }
