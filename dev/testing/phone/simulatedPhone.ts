@@ -13,6 +13,7 @@ jest.mock('expo-secure-store', () => jest.requireActual('./expoSecureStore'));
 jest.mock('expo-task-manager', () => jest.requireActual('./expoTaskManager'));
 jest.mock('expo-background-task');
 jest.mock('expo-camera', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('@/native/buildConfig', () => ({
   getAppVersion: () => '1.2.3 (45)',
