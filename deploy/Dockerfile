@@ -6,7 +6,8 @@ COPY pyproject.toml poetry.lock poetry.toml ./
 RUN poetry install --only main,server --no-root --compile
 
 FROM python:3.11-slim
-RUN useradd --uid 10001 tepore
+# A new volume takes the owner of the directory on which it is mounted.
+RUN useradd --uid 10001 tepore && install -d -m 700 -o tepore /var/lib/tepore
 WORKDIR /app
 COPY --from=build /app/.venv .venv
 COPY gunicorn.conf.py ./

@@ -13,8 +13,12 @@ x-server: &server
     DATABASE_URL: postgresql://tepore:${POSTGRES_PASSWORD:?}@postgres/tepore
     REDIS_URL: redis://redis:6379/0
     MQTT_URL: mqtt://server:${MQTT_SERVER_PASSWORD:?}@mosquitto:1883
+    PUBLIC_URL: ${PUBLIC_URL:-${DOMAIN:+https://$DOMAIN}}
+    MAIL_SENDER: ${MAIL_SENDER:-Tepore <tepore@$DOMAIN>}
+    BROKER_PASSWORD_FILE: /var/lib/tepore/device-passwords
   volumes:
     - ./secrets/push:/run/push:ro
+    - broker-passwords:/var/lib/tepore
   ulimits:
     nofile: 65536
   depends_on:
@@ -34,7 +38,7 @@ services:
   api:
     <<: *server
     command: gunicorn --config gunicorn.conf.py
-    # Loopback only: a reverse proxy on this host terminates TLS.
+    # Loopback only, for an operator's own proxy on this host.
     ports: ['127.0.0.1:8000:8000']
     healthcheck:
       test: python -c "import urllib.request; urllib.request.urlopen('http://localhost:8000/ready')"
@@ -58,6 +62,10 @@ services:
     <<: *consumer
     command: flask --app tepore.app consume telemetry --ready-file /tmp/ready
 
+  inventory-consumer:
+    <<: *consumer
+    command: flask --app tepore.app consume inventory --ready-file /tmp/ready
+
   postgres:
     image: postgres:15
     restart: unless-stopped
@@ -80,25 +88,34 @@ services:
     image: eclipse-mosquitto:2.0
     restart: unless-stopped
     logging: *logging
-    working_dir: /mosquitto/config
+    # The image's own entry point would take ownership of every mounted file.
+    entrypoint: sh /input/mosquitto/start.sh /input mosquitto
+    working_dir: /broker
+    tmpfs: /broker
     environment:
       MQTT_SERVER_PASSWORD: ${MQTT_SERVER_PASSWORD:?}
-    command:
-      - sh
-      - -ec
-      - |
-        umask 077
-        rm -f secrets/server-passwords
-        mosquitto_passwd -b -c secrets/server-passwords server "$$MQTT_SERVER_PASSWORD"
-        touch secrets/device-passwords
-        chown -R mosquitto:mosquitto secrets
-        exec mosquitto -c mosquitto.conf
+      DOMAIN: ${DOMAIN:-}
     ports: ['8883:8883']
     volumes:
-      - ./mosquitto:/mosquitto/config
-      - ./secrets/mosquitto:/mosquitto/config/secrets
+      - ./mosquitto:/input/mosquitto:ro
+      - ./secrets/mosquitto:/input/secrets:ro
+      - broker-passwords:/input/passwords:ro
+      - proxy-data:/input/proxy:ro
     ulimits:
       nofile: 65536
 
+  # Obtains and renews the certificate for DOMAIN, which the broker also serves.
+  proxy:
+    profiles: [proxy]
+    image: caddy:2
+    restart: unless-stopped
+    logging: *logging
+    command: caddy reverse-proxy --from ${DOMAIN:-} --to api:8000
+    ports: ['80:80', '443:443']
+    volumes:
+      - proxy-data:/data
+
 volumes:
   postgres-data:
+  broker-passwords:
+  proxy-data:

@@ -21,6 +21,8 @@ REQUIRED_SETTINGS = (
 )
 DEFAULT_SETTINGS: dict[str, str | None] = {
     "PUBLIC_URL": None,
+    "MQTT_PUBLIC_URL": None,
+    "BROKER_PASSWORD_FILE": None,
     "MQTT_TOPIC_PREFIX": "thermostats",
     "REDIS_KEY_PREFIX": "tepore",
     "TRUSTED_PROXY_COUNT": "0",
@@ -75,7 +77,9 @@ def _validate_settings(settings: Mapping[str, Any]) -> None:
     proxy_count = str(settings["TRUSTED_PROXY_COUNT"])
     if not proxy_count.isdecimal():
         raise ConfigError(f"TRUSTED_PROXY_COUNT must be an integer >= 0, got {proxy_count!r}.")
-    _validate_mqtt_url(settings["MQTT_URL"])
+    for name in ("MQTT_URL", "MQTT_PUBLIC_URL"):
+        if settings[name]:
+            _validate_mqtt_url(name, settings[name])
     for name, value in settings.items():
         if name.startswith("RATE_LIMIT_"):
             _validate_rate_limit(name, value)
@@ -90,12 +94,12 @@ def _normalize_public_url(value: str) -> str:
     return f"{url.scheme}://{url.netloc.lower()}{url.path.rstrip('/')}"
 
 
-def _validate_mqtt_url(url: str) -> None:
+def _validate_mqtt_url(name: str, url: str) -> None:
     # The API connects on first use, and would accept commands that it can never publish.
     try:
         parse_mqtt_url(url)
     except ValueError as error:
-        raise ConfigError(f"MQTT_URL is invalid. {error}") from error
+        raise ConfigError(f"{name} is invalid. {error}") from error
 
 
 def _validate_rate_limit(name: str, value: str) -> None:

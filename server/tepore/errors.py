@@ -64,6 +64,13 @@ class ErrorCode(StrEnum):
     ACTION_ENDED = "action_ended", HTTPStatus.CONFLICT
     DEVICE_UPDATE_REQUIRED = "device_update_required", HTTPStatus.CONFLICT
 
+    # Bridges
+    BRIDGE_CODE_UNKNOWN = "bridge_code_unknown", HTTPStatus.NOT_FOUND
+    BRIDGE_CODE_USED = "bridge_code_used", HTTPStatus.GONE
+    BRIDGE_CODE_EXPIRED = "bridge_code_expired", HTTPStatus.GONE
+    BRIDGE_OFFLINE = "bridge_offline", HTTPStatus.CONFLICT
+    VALVE_IN_USE = "valve_in_use", HTTPStatus.CONFLICT
+
     # Geolocation
     NOT_PARTICIPATING = "not_participating", HTTPStatus.CONFLICT
 

@@ -15,7 +15,11 @@ from tests.support.clients import ApiClient, SignedInClient
 from tests.support.clock import FrozenClock, install_frozen_clock
 from tests.support.database import create_temporary_database, delete_all_rows
 
-pytest_plugins = ["tests.geolocation_fixtures", "tests.thermostat_fixtures"]
+pytest_plugins = [
+    "tests.bridge_fixtures",
+    "tests.geolocation_fixtures",
+    "tests.thermostat_fixtures",
+]
 
 
 @pytest.fixture(scope="session")

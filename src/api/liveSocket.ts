@@ -11,6 +11,7 @@ import type {
   ThermostatRemovedEvent,
 } from './generated';
 import {
+  zBridgeChangedEvent,
   zHomeChangedEvent,
   zHomeRemovedEvent,
   zInvitesChangedEvent,
@@ -37,6 +38,7 @@ const EVENT_SCHEMAS: { [Name in keyof LiveEvents]: ZodType<LiveEvents[Name]> } =
   thermostatRemoved: zThermostatRemovedEvent,
   homeChanged: zHomeChangedEvent,
   homeRemoved: zHomeRemovedEvent,
+  bridgeChanged: zBridgeChangedEvent,
   invitesChanged: zInvitesChangedEvent,
   noticesChanged: zNoticesChangedEvent,
   sessionRevoked: zSessionRevokedEvent,

@@ -37,7 +37,7 @@ class StackOptions:
     simulator_port: int = field(default_factory=find_free_port)
     api_worker_count: int = 1
     consumer_count: int = 1
-    """The number of ack consumers, and of telemetry consumers."""
+    """The number of consumers of each kind."""
     logs_to_console: bool = False
     """With False, each process writes to `<state_directory>/<process name>.log`."""
 
@@ -60,13 +60,14 @@ class ServerStack:
         self._smtp_port = find_free_port()
         self._services_by_consumer = {
             f"{service_name}-{number}": service_name
-            for service_name in ("ack-consumer", "telemetry-consumer")
+            for service_name in ("ack-consumer", "telemetry-consumer", "inventory-consumer")
             for number in range(1, options.consumer_count + 1)
         }
         self.settings = {
             "DATABASE_URL": addresses.database_url,
             "REDIS_URL": addresses.redis_url,
             "MQTT_URL": addresses.mqtt_url,
+            "MQTT_PUBLIC_URL": addresses.mqtt_url,
             "PUBLIC_URL": self.api_url,
             "SMTP_URL": f"smtp://{LOOPBACK_HOST}:{self._smtp_port}",
             "MAIL_SENDER": "Tepore <tepore@example.com>",

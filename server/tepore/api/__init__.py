@@ -6,6 +6,7 @@ from flask_smorest import Api
 from tepore.api import (
     account,
     auth,
+    bridges,
     commands,
     geolocation,
     health,
@@ -34,6 +35,7 @@ ROUTE_MODULES = (
     notices,
     geolocation,
     thermostats,
+    bridges,
     commands,
     history,
     server_info,

@@ -53,8 +53,8 @@ def rename_thermostat(thermostat_id: UUID, body: dict[str, Any]) -> ThermostatSt
 @blueprint.declare_route("DELETE", "/thermostats/<uuid:thermostat_id>")
 def unpair_thermostat(thermostat_id: UUID) -> None:
     """Delete a thermostat's data, reset its device and free its pairing code. Owner only."""
-    load_owned_home(load_member_thermostat(thermostat_id).home_id, lock=True)
-    pairing.unpair_thermostat(thermostat_id)
+    home = load_owned_home(load_member_thermostat(thermostat_id).home_id, lock=True)
+    pairing.unpair_thermostat(home, thermostat_id)
 
 
 @blueprint.declare_route("GET", "/starting-weeks", response=StartingWeekListSchema)

@@ -5,13 +5,15 @@ import click
 from flask.cli import ScriptInfo, pass_script_info
 
 from tepore.consumer.ack_consumer import AckConsumer
+from tepore.consumer.inventory_consumer import InventoryConsumer
 from tepore.consumer.telemetry_consumer import TelemetryConsumer
 from tepore.garbage_collection import tune_garbage_collector
 
 # A process each: in a shared one, an ack waits for the interpreter lock behind a telemetry batch.
-CONSUMER_CLASSES: dict[str, type[AckConsumer | TelemetryConsumer]] = {
+CONSUMER_CLASSES: dict[str, type[AckConsumer | TelemetryConsumer | InventoryConsumer]] = {
     "ack": AckConsumer,
     "telemetry": TelemetryConsumer,
+    "inventory": InventoryConsumer,
 }
 
 
@@ -24,7 +26,7 @@ CONSUMER_CLASSES: dict[str, type[AckConsumer | TelemetryConsumer]] = {
 )
 @pass_script_info
 def run_consumer(script_info: ScriptInfo, topic_kind: str, ready_file: Path | None) -> None:
-    """Process the acks or the telemetry that devices publish, until SIGTERM or SIGINT."""
+    """Process one kind of message that devices and bridges publish, until SIGTERM or SIGINT."""
     consumer = CONSUMER_CLASSES[topic_kind](script_info.load_app())
     tune_garbage_collector()
     for signal_number in (signal.SIGTERM, signal.SIGINT):

@@ -8,9 +8,9 @@ from flask import render_template
 from flask.cli import AppGroup
 
 from tepore.models import Device
-from tepore.services.devices import broker_credentials, provisioning
+from tepore.services.devices import broker_credentials, provisioning, release
 
-command_group = AppGroup("devices", help="Provision and revoke devices.")
+command_group = AppGroup("devices", help="Provision, revoke and release devices.")
 
 
 @command_group.command("provision")
@@ -36,7 +36,19 @@ def reset_password(serial: str) -> None:
 def revoke_device(serial: str) -> None:
     """Delete a device's broker password. Its home keeps the thermostat and its history."""
     broker_credentials.revoke_broker_password(_load_device(serial))
-    click.echo(f"Revoked {serial}. Export the passwords and reload the broker to disconnect it.")
+    click.echo(f"Revoked {serial}.")
+
+
+@command_group.command("release")
+@click.argument("serial")
+def release_device(serial: str) -> None:
+    """Unpair a device, delete its history, and print its new pairing code."""
+    device = _load_device(serial)
+    try:
+        release.release_device(device)
+    except ValueError as error:
+        raise click.ClickException(str(error)) from error
+    click.echo(f"Pairing code: {_format_pairing_code(device.pairing_code)}")
 
 
 @command_group.command("export-passwords")

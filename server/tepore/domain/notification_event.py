@@ -12,6 +12,7 @@ class NotificationEvent(StrEnum):
     SENSOR_FAULT = "sensorFault"
     LOW_BATTERY = "lowBattery"
     WINDOW_OPEN = "windowOpen"
+    BOILER_NOT_FOLLOWING = "boilerNotFollowing"
     GEO_AWAY_STARTED = "geoAwayStarted"
     GEO_AWAY_ENDED = "geoAwayEnded"
     GEO_AWAY_PARTICIPATION_ENDED = "geoAwayParticipationEnded"
@@ -22,6 +23,7 @@ class NotificationEvent(StrEnum):
 
 # Sent by e-mail to a member whom push does not reach, with the texts of the push message.
 MAILED_EVENTS = {
+    NotificationEvent.BOILER_NOT_FOLLOWING,
     NotificationEvent.OFFLINE,
     NotificationEvent.FROST_RISK,
     NotificationEvent.SENSOR_FAULT,

@@ -1,4 +1,4 @@
-"""Sends configs to devices."""
+"""Sends configs to devices, and layouts to bridges."""
 
 import logging
 import time
@@ -9,6 +9,7 @@ from paho.mqtt.client import Client
 from paho.mqtt.enums import MQTTErrorCode
 
 from tepore.device.broker_address import create_mqtt_client, parse_mqtt_url
+from tepore.schemas.bridge_messages import LAYOUT_CODEC, LayoutMessage
 from tepore.schemas.device_messages import CONFIG_CODEC, ConfigMessage, TopicKind, build_topic
 
 logger = logging.getLogger(__name__)
@@ -26,11 +27,20 @@ def publish_config(serial: str, message: ConfigMessage) -> None:
     A message that is lost, or replayed over a newer one after an outage, does no harm: the device
     ignores an old version, and its next report makes the server publish the current one again.
     """
-    topic = build_topic(current_app.config["MQTT_TOPIC_PREFIX"], serial, TopicKind.CONFIG)
+    _publish_retained(serial, TopicKind.CONFIG, CONFIG_CODEC.encode_message(message))
+
+
+def publish_layout(serial: str, message: LayoutMessage) -> None:
+    """Queue a bridge's retained layout, which is repaired like a config."""
+    _publish_retained(serial, TopicKind.LAYOUT, LAYOUT_CODEC.encode_message(message))
+
+
+def _publish_retained(serial: str, kind: TopicKind, payload: bytes) -> None:
+    topic = build_topic(current_app.config["MQTT_TOPIC_PREFIX"], serial, kind)
     client = _get_client(current_app.config["MQTT_URL"])
-    result = client.publish(topic, CONFIG_CODEC.encode_message(message), qos=1, retain=True)
+    result = client.publish(topic, payload, qos=1, retain=True)
     if result.rc == MQTTErrorCode.MQTT_ERR_QUEUE_SIZE:
-        logger.warning("Dropped a config for %s: the queue to the broker is full", serial)
+        logger.warning("Dropped a %s for %s: the queue to the broker is full", kind, serial)
 
 
 def is_broker_responding() -> bool:

@@ -15,15 +15,20 @@ from tepore.device.broker_address import parse_mqtt_url
 from tepore.device.mqtt_connection import MqttConnection
 from tepore.gateways.flood_detector import FloodDetector
 from tepore.gateways.mqtt_publisher import MAX_RECONNECT_DELAY_SECONDS
+from tepore.schemas.bridge_messages import MAX_INVENTORY_BYTES
 from tepore.schemas.device_messages import JsonCodec, TopicKind, build_topic, parse_topic
 
 logger = logging.getLogger(__name__)
 
 MessageT = TypeVar("MessageT")
 
-MAX_PAYLOAD_BYTES = 4096
+MAX_PAYLOAD_BYTES = {
+    TopicKind.ACK: 4096,
+    TopicKind.TELEMETRY: 4096,
+    TopicKind.INVENTORY: MAX_INVENTORY_BYTES,
+}
 ANY_SERIAL = "+"
-# Keeps a packet below the broker's max_packet_size of 16 KB.
+# Keeps a packet below the broker's max_packet_size.
 MAX_FILTERS_PER_PACKET = 50
 
 
@@ -98,14 +103,16 @@ class DeviceSubscription(MqttConnection, Generic[MessageT]):
         if packet.retain or not self.flood_detector.admit_message(serial):
             return
         try:
-            message = _decode_payload(self._codec, bytes(packet.payload))
+            message = _decode_payload(
+                self._codec, bytes(packet.payload), MAX_PAYLOAD_BYTES[self._kind]
+            )
         except ValidationError as error:
             logger.warning("Dropped invalid %s from %.64r: %s", self._kind, serial, error.messages)
         else:
             self._on_device_message(ReceivedMessage(serial, message, monotonic()))
 
 
-def _decode_payload(codec: JsonCodec[MessageT], payload: bytes) -> MessageT:
-    if len(payload) > MAX_PAYLOAD_BYTES:
-        raise ValidationError(f"The payload has {len(payload)} bytes, over {MAX_PAYLOAD_BYTES}.")
+def _decode_payload(codec: JsonCodec[MessageT], payload: bytes, max_bytes: int) -> MessageT:
+    if len(payload) > max_bytes:
+        raise ValidationError(f"The payload has {len(payload)} bytes, over {max_bytes}.")
     return codec.decode_message(payload)

@@ -2,6 +2,8 @@
 
 from tepore.models.activity_event import ActivityEvent as ActivityEvent
 from tepore.models.alert_mail import AlertMail as AlertMail
+from tepore.models.bridge import Bridge as Bridge
+from tepore.models.bridge import BridgeCode as BridgeCode
 from tepore.models.command_log import CommandLog as CommandLog
 from tepore.models.device import Device as Device
 from tepore.models.device_telemetry import DeviceTelemetry as DeviceTelemetry

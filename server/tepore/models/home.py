@@ -5,6 +5,7 @@ from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tepore.models.base import Base, UuidPrimaryKey
+from tepore.models.bridge import Bridge
 from tepore.models.membership import Membership
 from tepore.models.user import User
 
@@ -31,6 +32,7 @@ class Home(Base):
     created_at: Mapped[datetime]
 
     owner: Mapped[User] = relationship()
+    bridge: Mapped[Bridge | None] = relationship(viewonly=True)
     memberships: Mapped[list[Membership]] = relationship(
         back_populates="home",
         cascade="all, delete-orphan",

@@ -202,5 +202,17 @@ class InventoryMessageSchema(ExtensibleSchema):
     boiler = fields.Nested(BoilerReportSchema, allow_none=True)
 
 
+class StoredLayoutSchema(LayoutMessageSchema):
+    @post_load
+    def build_layout(self, data: dict[str, Any], **kwargs: Any) -> LayoutMessage:
+        return LayoutMessage(**data)
+
+
+class StoredInventorySchema(InventoryMessageSchema):
+    @post_load
+    def build_inventory(self, data: dict[str, Any], **kwargs: Any) -> InventoryMessage:
+        return InventoryMessage(**data)
+
+
 LAYOUT_CODEC = JsonCodec(LayoutMessage, LayoutMessageSchema())
 INVENTORY_CODEC = JsonCodec(InventoryMessage, InventoryMessageSchema())

@@ -6,6 +6,7 @@ from tepore.domain.geo_away import Presence
 from tepore.domain.sharing import Role
 from tepore.limits import MAX_THERMOSTATS_PER_HOME
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.bridges import BridgeSummarySchema
 from tepore.schemas.fields import (
     BoundedList,
     Instant,
@@ -49,6 +50,7 @@ class HomeSchema(ExtensibleSchema):
     room_order = fields.List(
         fields.UUID(), required=True, attribute="home.room_order", metadata={"default": []}
     )
+    bridge = fields.Nested(BridgeSummarySchema, allow_none=True)
     members = fields.List(fields.Nested(MemberSchema), required=True, attribute="home.memberships")
 
 

@@ -5,6 +5,7 @@ from enum import StrEnum
 from marshmallow import Schema, fields
 
 from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.bridges import HomeBridgeSchema
 from tepore.schemas.commands import SettledCommandSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.homes import HomeSchema
@@ -16,6 +17,7 @@ class EventName(StrEnum):
     THERMOSTAT_REMOVED = "thermostatRemoved"
     HOME_CHANGED = "homeChanged"
     HOME_REMOVED = "homeRemoved"
+    BRIDGE_CHANGED = "bridgeChanged"
     INVITES_CHANGED = "invitesChanged"
     NOTICES_CHANGED = "noticesChanged"
     SESSION_REVOKED = "sessionRevoked"
@@ -40,6 +42,10 @@ class HomeRemovedEventSchema(ExtensibleSchema):
     as_of = Instant(required=True)
 
 
+class BridgeChangedEventSchema(HomeBridgeSchema):
+    pass
+
+
 class InvitesChangedEventSchema(ExtensibleSchema):
     pass
 
@@ -57,6 +63,7 @@ EVENT_SCHEMAS: dict[EventName, Schema] = {
     EventName.THERMOSTAT_REMOVED: ThermostatRemovedEventSchema(),
     EventName.HOME_CHANGED: HomeChangedEventSchema(),
     EventName.HOME_REMOVED: HomeRemovedEventSchema(),
+    EventName.BRIDGE_CHANGED: BridgeChangedEventSchema(),
     EventName.INVITES_CHANGED: InvitesChangedEventSchema(),
     EventName.NOTICES_CHANGED: NoticesChangedEventSchema(),
     EventName.SESSION_REVOKED: SessionRevokedEventSchema(),

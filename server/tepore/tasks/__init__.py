@@ -9,9 +9,9 @@ from celery import Celery
 from flask import Flask
 
 from tepore.config import REDIS_TIMEOUT_OPTIONS
-from tepore.tasks import accounts, geolocation, history, notifications, thermostats
+from tepore.tasks import accounts, devices, geolocation, history, notifications, thermostats
 
-TASK_MODULES = (accounts, geolocation, history, notifications, thermostats)
+TASK_MODULES = (accounts, devices, geolocation, history, notifications, thermostats)
 MIN_TASK_EXPIRY_SECONDS = 10
 
 

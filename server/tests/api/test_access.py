@@ -5,6 +5,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.bridges import RELAY_ID, ROOM_DEVICES, SECOND_VALVE_ID, VALVE_ID
+
 ROLES = ("owner", "member", "stranger", "anonymous")
 
 # The status with which each rule refuses a role. A role that is not listed is allowed.
@@ -20,6 +22,8 @@ DATE_RANGE = {"startDate": "2027-01-11", "endDate": "2027-01-11"}
 BANDS = [{"start": f"{hour:02}:00", "setpointC": 20} for hour in range(4)]
 PROGRAM = {"scenarioCount": 4, "days": [{"weekday": day, "bands": BANDS} for day in range(7)]}
 COMMAND = {"kind": "setpoint", "payload": {"setpointC": 22}}
+ROOM = {"id": uuid4(), "name": "Den", "devices": ROOM_DEVICES | {"valveIds": [SECOND_VALVE_ID]}}
+CHILD_LOCK = {"valveId": VALVE_ID, "locked": True}
 
 
 @dataclass(frozen=True)
@@ -30,6 +34,8 @@ class Route:
     query: dict | None = None
     # Body fields whose values exist only at run time, mapped to their keys in `resources`.
     resource_fields: dict | None = None
+    # The home has a bridge, and the route's thermostat is a room of it.
+    has_bridge: bool = False
 
 
 ROUTES = {
@@ -75,6 +81,14 @@ ROUTES = {
     "thermostats.list_starting_weeks": Route(SIGNED_IN, 200),
     "homes.save_room_order": Route(MEMBERS, 200, {"thermostatIds": []}),
     "commands.get_command": Route(MEMBERS, 200),
+    "bridges.create_bridge_code": Route(OWNER_ONLY, 201),
+    "bridges.connect_bridge": Route(PUBLIC, 404, {"code": "7KQ2M9XD41TB"}),
+    "bridges.get_bridge": Route(MEMBERS, 200),
+    "bridges.remove_bridge": Route(OWNER_ONLY, 200),
+    "bridges.create_room": Route(OWNER_ONLY, 201, ROOM, has_bridge=True),
+    "bridges.update_room_devices": Route(OWNER_ONLY, 200, ROOM_DEVICES, has_bridge=True),
+    "bridges.choose_boiler_relay": Route(OWNER_ONLY, 200, {"relayId": RELAY_ID}, has_bridge=True),
+    "bridges.set_child_lock": Route(MEMBERS, 200, CHILD_LOCK, has_bridge=True),
     "history.get_history": Route(MEMBERS, 200, query={**DATE_RANGE, "resolution": "day"}),
     "history.list_activity": Route(MEMBERS, 200, query=DATE_RANGE),
 }
@@ -118,6 +132,8 @@ def test_every_route_has_an_access_rule(app):
 @pytest.mark.parametrize("endpoint", ROUTES)
 def test_route_follows_its_access_rule(request, resources, endpoint, role):
     route = ROUTES[endpoint]
+    if route.has_bridge:
+        resources["thermostat_id"] = request.getfixturevalue("home_bridge").create_room().json["id"]
 
     response = call_route(request.getfixturevalue(role), endpoint, resources)
 

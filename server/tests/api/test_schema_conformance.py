@@ -16,6 +16,7 @@ from tepore.domain.program import DEFAULT_PROGRAM
 from tepore.extensions import db, limiter
 from tepore.models.command_log import IS_PENDING, CommandLog
 from tepore.schemas.program import ProgramSchema
+from tests.support.bridges import RELAY_ID, ROOM_DEVICES, SECOND_VALVE_ID, VALVE_ID
 
 CHECKS = [
     not_a_server_error,
@@ -27,6 +28,7 @@ CHECKS = [
 # The views of these operations refuse every request of this test. All others must accept one.
 REFUSAL_STATUSES = {
     "POST /auth/verify": 410,
+    "POST /bridges/connect": 404,
     "DELETE /account": 409,
     "POST /homes/{homeId}/leave": 409,
 }
@@ -35,13 +37,14 @@ schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
 
 
 @pytest.fixture
-def path_ids(home, thermostat, owner, member, stranger):
+def path_ids(home, thermostat, home_bridge, owner, member, stranger):
     """Random ids would stop every request at a 404."""
     owner.put(f"/homes/{home.id}/participation", json={"participating": True})
     invite = owner.post(f"/homes/{home.id}/invites", json={"email": stranger.email}).json
     return {
         "homeId": str(home.id),
         "thermostatId": str(thermostat.id),
+        "roomId": home_bridge.create_room().json["id"],
         "userId": str(member.user_id),
         "inviteId": invite["id"],
         "commandId": thermostat.apply_command("offset", offsetC=1).json["id"],
@@ -58,6 +61,13 @@ def valid_fields(path_ids, create_device):
         "POST /auth/request-code": {"email": email},
         "POST /auth/verify": {"email": email, "code": "123456"},
         "POST /homes": {"timeZone": "Europe/Rome"},
+        "POST /homes/{homeId}/bridge/rooms": {
+            "devices": ROOM_DEVICES | {"valveIds": [SECOND_VALVE_ID]},
+            "program": ProgramSchema().dump(DEFAULT_PROGRAM),
+        },
+        "PUT /homes/{homeId}/bridge/boiler": {"relayId": RELAY_ID},
+        "PUT /homes/{homeId}/bridge/child-lock": {"valveId": VALVE_ID},
+        "PUT /thermostats/{thermostatId}/devices": ROOM_DEVICES,
         "POST /homes/{homeId}/invites": {"email": email},
         "POST /homes/{homeId}/transfer": {"newOwnerId": path_ids["userId"]},
         "POST /thermostats/claim": {"homeId": path_ids["homeId"], "code": device.pairing_code},
@@ -97,6 +107,8 @@ def test_reply_conforms_to_the_schema(case, check_case, owner, stranger, path_id
     client = stranger if case.path.startswith("/invites") else owner
     for name in case.path_parameters:
         case.path_parameters[name] = path_ids[name]
+    if case.path.endswith("/devices"):
+        case.path_parameters["thermostatId"] = path_ids["roomId"]
 
     check_case(case, client)
     if case.operation.label in valid_fields and isinstance(case.body, dict):

@@ -1,5 +1,6 @@
 import pytest
 
+from tepore.services.devices.broker_credentials import export_broker_passwords
 from tests.deployment.production_broker import ProductionBroker
 
 
@@ -20,8 +21,32 @@ def provision(run_devices_command):
 
 
 @pytest.fixture
-def production_broker(tmp_path):
+def stopped_broker(app, tmp_path, monkeypatch):
     broker = ProductionBroker(tmp_path)
-    broker.start()
+    broker.password_path.parent.mkdir(parents=True)
+    monkeypatch.setitem(app.config, "BROKER_PASSWORD_FILE", str(broker.password_path))
     yield broker
     broker.stop()
+
+
+@pytest.fixture
+def passwords(provision):
+    return {serial: provision(serial)["Broker password"] for serial in ("TP-1", "TP-2")}
+
+
+@pytest.fixture
+def production_broker(stopped_broker, passwords):
+    export_broker_passwords()
+    stopped_broker.start()
+    return stopped_broker
+
+
+@pytest.fixture
+def reload_passwords(production_broker):
+    """Return a function that runs the worker's task, and waits until the broker has its result."""
+
+    def export_and_wait():
+        with production_broker.wait_for_reload():
+            export_broker_passwords()
+
+    return export_and_wait

@@ -1,8 +1,9 @@
 """Mosquitto with the files of deploy/mosquitto, on free loopback ports."""
 
 import getpass
+import os
 import shutil
-import signal
+from contextlib import contextmanager
 from queue import Queue
 
 import trustme
@@ -13,8 +14,8 @@ from dev.stack.addresses import LOOPBACK_HOST, find_free_port, is_port_open
 from dev.stack.child_process import ChildProcess
 from dev.stack.polling import wait_until
 from dev.stack.server_stack import DEPLOY_DIRECTORY
-from tepore.services.devices.broker_credentials import hash_broker_password
 
+DOMAIN = "heat.example.com"
 SERVER_PASSWORD = "server-password"
 TIMEOUT_SECONDS = 30
 
@@ -47,20 +48,28 @@ class BrokerClient:
 
 
 class ProductionBroker:
+    """Started as the compose file starts it, with a certificate where the proxy would store it."""
+
     def __init__(self, directory):
         self.device_port, self._server_port = find_free_port(), find_free_port()
-        self._directory = directory
-        self._secrets_directory = directory / "secrets"
+        self.input_directory = directory / "input"
+        self.password_path = self.input_directory / "passwords" / "device-passwords"
         self._ca_file = str(directory / "ca.pem")
         self._log_path = directory / "mosquitto.log"
+        working_directory = directory / "broker"
+        working_directory.mkdir()
+        script_path = self.input_directory / "mosquitto" / "start.sh"
         self._process = ChildProcess(
-            ["mosquitto", "-c", "mosquitto.conf"], directory, log_path=self._log_path
+            ["sh", str(script_path), str(self.input_directory), getpass.getuser()],
+            working_directory,
+            os.environ | {"DOMAIN": DOMAIN, "MQTT_SERVER_PASSWORD": SERVER_PASSWORD},
+            log_path=self._log_path,
         )
         self._clients = []
 
     def start(self):
         self._write_config()
-        self._write_secrets()
+        self.issue_proxy_certificate()
         self._process.start()
         wait_until(lambda: is_port_open(self._server_port), "the broker listens")
 
@@ -69,14 +78,27 @@ class ProductionBroker:
         for client in self._clients:
             client.mqtt.loop_stop()
 
-    def load_device_passwords(self, content):
+    @contextmanager
+    def wait_for_reload(self):
         def count_reloads():
             return self._log_path.read_text().count("Reloading config")
 
         previous_count = count_reloads()
-        (self._secrets_directory / "device-passwords").write_text(content)
-        self._process.list_process_tree()[0].send_signal(signal.SIGHUP)
+        yield
         wait_until(lambda: count_reloads() > previous_count, "the broker reloads")
+
+    def issue_proxy_certificate(self):
+        directory = self.input_directory / "proxy" / "caddy" / "certificates" / "issuer" / DOMAIN
+        self.issue_certificate(directory / f"{DOMAIN}.crt", directory / f"{DOMAIN}.key")
+
+    def issue_certificate(self, certificate_path, private_key_path):
+        """Write a certificate of a new authority, the only one that later clients trust."""
+        certificate_path.parent.mkdir(parents=True, exist_ok=True)
+        authority = trustme.CA()
+        certificate = authority.issue_cert(LOOPBACK_HOST)
+        authority.cert_pem.write_to_path(self._ca_file)
+        certificate.private_key_pem.write_to_path(private_key_path)
+        certificate.cert_chain_pems[0].write_to_path(certificate_path)
 
     def connect_device(self, serial, password, client_id="", use_tls=True):
         ca_file = self._ca_file if use_tls else None
@@ -88,8 +110,8 @@ class ProductionBroker:
         return self._clients[-1]
 
     def _write_config(self):
-        shutil.copytree(DEPLOY_DIRECTORY / "mosquitto", self._directory, dirs_exist_ok=True)
-        config_path = self._directory / "mosquitto.conf"
+        shutil.copytree(DEPLOY_DIRECTORY / "mosquitto", self.input_directory / "mosquitto")
+        config_path = self.input_directory / "mosquitto" / "mosquitto.conf"
         config = (
             config_path.read_text()
             .replace("listener 8883", f"listener {self.device_port} {LOOPBACK_HOST}")
@@ -97,14 +119,3 @@ class ProductionBroker:
         )
         # Started as root, Mosquitto would switch to a user that cannot read the directory.
         config_path.write_text(f"{config}user {getpass.getuser()}\n")
-
-    def _write_secrets(self):
-        self._secrets_directory.mkdir(exist_ok=True)
-        authority = trustme.CA()
-        certificate = authority.issue_cert(LOOPBACK_HOST)
-        authority.cert_pem.write_to_path(self._ca_file)
-        certificate.cert_chain_pems[0].write_to_path(self._secrets_directory / "certificate.pem")
-        certificate.private_key_pem.write_to_path(self._secrets_directory / "private-key.pem")
-        server_entry = f"server:{hash_broker_password(SERVER_PASSWORD)}\n"
-        (self._secrets_directory / "server-passwords").write_text(server_entry)
-        (self._secrets_directory / "device-passwords").touch()

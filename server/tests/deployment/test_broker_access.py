@@ -7,13 +7,6 @@ from tepore.gateways.mqtt_subscriber import build_shared_topic_filter
 
 
 @pytest.fixture
-def passwords(production_broker, provision, run_devices_command):
-    passwords = {serial: provision(serial)["Broker password"] for serial in ("TP-1", "TP-2")}
-    production_broker.load_device_passwords(run_devices_command("export-passwords").output)
-    return passwords
-
-
-@pytest.fixture
 def device(production_broker, passwords):
     return production_broker.connect_device("TP-1", passwords["TP-1"])
 
@@ -24,10 +17,10 @@ def server(production_broker):
 
 
 @pytest.fixture
-def revoke(production_broker, run_devices_command):
+def revoke(reload_passwords, run_devices_command):
     def revoke_and_reload(serial):
         run_devices_command("revoke", serial)
-        production_broker.load_device_passwords(run_devices_command("export-passwords").output)
+        reload_passwords()
 
     return revoke_and_reload
 
@@ -128,3 +121,11 @@ def test_revocation_keeps_other_clients_connected(device, server, revoke):
     server.publish("thermostats/TP-1/config")
 
     assert device.receive_message().topic == "thermostats/TP-1/config"
+
+
+def test_provisioned_device_can_connect(production_broker, provision, reload_passwords):
+    password = provision("TP-3")["Broker password"]
+
+    reload_passwords()
+
+    assert production_broker.connect_device("TP-3", password).is_accepted

@@ -26,7 +26,7 @@ def test_serial_that_is_unsafe_for_the_broker_is_refused(run_devices_command, se
     assert "serial must be" in run_devices_command("provision", "--serial", serial).stderr
 
 
-@pytest.mark.parametrize("command_name", ["revoke", "reset-password", "label"])
+@pytest.mark.parametrize("command_name", ["revoke", "reset-password", "release", "label"])
 def test_unknown_serial_is_named_in_the_error(run_devices_command, command_name):
     assert "No device has the serial 'TP-9'" in run_devices_command(command_name, "TP-9").stderr
 
@@ -58,3 +58,29 @@ def test_label_has_the_pairing_code_as_a_qr_code(provision, run_devices_command)
     pairing_code = parse_pairing_code(provision("TP-1")["Pairing code"])
 
     assert segno.make_qr(pairing_code).svg_inline() in run_devices_command("label", "TP-1").output
+
+
+def test_release_unpairs_the_device(thermostat, owner, run_devices_command):
+    run_devices_command("release", thermostat.device.serial)
+
+    assert owner.get("/homes").json["thermostats"] == []
+
+
+def test_release_voids_the_old_pairing_code(thermostat, owner, home, run_devices_command):
+    run_devices_command("release", thermostat.device.serial)
+
+    body = {"code": thermostat.device.pairing_code, "name": "Den", "homeId": home.id}
+    assert owner.post("/thermostats/claim", json=body).json["code"] == "code_unknown"
+
+
+def test_release_prints_a_code_that_pairs(thermostat, owner, home, run_devices_command):
+    output = run_devices_command("release", thermostat.device.serial).output
+
+    body = {"code": output.split("Pairing code: ")[1], "name": "Den", "homeId": home.id}
+    assert owner.post("/thermostats/claim", json=body).status_code == 201
+
+
+def test_release_refuses_a_bridged_room(home_bridge, run_devices_command):
+    serial = home_bridge.create_room().json["serial"]
+
+    assert "is a room of a Zigbee bridge" in run_devices_command("release", serial).stderr

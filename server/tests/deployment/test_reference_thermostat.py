@@ -9,7 +9,6 @@ from dev.device_simulator.simulated_thermostat import SimulatedThermostat
 from dev.stack.addresses import LOOPBACK_HOST
 from tepore.device.broker_address import BrokerAddress
 from tepore.schemas.device_messages import CONFIG_CODEC, DEFAULT_TOPIC_PREFIX, ConfigMessage
-from tepore.services.devices.broker_credentials import hash_broker_password
 from tests.support.configs import build_config
 
 CONFIG_TOPIC = "thermostats/TP-1/config"
@@ -17,9 +16,8 @@ CONFIG_PAYLOAD = CONFIG_CODEC.encode_message(ConfigMessage(7, build_config()))
 
 
 @pytest.fixture
-def server(production_broker, tmp_path):
+def server(production_broker, passwords, tmp_path):
     """The server's client, once a thermostat has connected and sent its first report."""
-    production_broker.load_device_passwords(f"TP-1:{hash_broker_password('secret')}\n")
     server = production_broker.connect_private_listener()
     server.subscribe("thermostats/+/telemetry")
     server.subscribe("thermostats/+/ack")
@@ -28,7 +26,7 @@ def server(production_broker, tmp_path):
         production_broker.device_port,
         use_tls=True,
         username="TP-1",
-        password="secret",
+        password=passwords["TP-1"],
         ca_file=str(tmp_path / "ca.pem"),
     )
     thermostat = SimulatedThermostat("TP-1", MemoryStateStore(), address, DEFAULT_TOPIC_PREFIX)

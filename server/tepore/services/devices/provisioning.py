@@ -19,7 +19,13 @@ def find_device(serial: str) -> Device | None:
 
 
 def provision_device(serial: str | None = None, pairing_code: str | None = None) -> Device:
-    """Register a device, generating what is not given. Raise ValueError for a bad or used value."""
+    device = add_device(serial, pairing_code)
+    commit()
+    return device
+
+
+def add_device(serial: str | None = None, pairing_code: str | None = None) -> Device:
+    """Insert a device, generating what is not given. Raise ValueError for a bad or used value."""
     serial = f"TP-{secrets.token_hex(6).upper()}" if serial is None else serial
     if not SERIAL_PATTERN.fullmatch(serial):
         raise ValueError(f"serial must be 1 to 64 letters, digits, '-' or '_', got {serial!r}.")
@@ -39,5 +45,4 @@ def provision_device(serial: str | None = None, pairing_code: str | None = None)
     )
     if device is None:
         raise ValueError(f"serial {serial!r} or its pairing_code is already provisioned.")
-    commit()
     return device

@@ -3,7 +3,7 @@
 import logging
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID
 
@@ -13,11 +13,12 @@ from sqlalchemy.dialects.postgresql import insert
 from tepore.domain.device_health import SensorFault
 from tepore.domain.effective_setpoint import get_effective_setpoint
 from tepore.domain.history import Reading
+from tepore.domain.protocol import PROTOCOL_VERSION
 from tepore.domain.temperature import correct_temperature
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Thermostat
 from tepore.models.device_telemetry import OutageStage
-from tepore.schemas.device_messages import DeviceFault
+from tepore.schemas.device_messages import NO_CONFIG_VERSION, DeviceFault, TelemetryMessage
 from tepore.services.devices.config_repair import (
     needs_repair,
     repair_thermostats,
@@ -70,6 +71,18 @@ def record_telemetry(reports: Sequence[TelemetryReport]) -> None:
     thermostat_ids = [thermostat.id for thermostat in thermostats]
     run_after_commit(partial(emit_watched_thermostats, thermostat_ids))
     commit()
+
+
+def store_empty_report(device: Device, now: datetime) -> None:
+    """Give a bridge's new room the telemetry row that a thermostat needs, with no readings."""
+    message = TelemetryMessage(
+        config_version=NO_CONFIG_VERSION,
+        measured_raw_c=None,
+        heating_active=None,
+        firmware_version="",
+        protocol_version=PROTOCOL_VERSION,
+    )
+    _store_latest_reports({device.id: [TelemetryReport(device.serial, message, now)]})
 
 
 def _group_reports_by_device(

@@ -12,13 +12,27 @@ from tepore.clock import get_current_time
 from tepore.domain.geo_away import get_geo_away_start
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
-from tepore.models import Home, Membership
+from tepore.models import Bridge, Home, Membership
+
+
+@dataclass(frozen=True)
+class BridgeState:
+    row: Bridge
+    as_of: datetime
+
+    @property
+    def online(self) -> bool:
+        return self.row.is_online(self.as_of)
 
 
 @dataclass(frozen=True)
 class HomeState:
     home: Home
     as_of: datetime
+
+    @property
+    def bridge(self) -> BridgeState | None:
+        return BridgeState(self.home.bridge, self.as_of) if self.home.bridge else None
 
     @property
     def geo_away_starts_at(self) -> datetime | None:
@@ -35,7 +49,7 @@ def list_home_states(home_ids: Collection[UUID], now: datetime) -> list[HomeStat
         select(Home)
         .where(Home.id.in_(home_ids))
         .order_by(Home.created_at, Home.id)
-        .options(joinedload(Home.memberships).joinedload(Membership.user))
+        .options(joinedload(Home.bridge), joinedload(Home.memberships).joinedload(Membership.user))
         .execution_options(populate_existing=True)
     ).unique()
     return [HomeState(home, now) for home in homes]

@@ -12,6 +12,7 @@ from tepore.domain.notices import NoticeKind
 from tepore.domain.override_changes import decide_time_zone_changes
 from tepore.extensions import db
 from tepore.models import Home, Notice
+from tepore.services.bridges.layouts import detach_bridge
 from tepore.services.geolocation.presence import reset_presence
 from tepore.services.homes.invites import list_invitee_ids, queue_invites_changed_event
 from tepore.services.homes.members import add_membership, emit_home_removed
@@ -76,4 +77,5 @@ def delete_home_rows(home: Home) -> None:
     add_notices(home, NoticeKind.HOME_DELETED, set(home.member_ids) - {home.owner_id})
     queue_invites_changed_event(list_invitee_ids(home.id))
     unpair_home_thermostats(home)
+    detach_bridge(home.id)
     db.session.delete(home)

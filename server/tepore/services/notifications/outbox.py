@@ -22,6 +22,7 @@ KIND_BY_EVENT = {
     NotificationEvent.SENSOR_FAULT: NotificationKind.SENSOR_FAULT,
     NotificationEvent.LOW_BATTERY: NotificationKind.LOW_BATTERY,
     NotificationEvent.WINDOW_OPEN: NotificationKind.WINDOW_OPEN,
+    NotificationEvent.BOILER_NOT_FOLLOWING: NotificationKind.NOT_WARMING,
     NotificationEvent.GEO_AWAY_STARTED: NotificationKind.GEO_AWAY,
     NotificationEvent.GEO_AWAY_ENDED: NotificationKind.GEO_AWAY,
     NotificationEvent.GEO_AWAY_PARTICIPATION_ENDED: NotificationKind.GEO_AWAY,

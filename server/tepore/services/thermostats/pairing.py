@@ -1,20 +1,26 @@
 """Claiming, renaming and unpairing thermostats."""
 
-from dataclasses import replace
+from collections.abc import Collection
 from datetime import datetime
 from functools import partial
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, exists, func, select
 
 from tepore.clock import get_current_time
-from tepore.domain.thermostat_config import ThermostatConfig, create_default_config
+from tepore.domain.thermostat_config import (
+    ConfigChanges,
+    ThermostatConfig,
+    apply_changes,
+    create_default_config,
+)
 from tepore.domain.thermostat_status import find_next_status_change
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.limits import MAX_THERMOSTATS_PER_HOME
 from tepore.models import Device, DeviceTelemetry, Home, Thermostat
 from tepore.schemas.live_events import EventName
+from tepore.services.bridges.layouts import remove_rooms
 from tepore.services.history.activity import record_rename
 from tepore.services.live_events import LiveEvent, emit_to_homes
 from tepore.services.locks import lock_user
@@ -45,15 +51,24 @@ def find_owned_thermostat(user_id: UUID, pairing_code: str) -> ThermostatState |
 
 def claim_thermostat(home: Home, pairing_code: str, name: str) -> ThermostatState:
     """Pair a device to `home`, which the caller has locked."""
-    device = _lock_unclaimed_device(pairing_code)
+    thermostat = add_thermostat(uuid4(), home, _lock_unclaimed_device(pairing_code), name, {})
+    commit()
+    return get_thermostat_state(thermostat.id, get_current_time())
+
+
+def add_thermostat(
+    thermostat_id: UUID, home: Home, device: Device, name: str, changes: ConfigChanges
+) -> Thermostat:
+    """Pair an online device with the default config plus `changes`, without committing."""
     now = get_current_time()
     telemetry = db.session.get(DeviceTelemetry, device.id)
     if telemetry is None or not telemetry.is_online(now):
         raise RequestError(ErrorCode.DEVICE_OFFLINE, "The device with this code is offline.")
     _check_thermostat_limit(home.id)
     default_config = _create_reset_config(home.time_zone, telemetry, now)
-    config = replace(default_config, geo_away_since=home.geo_away_since)
+    config = apply_changes(default_config, changes | {"geo_away_since": home.geo_away_since})
     thermostat = Thermostat(
+        id=thermostat_id,
         home_id=home.id,
         device=device,
         name=name,
@@ -66,24 +81,32 @@ def claim_thermostat(home: Home, pairing_code: str, name: str) -> ThermostatStat
     advance_config_version(device, telemetry.config_version, now)
     publish_after_commit(device, config)
     db.session.flush()
-    return _commit_and_read_state(thermostat.id)
+    run_after_commit(partial(emit_thermostats_changed, [thermostat_id]))
+    return thermostat
 
 
 def rename_thermostat(thermostat: Thermostat, name: str, user_id: UUID) -> ThermostatState:
     if name != thermostat.name:
         record_rename(thermostat, name, user_id, get_current_time())
         thermostat.name = name
-    return _commit_and_read_state(thermostat.id)
+    run_after_commit(partial(emit_thermostats_changed, [thermostat.id]))
+    commit()
+    return get_thermostat_state(thermostat.id, get_current_time())
 
 
-def unpair_thermostat(thermostat_id: UUID) -> None:
-    _unpair_thermostats(Thermostat.id == thermostat_id)
+def unpair_thermostat(home: Home, thermostat_id: UUID) -> None:
+    _unpair_thermostats(home, Thermostat.id == thermostat_id)
     commit()
 
 
 def unpair_home_thermostats(home: Home) -> None:
     """Unpair every thermostat of a locked home, inside the caller's transaction."""
-    _unpair_thermostats(Thermostat.home_id == home.id)
+    _unpair_thermostats(home)
+
+
+def unpair_devices(home: Home, serials: Collection[str]) -> None:
+    """Unpair the given devices from a locked home, inside the caller's transaction."""
+    _unpair_thermostats(home, Thermostat.device.has(Device.serial.in_(serials)))
 
 
 def _lock_unclaimed_device(pairing_code: str) -> Device:
@@ -116,16 +139,10 @@ def _create_reset_config(
     return create_default_config(time_zone, max(now, telemetry.dial_order or now))
 
 
-def _commit_and_read_state(thermostat_id: UUID) -> ThermostatState:
-    run_after_commit(partial(emit_thermostats_changed, [thermostat_id]))
-    commit()
-    return get_thermostat_state(thermostat_id, get_current_time())
-
-
-def _unpair_thermostats(criterion: ColumnElement[bool]) -> None:
+def _unpair_thermostats(home: Home, *criteria: ColumnElement[bool]) -> None:
     """Reset each device and delete its thermostat, whose commands and history cascade."""
-    thermostats, now = lock_thermostats(criterion)
-    home_ids_by_thermostat = {thermostat.id: thermostat.home_id for thermostat in thermostats}
+    thermostats, now = lock_thermostats(Thermostat.home_id == home.id, *criteria)
+    serials_by_id = {thermostat.id: thermostat.device.serial for thermostat in thermostats}
     for thermostat in thermostats:
         device, telemetry = thermostat.device, thermostat.telemetry
         device.unpaired_config = _create_reset_config(thermostat.config.time_zone, telemetry, now)
@@ -133,13 +150,11 @@ def _unpair_thermostats(criterion: ColumnElement[bool]) -> None:
         publish_after_commit(device, device.unpaired_config)
         db.session.delete(thermostat)
     db.session.flush()
-    run_after_commit(partial(_emit_thermostats_removed, home_ids_by_thermostat))
+    remove_rooms(home.id, serials_by_id.values())
+    run_after_commit(partial(_emit_thermostats_removed, home.id, list(serials_by_id)))
 
 
-def _emit_thermostats_removed(home_ids_by_thermostat: dict[UUID, UUID]) -> None:
+def _emit_thermostats_removed(home_id: UUID, thermostat_ids: Collection[UUID]) -> None:
     now = get_current_time()
-    home_events = []
-    for thermostat_id, home_id in home_ids_by_thermostat.items():
-        payload = {"thermostat_id": thermostat_id, "as_of": now}
-        home_events.append((home_id, LiveEvent(EventName.THERMOSTAT_REMOVED, payload)))
-    emit_to_homes(home_events)
+    payloads = [{"thermostat_id": each_id, "as_of": now} for each_id in thermostat_ids]
+    emit_to_homes([(home_id, LiveEvent(EventName.THERMOSTAT_REMOVED, each)) for each in payloads])
