@@ -1,6 +1,6 @@
 """Runs the real bridge between a server stack and a simulated Zigbee2MQTT on a home broker."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
@@ -11,7 +11,7 @@ from dev.stack.addresses import LOOPBACK_HOST, find_free_port, is_port_open
 from dev.stack.child_process import ChildProcess
 from dev.stack.polling import wait_until
 from dev.stack.server_stack import ServerStack
-from dev.zigbee.devices import SimulatedValve
+from dev.zigbee.devices import SimulatedDevice, SimulatedValve
 from dev.zigbee.zigbee2mqtt import ConnectedZigbee2Mqtt
 
 
@@ -21,6 +21,7 @@ class RunningBridge:
     home_broker: ChildProcess
     zigbee: ConnectedZigbee2Mqtt
     pairing_codes: list[str]
+    config_path: Path
 
 
 @contextmanager
@@ -28,17 +29,11 @@ def run_bridge(
     stack: ServerStack, valves: list[SimulatedValve], directory: Path
 ) -> Iterator[RunningBridge]:
     devices = [provision_unconnected_device(stack) for _ in valves]
-    port = find_free_port()
-    home_broker = _create_home_broker(port, directory)
     config_path = directory / "bridge.toml"
     process = stack.create_process("bridge", ["tepore.device.zigbee", "run", str(config_path)])
     process.log_path = log_path = directory / "bridge.log"
     with ExitStack() as cleanup:
-        home_broker.start()
-        cleanup.callback(home_broker.kill)
-        wait_until(lambda: is_port_open(port), "the home broker accepts connections")
-        zigbee = ConnectedZigbee2Mqtt(valves, f"mqtt://{LOOPBACK_HOST}:{port}")
-        cleanup.callback(zigbee.close)
+        zigbee, home_broker = cleanup.enter_context(run_zigbee2mqtt(valves, directory))
         config_path.write_text(_format_config(stack, zigbee, devices))
         process.start()
         cleanup.callback(process.kill)
@@ -47,7 +42,23 @@ def run_bridge(
         for valve in valves:
             zigbee.report_state(valve)
         pairing_codes = [device["pairingCode"] for device in devices]
-        yield RunningBridge(process, home_broker, zigbee, pairing_codes)
+        yield RunningBridge(process, home_broker, zigbee, pairing_codes, config_path)
+
+
+@contextmanager
+def run_zigbee2mqtt(
+    devices: Sequence[SimulatedDevice], directory: Path
+) -> Iterator[tuple[ConnectedZigbee2Mqtt, ChildProcess]]:
+    """Yield a simulated Zigbee2MQTT, and the Mosquitto of its own on which it runs."""
+    port = find_free_port()
+    home_broker = _create_home_broker(port, directory)
+    with ExitStack() as cleanup:
+        home_broker.start()
+        cleanup.callback(home_broker.kill)
+        wait_until(lambda: is_port_open(port), "the home broker accepts connections")
+        zigbee = ConnectedZigbee2Mqtt(devices, f"mqtt://{LOOPBACK_HOST}:{port}")
+        cleanup.callback(zigbee.close)
+        yield zigbee, home_broker
 
 
 def provision_unconnected_device(stack: ServerStack) -> dict[str, str]:

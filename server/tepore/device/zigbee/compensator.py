@@ -2,43 +2,45 @@ import math
 
 from tepore.domain.setpoint_range import round_to_step
 
-# Degrees of valve setpoint for each degree that the room is short, at once and for each hour.
-PROPORTIONAL_GAIN = 2.0
-INTEGRAL_GAIN_PER_HOUR = 1.0
-# A room further than this from its setpoint is warming up or cooling down, which teaches nothing.
-MAX_LEARNING_ERROR_C = 1.0
-MIN_COMPENSATION_C = -4.0
+# Degrees of valve setpoint for each degree that the room is short.
+SHORTFALL_GAIN = 2.0
+# Averages the valves' opening and closing out of their excess.
+EXCESS_TIME_CONSTANT_SECONDS = 45 * 60
 MAX_COMPENSATION_C = 5.0
-MIN_CHANGE_INTERVAL_SECONDS = 20 * 60
+MIN_CHANGE_INTERVAL_SECONDS = 15 * 60
+COOLING_SHORTFALL_C = -0.6
 
 
 class Compensator:
     """Decides how far above the room's setpoint to set its valves, which read the radiator too.
 
-    A PI controller, whose output changes in whole steps and seldom, to spare the batteries.
+    That is their mean excess over the room's sensor, and more while the room is short. It changes
+    in whole steps and seldom, to spare the batteries.
     """
 
     def __init__(self) -> None:
         self.compensation_c = 0.0
-        self._integral_c = 0.0
+        self._mean_excess_c = 0.0
         self._setpoint_c: float | None = None
-        self._updated_at: float | None = None
-        self._changed_at = -math.inf
+        self._updated_at = self._changed_at = -math.inf
         self._is_held = False
 
     def update_compensation(
-        self, setpoint_c: float, measured_c: float, step_c: float, now: float
+        self, setpoint_c: float, room_c: float, valve_c: float | None, step_c: float, now: float
     ) -> None:
-        error_c = setpoint_c - measured_c
-        if self._updated_at is not None and abs(error_c) <= MAX_LEARNING_ERROR_C:
-            hours = (now - self._updated_at) / 3600
-            self._integral_c = _clamp(self._integral_c + INTEGRAL_GAIN_PER_HOUR * error_c * hours)
+        if valve_c is not None:
+            weight = min((now - self._updated_at) / EXCESS_TIME_CONSTANT_SECONDS, 1)
+            self._mean_excess_c += weight * (valve_c - room_c - self._mean_excess_c)
         self._updated_at = now
-        # A new setpoint is written anyway, so a new compensation then costs nothing.
+        shortfall_c = setpoint_c - room_c
+        if shortfall_c < COOLING_SHORTFALL_C:
+            output_c = min(self._mean_excess_c, 0)
+        else:
+            output_c = self._mean_excess_c + SHORTFALL_GAIN * shortfall_c
+        output_c = min(max(output_c, -MAX_COMPENSATION_C), MAX_COMPENSATION_C)
+        # A new setpoint is written anyway, so a new compensation then costs no write.
         is_free = setpoint_c != self._setpoint_c and not self._is_held
         self._setpoint_c, self._is_held = setpoint_c, False
-        proportional_c = PROPORTIONAL_GAIN * error_c if error_c > -MAX_LEARNING_ERROR_C else 0
-        output_c = _clamp(self._integral_c + proportional_c)
         is_due = now - self._changed_at >= MIN_CHANGE_INTERVAL_SECONDS
         if is_free or (is_due and abs(output_c - self.compensation_c) >= step_c):
             self.compensation_c = round_to_step(output_c, step_c)
@@ -52,8 +54,4 @@ class Compensator:
     def suspend(self) -> None:
         """Call while the room has no sensor reading or no setpoint."""
         self.compensation_c = 0.0
-        self._setpoint_c = self._updated_at = None
-
-
-def _clamp(compensation_c: float) -> float:
-    return min(max(compensation_c, MIN_COMPENSATION_C), MAX_COMPENSATION_C)
+        self._setpoint_c = None

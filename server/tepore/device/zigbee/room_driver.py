@@ -68,7 +68,9 @@ class RoomDriver:
             self._compensator.suspend()
         else:
             step_c = max(valve.capabilities.valve_range.step_c for valve in valves)
-            self._compensator.update_compensation(setpoint_c - offset_c, sensor_c, step_c, now)
+            self._compensator.update_compensation(
+                setpoint_c - offset_c, sensor_c, self._read_valves(now), step_c, now
+            )
         for valve in valves:
             valve.hold_setpoint(setpoint_c, self._get_valve_offset(), now)
 
@@ -81,8 +83,7 @@ class RoomDriver:
             0.0 if measured_c is None else round(self._setpoint_c - self._offset_c - measured_c, 2)
         )
         return shortfall_c > -MAX_CALL_EXCESS_C and any(
-            shortfall_c >= MIN_CALL_SHORTFALL_C if valve.is_open() is None else valve.is_open()
-            for valve in self._list_reachable_valves(now)
+            _is_valve_calling(valve, shortfall_c) for valve in self._list_reachable_valves(now)
         )
 
     def get_reading(self) -> DriverReading:
@@ -120,8 +121,10 @@ class RoomDriver:
         return sensor.thermometer.get_reading() if sensor else None
 
     def _measure_temperature(self, now: float) -> float | None:
-        if (sensor_c := self._read_room_sensor(now)) is not None:
-            return sensor_c
+        sensor_c = self._read_room_sensor(now)
+        return self._read_valves(now) if sensor_c is None else sensor_c
+
+    def _read_valves(self, now: float) -> float | None:
         readings = (valve.thermometer.get_reading() for valve in self._list_reachable_valves(now))
         valid_readings = [reading_c for reading_c in readings if reading_c is not None]
         return round(statistics.fmean(valid_readings), 1) if valid_readings else None
@@ -169,6 +172,14 @@ class RoomDriver:
         return any(
             contact and contact.is_open and contact.is_reachable(now) for contact in contacts
         )
+
+
+def _is_valve_calling(valve: Valve, room_shortfall_c: float) -> bool:
+    if (is_open := valve.is_open()) is not None:
+        return is_open
+    # The boiler would run against a valve that its own sensor has shut.
+    shortfalls = (room_shortfall_c, valve.get_shortfall())
+    return all(value is None or value >= MIN_CALL_SHORTFALL_C for value in shortfalls)
 
 
 def _rank_battery(battery: Battery) -> tuple[bool, int]:

@@ -125,6 +125,13 @@ class Valve(Device):
             return self._is_running
         return self._is_running or self._position_percent > MIN_OPEN_POSITION_PERCENT
 
+    def get_shortfall(self) -> float | None:
+        """Return how far the valve's own reading is below its written setpoint."""
+        setpoint_c, measured_c = self._get_target_setpoint(), self.thermometer.get_reading()
+        return (
+            None if setpoint_c is None or measured_c is None else round(setpoint_c - measured_c, 2)
+        )
+
     def has_reached_target(self) -> bool:
         return self.is_available and self._writes.has_reached_target()
 

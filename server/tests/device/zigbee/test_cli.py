@@ -1,7 +1,147 @@
+import json
+import os
+import stat
+import threading
+from http.server import BaseHTTPRequestHandler, HTTPServer
+
 import pytest
 from click.testing import CliRunner
 
+from dev.stack.addresses import find_free_port
+from dev.zigbee.bridge_process import run_zigbee2mqtt
+from dev.zigbee.devices import create_valves
+from tepore.device.zigbee import setup_requests
+from tepore.device.zigbee.bridge_config import load_bridge_config
 from tepore.device.zigbee.cli import run_cli
+from tests.upgrade.release import RELEASE_DIRECTORY
+
+
+class ConnectHandler(BaseHTTPRequestHandler):
+    def do_POST(self):
+        body = self.rfile.read(int(self.headers["Content-Length"]))
+        self.server.request_bodies.append(json.loads(body))
+        self.send_response(self.server.status)
+        self.end_headers()
+        self.wfile.write(json.dumps(self.server.reply).encode())
+
+    def log_message(self, *_arguments):
+        pass
+
+
+@pytest.fixture(scope="module")
+def zigbee(tmp_path_factory):
+    with run_zigbee2mqtt(create_valves(1), tmp_path_factory.mktemp("zigbee")) as (zigbee, _broker):
+        yield zigbee
+
+
+@pytest.fixture
+def server(zigbee):
+    with HTTPServer(("127.0.0.1", 0), ConnectHandler) as server:
+        server.request_bodies, server.status = [], 200
+        server.reply = {
+            "serial": "TB-1",
+            "password": 'a "secret"',
+            "brokerUrl": zigbee.mqtt_url,
+            "topicPrefix": "thermostats",
+            "homeName": "Lake house",
+            "roomSerials": ["TP-1", "TP-2"],
+        }
+        threading.Thread(target=server.serve_forever, args=[0.01]).start()
+        yield server
+        server.shutdown()
+
+
+@pytest.fixture
+def config_path(tmp_path):
+    return tmp_path / "bridge.toml"
+
+
+@pytest.fixture
+def run_connect(zigbee, server, config_path):
+    def invoke_command(*arguments, url=f"http://127.0.0.1:{server.server_port}/"):
+        options = ["--config", config_path, "--zigbee2mqtt-url", zigbee.mqtt_url]
+        return CliRunner().invoke(run_cli, ["connect", *options, url, "7kq2", "m9xd", *arguments])
+
+    umask = os.umask(0o022)
+    yield invoke_command
+    os.umask(umask)
+
+
+@pytest.fixture
+def short_timeout(monkeypatch):
+    monkeypatch.setattr(setup_requests, "ZIGBEE_TIMEOUT_SECONDS", 0.1)
+
+
+def test_connect_writes_the_credentials(run_connect, config_path):
+    run_connect()
+
+    broker = load_bridge_config(config_path).bridge_broker
+    assert (broker.username, broker.password) == ("TB-1", 'a "secret"')
+
+
+def test_config_file_is_private(run_connect, config_path):
+    run_connect()
+
+    assert stat.S_IMODE(config_path.stat().st_mode) == 0o600
+
+
+def test_code_typed_with_spaces_is_sent_whole(run_connect, server):
+    run_connect()
+
+    assert server.request_bodies == [{"code": "7kq2m9xd", "valves": []}]
+
+
+@pytest.mark.parametrize(
+    ("status", "reply", "expected_error"),
+    [
+        (404, {"code": "bridge_code_unknown"}, "The code is wrong"),
+        (410, {"code": "bridge_code_used"}, "already been used"),
+        (410, {"code": "bridge_code_expired"}, "has expired"),
+        (429, {}, "too many attempts"),
+        (502, "<html>", "answered 502"),
+        (200, "<html>", "not a Tepore server"),
+    ],
+)
+def test_refusal_is_named(run_connect, server, config_path, status, reply, expected_error):
+    server.status, server.reply = status, reply
+
+    result = run_connect()
+
+    assert (expected_error in result.stderr, config_path.exists()) == (True, False)
+
+
+def test_plain_http_to_another_computer_is_refused(run_connect):
+    assert "not an https:// URL" in run_connect(url="http://heat.test").stderr
+
+
+def test_unreachable_server_is_named(run_connect):
+    assert "Cannot reach the server" in run_connect(url=f"127.0.0.1:{find_free_port()}").stderr
+
+
+@pytest.mark.usefixtures("short_timeout")
+def test_unreachable_zigbee2mqtt_is_named_and_costs_no_code(run_connect, server):
+    result = run_connect("--zigbee2mqtt-url", f"mqtt://127.0.0.1:{find_free_port()}")
+
+    assert "Cannot connect to Zigbee2MQTT's broker" in result.stderr
+    assert server.request_bodies == []
+
+
+def test_stopped_zigbee2mqtt_is_named(run_connect, zigbee):
+    zigbee.publish_json("other/bridge/state", {"state": "offline"}, retain=True)
+    zigbee.publish_json("other/bridge/devices", [], retain=True)
+
+    result = run_connect("--base-topic", f"{zigbee.base_topic}/other")
+
+    assert "Zigbee2MQTT is not running" in result.stderr
+
+
+def test_upgrade_keeps_only_the_entries_that_became_no_room(run_connect, config_path):
+    config_path.write_text((RELEASE_DIRECTORY / "bridge.toml").read_text())
+
+    run_connect()
+
+    [device] = load_bridge_config(config_path).devices
+    assert (device.serial, device.server_broker.password) == ("TP-3", "third password")
 
 
 @pytest.mark.parametrize(
