@@ -218,6 +218,12 @@ export function buildThermostat(fields: Partial<Thermostat> = {}): Thermostat {
     setpointRange: { minC: 5, maxC: 35, stepC: 0.5 },
     configConfirmed: true,
     fault: null,
+    sensorFault: null,
+    battery: null,
+    warmUp: null,
+    windowPause: null,
+    preheatEnabled: false,
+    windowPauseEnabled: false,
     alerts: [],
     ...fields,
   };

@@ -71,7 +71,11 @@ export function createOverlay(thermostat: Thermostat, { kind, payload }: Command
       return payload.powered ? payload : { ...payload, setpointC: null, nextChange: null };
     case 'offset':
     case 'eco':
+    case 'preheat':
+    case 'windowPause':
       return payload;
+    case 'heatNow':
+      return { windowPause: null };
     // Their screens show a draft, which must stay distinct from the saved value until it is acked.
     case 'program':
     case 'holiday':

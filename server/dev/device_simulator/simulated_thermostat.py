@@ -112,7 +112,7 @@ class SimulatedThermostat(ConnectedThermostat):
             "serial": self.serial,
             "configVersion": self.runtime.config_version,
             "mode": effective.mode if effective else None,
-            "setpointC": effective.setpoint_c if effective else None,
+            "setpointC": self.runtime.decision.setpoint_c,
             "heatingActive": self._hardware.is_relay_closed,
             "rawTemperatureC": self._hardware.room.read_room_sensor(),
             "online": self.connection.is_connected(),

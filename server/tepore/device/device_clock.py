@@ -33,6 +33,21 @@ class RunningTime:
         return self.instant + timedelta(seconds=monotonic_time - self.monotonic_time)
 
 
+@dataclass(frozen=True)
+class Moment:
+    """The device's time and the monotonic time of one event.
+
+    anchor changes only when the device's time is stepped, so a converted time stays the same.
+    """
+
+    time: datetime
+    monotonic_time: float
+    anchor: RunningTime
+
+    def convert_to_time(self, monotonic_time: float) -> datetime:
+        return self.anchor.get_time(monotonic_time)
+
+
 class TimeSource(Enum):
     SYSTEM = auto()
     SERVER = auto()
@@ -50,14 +65,17 @@ class DeviceClock:
         self.needs_server_time = True
         self._device_time = RunningTime(stored_time.device_time, monotonic_time)
         self._earliest_time = RunningTime(stored_time.earliest_time, monotonic_time)
+        self._anchor = RunningTime(stored_time.device_time, monotonic_time)
         self._recent_reports: list[RunningTime] = []
 
-    def update_time(self, system_time: datetime, monotonic_time: float) -> datetime:
-        """Return the device's time."""
+    def update_time(self, system_time: datetime, monotonic_time: float) -> Moment:
         if self._is_system_time_usable(system_time, monotonic_time):
             self.source = TimeSource.SYSTEM
             self._device_time = RunningTime(system_time, monotonic_time)
-        return self._device_time.get_time(monotonic_time)
+        now = self._device_time.get_time(monotonic_time)
+        if abs(now - self._anchor.get_time(monotonic_time)) > CLOCK_TOLERANCE:
+            self._anchor = RunningTime(now, monotonic_time)
+        return Moment(now, monotonic_time, self._anchor)
 
     def get_stored_time(self, monotonic_time: float) -> StoredTime:
         return StoredTime(

@@ -4,12 +4,14 @@ from collections.abc import Callable
 from dataclasses import replace
 from datetime import datetime, timedelta
 
-from tepore.device.device_clock import CLOCK_TOLERANCE, DeviceClock, StoredTime, TimeSource
+from tepore.device.device_clock import CLOCK_TOLERANCE, DeviceClock, Moment, StoredTime, TimeSource
 from tepore.device.driver import HeatingDriver
+from tepore.device.room.room_controller import RoomController, RoomDecision
 from tepore.device.state_store import DeviceState, StateStore
 from tepore.domain.dial_turns import DialTurn, decide_dial_turn_changes, get_next_turn_order
 from tepore.domain.effective_setpoint import EffectiveSetpoint, get_effective_setpoint
 from tepore.domain.mode_changes import AUTO_MODE_CHANGES
+from tepore.domain.override_changes import decide_arrival_changes
 from tepore.domain.protocol import PROTOCOL_VERSION
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import StoredMode, ThermostatConfig, apply_changes
@@ -48,6 +50,9 @@ class ThermostatRuntime:
         self._state = store.load_state()
         stored_time = self._state.stored_time if self._state else StoredTime()
         self._clock = DeviceClock(stored_time, get_monotonic_time())
+        warm_ups = self._state.warm_ups if self._state else []
+        self._room = RoomController(warm_ups, get_monotonic_time())
+        self.decision = RoomDecision(setpoint_c=None)
         self._has_input_since_start = False
         self._turn_monotonic_time: float | None = None
         self._last_checkpoint: tuple[EffectiveSetpoint, float] | None = None
@@ -58,10 +63,11 @@ class ThermostatRuntime:
         return self._state.config_version if self._state else NO_CONFIG_VERSION
 
     def get_setpoint(self, system_time: datetime) -> EffectiveSetpoint | None:
-        now = self._update_time(system_time)
+        """Return the config's setpoint. `decision` holds it after preheat and an open window."""
+        now = self._update_time(system_time).time
         if self._state is None:
             return None
-        config = self._get_running_config(self._state)
+        config = self._get_running_config(self._state, now)
         return get_effective_setpoint(config, now, self._get_setpoint_range(config.offset_c))
 
     def handle_connect(self, system_time: datetime) -> list[OutgoingMessage]:
@@ -71,18 +77,13 @@ class ThermostatRuntime:
     def handle_config(self, message: ConfigMessage, system_time: datetime) -> list[OutgoingMessage]:
         if message.time_reply:
             self._clock.apply_reply(message.time_reply, self._get_monotonic_time())
-        now = self._update_time(system_time)
+        now = self._update_time(system_time).time
         if message.config_version <= self.config_version:
             return self.run_cycle(system_time) if message.time_reply else []
         if message.apply_by is not None and now > message.apply_by:
             logger.warning("Discarded a config at %s: its applyBy is %s.", now, message.apply_by)
             return []
-        # A superseded turn is kept, because it counts again if this config is rolled back.
-        dial_turn = self._state.dial_turn if self._state else None
-        setpoint_range = self._get_setpoint_range(message.config.offset_c)
-        self._save_state(
-            DeviceState(message.config_version, message.config, dial_turn, setpoint_range)
-        )
+        self._store_config(message)
         self._has_input_since_start = True
         return [AckMessage(message.config_version), *self.run_cycle(system_time)]
 
@@ -90,7 +91,7 @@ class ThermostatRuntime:
         self, setpoint_c: float, system_time: datetime, is_valve: bool = False
     ) -> list[OutgoingMessage]:
         """is_valve marks a turn that was inferred from a valve's reports, and may be false."""
-        now = self._update_time(system_time)
+        now = self._update_time(system_time).time
         if self._state is None or not self._state.config.powered:
             return []
         self._turn_monotonic_time = self._get_monotonic_time()
@@ -108,10 +109,10 @@ class ThermostatRuntime:
 
     def run_cycle(self, system_time: datetime) -> list[OutgoingMessage]:
         """Regulate, and report if anything has changed or TELEMETRY_INTERVAL has passed."""
-        now = self._update_time(system_time)
-        if self._state and (effective := self.get_setpoint(system_time)):
-            self._driver.hold_setpoint(effective.setpoint_c, self._get_offset())
-            self._save_checkpoint(self._state, effective)
+        moment = self._update_time(system_time)
+        now = moment.time
+        if self._state:
+            self._regulate(self._state, moment)
         telemetry = self._build_telemetry()
         if not self._is_report_due(telemetry, now):
             return []
@@ -119,30 +120,56 @@ class ThermostatRuntime:
         self._clock.record_report(now, self._get_monotonic_time())
         return [replace(telemetry, sent_at=now)]
 
-    def _update_time(self, system_time: datetime) -> datetime:
-        """Return the device's time, and date the dial turn again if that time has been stepped."""
-        monotonic_time = self._get_monotonic_time()
-        now = self._clock.update_time(system_time, monotonic_time)
+    def _store_config(self, message: ConfigMessage) -> None:
+        previous = self._state
+        is_same_room = previous is not None and previous.config.reset_at == message.config.reset_at
+        state = DeviceState(
+            message.config_version,
+            message.config,
+            # A superseded turn is kept, because it counts again if this config is rolled back.
+            previous.dial_turn if previous else None,
+            self._get_setpoint_range(message.config.offset_c),
+            warm_ups=self._room.warm_up_records if is_same_room else [],
+        )
+        self._save_state(state)
+        if not is_same_room:
+            self._room = RoomController([], self._get_monotonic_time())
+
+    def _regulate(self, state: DeviceState, moment: Moment) -> None:
+        config = self._get_running_config(state, moment.time)
+        setpoint_range = self._get_setpoint_range(config.offset_c)
+        effective = get_effective_setpoint(config, moment.time, setpoint_range)
+        self.decision = self._room.decide_setpoint(
+            config, effective.setpoint_c, setpoint_range, self._driver.get_reading(), moment
+        )
+        self._driver.hold_setpoint(self.decision.setpoint_c, config.offset_c)
+        if self._room.warm_up_records != state.warm_ups:
+            self._state = state = replace(state, warm_ups=self._room.warm_up_records)
+            self._last_checkpoint = None
+        self._save_checkpoint(state, effective)
+
+    def _update_time(self, system_time: datetime) -> Moment:
+        """Read the clocks, and date the dial turn again if the device's time has been stepped."""
+        moment = self._clock.update_time(system_time, self._get_monotonic_time())
         if self._state and (turn := self._state.dial_turn):
-            turned_at = min(turn.at, now)
+            turned_at = min(turn.at, moment.time)
             if self._turn_monotonic_time is not None:
-                turned_at = now - timedelta(seconds=monotonic_time - self._turn_monotonic_time)
+                turned_at = moment.convert_to_time(self._turn_monotonic_time)
             if abs(turned_at - turn.at) > CLOCK_TOLERANCE:
                 self._state = replace(self._state, dial_turn=replace(turn, at=turned_at))
                 self._last_checkpoint = None
-        return now
+        return moment
 
-    def _get_running_config(self, state: DeviceState) -> ThermostatConfig:
+    def _get_running_config(self, state: DeviceState, now: datetime) -> ThermostatConfig:
         config = state.config
         if state.dial_turn:
             config = apply_changes(config, decide_dial_turn_changes(config, state.dial_turn))
-        # After a power cut of unknown length, Temporary Manual may have ended long ago.
-        may_have_ended = (
-            self._clock.source == TimeSource.STORAGE and not self._has_input_since_start
-        )
-        if may_have_ended and config.mode == StoredMode.TEMP_MANUAL:
-            return apply_changes(config, AUTO_MODE_CHANGES)
-        return config
+        if self._clock.source != TimeSource.STORAGE or self._has_input_since_start:
+            return config
+        # After a power cut of unknown length, Temporary Manual or a setback may be long over.
+        if config.mode == StoredMode.TEMP_MANUAL:
+            config = apply_changes(config, AUTO_MODE_CHANGES)
+        return apply_changes(config, decide_arrival_changes(config, now))
 
     def _save_state(self, state: DeviceState) -> None:
         state = replace(state, stored_time=self._clock.get_stored_time(self._get_monotonic_time()))
@@ -183,6 +210,10 @@ class ThermostatRuntime:
             fault=reading.fault,
             sensor_fault=reading.sensor_fault,
             battery=reading.battery,
+            warm_up=self.decision.warm_up,
+            window_pause=self.decision.window_pause,
+            has_window_contact=reading.is_contact_open is not None,
+            contact_open_since=self.decision.contact_open_since,
             needs_time=self._clock.needs_server_time,
         )
 

@@ -4,9 +4,11 @@ from dataclasses import dataclass, field
 from pathlib import Path
 from typing import Any, Generic, Protocol, TypeVar
 
-from marshmallow import ValidationError, fields, post_load
+from marshmallow import ValidationError, fields, post_load, validate
 
 from tepore.device.device_clock import StoredTime
+from tepore.device.room.warm_up_model import WarmUpRecord
+from tepore.device.room.warm_up_tracker import DUTY_TIME_CONSTANTS_SECONDS
 from tepore.domain.dial_turns import DialTurn
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
@@ -37,6 +39,7 @@ class DeviceState:
     dial_turn: DialTurn | None
     setpoint_range: SetpointRange = FULL_SETPOINT_RANGE
     stored_time: StoredTime = field(default_factory=StoredTime)
+    warm_ups: list[WarmUpRecord] = field(default_factory=list)
 
 
 class StoredTimeSchema(ExtensibleSchema):
@@ -48,11 +51,22 @@ class StoredTimeSchema(ExtensibleSchema):
         return StoredTime(**data)
 
 
+class WarmUpRecordSchema(ExtensibleSchema):
+    rise_c = fields.Float(required=True, validate=validate.Range(0, min_inclusive=False))
+    minutes = fields.Float(required=True)
+    recent_duties = fields.Tuple([fields.Float()] * len(DUTY_TIME_CONSTANTS_SECONDS), required=True)
+
+    @post_load
+    def build_record(self, data: dict[str, Any], **kwargs: Any) -> WarmUpRecord:
+        return WarmUpRecord(**data)
+
+
 class DeviceStateSchema(VersionedMessageSchema):
     config = fields.Nested(ThermostatConfigSchema, required=True)
     dial_turn = fields.Nested(DialTurnSchema, required=True, allow_none=True)
     setpoint_range = fields.Nested(SetpointRangeSchema)
     stored_time = fields.Nested(StoredTimeSchema)
+    warm_ups = fields.List(fields.Nested(WarmUpRecordSchema))
 
 
 STATE_CODEC = JsonCodec(DeviceState, DeviceStateSchema())

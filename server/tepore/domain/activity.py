@@ -20,6 +20,7 @@ class EventKind(StrEnum):
     GEO_AWAY_ENDED = "geoAwayEnded"
     ARRIVAL = "arrival"
     RENAMED = "renamed"
+    WINDOW_OPENED = "windowOpened"
 
 
 class ActivityOutcome(StrEnum):

@@ -1,5 +1,6 @@
 """Alert episodes. Each ends well past the threshold that opened it, so noise opens only one."""
 
+import math
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from enum import StrEnum
@@ -159,7 +160,7 @@ def _advance_window_left_open(state: AlertState, reading: Reading) -> AlertState
     if state.window_left_open_since or reading.measured_c is None:
         return state
     is_left_open = reading.reported_at - reading.contact_open_since >= WINDOW_LEFT_OPEN_DURATION
-    needs_heat = _get_shortfall_c(reading, reading.measured_c) > 0
+    needs_heat = (reading.configured_setpoint_c or -math.inf) > reading.measured_c
     since = reading.reported_at if is_left_open and needs_heat else None
     return replace(state, window_left_open_since=since)
 
@@ -175,7 +176,7 @@ def _advance_frost_risk(state: AlertState, reading: Reading, measured_c: float) 
 def _continues_heating_run(previous: Reading | None, reading: Reading) -> bool:
     if previous is None or not is_continuous(previous, reading):
         return False
-    if not reading.heating_active or reading.is_window_paused:
+    if not reading.heating_active or reading.paused_since:
         return False
     # A valve heats for hours to hold its setpoint. That time does not count towards a new one.
     was_holding = (

@@ -17,6 +17,9 @@ class CommandKind(StrEnum):
     DAY_PROGRAM = "dayProgram"
     FROST_ONLY = "frostOnly"
     END_ACTION = "endAction"
+    PREHEAT = "preheat"
+    WINDOW_PAUSE = "windowPause"
+    HEAT_NOW = "heatNow"
 
 
 class CommandStatus(StrEnum):

@@ -50,6 +50,8 @@ def decide_changes(
             return _decide_holiday_changes(config, request, now)
         case requests.CancelHolidayRequest():
             return _decide_cancellation_changes(config, now)
+        case requests.HeatNowRequest():
+            return ConfigChanges(heat_now_at=now)
         case requests.SettingRequest():
             return request.changes
         case requests.FrostOnlyRequest():

@@ -25,7 +25,9 @@ class Reading:
     has_sensor_fault: bool = False
     is_unreachable: bool = False
     battery: Battery | None = None
-    is_window_paused: bool = False
+    # The setpoint before a preheat raises it or an open window caps it.
+    configured_setpoint_c: float | None = None
+    paused_since: datetime | None = None
     contact_open_since: datetime | None = None
 
 

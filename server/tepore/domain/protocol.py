@@ -24,7 +24,11 @@ PROTOCOL_VERSION = 2
 OVERRIDES_PROTOCOL_VERSION = 2
 
 # The config fields that were added after FIRST_PROTOCOL_VERSION. Each is off while it is falsy.
-FIELD_PROTOCOL_VERSIONS: dict[str, int] = {}
+FIELD_PROTOCOL_VERSIONS: dict[str, int] = {
+    "preheat_enabled": 2,
+    "window_pause_enabled": 2,
+    "heat_now_at": 2,
+}
 
 
 def require_protocol_version(required_version: int, device_version: int, feature: str) -> None:

@@ -34,6 +34,11 @@ class CancelHolidayRequest:
 
 
 @dataclass(frozen=True)
+class HeatNowRequest:
+    """Ends the pause for an open window."""
+
+
+@dataclass(frozen=True)
 class SettingRequest:
     """Sets config fields to the given values, such as power, eco or the program."""
 
@@ -101,6 +106,7 @@ CommandRequest = (
     | ExtendRequest
     | HolidayRequest
     | CancelHolidayRequest
+    | HeatNowRequest
     | SettingRequest
     | OverrideRequest
     | FrostOnlyRequest

@@ -96,6 +96,12 @@ class ThermostatConfig:
     offset_c: float = 0.0
     eco_setpoint_c: float = 16.0
     program: Program = DEFAULT_PROGRAM
+    preheat_enabled: bool = False
+    window_pause_enabled: bool = False
+    # Ends a pause for an open window that began before it.
+    heat_now_at: datetime | None = None
+    # Changes with each pairing and unpairing, which makes the device forget its room.
+    reset_at: datetime | None = None
 
 
 class ConfigChanges(TypedDict, total=False):
@@ -120,6 +126,9 @@ class ConfigChanges(TypedDict, total=False):
     offset_c: float
     eco_setpoint_c: float
     program: Program
+    preheat_enabled: bool
+    window_pause_enabled: bool
+    heat_now_at: datetime | None
 
 
 def create_default_config(time_zone: str, now: datetime) -> ThermostatConfig:

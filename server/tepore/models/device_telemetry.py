@@ -7,12 +7,14 @@ from sqlalchemy.orm import Mapped, composite, mapped_column
 
 from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.dial_turns import DialTurn
+from tepore.domain.room_states import WarmUp, WindowPause
 from tepore.domain.setpoint_range import SetpointRange
 from tepore.domain.temperature import SampleFilter
 from tepore.models.base import Base
 from tepore.models.schema_type import SchemaType
 from tepore.schemas.device_health import BatterySchema
 from tepore.schemas.device_messages import DeviceFault
+from tepore.schemas.room_states import WarmUpSchema, WindowPauseSchema
 
 OFFLINE_TIMEOUT = timedelta(minutes=5)
 
@@ -53,6 +55,9 @@ class DeviceTelemetry(Base):
     is_valve_turn: Mapped[bool] = mapped_column(server_default=false())
     sensor_fault: Mapped[SensorFault | None]
     battery: Mapped[Battery | None] = mapped_column(SchemaType(BatterySchema))
+    warm_up: Mapped[WarmUp | None] = mapped_column(SchemaType(WarmUpSchema))
+    window_pause: Mapped[WindowPause | None] = mapped_column(SchemaType(WindowPauseSchema))
+    has_window_contact: Mapped[bool] = mapped_column(server_default=false())
     sample_filter: Mapped[SampleFilter] = composite(SampleFilter)
 
     @property

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, and_
+from sqlalchemy import BigInteger, ForeignKey, and_, false
 from sqlalchemy.orm import Mapped, foreign, mapped_column, relationship
 
 from tepore.domain.thermostat_config import ThermostatConfig
@@ -31,6 +31,8 @@ class Thermostat(Base):
     rollback_version: Mapped[int] = mapped_column(BigInteger, default=NO_CONFIG_VERSION)
     # The next instant at which the state changes with no write, such as the start of a band.
     next_change_at: Mapped[datetime] = mapped_column(index=True)
+    # A room's first contact turns its window pause on, and the user may then turn it off.
+    has_had_window_contact: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
 
     device: Mapped[Device] = relationship(innerjoin=True)

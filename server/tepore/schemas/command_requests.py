@@ -145,6 +145,10 @@ class CancelHolidayPayloadSchema(PayloadSchema):
     request_type = requests.CancelHolidayRequest
 
 
+class HeatNowPayloadSchema(PayloadSchema):
+    request_type = requests.HeatNowRequest
+
+
 class SettingPayloadSchema(BaseSchema):
     @post_load
     def build_request(self, data: Any, **kwargs: Any) -> requests.SettingRequest:
@@ -178,6 +182,7 @@ PAYLOAD_SCHEMAS: dict[CommandKind, type[Schema]] = {
     CommandKind.DAY_PROGRAM: DayProgramPayloadSchema,
     CommandKind.FROST_ONLY: FrostOnlyPayloadSchema,
     CommandKind.END_ACTION: EndActionPayloadSchema,
+    CommandKind.HEAT_NOW: HeatNowPayloadSchema,
 } | {
     kind: SettingPayloadSchema.from_dict(
         {name: field}, name=f"{kind[0].upper()}{kind[1:]}PayloadSchema"

@@ -12,6 +12,7 @@ from marshmallow import Schema, ValidationError, fields, post_load, validate, va
 from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.dial_turns import DialTurn
 from tepore.domain.protocol import FIRST_PROTOCOL_VERSION
+from tepore.domain.room_states import WarmUp, WindowPause
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.schemas.base import ExtensibleSchema
@@ -24,6 +25,7 @@ from tepore.schemas.fields import (
     StrictBoolean,
     StrictInteger,
 )
+from tepore.schemas.room_states import WarmUpSchema, WindowPauseSchema
 from tepore.schemas.thermostat_config import ThermostatConfigSchema
 
 DEFAULT_TOPIC_PREFIX = "thermostats"
@@ -84,6 +86,10 @@ class TelemetryMessage:
     fault: DeviceFault | None = None
     sensor_fault: SensorFault | None = None
     battery: Battery | None = None
+    warm_up: WarmUp | None = None
+    window_pause: WindowPause | None = None
+    has_window_contact: bool = False
+    contact_open_since: datetime | None = None
     sent_at: datetime | None = None
     needs_time: bool = False
 
@@ -154,6 +160,10 @@ class TelemetryMessageSchema(VersionedMessageSchema):
     fault = NullIfInvalid(fields.Enum(DeviceFault, by_value=True))
     sensor_fault = NullIfInvalid(fields.Enum(SensorFault, by_value=True))
     battery = NullIfInvalid(fields.Nested(BatterySchema))
+    warm_up = NullIfInvalid(fields.Nested(WarmUpSchema))
+    window_pause = NullIfInvalid(fields.Nested(WindowPauseSchema))
+    has_window_contact = StrictBoolean()
+    contact_open_since = NullIfInvalid(Instant())
     sent_at = NullIfInvalid(Instant())
     needs_time = StrictBoolean()
 

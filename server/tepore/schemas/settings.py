@@ -12,6 +12,14 @@ SETTING_COMMANDS: dict[CommandKind, tuple[str, fields.Field[Any]]] = {
     CommandKind.POWER: ("powered", StrictBoolean(required=True)),
     CommandKind.OFFSET: ("offset_c", Offset(required=True)),
     CommandKind.ECO: ("eco_setpoint_c", EcoSetpoint(required=True)),
+    CommandKind.PREHEAT: (
+        "preheat_enabled",
+        StrictBoolean(required=True, metadata={"default": False}),
+    ),
+    CommandKind.WINDOW_PAUSE: (
+        "window_pause_enabled",
+        StrictBoolean(required=True, metadata={"default": False}),
+    ),
 }
 SETTING_FIELDS = dict(SETTING_COMMANDS.values())
 

@@ -94,6 +94,8 @@ class ConfigFieldsSchema(OptionalFieldsSchema):
     holiday = fields.Nested(StoredHolidaySchema, allow_none=True)
     geo_away_since = Instant(allow_none=True)
     program = fields.Nested(ProgramSchema)
+    heat_now_at = Instant(allow_none=True)
+    reset_at = Instant(allow_none=True)
 
 
 class ConfigChangesSchema(ConfigFieldsSchema):

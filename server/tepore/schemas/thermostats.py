@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from tepore.domain.device_health import SensorFault
 from tepore.domain.displayed_bands import BandPhase
 from tepore.domain.effective_setpoint import Mode
 from tepore.domain.program import SCENARIO_COUNTS
@@ -9,10 +10,12 @@ from tepore.domain.thermostat_config import ManualReason, StoredMode
 from tepore.schemas.actions import ActionSchema, DefaultPreviewsSchema
 from tepore.schemas.alerts import AlertSchema
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.device_health import BatterySchema
 from tepore.schemas.device_messages import DeviceFault, SetpointRangeSchema
 from tepore.schemas.fields import Instant, Setpoint
 from tepore.schemas.holiday import HolidaySchema
 from tepore.schemas.program import DayProgramSchema
+from tepore.schemas.room_states import WarmUpSchema, WindowPauseSchema
 from tepore.schemas.settings import SETTING_FIELDS, SettingsSchema
 from tepore.schemas.text_fields import Name
 from tepore.schemas.thermostat_config import BandPeriodSchema
@@ -64,6 +67,18 @@ class ThermostatSchema(SettingsSchema):
     setpoint_range = fields.Nested(SetpointRangeSchema, required=True)
     config_confirmed = fields.Boolean(required=True)
     fault = fields.Enum(DeviceFault, by_value=True, required=True, allow_none=True)
+    sensor_fault = fields.Enum(
+        SensorFault, by_value=True, required=True, allow_none=True, metadata={"default": None}
+    )
+    battery = fields.Nested(
+        BatterySchema, required=True, allow_none=True, metadata={"default": None}
+    )
+    warm_up = fields.Nested(
+        WarmUpSchema, required=True, allow_none=True, metadata={"default": None}
+    )
+    window_pause = fields.Nested(
+        WindowPauseSchema, required=True, allow_none=True, metadata={"default": None}
+    )
     alerts = fields.Nested(AlertSchema, many=True, required=True)
 
     scenario_count = fields.Integer(required=True, validate=validate.OneOf(SCENARIO_COUNTS))

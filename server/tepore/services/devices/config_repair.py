@@ -1,6 +1,7 @@
 """Brings a device and the server back into agreement after a report that shows a difference."""
 
 from collections.abc import Collection, Mapping
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
@@ -18,7 +19,9 @@ from tepore.services.thermostats.config_sync import (
     lock_thermostats,
     publish_after_commit,
     publish_current_version,
+    publish_new_version,
     publish_rollback,
+    store_config,
 )
 from tepore.services.thermostats.manual_changes import find_unstored_dial_turn, store_dial_turns
 from tepore.services.transaction import commit
@@ -33,6 +36,7 @@ def needs_repair(thermostat: Thermostat, now: datetime) -> bool:
         or thermostat.telemetry.protocol_version != thermostat.protocol_version
         or thermostat.has_overdue_command(now)
         or find_unstored_dial_turn(thermostat) is not None
+        or _has_first_window_contact(thermostat)
     )
 
 
@@ -48,6 +52,8 @@ def repair_thermostats(thermostat_ids: Collection[UUID], time_requests: TimeRequ
         elif reported_version > current_version:
             # The database was restored from a backup that is older than the device's config.
             publish_rollback(thermostat, now)
+        elif _has_first_window_contact(thermostat):
+            _enable_window_pause(thermostat, now)
         is_behind = reported_version < current_version and thermostat.id not in republished_ids
         time_reply = _build_time_reply(time_requests, thermostat.device_id, now)
         if is_behind or time_reply:
@@ -84,3 +90,13 @@ def repair_unpaired_devices(device_ids: Collection[UUID], time_requests: TimeReq
 
 def _build_time_reply(requests: TimeRequests, device_id: UUID, now: datetime) -> TimeReply | None:
     return TimeReply(requests[device_id], now) if device_id in requests else None
+
+
+def _has_first_window_contact(thermostat: Thermostat) -> bool:
+    return thermostat.telemetry.has_window_contact and not thermostat.has_had_window_contact
+
+
+def _enable_window_pause(thermostat: Thermostat, now: datetime) -> None:
+    thermostat.has_had_window_contact = True
+    store_config(thermostat, replace(thermostat.config, window_pause_enabled=True), now)
+    publish_new_version(thermostat, now)

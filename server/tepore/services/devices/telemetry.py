@@ -152,6 +152,9 @@ def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, 
         "is_valve_turn": turn.is_valve if turn else False,
         "sensor_fault": message.sensor_fault,
         "battery": message.battery,
+        "warm_up": message.warm_up,
+        "window_pause": message.window_pause,
+        "has_window_contact": message.has_window_contact,
         **vars(report.sample_filter),
     }
 
@@ -165,14 +168,20 @@ def _build_reading(thermostat: Thermostat, report: TelemetryReport) -> Reading:
     earliest_time = report.received_at - MAX_REORDERING_DELAY
     reported_at = min(max(report.sent_at, earliest_time), report.received_at)
     raw_c = message.measured_raw_c
+    setpoint_c = get_effective_setpoint(config, reported_at, message.setpoint_range).setpoint_c
+    held_state = message.window_pause or message.warm_up
+    is_dated = report.is_clock_correct
     return Reading(
         thermostat_id=thermostat.id,
         time_zone=config.time_zone,
         reported_at=reported_at,
         measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
-        setpoint_c=get_effective_setpoint(config, reported_at, message.setpoint_range).setpoint_c,
+        setpoint_c=held_state.setpoint_c if held_state else setpoint_c,
         heating_active=message.heating_active,
         has_sensor_fault=message.sensor_fault == SensorFault.NO_READING,
         is_unreachable=message.fault == DeviceFault.UNREACHABLE,
         battery=message.battery,
+        configured_setpoint_c=setpoint_c,
+        paused_since=message.window_pause.since if message.window_pause and is_dated else None,
+        contact_open_since=message.contact_open_since if is_dated else None,
     )

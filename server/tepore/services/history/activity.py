@@ -1,6 +1,6 @@
 """Records activity events in the caller's transaction. Recording one twice stores it once."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -40,6 +40,16 @@ def record_dial_turns(turns: Mapping[UUID, DialTurn]) -> None:
                 "details": {"setpointC": turn.setpoint_c},
             }
             for thermostat_id, turn in turns.items()
+        ]
+    )
+
+
+def record_window_pauses(starts: Iterable[tuple[UUID, datetime]]) -> None:
+    event = {"kind": EventKind.WINDOW_OPENED, "outcome": ActivityOutcome.APPLIED}
+    _insert_events(
+        [
+            {**event, "thermostat_id": thermostat_id, "occurred_at": since}
+            for thermostat_id, since in starts
         ]
     )
 

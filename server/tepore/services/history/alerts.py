@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from tepore.domain.alerts import Alert, list_alerts
+from tepore.domain.alerts import AlertState
 from tepore.domain.notification_event import NotificationEvent
 from tepore.extensions import db
 from tepore.models import RecorderState
@@ -15,13 +15,13 @@ from tepore.services.history.storage import lock_recorder_states
 from tepore.services.notifications.outbox import notify_thermostats
 
 
-def list_open_alerts(thermostat_ids: Collection[UUID]) -> dict[UUID, list[Alert]]:
+def load_alert_states(thermostat_ids: Collection[UUID]) -> dict[UUID, AlertState]:
     rows = db.session.execute(
         select(RecorderState.thermostat_id, RecorderState.alert_state).where(
             RecorderState.thermostat_id.in_(thermostat_ids)
         )
     )
-    return {thermostat_id: list_alerts(alert_state) for thermostat_id, alert_state in rows}
+    return dict(rows.all())
 
 
 def open_offline_alerts(thermostat_ids: Collection[UUID], now: datetime) -> None:

@@ -17,6 +17,7 @@ from tepore.domain.history import (
 )
 from tepore.domain.local_time import get_local_date
 from tepore.models import HistoryBucket, HistoryDay, RecorderState
+from tepore.services.history.activity import record_window_pauses
 from tepore.services.history.alerts import notify_opened_alerts
 from tepore.services.history.storage import lock_recorder_states, merge_rows
 
@@ -48,6 +49,14 @@ def record_telemetry_batch(readings: Sequence[Reading]) -> None:
     merge_rows(RecorderState, [_build_state_row(recording) for recording in recordings])
     merge_rows(HistoryBucket, list(_build_bucket_rows(recordings)))
     merge_rows(HistoryDay, list(_build_day_rows(recordings)))
+    record_window_pauses(
+        {
+            (reading.thermostat_id, reading.paused_since)
+            for recording in recordings
+            for reading in readings_by_thermostat[recording.last_reading.thermostat_id]
+            if reading.paused_since
+        }
+    )
     notify_opened_alerts(
         [
             (recording.last_reading.thermostat_id, event)

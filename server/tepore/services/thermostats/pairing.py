@@ -136,7 +136,8 @@ def _create_reset_config(
     time_zone: str, telemetry: DeviceTelemetry, now: datetime
 ) -> ThermostatConfig:
     """Create a default config that also supersedes a dial turn stamped by a clock that is ahead."""
-    return create_default_config(time_zone, max(now, telemetry.dial_order or now))
+    config = create_default_config(time_zone, max(now, telemetry.dial_order or now))
+    return replace(config, reset_at=now)
 
 
 def _unpair_thermostats(home: Home, *criteria: ColumnElement[bool]) -> None:

@@ -9,11 +9,13 @@ from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import contains_eager, joinedload
 
 from tepore.clock import get_current_time
-from tepore.domain.alerts import Alert
+from tepore.domain.alerts import Alert, AlertState, list_alerts
 from tepore.domain.command_enums import CommandStatus
+from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.program import DayProgram
 from tepore.domain.protocol import PROTOCOL_VERSION
 from tepore.domain.requests import BoostRequest, CommandRequest, FrostOnlyRequest, SetbackRequest
+from tepore.domain.room_states import WarmUp, WindowPause, is_pause_in_force
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
@@ -22,7 +24,7 @@ from tepore.extensions import db
 from tepore.models import Membership, Thermostat, UserSession
 from tepore.schemas.device_messages import DeviceFault
 from tepore.schemas.live_events import EventName
-from tepore.services.history.alerts import list_open_alerts
+from tepore.services.history.alerts import load_alert_states
 from tepore.services.live_events import LiveEvent, emit_to_homes
 from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
 
@@ -71,6 +73,10 @@ class ThermostatState(ThermostatStatus):
     heating_active: bool | None
     config_confirmed: bool
     fault: DeviceFault | None
+    sensor_fault: SensorFault | None
+    battery: Battery | None
+    warm_up: WarmUp | None
+    window_pause: WindowPause | None
     alerts: Sequence[Alert]
     config: ThermostatConfig
     previews: Mapping[str, RoomPreview]
@@ -135,9 +141,10 @@ def emit_thermostat_states(
 def build_thermostat_states(
     thermostats: Sequence[Thermostat], now: datetime
 ) -> list[ThermostatState]:
-    alerts = list_open_alerts([thermostat.id for thermostat in thermostats])
+    alert_states = load_alert_states([thermostat.id for thermostat in thermostats])
     return [
-        _build_state(thermostat, alerts.get(thermostat.id, []), now) for thermostat in thermostats
+        _build_state(thermostat, alert_states.get(thermostat.id, AlertState()), now)
+        for thermostat in thermostats
     ]
 
 
@@ -145,9 +152,11 @@ def _read_states(criterion: ColumnElement[bool], now: datetime) -> list[Thermost
     return build_thermostat_states(load_thermostats(criterion), now)
 
 
-def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime) -> ThermostatState:
+def _build_state(thermostat: Thermostat, alert_state: AlertState, now: datetime) -> ThermostatState:
     config, telemetry = thermostat.config, thermostat.telemetry
     raw_c = telemetry.measured_raw_c
+    is_online = telemetry.is_online(now)
+    pause = telemetry.window_pause if is_online else None
     return ThermostatState(
         **vars(get_thermostat_status(config, now, telemetry.setpoint_range)),
         id=thermostat.id,
@@ -156,7 +165,7 @@ def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime)
         serial=thermostat.device.serial,
         name=thermostat.name,
         created_at=thermostat.created_at,
-        online=telemetry.is_online(now),
+        online=is_online,
         last_seen=telemetry.last_seen,
         firmware_version=telemetry.firmware_version,
         protocol_version=telemetry.protocol_version,
@@ -166,7 +175,13 @@ def _build_state(thermostat: Thermostat, alerts: Sequence[Alert], now: datetime)
         heating_active=telemetry.heating_active,
         config_confirmed=thermostat.is_config_confirmed(now),
         fault=telemetry.fault,
-        alerts=alerts,
+        # A device of the first protocol version reports no sensor fault of its own.
+        sensor_fault=telemetry.sensor_fault
+        or (SensorFault.NO_READING if raw_c is None and alert_state.sensor_fault_since else None),
+        battery=telemetry.battery,
+        warm_up=telemetry.warm_up if is_online else None,
+        window_pause=pause if pause and is_pause_in_force(pause, config, now) else None,
+        alerts=list_alerts(alert_state),
         config=config,
         previews={
             name: preview_request(thermostat, config, request, now)

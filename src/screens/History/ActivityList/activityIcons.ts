@@ -1,3 +1,6 @@
+import Flame from 'lucide-react-native/icons/flame';
+import Wind from 'lucide-react-native/icons/wind';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
@@ -41,6 +44,10 @@ const kindIcons: Record<Exclude<ActivityEntry['kind'], 'mode'>, LucideIcon> = {
   geoAwayEnded: House,
   arrival: House,
   renamed: Pencil,
+  preheat: Sunrise,
+  windowPause: Wind,
+  windowOpened: Wind,
+  heatNow: Flame,
 };
 
 export const outcomeIcons = {

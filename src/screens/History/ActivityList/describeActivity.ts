@@ -9,6 +9,7 @@ type AutomaticSource = 'dial' | 'holiday' | 'geolocation';
 
 const automaticSources: Partial<Record<ActivityEntry['kind'], AutomaticSource>> = {
   dialTurned: 'dial',
+  windowOpened: 'dial',
   holidayStarted: 'holiday',
   holidayEnded: 'holiday',
   geoAwayStarted: 'geolocation',
@@ -40,6 +41,12 @@ export function describeChange(entry: ActivityEntry, format: Formatters, t: Tran
       return describeModeChange(entry, format, t);
     case 'power':
       return t(`history.activity.changes.${details.powered ? 'poweredOn' : 'poweredOff'}`);
+    case 'preheat':
+      return t(`history.activity.changes.${details.preheatEnabled ? 'preheatOn' : 'preheatOff'}`);
+    case 'windowPause':
+      return t(
+        `history.activity.changes.${details.windowPauseEnabled ? 'windowPauseOn' : 'windowPauseOff'}`,
+      );
     case 'extend':
       return t('history.activity.changes.extend', { duration: format.formatDuration(minutes) });
     case 'offset':

@@ -1,0 +1,69 @@
+"""The recent course of a room's temperature. Times are in seconds of a monotonic clock."""
+
+from collections import deque
+from statistics import fmean, median_high
+from typing import NamedTuple
+
+# The median of this long a run of readings has little noise, and no short glitch.
+SAMPLE_SECONDS = 20
+MEAN_SECONDS = 600
+# A slow sensor's value is repeated until its next measurement, and must not count as new.
+REPEAT_SECONDS = 300
+FALL_SECONDS = 360
+# A room that is merely cooling can fall by 1.1 °C between two measurements 10 minutes apart.
+SUDDEN_FALL_C = 1.2
+GRADUAL_FALL_C = 0.9
+
+
+class Sample(NamedTuple):
+    time: float
+    temperature_c: float
+
+
+class TemperatureTrend:
+    def __init__(self) -> None:
+        # The mean of the last MEAN_SECONDS, dated at the mean of its samples' times.
+        self.mean: Sample | None = None
+        self.is_falling_fast = False
+        self._readings_c: list[float] = []
+        self._sampled_at = -float(SAMPLE_SECONDS)
+        self._mean_samples: deque[Sample] = deque()
+        self._fall_samples: deque[Sample] = deque()
+
+    def record_reading(self, reading_c: float | None, is_fall_meaningful: bool, now: float) -> None:
+        if reading_c is not None:
+            self._readings_c.append(reading_c)
+        if now - self._sampled_at < SAMPLE_SECONDS:
+            return
+        sample = Sample(now, median_high(self._readings_c)) if self._readings_c else None
+        self._sampled_at, self._readings_c = now, []
+        self._update_mean(sample)
+        self._update_fall(sample if is_fall_meaningful else None)
+
+    def _update_mean(self, sample: Sample | None) -> None:
+        samples = self._mean_samples
+        if sample is None:
+            samples.clear()
+            self.mean = None
+            return
+        is_repeated = bool(samples) and samples[-1].temperature_c == sample.temperature_c
+        if not is_repeated or sample.time - samples[-1].time >= REPEAT_SECONDS:
+            _append_sample(samples, sample, MEAN_SECONDS)
+            self.mean = Sample(*(fmean(values) for values in zip(*samples, strict=True)))
+
+    def _update_fall(self, sample: Sample | None) -> None:
+        if sample is None:
+            self._fall_samples.clear()
+            self.is_falling_fast = False
+            return
+        _append_sample(self._fall_samples, sample, FALL_SECONDS)
+        temperatures_c = {item.temperature_c for item in self._fall_samples}
+        is_single_step = len(temperatures_c) <= 2
+        fall_c = round(max(temperatures_c) - sample.temperature_c, 2)
+        self.is_falling_fast = fall_c >= (SUDDEN_FALL_C if is_single_step else GRADUAL_FALL_C)
+
+
+def _append_sample(samples: deque[Sample], sample: Sample, max_age_seconds: float) -> None:
+    samples.append(sample)
+    while sample.time - samples[0].time > max_age_seconds:
+        samples.popleft()
