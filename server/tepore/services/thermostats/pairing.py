@@ -1,6 +1,7 @@
 """Claiming, renaming and unpairing thermostats."""
 
 from collections.abc import Collection
+from dataclasses import replace
 from datetime import datetime
 from functools import partial
 from uuid import UUID, uuid4
