@@ -64,6 +64,7 @@ export function buildAccount(fields: Partial<Account> = {}): Account {
       lowBattery: true,
       windowOpen: true,
       geoAway: true,
+      memberChanges: true,
     },
     ...fields,
   };

@@ -13,6 +13,7 @@ class NotificationKind(StrEnum):
     LOW_BATTERY = "lowBattery"
     WINDOW_OPEN = "windowOpen"
     GEO_AWAY = "geoAway"
+    MEMBER_CHANGES = "memberChanges"
 
 
 class PushPlatform(StrEnum):

@@ -19,6 +19,9 @@ class NotificationEvent(StrEnum):
     GEO_AWAY_LOCATION_OFF = "geoAwayLocationOff"
     GEO_AWAY_PRESENCE_EXPIRED = "geoAwayPresenceExpired"
     GEO_AWAY_REMINDER = "geoAwayReminder"
+    HOLIDAY_CANCELLED = "holidayCancelled"
+    HOLIDAY_PAUSED = "holidayPaused"
+    FROST_PROTECTION_REMOVED = "frostProtectionRemoved"
 
 
 # Sent by e-mail to a member whom push does not reach, with the texts of the push message.

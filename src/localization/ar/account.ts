@@ -20,6 +20,7 @@ export const account: Catalog<'ar'>['account'] = {
       sensorFault: 'المستشعر لا يعمل',
       lowBattery: 'البطارية منخفضة',
       windowOpen: 'نافذة تُركت مفتوحة',
+      memberChanges: 'تغييرات الآخرين للعطلة والحماية من الصقيع',
       geoAway: 'الخروج والعودة',
       invite: 'الدعوات الجديدة',
     },

@@ -20,6 +20,7 @@ export const account: Catalog<'de'>['account'] = {
       sensorFault: 'Sensor ausgefallen',
       lowBattery: 'Batterie schwach',
       windowOpen: 'Fenster offen gelassen',
+      memberChanges: 'Andere ändern Urlaub oder Frostschutz',
       geoAway: 'Gehen und Kommen',
       invite: 'Neue Einladungen',
     },

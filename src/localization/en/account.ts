@@ -18,6 +18,7 @@ export const account = {
       sensorFault: 'Sensor not working',
       lowBattery: 'Low battery',
       windowOpen: 'Window left open',
+      memberChanges: 'Holiday and frost changes by others',
       geoAway: 'Away and back',
       invite: 'New invites',
     },

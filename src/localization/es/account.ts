@@ -20,6 +20,7 @@ export const account: Catalog<'es'>['account'] = {
       sensorFault: 'Sensor averiado',
       lowBattery: 'Pilas bajas',
       windowOpen: 'Ventana abierta mucho tiempo',
+      memberChanges: 'Otros cambian vacaciones o antihielo',
       geoAway: 'Salidas y llegadas',
       invite: 'Nuevas invitaciones',
     },

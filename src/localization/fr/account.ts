@@ -20,6 +20,7 @@ export const account: Catalog<'fr'>['account'] = {
       sensorFault: 'Capteur en panne',
       lowBattery: 'Piles faibles',
       windowOpen: 'Fenêtre restée ouverte',
+      memberChanges: 'Vacances ou hors gel modifiés par un membre',
       geoAway: 'Départs et retours',
       invite: 'Nouvelles invitations',
     },

@@ -20,6 +20,7 @@ export const account: Catalog<'he'>['account'] = {
       sensorFault: 'החיישן לא פועל',
       lowBattery: 'סוללה חלשה',
       windowOpen: 'חלון נשאר פתוח',
+      memberChanges: 'שינויי חופשה והגנה מקפיאה של אחרים',
       geoAway: 'יציאה וחזרה',
       invite: 'הזמנות חדשות',
     },

@@ -20,6 +20,7 @@ export const account: Catalog<'it'>['account'] = {
       sensorFault: 'Sensore guasto',
       lowBattery: 'Batteria scarica',
       windowOpen: 'Finestra rimasta aperta',
+      memberChanges: 'Altri cambiano vacanza o antigelo',
       geoAway: 'Uscite e rientri',
       invite: 'Nuovi inviti',
     },

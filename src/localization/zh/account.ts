@@ -20,6 +20,7 @@ export const account: Catalog<'zh'>['account'] = {
       sensorFault: '传感器故障',
       lowBattery: '电量不足',
       windowOpen: '窗户未关',
+      memberChanges: '他人更改假期或防冻',
       geoAway: '外出与回家',
       invite: '新邀请',
     },

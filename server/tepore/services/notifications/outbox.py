@@ -29,6 +29,9 @@ KIND_BY_EVENT = {
     NotificationEvent.GEO_AWAY_LOCATION_OFF: NotificationKind.GEO_AWAY,
     NotificationEvent.GEO_AWAY_PRESENCE_EXPIRED: NotificationKind.GEO_AWAY,
     NotificationEvent.GEO_AWAY_REMINDER: NotificationKind.GEO_AWAY,
+    NotificationEvent.HOLIDAY_CANCELLED: NotificationKind.MEMBER_CHANGES,
+    NotificationEvent.HOLIDAY_PAUSED: NotificationKind.MEMBER_CHANGES,
+    NotificationEvent.FROST_PROTECTION_REMOVED: NotificationKind.MEMBER_CHANGES,
 }
 
 _NO_THERMOSTAT = literal(None, Uuid)

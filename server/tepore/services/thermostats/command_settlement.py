@@ -3,12 +3,16 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from functools import partial, reduce
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
 
 from tepore.clock import get_current_time
 from tepore.domain.command_enums import CommandStatus
+from tepore.domain.change_events import list_change_events
+from tepore.domain.notification_event import NotificationEvent
+from tepore.services.notifications.outbox import notify_home
 from tepore.domain.thermostat_config import apply_changes
 from tepore.models import CommandLog, Device, Thermostat
 from tepore.models.command_log import COMMAND_TIMEOUT
@@ -20,6 +24,12 @@ from tepore.services.transaction import commit, run_after_commit
 EXPIRY_BATCH_SIZE = 100
 
 
+class MemberNotification(NamedTuple):
+    home_id: UUID
+    event: NotificationEvent
+    actor_id: UUID | None
+
+
 def acknowledge_configs(versions_by_serial: Mapping[str, int]) -> None:
     """Store and acknowledge each device's pending commands up to the version that it applied."""
     thermostats, now = lock_thermostats(
@@ -28,13 +38,16 @@ def acknowledge_configs(versions_by_serial: Mapping[str, int]) -> None:
     )
     fail_overdue_commands(thermostats, now)
     settled_by_thermostat = {}
+    notifications: set[MemberNotification] = set()
     for thermostat in thermostats:
         commands = _list_applied_commands(thermostat, versions_by_serial[thermostat.device.serial])
         if commands:
-            changes = (command.changes for command in commands)
-            store_manual_change(thermostat, reduce(apply_changes, changes, thermostat.config), now)
+            notifications |= _store_commands(thermostat, commands, now)
             settled = _settle_commands(thermostat, commands, CommandStatus.ACKED)
             settled_by_thermostat[thermostat.id] = settled
+    # Sorted, so that two consumers lock the outbox rows that they share in the same order.
+    for notification in sorted(notifications, key=str):
+        notify_home(*notification)
     changed_ids = {*settled_by_thermostat, *store_dial_turns(thermostats, now)}
     run_after_commit(partial(emit_thermostats_changed, changed_ids, settled_by_thermostat))
     commit()
@@ -79,6 +92,19 @@ def _list_applied_commands(thermostat: Thermostat, acked_version: int) -> list[C
         return []
     pending_commands = thermostat.pending_commands
     return [command for command in pending_commands if command.config_version <= acked_version]
+
+
+def _store_commands(
+    thermostat: Thermostat, commands: Sequence[CommandLog], now: datetime
+) -> set[MemberNotification]:
+    notifications: set[MemberNotification] = set()
+    config = thermostat.config
+    for command in commands:
+        before, config = config, apply_changes(config, command.changes)
+        for event in list_change_events(before, config, now):
+            notifications.add(MemberNotification(thermostat.home_id, event, command.user_id))
+    store_manual_change(thermostat, config, now)
+    return notifications
 
 
 def _settle_commands(
