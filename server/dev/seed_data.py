@@ -16,6 +16,7 @@ from tepore.clock import get_current_time
 from tepore.domain.history import Reading
 from tepore.domain.history_periods import get_day_start
 from tepore.domain.local_time import get_local_date
+from tepore.domain.protocol import PROTOCOL_VERSION
 from tepore.extensions import db
 from tepore.models import Device, DeviceTelemetry, Home, Membership, Thermostat, User
 from tepore.schemas.device_messages import TelemetryMessage
@@ -66,6 +67,8 @@ def create_household() -> None:
         paired_at = starts_at + timedelta(seconds=index)
         simulation = RoomSimulation(TIME_ZONE, paired_at, now - room.offline_duration)
         room.simulate_past(simulation, users)
+        if room.home_name == household.MAIN_HOME_NAME:
+            household.plan_bank_holiday(simulation, users, get_local_date(now, TIME_ZONE))
         simulation.run_to_end()
         _store_thermostat(room.name, homes[room.home_name], device, simulation)
         reports.append(_build_report(device, simulation.readings[-1]))
@@ -101,6 +104,7 @@ def _store_thermostat(name: str, home: Home, device: Device, simulation: RoomSim
         device=device,
         name=name,
         config=simulation.config,
+        protocol_version=PROTOCOL_VERSION,
         next_change_at=simulation.now,
         created_at=simulation.readings[0].reported_at,
     )
@@ -118,6 +122,7 @@ def _build_report(device: Device, reading: Reading) -> TelemetryReport:
         measured_raw_c=reading.measured_c,
         heating_active=reading.heating_active,
         firmware_version=FIRMWARE_VERSION,
+        protocol_version=PROTOCOL_VERSION,
     )
     return TelemetryReport(device.serial, message, reading.reported_at)
 

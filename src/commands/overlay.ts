@@ -1,13 +1,16 @@
 import moment from 'moment';
 
-import type { Thermostat } from '@/api/generated';
+import type { Action, Thermostat } from '@/api/generated';
+import { LIMITS } from '@/api/limits';
+import { fitSetpointToRange } from '@/utils/setpointRange';
 
 import type { CommandInput } from './commandInput';
 
 type Overlay = Partial<Thermostat>;
 type ModePayload = Extract<CommandInput, { kind: 'mode' }>['payload'];
+type ActionInput = Extract<CommandInput, { kind: 'setback' | 'boost' }>;
 
-const NO_OVERRIDE: Overlay = {
+const AUTO_FIELDS: Overlay = {
   manualSetpointC: null,
   manualFrom: null,
   manualUntil: null,
@@ -16,38 +19,91 @@ const NO_OVERRIDE: Overlay = {
   nextChange: null,
 };
 
-function createModeOverlay(thermostat: Thermostat, payload: ModePayload): Overlay {
-  const { mode, manualFrom = null, manualUntil = null, manualReason = null } = payload;
-  const autoOverlay: Overlay = { mode: 'auto', setpointC: thermostat.currentBand.setpointC };
-  if (mode === 'auto') return { ...NO_OVERRIDE, ...autoOverlay, storedMode: mode };
-
-  const setpointC = payload.setpointC ?? thermostat.setpointC;
-  // Scheduling a setback does not end geo-away.
-  const overlayBeforeStart = thermostat.mode === 'geoAway' ? {} : autoOverlay;
+function removeActions(thermostat: Thermostat, isRemoved: (action: Action) => boolean): Overlay {
+  const { actions, activeAction } = thermostat;
   return {
-    ...NO_OVERRIDE,
-    ...(manualFrom === null ? { mode, setpointC } : overlayBeforeStart),
-    storedMode: mode,
-    manualSetpointC: setpointC,
-    manualFrom,
-    manualUntil,
-    manualReason,
+    actions: actions.filter((action) => !isRemoved(action)),
+    activeAction: activeAction && isRemoved(activeAction) ? null : activeAction,
   };
 }
 
+function isEndedByModeChange({ kind, status }: Action): boolean {
+  return status === 'running' && ['setback', 'boost', 'frostOnly'].includes(kind);
+}
+
+function createModeOverlay(thermostat: Thermostat, payload: ModePayload): Overlay {
+  const { mode, manualFrom = null, manualUntil = null, manualReason } = payload;
+  if (manualReason) {
+    const { setpointC = null } = payload;
+    const interval = { manualSetpointC: setpointC, manualFrom, manualUntil, manualReason };
+    return manualFrom ? interval : { ...interval, mode, setpointC };
+  }
+  const overlay = {
+    ...AUTO_FIELDS,
+    ...removeActions(thermostat, isEndedByModeChange),
+    mode,
+    storedMode: mode,
+  };
+  if (mode === 'auto') return { ...overlay, setpointC: getProgramSetpoint(thermostat) };
+  const setpointC = payload.setpointC ?? thermostat.setpointC;
+  return { ...overlay, setpointC, manualSetpointC: setpointC, manualUntil };
+}
+
+/** Returns the setpoint of the band that is in force without an extension. */
+function getProgramSetpoint({ asOf, todayBands, currentBand }: Thermostat): number {
+  return (todayBands.find(({ endsAt }) => moment(asOf).isBefore(endsAt)) ?? currentBand).setpointC;
+}
+
 function createSetpointOverlay(thermostat: Thermostat, setpointC: number): Overlay {
-  const isManual = thermostat.mode === 'tempManual' || thermostat.mode === 'permManual';
-  return isManual
-    ? { mode: thermostat.mode, setpointC, manualSetpointC: setpointC }
-    : createModeOverlay(thermostat, { mode: 'tempManual', setpointC });
+  const { mode, storedMode, holiday, manualUntil, actions } = thermostat;
+  if (mode === 'holiday') {
+    const antifreezeC = holiday?.action === 'antifreeze' ? holiday.antifreezeC : setpointC;
+    return { setpointC: Math.max(setpointC, antifreezeC), nextChange: null };
+  }
+  // During a setback, manualUntil is the end of that setback.
+  const hasSetback = actions.some(({ kind, status }) => kind === 'setback' && status === 'running');
+  const keepsEnd = storedMode === 'tempManual' && !hasSetback;
+  return createModeOverlay(thermostat, {
+    mode: storedMode === 'auto' ? 'tempManual' : storedMode,
+    setpointC,
+    manualUntil: (keepsEnd && manualUntil) || undefined,
+  });
+}
+
+/** Shows the server's preview, which holds for a new action that starts now at its default. */
+function createActionOverlay(thermostat: Thermostat, { kind, payload }: ActionInput): Overlay {
+  const preview = thermostat.previews?.[kind];
+  const proposal = kind === 'boost' ? thermostat.boost : thermostat.leavingEarly;
+  const isDefault = (payload.setpointC ?? proposal?.setpointC) === proposal?.setpointC;
+  const isPreviewed = isDefault && !payload.startAt && !payload.actionId;
+  if (!preview || !isPreviewed || payload.reason === 'keepWarm') return {};
+  return { setpointC: preview.setpointC, nextChange: null };
+}
+
+function createFrostOnlyOverlay(thermostat: Thermostat): Overlay {
+  const setpointC = fitSetpointToRange(LIMITS.frostOnlySetpointC, thermostat.setpointRange);
+  return {
+    ...createModeOverlay(thermostat, { mode: 'permManual', setpointC }),
+    activeAction: null,
+  };
+}
+
+function createEndOverlay(thermostat: Thermostat, actionIds: string[]): Overlay {
+  const endsHoliday = thermostat.holiday !== null && actionIds.includes(thermostat.holiday.id);
+  return removeActions(
+    thermostat,
+    ({ id, kind }) => actionIds.includes(id) || (endsHoliday && kind === 'holidayPause'),
+  );
 }
 
 function createExtendOverlay(
-  { currentBand, extensionMinutesLeft }: Thermostat,
+  { mode, actions, currentBand, extensionMinutesLeft }: Thermostat,
   minutes: number,
 ): Overlay {
+  const endsGeoAway = mode === 'geoAway' && !actions.some(isEndedByModeChange);
   const endsAt = moment(currentBand.endsAt).add(minutes, 'minutes').toISOString();
   return {
+    ...(endsGeoAway && { mode: 'auto', setpointC: currentBand.setpointC }),
     currentBand: { ...currentBand, endsAt },
     extendUntil: endsAt,
     extensionMinutesLeft: Math.max(0, extensionMinutesLeft - minutes),
@@ -57,9 +113,11 @@ function createExtendOverlay(
 
 /**
  * Returns the values to show while `input` is pending. What only the server can compute, such as
- * `nextChange` or a default end time, is null until the result arrives.
+ * `nextChange` or a default end time, is null until the result arrives. The test checks each
+ * overlay against cases that the server's rules generate.
  */
-export function createOverlay(thermostat: Thermostat, { kind, payload }: CommandInput): Overlay {
+export function createOverlay(thermostat: Thermostat, input: CommandInput): Overlay {
+  const { kind, payload } = input;
   switch (kind) {
     case 'setpoint':
       return createSetpointOverlay(thermostat, payload.setpointC);
@@ -67,6 +125,13 @@ export function createOverlay(thermostat: Thermostat, { kind, payload }: Command
       return createModeOverlay(thermostat, payload);
     case 'extend':
       return createExtendOverlay(thermostat, payload.minutes);
+    case 'setback':
+    case 'boost':
+      return createActionOverlay(thermostat, input);
+    case 'frostOnly':
+      return createFrostOnlyOverlay(thermostat);
+    case 'endAction':
+      return createEndOverlay(thermostat, payload.actionIds);
     case 'power':
       return payload.powered ? payload : { ...payload, setpointC: null, nextChange: null };
     case 'offset':
@@ -80,12 +145,8 @@ export function createOverlay(thermostat: Thermostat, { kind, payload }: Command
     case 'program':
     case 'holiday':
     case 'cancelHoliday':
-    case 'setback':
-    case 'boost':
     case 'holidayPause':
     case 'dayProgram':
-    case 'frostOnly':
-    case 'endAction':
       return {};
   }
 }

@@ -3,18 +3,22 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, timedelta
-from uuid import UUID
+from functools import partial
+from uuid import NAMESPACE_OID, UUID, uuid5
 
 from dev.demo.room_simulation import RoomSimulation
 from dev.room_model import RoomParameters
 from tepore.domain.program import WEEKDAYS
+from tepore.domain.starting_weeks import SATURDAY, STARTING_WEEKS, RoomKind
+from tepore.schemas.program import ProgramSchema
 
 OWNER_EMAIL = "giulia@example.com"
 MEMBER_EMAIL = "marco@example.com"
 DISPLAY_NAMES = {OWNER_EMAIL: "Giulia", MEMBER_EMAIL: "Marco"}
 TIME_ZONE = "Europe/Rome"
-HOME_LOCATIONS = {"City flat": (45.4642, 9.19), "Lake house": (45.9876, 9.2618)}
-SATURDAY = 5
+MAIN_HOME_NAME = "City house"
+HOME_LOCATIONS = {MAIN_HOME_NAME: (45.4642, 9.19), "Lake house": (45.9876, 9.2618)}
+SUNDAY = 6
 UNINSULATED_ROOM = RoomParameters(heating_rate_c_per_h=6, mass_air_tau_h=3, air_outdoor_tau_h=5)
 LIVING_BANDS = {"00:00": 17, "06:00": 20.5, "08:30": 19, "12:00": 20, "16:30": 21, "22:30": 17}
 
@@ -53,6 +57,31 @@ def simulate_bathroom(simulation: RoomSimulation, users: DemoUsers) -> None:
     simulate_room_in_auto(simulation, users)
 
 
+def simulate_starting_week(kind: RoomKind, simulation: RoomSimulation, users: DemoUsers) -> None:
+    simulation.send_command(users.owner_id, "program", **ProgramSchema().dump(STARTING_WEEKS[kind]))
+    for day in simulation.list_remaining_dates():
+        _simulate_commute(simulation, day)
+        if day.weekday() == SATURDAY and simulation.run_until(day, "10:05"):
+            end_at = simulation.get_instant(day, "13:00").isoformat()
+            simulation.send_command(
+                users.member_id, "setback", actionId=_get_action_id("out", day), endAt=end_at
+            )
+        if kind == RoomKind.KIDS and day.day % 3 == 0 and simulation.run_until(day, "18:20"):
+            simulation.send_command(users.owner_id, "boost")
+
+
+def plan_bank_holiday(simulation: RoomSimulation, users: DemoUsers, today: date) -> None:
+    """Run the next Monday as a Sunday."""
+    monday = today + timedelta(days=len(WEEKDAYS) - today.weekday())
+    simulation.send_command(
+        users.owner_id,
+        "dayProgram",
+        actionId=_get_action_id("bank holiday", monday),
+        date=monday.isoformat(),
+        weekday=SUNDAY,
+    )
+
+
 def simulate_guest_room(simulation: RoomSimulation, users: DemoUsers) -> None:
     departure_date = simulation.list_remaining_dates()[-3]
     simulation.run_until(departure_date, "08:15")
@@ -70,6 +99,11 @@ def simulate_boathouse(simulation: RoomSimulation, users: DemoUsers) -> None:
     simulation.room.parameters = UNINSULATED_ROOM
     simulation.run_until(simulation.list_remaining_dates()[-7], "17:20")
     simulation.send_command(users.member_id, "power", powered=False)
+
+
+def _get_action_id(name: str, day: date) -> UUID:
+    """Return the same id for every room, as one request to the home would."""
+    return uuid5(NAMESPACE_OID, f"{name} {day}")
 
 
 def _simulate_commute(simulation: RoomSimulation, day: date) -> None:
@@ -91,10 +125,17 @@ class DemoRoom:
 
 
 ROOMS = (
-    DemoRoom("TP-000101", "City flat", "Living", simulate_living_room),
-    DemoRoom("TP-000102", "City flat", "Bedroom", simulate_room_in_auto),
-    DemoRoom("TP-000103", "City flat", "Bathroom", simulate_bathroom),
-    DemoRoom("TP-000104", "City flat", "Study", simulate_room_in_auto, timedelta(hours=3)),
+    DemoRoom("TP-000101", MAIN_HOME_NAME, "Living", simulate_living_room),
+    DemoRoom("TP-000102", MAIN_HOME_NAME, "Bedroom", simulate_room_in_auto),
+    DemoRoom("TP-000103", MAIN_HOME_NAME, "Bathroom", simulate_bathroom),
+    DemoRoom(
+        "TP-000107", MAIN_HOME_NAME, "Kitchen", partial(simulate_starting_week, RoomKind.KITCHEN)
+    ),
+    DemoRoom("TP-000108", MAIN_HOME_NAME, "Kids", partial(simulate_starting_week, RoomKind.KIDS)),
+    DemoRoom(
+        "TP-000109", MAIN_HOME_NAME, "Office", partial(simulate_starting_week, RoomKind.OFFICE)
+    ),
+    DemoRoom("TP-000104", MAIN_HOME_NAME, "Spare room", simulate_room_in_auto, timedelta(hours=3)),
     DemoRoom("TP-000105", "Lake house", "Guest room", simulate_guest_room),
     DemoRoom("TP-000106", "Lake house", "Boathouse", simulate_boathouse),
 )

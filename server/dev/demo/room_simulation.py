@@ -20,8 +20,9 @@ from tepore.domain.history import MAX_READING_INTERVAL, Reading
 from tepore.domain.local_time import get_local_date, resolve_local_time
 from tepore.domain.thermostat_config import apply_changes, create_default_config
 from tepore.models import ActivityEvent, CommandLog
-from tepore.schemas.command_requests import CommandRequestSchema, ProgramRequestSchema
+from tepore.schemas.command_requests import CommandRequestSchema
 from tepore.schemas.device_messages import NO_CONFIG_VERSION
+from tepore.services.thermostats.commands import describe_action
 
 SECONDS_PER_DAY = 86_400
 COLD_SPELL_INTERVAL = timedelta(days=11)
@@ -77,18 +78,16 @@ class RoomSimulation:
     def send_command(
         self, user_id: UUID, kind: str, *, is_acked: bool = True, **payload: object
     ) -> None:
-        submission = (
-            ProgramRequestSchema().load({"id": uuid4(), **payload})
-            if kind == "program"
-            else CommandRequestSchema().load({"id": uuid4(), "kind": kind, "payload": payload})
-        )
+        submission = CommandRequestSchema().load({"id": uuid4(), "kind": kind, "payload": payload})
+        changes = decide_changes(self.config, submission.request, self.now)
         command = CommandLog(
             thermostat_id=self.thermostat_id,
             id=submission.id,
             user_id=user_id,
             kind=submission.kind,
             payload=submission.payload,
-            changes=decide_changes(self.config, submission.request, self.now),
+            details=describe_action(self.config, submission.request, changes, self.now),
+            changes=changes,
             config_version=NO_CONFIG_VERSION,
             status=CommandStatus.ACKED if is_acked else CommandStatus.FAILED,
             sent_at=self.now,

@@ -12,6 +12,7 @@ from flask_smorest.spec.plugins import FlaskPlugin
 from marshmallow import Schema, fields
 from werkzeug.routing import Rule
 
+from tepore.api.published_limits import PUBLISHED_LIMITS
 from tepore.api.versioning import API_VERSION
 from tepore.schemas.base import convert_to_camel_case
 from tepore.schemas.errors import ErrorReplySchema
@@ -76,6 +77,18 @@ def create_api(app: Flask) -> Api:
     )
     api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
     api.spec.components.schema("ApiVersion", {"type": "integer", "const": API_VERSION})
-    for schema in EVENT_SCHEMAS.values():
-        api.spec.components.schema(type(schema).__name__.removesuffix("Schema"), schema=schema)
+    limits = {
+        name: {"type": "number", "default": value} for name, value in PUBLISHED_LIMITS.items()
+    }
+    api.spec.components.schema("Limits", _describe_object(limits))
+    events = {}
+    for event_name, schema in EVENT_SCHEMAS.items():
+        schema_name = type(schema).__name__.removesuffix("Schema")
+        api.spec.components.schema(schema_name, schema=schema)
+        events[event_name.value] = {"$ref": f"#/components/schemas/{schema_name}"}
+    api.spec.components.schema("LiveEvents", _describe_object(events))
     return api
+
+
+def _describe_object(properties: dict[str, Any]) -> dict[str, Any]:
+    return {"type": "object", "properties": properties, "required": list(properties)}

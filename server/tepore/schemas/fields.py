@@ -11,7 +11,9 @@ from marshmallow import ValidationError, fields, validate
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
 from tepore.domain.temperature import MAX_SENSOR_TEMPERATURE_C, MIN_SENSOR_TEMPERATURE_C
 
+MIN_ECO_SETPOINT_C = 0
 MAX_OFFSET_C = 3.5
+OFFSET_STEP_C = 0.1
 # Far enough from datetime's own limits that date arithmetic cannot overflow.
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(3000, 1, 1, tzinfo=UTC)
@@ -71,12 +73,12 @@ class Setpoint(SteppedFloat):
 
 class EcoSetpoint(Setpoint):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(minimum=0, **kwargs)
+        super().__init__(minimum=MIN_ECO_SETPOINT_C, **kwargs)
 
 
 class Offset(SteppedFloat):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(-MAX_OFFSET_C, MAX_OFFSET_C, step=0.1, **kwargs)
+        super().__init__(-MAX_OFFSET_C, MAX_OFFSET_C, step=OFFSET_STEP_C, **kwargs)
 
 
 class SensorTemperature(StrictFloat):

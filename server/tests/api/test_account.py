@@ -14,6 +14,7 @@ def test_new_account_has_no_name_and_every_notification_on(owner):
             "notWarming",
             "sensorFault",
             "lowBattery",
+            "memberChanges",
             "windowOpen",
             "geoAway",
         ],

@@ -16,7 +16,10 @@ def test_demo_gives_its_member_rooms_in_every_state(app, sign_in, published_conf
         ("Living", "auto", True, True, 0),
         ("Bedroom", "auto", True, True, 0),
         ("Bathroom", "permManual", True, True, 0),
-        ("Study", "auto", False, True, 0),
+        ("Kitchen", "auto", True, True, 0),
+        ("Kids", "auto", True, True, 0),
+        ("Office", "auto", True, True, 0),
+        ("Spare room", "auto", False, True, 0),
         ("Guest room", "holiday", True, True, 0),
         ("Boathouse", "auto", True, False, 1),
     ]

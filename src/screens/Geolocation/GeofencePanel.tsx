@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { Home } from '@/api/generated';
+import { LIMITS } from '@/api/limits';
 import { AppText } from '@/components/AppText/AppText';
 import { RangeSlider } from '@/components/RangeSlider/RangeSlider';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
@@ -10,7 +11,6 @@ import { useTranslation } from '@/localization/useTranslation';
 import { getServices } from '@/services/services';
 
 import { GeofenceActions } from './GeofenceActions';
-import { MAX_RADIUS_M, MIN_RADIUS_M } from './geofenceSchema';
 import { styles } from './GeolocationScreen.styles';
 import type { GeofenceDraft } from './useGeofenceDraft';
 
@@ -47,8 +47,8 @@ export function GeofencePanel({ home, draft }: { home: Home; draft: GeofenceDraf
                 label={t('geolocation.area.radius')}
                 value={radiusM}
                 valueText={format.formatDistance(radiusM)}
-                min={MIN_RADIUS_M}
-                max={MAX_RADIUS_M}
+                min={LIMITS.minRadiusM}
+                max={LIMITS.maxRadiusM}
                 step={RADIUS_STEP_M}
                 onChange={draft.setRadius}
                 {...connectionBlock}

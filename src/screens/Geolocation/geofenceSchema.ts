@@ -1,11 +1,9 @@
 import * as z from 'zod';
 
+import { LIMITS } from '@/api/limits';
 import { normalizeDigits } from '@/utils/normalizeDigits';
 import { translate } from '@/localization/translate';
 import type { PlainTranslationKey } from '@/localization/types';
-
-export const MIN_RADIUS_M = 200;
-export const MAX_RADIUS_M = 5000;
 
 const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
@@ -64,8 +62,8 @@ export const geofenceSchema = z.object({
   ),
   radiusM: createNumberSchema(
     parseMeters,
-    MIN_RADIUS_M,
-    MAX_RADIUS_M,
+    LIMITS.minRadiusM,
+    LIMITS.maxRadiusM,
     'geolocation.coordinates.radiusInvalid',
   ),
 });

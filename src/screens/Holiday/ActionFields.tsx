@@ -1,4 +1,5 @@
 import type { SetpointRange } from '@/api/generated';
+import { LIMITS } from '@/api/limits';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
@@ -9,7 +10,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 import { fitSetpointToRange } from '@/utils/setpointRange';
 
-import { MAX_ANTIFREEZE_C, MIN_ANTIFREEZE_C } from './holidayDraft';
 import type { HolidayForm } from './useHolidayForm';
 
 interface ActionFieldsProps extends DisabledProps {
@@ -21,8 +21,8 @@ export function ActionFields({ form, setpointRange, ...disabledProps }: ActionFi
   const t = useTranslation();
   const { formatCompactDegrees } = useFormatters();
   const { draft, setDraft } = form;
-  const minC = fitSetpointToRange(MIN_ANTIFREEZE_C, setpointRange);
-  const maxC = fitSetpointToRange(MAX_ANTIFREEZE_C, setpointRange);
+  const minC = fitSetpointToRange(LIMITS.minSetpointC, setpointRange);
+  const maxC = fitSetpointToRange(LIMITS.maxAntifreezeC, setpointRange);
   const rangeCaption = t('holiday.antifreezeRange', {
     minimum: formatCompactDegrees(minC),
     maximum: formatCompactDegrees(maxC),

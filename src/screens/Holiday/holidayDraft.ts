@@ -1,13 +1,10 @@
 import moment from 'moment-timezone';
 
 import type { Holiday, HolidayPayload } from '@/api/generated';
+import { LIMITS } from '@/api/limits';
 
 export type HolidayDraft = Required<Omit<HolidayPayload, 'actionId'>>;
 
-export const MIN_ANTIFREEZE_C = 5;
-export const MAX_ANTIFREEZE_C = 10;
-
-const DEFAULT_ANTIFREEZE_C = 7;
 const DEFAULT_DAY_COUNT = 7;
 const DEFAULT_END_HOUR = 18;
 const TIME_STEP_MS = 15 * 60_000;
@@ -25,9 +22,9 @@ export function createDraft(holiday: Holiday | null, now: number, timeZone: stri
     action: holiday?.action ?? 'antifreeze',
     // The server reports antifreezeC raised to the device's minimum, which it may refuse as input.
     antifreezeC:
-      holiday && holiday.antifreezeC <= MAX_ANTIFREEZE_C
+      holiday && holiday.antifreezeC <= LIMITS.maxAntifreezeC
         ? holiday.antifreezeC
-        : DEFAULT_ANTIFREEZE_C,
+        : LIMITS.defaultAntifreezeC,
   };
 }
 

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { LIMITS } from '@/api/limits';
 import { submitCommand } from '@/commands/submitCommand';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
@@ -16,8 +17,6 @@ import { warnIfSetbackIsReplaced } from './detailCommands';
 import { EndTimeField } from './EndTimeField';
 import { useHeatingControls } from './useHeatingControls';
 
-const DEFAULT_DURATION_MINUTES = 120;
-
 export function TemporaryManualSheet({
   thermostat,
   home,
@@ -33,7 +32,7 @@ export function TemporaryManualSheet({
   const [endTime, setEndTime] = useState(
     thermostat.mode === 'tempManual' && thermostat.manualUntil
       ? new Date(thermostat.manualUntil)
-      : addMinutes(startTime, DEFAULT_DURATION_MINUTES),
+      : addMinutes(startTime, LIMITS.defaultManualMinutes),
   );
 
   function submitMode(): void {

@@ -1,4 +1,5 @@
 import type { Thermostat } from '@/api/generated';
+import { LIMITS } from '@/api/limits';
 import { submitCommand } from '@/commands/submitCommand';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
@@ -10,9 +11,6 @@ import { useTranslation } from '@/localization/useTranslation';
 import { fitSetpointToRange } from '@/utils/setpointRange';
 
 import { useDeviceSetting } from './useDeviceSetting';
-
-const MIN_ECO_SETPOINT_C = 0;
-const MAX_ECO_SETPOINT_C = 35;
 
 export function EcoSection({
   thermostat,
@@ -33,8 +31,8 @@ export function EcoSection({
           label={t('settings.eco.title')}
           caption={t(eco.isPending ? 'commands.sending' : 'settings.eco.caption')}
           valueC={eco.value}
-          minC={MIN_ECO_SETPOINT_C}
-          maxC={MAX_ECO_SETPOINT_C}
+          minC={LIMITS.minEcoSetpointC}
+          maxC={LIMITS.maxSetpointC}
           pending={eco.isPending}
           onChange={eco.saveValue}
           {...disabledProps}

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { Thermostat } from '@/api/generated';
+import { LIMITS } from '@/api/limits';
 import { submitCommand } from '@/commands/submitCommand';
 import { AppText } from '@/components/AppText/AppText';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
@@ -18,9 +19,6 @@ import { playSelectionHaptic } from '@/utils/haptics';
 
 import { styles } from './OffsetSection.styles';
 import { useDeviceSetting } from './useDeviceSetting';
-
-const MAX_OFFSET_C = 3.5;
-const OFFSET_STEP_C = 0.1;
 
 export function OffsetSection({
   thermostat,
@@ -43,7 +41,7 @@ export function OffsetSection({
 
   function stepOffset(direction: 1 | -1) {
     playSelectionHaptic();
-    offset.saveValue(Number((offset.value + direction * OFFSET_STEP_C).toFixed(1)));
+    offset.saveValue(Number((offset.value + direction * LIMITS.offsetStepC).toFixed(1)));
   }
 
   return (
@@ -64,7 +62,7 @@ export function OffsetSection({
             icon={Minus}
             label={t('common.decrease', { label })}
             compact
-            disabled={disabledProps.disabled || offset.value <= -MAX_OFFSET_C}
+            disabled={disabledProps.disabled || offset.value <= -LIMITS.maxOffsetC}
             disabledReason={disabledProps.disabledReason ?? t('common.atMinimum')}
             onStep={() => stepOffset(-1)}
           />
@@ -73,9 +71,9 @@ export function OffsetSection({
               label={label}
               value={offset.value}
               valueText={formatDegreeDifference(offset.value)}
-              min={-MAX_OFFSET_C}
-              max={MAX_OFFSET_C}
-              step={OFFSET_STEP_C}
+              min={-LIMITS.maxOffsetC}
+              max={LIMITS.maxOffsetC}
+              step={LIMITS.offsetStepC}
               origin={0}
               unmirrored
               onChange={offset.saveValue}
@@ -86,13 +84,13 @@ export function OffsetSection({
             icon={Plus}
             label={t('common.increase', { label })}
             compact
-            disabled={disabledProps.disabled || offset.value >= MAX_OFFSET_C}
+            disabled={disabledProps.disabled || offset.value >= LIMITS.maxOffsetC}
             disabledReason={disabledProps.disabledReason ?? t('common.atMaximum')}
             onStep={() => stepOffset(1)}
           />
         </View>
         <View aria-hidden style={[styles.row, styles.scale, unmirroredRowStyle]}>
-          {[-MAX_OFFSET_C, 0, MAX_OFFSET_C].map((offsetC) => (
+          {[-LIMITS.maxOffsetC, 0, LIMITS.maxOffsetC].map((offsetC) => (
             <AppText key={offsetC} variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
               {formatDegreeDifference(offsetC)}
             </AppText>

@@ -2,20 +2,20 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import datetime
-from functools import partial, reduce
+from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
 
 from tepore.clock import get_current_time
-from tepore.domain.command_enums import CommandStatus
 from tepore.domain.change_events import list_change_events
+from tepore.domain.command_enums import CommandStatus
 from tepore.domain.notification_event import NotificationEvent
-from tepore.services.notifications.outbox import notify_home
 from tepore.domain.thermostat_config import apply_changes
 from tepore.models import CommandLog, Device, Thermostat
 from tepore.models.command_log import COMMAND_TIMEOUT
+from tepore.services.notifications.outbox import notify_home
 from tepore.services.thermostats.config_sync import lock_thermostats, publish_rollback
 from tepore.services.thermostats.manual_changes import store_dial_turns, store_manual_change
 from tepore.services.thermostats.thermostat_state import SettledCommand, emit_thermostats_changed

@@ -105,7 +105,7 @@ def _add_command(
         user_id=user_id,
         kind=submission.kind,
         payload=submission.payload,
-        details=_describe_action(config, submission.request, changes, now),
+        details=describe_action(config, submission.request, changes, now),
         changes=changes,
         config_version=advance_config_version(thermostat.device, telemetry.config_version, now),
         status=CommandStatus.PENDING,
@@ -117,7 +117,7 @@ def _add_command(
     return command
 
 
-def _describe_action(
+def describe_action(
     config: ThermostatConfig, request: CommandRequest, changes: ConfigChanges, now: datetime
 ) -> dict[str, Any]:
     action = None
