@@ -3,11 +3,10 @@ import * as z from 'zod';
 import { translate } from '@/localization/translate';
 import { normalizeDigits } from '@/utils/normalizeDigits';
 
-export const MAX_NAME_LENGTH = 24;
-const SIGN_IN_CODE_LENGTH = 6;
-const PAIRING_CODE_LENGTH = 12;
+import { LIMITS } from './limits';
 
-const MAX_EMAIL_LENGTH = 254;
+export const MAX_NAME_LENGTH = LIMITS.maxNameLength;
+
 const CONTROL_CHARACTER = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
 const CROCKFORD_BASE_32 = /^[0-9A-HJKMNP-TV-Z]*$/;
 // Text copied from a right-to-left message carries invisible direction marks (category Cf).
@@ -32,7 +31,11 @@ function normalizePairingCode(text: string): string {
   return normalizeCode(text).toUpperCase().replace(/O/g, '0').replace(/[IL]/g, '1');
 }
 
-export const setpointSchema = z.number().min(5).max(35).multipleOf(0.5);
+export const setpointSchema = z
+  .number()
+  .min(LIMITS.minSetpointC)
+  .max(LIMITS.maxSetpointC)
+  .multipleOf(LIMITS.setpointStepC);
 
 // Messages are functions so that they follow the language at the time of validation.
 export const nameSchema = z
@@ -52,7 +55,7 @@ export const emailSchema = z
   .string()
   .overwrite(normalizeText)
   .toLowerCase()
-  .max(MAX_EMAIL_LENGTH, { abort: true, error: () => translate('errors.input.emailInvalid') })
+  .max(LIMITS.maxEmailLength, { abort: true, error: () => translate('errors.input.emailInvalid') })
   .regex(/^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/, {
     error: () => translate('errors.input.emailInvalid'),
   });
@@ -60,12 +63,12 @@ export const emailSchema = z
 export const signInCodeSchema = z
   .string()
   .overwrite(normalizeCode)
-  .refine((code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), {
+  .refine((code) => code.length === LIMITS.signInCodeLength && /^\d+$/.test(code), {
     error: () => translate('errors.input.signInCodeInvalid'),
   });
 
 export const pairingCodeSchema = z
   .string()
   .overwrite(normalizePairingCode)
-  .length(PAIRING_CODE_LENGTH, { error: () => translate('errors.input.pairingCodeLength') })
+  .length(LIMITS.pairingCodeLength, { error: () => translate('errors.input.pairingCodeLength') })
   .regex(CROCKFORD_BASE_32, { error: () => translate('errors.input.pairingCodeCharacters') });
