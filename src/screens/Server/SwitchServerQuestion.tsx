@@ -54,24 +54,8 @@ export function SwitchServerQuestion({ serverUrl }: { serverUrl: string }) {
     setIsSwitching(false);
   }
 
-  const footer = (
-    <>
-      {problem && <FieldError message={problem} />}
-      <ActionButton
-        label={t(hasSignOutFailed ? 'server.switch.confirmAnyway' : 'server.switch.confirm')}
-        loading={isSwitching}
-        onPress={confirmSwitch}
-      />
-      <ActionButton
-        variant="text"
-        label={t('common.cancel')}
-        onPress={() => (router.canGoBack() ? router.back() : leaveServerScreens('/'))}
-      />
-    </>
-  );
-
   return (
-    <ScreenLayout footer={footer}>
+    <ScreenLayout>
       <EmptyState icon={Server} title={t('server.switch.title')} message={t('server.switch.message')}>
         <SurfacePanel>
           <ListRow
@@ -87,6 +71,18 @@ export function SwitchServerQuestion({ serverUrl }: { serverUrl: string }) {
             />
           )}
         </SurfacePanel>
+{/* Not in a footer: on a small screen it would hide the sign-out. */}
+      {problem && <FieldError message={problem} />}
+      <ActionButton
+        label={t(hasSignOutFailed ? 'server.switch.confirmAnyway' : 'server.switch.confirm')}
+        loading={isSwitching}
+        onPress={confirmSwitch}
+      />
+      <ActionButton
+        variant="text"
+        label={t('common.cancel')}
+        onPress={() => (router.canGoBack() ? router.back() : leaveServerScreens('/'))}
+      />
       </EmptyState>
     </ScreenLayout>
   );

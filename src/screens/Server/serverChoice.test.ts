@@ -214,6 +214,18 @@ describe('an invite link', () => {
   });
 });
 
+test('a phone that its server refuses as outdated can still switch', async () => {
+  const { defaultApi } = await renderWithTwoServers('/', { signedIn: false });
+  defaultApi.routes.unshift(defineFailingRoute('get', '/homes', 426, 'app_outdated'));
+  await signIn();
+
+  await pressControl('link', 'Use another server');
+  await submitAddress('heat.example.com');
+  await pressControl('button', 'Switch');
+
+  expect(screen.getByText('Server: heat.example.com')).toBeOnTheScreen();
+});
+
 test('Account shows the version of the app', async () => {
   await renderWithTwoServers('/account', { signedIn: true });
 

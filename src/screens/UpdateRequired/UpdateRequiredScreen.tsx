@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
+import { router } from 'expo-router';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -7,6 +8,7 @@ import { Platform } from 'react-native';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
+import { TextLink } from '@/components/TextLink/TextLink';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTranslation } from '@/localization/useTranslation';
 import { showErrorToast } from '@/store/showErrorToast';
@@ -33,6 +35,7 @@ export function UpdateRequiredScreen(): ReactElement {
           loading={refreshing}
           onPress={onRefresh}
         />
+        <TextLink label={t('server.useAnother')} onPress={() => router.navigate('/server')} />
       </EmptyState>
     </ScreenLayout>
   );
