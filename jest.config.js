@@ -61,4 +61,7 @@ module.exports = {
   ],
   // The first render of a test file transforms every route.
   testTimeout: 120_000,
+  // A worker's heap grows with each file. A large one takes longer to free than the 500 ms that
+  // Jest allows a worker to exit.
+  workerIdleMemoryLimit: '400MB',
 };
