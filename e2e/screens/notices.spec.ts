@@ -16,7 +16,7 @@ test('notices @main', async ({ stack, user, openPhone, t }) => {
   await owner.callApi('POST', `${homePath}/presence`, { presence: 'away' });
   await backdateDepartures(stack, home);
   const page = await openPhone(user);
-  await page.getByText(t('geolocation.awayBanner.title')).waitFor();
+  await page.getByText(t('geolocation.awayBanner.participantsTitle')).waitFor();
 
   await owner.callApi('POST', `${homePath}/presence`, { presence: 'unknown' });
   await page.getByText(t('notices.titles.ecoEnded', { home: home.name })).waitFor();

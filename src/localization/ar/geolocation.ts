@@ -95,6 +95,7 @@ export const geolocation: Catalog<'ar'>['geolocation'] = {
     title: 'الجميع خارج المنزل',
     resume: 'استئناف البرنامج',
     resumed: 'تم استئناف البرنامج.',
+    participantsTitle: 'الهواتف المشاركة خارج المنزل',
   },
   interruption: {
     locationOffTitle: 'الموقع متوقف',

@@ -100,6 +100,7 @@ export const geolocation: Catalog<'de'>['geolocation'] = {
     title: 'Alle sind unterwegs',
     resume: 'Programm fortsetzen',
     resumed: 'Programm fortgesetzt.',
+    participantsTitle: 'Teilnehmende Telefone sind unterwegs',
   },
   interruption: {
     locationOffTitle: 'Standort ist aus',

@@ -97,6 +97,7 @@ export const geolocation = {
     title: 'Everyone is away',
     resume: 'Resume program',
     resumed: 'Program resumed.',
+    participantsTitle: 'Participating phones are away',
   },
   interruption: {
     locationOffTitle: 'Location is off',

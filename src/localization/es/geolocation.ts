@@ -100,6 +100,7 @@ export const geolocation: Catalog<'es'>['geolocation'] = {
     title: 'No hay nadie en casa',
     resume: 'Reanudar programa',
     resumed: 'Programa reanudado.',
+    participantsTitle: 'Los teléfonos que participan están fuera',
   },
   interruption: {
     locationOffTitle: 'Ubicación desactivada',

@@ -100,6 +100,7 @@ export const geolocation: Catalog<'fr'>['geolocation'] = {
     title: 'Tout le monde est sorti',
     resume: 'Retour au programme',
     resumed: 'Le programme a repris.',
+    participantsTitle: 'Les téléphones participants sont absents',
   },
   interruption: {
     locationOffTitle: 'Localisation désactivée',

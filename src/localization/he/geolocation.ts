@@ -96,6 +96,7 @@ export const geolocation: Catalog<'he'>['geolocation'] = {
     title: 'כולם יצאו',
     resume: 'חזרה לתוכנית',
     resumed: 'התוכנית חודשה.',
+    participantsTitle: 'הטלפונים המשתתפים מחוץ לבית',
   },
   interruption: {
     locationOffTitle: 'המיקום כבוי',

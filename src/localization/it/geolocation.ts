@@ -101,6 +101,7 @@ export const geolocation: Catalog<'it'>['geolocation'] = {
     title: 'Sono tutti fuori',
     resume: 'Riprendi programma',
     resumed: 'Programma ripreso.',
+    participantsTitle: 'I telefoni che partecipano sono fuori',
   },
   interruption: {
     locationOffTitle: 'Posizione disattivata',

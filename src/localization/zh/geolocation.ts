@@ -93,6 +93,7 @@ export const geolocation: Catalog<'zh'>['geolocation'] = {
     title: '所有人都已外出',
     resume: '恢复程序',
     resumed: '已恢复程序。',
+    participantsTitle: '参与定位的手机均已外出',
   },
   interruption: {
     locationOffTitle: '定位已关闭',
