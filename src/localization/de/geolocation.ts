@@ -44,11 +44,11 @@ export const geolocation: Catalog<'de'>['geolocation'] = {
   participation: {
     label: 'Mein Gerät nimmt teil',
     otherPhone: 'Dein anderes Handy nimmt teil. Schalte ein, um stattdessen dieses zu nutzen.',
-    moveTitle: 'Stattdessen dieses Telefon verwenden?',
+    moveTitle: 'Stattdessen dieses Handy verwenden?',
     moveMessage:
-      'Dein anderes Telefon nimmt in {{home}} teil und zählt dann nicht mehr. Wähle das Telefon, das du immer dabeihast.',
-    moveConfirm: 'Dieses Telefon verwenden',
-    moveCancel: 'Anderes Telefon behalten',
+      'Dein anderes Handy nimmt in {{home}} teil und zählt dann nicht mehr. Wähle das Handy, das du immer dabeihast.',
+    moveConfirm: 'Dieses Handy verwenden',
+    moveCancel: 'Anderes Handy behalten',
   },
   homeSwitch: {
     label: 'Geofencing für dieses Zuhause',
@@ -100,13 +100,13 @@ export const geolocation: Catalog<'de'>['geolocation'] = {
     title: 'Alle sind unterwegs',
     resume: 'Programm fortsetzen',
     resumed: 'Programm fortgesetzt.',
-    participantsTitle: 'Teilnehmende Telefone sind unterwegs',
+    participantsTitle: 'Teilnehmende Handys sind unterwegs',
   },
   interruption: {
     locationOffTitle: 'Standort ist aus',
     locationOff:
-      'Dieses Telefon nimmt weiter teil, aber Eco startet erst wieder, wenn du den Standort einschaltest.',
-    unsentTitle: 'Dieses Telefon kennt seinen Standort nicht',
+      'Dieses Handy nimmt weiter teil, aber Eco startet erst wieder, wenn du den Standort einschaltest.',
+    unsentTitle: 'Dieses Handy kennt seinen Standort nicht',
     unsent: 'Tepore versucht noch, das weiterzugeben. Bis dahin zählt seine letzte Meldung.',
   },
 };

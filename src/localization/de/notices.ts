@@ -15,10 +15,10 @@ export const notices: Catalog<'de'>['notices'] = {
     ownershipReceived:
       'Du kannst Personen einladen, Thermostate koppeln und den Standort festlegen.',
     participationEnded:
-      'Ein Telefon nimmt nicht mehr teil ({{member}}). Das Programm läuft, bis wieder alle das Haus verlassen.',
+      'Ein Handy nimmt nicht mehr teil ({{member}}). Das Programm läuft, bis wieder alle das Haus verlassen.',
     locationOff:
-      'Auf einem Telefon wurde der Standort ausgeschaltet ({{member}}). Das Programm läuft, bis wieder alle das Haus verlassen.',
+      'Auf einem Handy wurde der Standort ausgeschaltet ({{member}}). Das Programm läuft, bis wieder alle das Haus verlassen.',
     presenceExpired:
-      'Ein Telefon hat sich 48 Stunden nicht gemeldet ({{member}}). Das Programm läuft, bis wieder alle das Haus verlassen.',
+      'Ein Handy hat sich 48 Stunden nicht gemeldet ({{member}}). Das Programm läuft, bis wieder alle das Haus verlassen.',
   },
 };
