@@ -1,4 +1,5 @@
 import type {
+  LiveEvents,
   Account,
   Command,
   Home,
@@ -7,7 +8,6 @@ import type {
   ReceivedInvite,
   Thermostat,
 } from '@/api/generated';
-import type { LiveEvents } from '@/api/liveSocket';
 
 import { commandRoutes } from './commandRoutes';
 import { coreRoutes } from './coreRoutes';

@@ -8,6 +8,7 @@ from tepore.schemas.device_messages import CONFIG_CODEC
 from tepore.services.devices.provisioning import provision_device
 from tests.support.broker import Broker
 from tests.support.devices import InProcessDevice, PairedThermostat
+from tests.support.home_commands import House
 
 
 @pytest.fixture
@@ -63,3 +64,13 @@ def broker(app, tmp_path, monkeypatch):
     broker.start_process()
     yield broker
     broker.process.kill()
+
+
+@pytest.fixture
+def house(home, owner, pair_thermostat, clock):
+    """Three rooms of `home`, oldest first."""
+    rooms = []
+    for name in ("Living", "Kitchen", "Bedroom"):
+        rooms.append(pair_thermostat(name))
+        clock.advance_time(milliseconds=1)
+    return House(home.id, owner, rooms)

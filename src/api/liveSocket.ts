@@ -1,48 +1,12 @@
 import { io, type Socket } from 'socket.io-client';
 import type { ZodType } from 'zod';
 
-import type {
-  HomeChangedEvent,
-  HomeRemovedEvent,
-  InvitesChangedEvent,
-  NoticesChangedEvent,
-  SessionRevokedEvent,
-  ThermostatChangedEvent,
-  ThermostatRemovedEvent,
-} from './generated';
-import {
-  zBridgeChangedEvent,
-  zHomeChangedEvent,
-  zHomeRemovedEvent,
-  zInvitesChangedEvent,
-  zNoticesChangedEvent,
-  zSessionRevokedEvent,
-  zThermostatChangedEvent,
-  zThermostatRemovedEvent,
-} from './generated/zod.gen';
+import type { LiveEvents } from './generated';
+import { zLiveEvents } from './generated/zod.gen';
 import { parseReply } from './parseReply';
 import { getServerUrl } from './useServerStore';
 
-export interface LiveEvents {
-  thermostatChanged: ThermostatChangedEvent;
-  thermostatRemoved: ThermostatRemovedEvent;
-  homeChanged: HomeChangedEvent;
-  homeRemoved: HomeRemovedEvent;
-  invitesChanged: InvitesChangedEvent;
-  noticesChanged: NoticesChangedEvent;
-  sessionRevoked: SessionRevokedEvent;
-}
-
-const EVENT_SCHEMAS: { [Name in keyof LiveEvents]: ZodType<LiveEvents[Name]> } = {
-  thermostatChanged: zThermostatChangedEvent,
-  thermostatRemoved: zThermostatRemovedEvent,
-  homeChanged: zHomeChangedEvent,
-  homeRemoved: zHomeRemovedEvent,
-  bridgeChanged: zBridgeChangedEvent,
-  invitesChanged: zInvitesChangedEvent,
-  noticesChanged: zNoticesChangedEvent,
-  sessionRevoked: zSessionRevokedEvent,
-};
+const EVENT_SCHEMAS: { [Name in keyof LiveEvents]: ZodType<LiveEvents[Name]> } = zLiveEvents.shape;
 
 // Subscriptions are kept apart from the socket, which is replaced on each return to the foreground.
 const listeners = new Set<(name: string, payload: unknown) => void>();

@@ -62,7 +62,9 @@ def convert_to_version_1(config: ThermostatConfig, now: datetime) -> Version1Con
         manual_setpoint_c=setpoint_c,
         manual_from=setback.start_at if setback.start_at > now else None,
         manual_until=setback.end_at,
-        manual_reason=ManualReason.LEAVING_EARLY,
+        manual_reason=ManualReason.HOME_LATE
+        if setback.reason == OverrideReason.HOME_LATE
+        else ManualReason.LEAVING_EARLY,
     )
 
 

@@ -1,7 +1,9 @@
 """Properties of any config that commands can produce, in any zone and around clock changes."""
 
 from contextlib import suppress
+from dataclasses import replace
 from datetime import UTC, datetime, time, timedelta
+from operator import le
 from zoneinfo import available_timezones
 
 from hypothesis import HealthCheck, given, settings
@@ -13,9 +15,10 @@ from tepore.domain.effective_setpoint import find_next_change, get_effective_set
 from tepore.domain.errors import RuleViolationError
 from tepore.domain.holiday import HolidayAction
 from tepore.domain.program import SCENARIO_COUNTS, WEEKDAYS, Band, DayProgram, Program
+from tepore.domain.protocol import convert_for_device, remove_unsupported_values
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ManualReason, StoredMode
-from tepore.domain.thermostat_status import get_thermostat_status
+from tepore.domain.thermostat_status import find_next_status_change, get_thermostat_status
 from tepore.schemas.thermostat_config import ThermostatConfigSchema, dump_config
 from tests.support.configs import apply_request, build_config
 
@@ -63,9 +66,31 @@ def generate_instant(origin, min_steps, max_steps):
     return st.integers(min_steps, max_steps).map(lambda steps: origin + steps * GRID_STEP)
 
 
+def generate_setback(now):
+    instants = generate_instant(now, -8, 96)
+    return st.builds(requests.SetbackRequest, st.none() | instants, instants, st.none() | setpoints)
+
+
+def generate_boost(now):
+    instants = generate_instant(now, -8, 96)
+    return st.builds(requests.BoostRequest, st.none() | instants, instants, st.none() | setpoints)
+
+
+def generate_override(now):
+    instants = generate_instant(now, -8, 96)
+    dates = st.dates(now.date(), now.date() + timedelta(days=2))
+    return st.one_of(
+        generate_setback(now),
+        generate_boost(now),
+        st.builds(requests.HolidayPauseRequest, instants, instants),
+        st.builds(requests.DayProgramRequest, dates, st.sampled_from(WEEKDAYS)),
+    )
+
+
 def generate_request(now):
     instants = generate_instant(now, -8, 96)
     return st.one_of(
+        generate_override(now),
         st.builds(requests.ExtendRequest, st.sampled_from(EXTENSION_CHOICES_MINUTES)),
         st.builds(requests.SetpointRequest, setpoints),
         st.builds(requests.ModeRequest, st.sampled_from(StoredMode)),
@@ -101,7 +126,7 @@ def generate_scenario(draw):
         eco_setpoint_c=draw(st.just(0) | setpoints),
         geo_away_since=draw(st.sampled_from([None, now])),
     )
-    for _ in range(draw(st.integers(0, 3))):
+    for _ in range(draw(st.integers(0, 4))):
         with suppress(RuleViolationError):
             config = apply_request(config, draw(generate_request(now)), now)
         now = draw(generate_instant(now, 0, 12))
@@ -151,6 +176,54 @@ def test_proposed_setbacks_lie_within_the_allowed_interval(scenario):
 
     for proposal in filter(None, [status.leaving_early, status.home_late]):
         assert (proposal.manual_from or now) < proposal.manual_until <= status.latest_manual_until
+
+
+def apply_drawn_request(scenario, data, generate):
+    config, now = scenario
+    with suppress(RuleViolationError):
+        return apply_request(config, data.draw(generate(now)), now)
+    return config
+
+
+def list_setpoints(config, now):
+    """List the setpoints of the next 25 hours, with 0 for off."""
+    instants = (now + step * GRID_STEP for step in range(100))
+    return [get_effective_setpoint(config, instant).setpoint_c or 0 for instant in instants]
+
+
+@seeded
+@given(generate_scenario(), st.data())
+def test_override_changes_nothing_but_the_overrides(scenario, data):
+    changed_config = apply_drawn_request(scenario, data, generate_override)
+
+    assert replace(changed_config, overrides=()) == replace(scenario[0], overrides=())
+
+
+@seeded
+@given(generate_scenario(), st.data())
+def test_setback_never_adds_heat(scenario, data):
+    changed_config = apply_drawn_request(scenario, data, generate_setback)
+
+    assert all(map(le, list_setpoints(changed_config, scenario[1]), list_setpoints(*scenario)))
+
+
+@seeded
+@given(generate_scenario(), st.data())
+def test_boost_never_removes_heat(scenario, data):
+    changed_config = apply_drawn_request(scenario, data, generate_boost)
+
+    assert all(map(le, list_setpoints(*scenario), list_setpoints(changed_config, scenario[1])))
+
+
+@seeded
+@given(generate_scenario())
+def test_version_1_config_gives_the_same_setpoints_until_the_next_boundary(scenario):
+    config, now = remove_unsupported_values(scenario[0], 1), scenario[1]
+    step_count = (find_next_status_change(config, now) - now) // GRID_STEP
+
+    converted = ThermostatConfigSchema().load(dump_config(convert_for_device(config, 1, now)))
+
+    assert list_setpoints(converted, now)[:step_count] == list_setpoints(config, now)[:step_count]
 
 
 @seeded

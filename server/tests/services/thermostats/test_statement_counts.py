@@ -1,6 +1,7 @@
 """Each scenario prepares its thermostats and returns the operation whose statements are counted."""
 
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -21,6 +22,12 @@ def prepare_home_list(thermostats, clock):
 
 def prepare_command(thermostats, clock):
     return partial(thermostats[0].send_command, "setpoint", setpointC=22)
+
+
+def prepare_home_command(thermostats, clock):
+    url = f"/homes/{thermostats[0].get_state()['homeId']}/commands"
+    body = {"id": uuid4(), "kind": "setback", "payload": {}}
+    return partial(thermostats[0].client.post, url, json=body)
 
 
 def prepare_acks(thermostats, clock):
@@ -71,6 +78,7 @@ def prepare_home_deletion(thermostats, clock):
     [
         prepare_home_list,
         prepare_command,
+        prepare_home_command,
         prepare_acks,
         prepare_expiry,
         prepare_reports,
