@@ -89,10 +89,6 @@ export class InMemoryApi {
     return stampEntity(getById(this.thermostats, thermostatId));
   }
 
-  getCommand(commandId: string): Command {
-    return getById(this.commands, commandId);
-  }
-
   emitEvent<Name extends keyof LiveEvents>(name: Name, event: LiveEvents[Name]): void {
     this.socket.deliverEvent(name, event);
   }

@@ -22,13 +22,17 @@ function getStoredFields(thermostat: Api.Thermostat, input: CommandInput): Parti
   }
 }
 
+function findCommand(api: InMemoryApi, thermostatId: string, id: string): Api.Command | undefined {
+  return api.commands.find((command) => command.id === id && command.thermostatId === thermostatId);
+}
+
 function acceptCommand(
   api: InMemoryApi,
   thermostatId: string,
   id: string,
   input: CommandInput,
 ): Api.Command {
-  const repeatedCommand = api.commands.find((command) => command.id === id);
+  const repeatedCommand = findCommand(api, thermostatId, id);
   if (repeatedCommand) return repeatedCommand;
   const { online, powered } = api.getThermostat(thermostatId);
   if (!online) throw new RouteError(409, 'thermostat_offline');
@@ -56,11 +60,36 @@ function acceptCommand(
   return command;
 }
 
+function acceptRoomCommand(
+  api: InMemoryApi,
+  thermostatId: string,
+  id: string,
+  input: CommandInput,
+): Api.RoomResult {
+  try {
+    return { thermostatId, command: acceptCommand(api, thermostatId, id, input), error: null };
+  } catch (error) {
+    if (!(error instanceof RouteError)) throw error;
+    return { thermostatId, command: null, error: { code: error.code, message: error.message } };
+  }
+}
+
 export const commandRoutes: Route[] = [
   defineRoute<Api.SendCommandData, Api.Command>(
     'post',
     '/thermostats/{thermostatId}/commands',
     ({ path, body }, api) => acceptCommand(api, path.thermostatId, body.id, body),
+  ),
+
+  // Without `thermostatIds` it chooses every room, where the server would choose by the action.
+  defineRoute<Api.SendHomeCommandData, Api.SendHomeCommandResponse>(
+    'post',
+    '/homes/{homeId}/commands',
+    ({ path, body: { id, thermostatIds, ...input } }, api) => {
+      const rooms = api.thermostats.filter(({ homeId }) => homeId === path.homeId);
+      const roomIds = thermostatIds ?? rooms.map((room) => room.id);
+      return { results: roomIds.map((roomId) => acceptRoomCommand(api, roomId, id, input)) };
+    },
   ),
 
   defineRoute<Api.SaveProgramData, Api.Command>(
@@ -73,9 +102,10 @@ export const commandRoutes: Route[] = [
   defineRoute<Api.GetCommandData, Api.GetCommandResponse>(
     'get',
     '/thermostats/{thermostatId}/commands/{commandId}',
-    ({ path }, api) => ({
-      command: api.getCommand(path.commandId),
-      thermostat: api.getThermostat(path.thermostatId),
-    }),
+    ({ path }, api) => {
+      const command = findCommand(api, path.thermostatId, path.commandId);
+      if (!command) throw new RouteError(404, 'not_found');
+      return { command, thermostat: api.getThermostat(path.thermostatId) };
+    },
   ),
 ];

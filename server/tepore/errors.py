@@ -56,6 +56,7 @@ class ErrorCode(StrEnum):
     THERMOSTAT_LIMIT_REACHED = "thermostat_limit_reached", HTTPStatus.CONFLICT
     THERMOSTAT_OFFLINE = "thermostat_offline", HTTPStatus.CONFLICT
     COMMAND_ID_CONFLICT = "command_id_conflict", HTTPStatus.CONFLICT
+    DEADLINE_EXCEEDED = "deadline_exceeded", HTTPStatus.CONFLICT
     POWERED_OFF = "powered_off", HTTPStatus.CONFLICT
     HOLIDAY_ACTIVE = "holiday_active", HTTPStatus.CONFLICT
     AUTO_MODE_REQUIRED = "auto_mode_required", HTTPStatus.CONFLICT

@@ -7,9 +7,11 @@ export type CommandOutcome =
   | { status: 'acked' }
   /** The device did not acknowledge it in time, and the server rolled it back. */
   | { status: 'failed' }
+  /** The request did not reach the server in time, and can no longer be applied. */
+  | { status: 'undelivered' }
   /** The server did not answer, so the command may or may not have been applied. */
   | { status: 'unknown' }
-  /** Before there was a result, the session ended or a later setpoint replaced this one. */
+  /** The session ended, a later setpoint replaced this one, or the server did not choose the room. */
   | { status: 'cancelled' }
   /** The app or the server refused it, and nothing reached the device. */
   | { status: 'rejected'; error: RequestError };

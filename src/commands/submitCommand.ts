@@ -1,32 +1,28 @@
 import { randomUUID } from 'expo-crypto';
-import { AccessibilityInfo } from 'react-native';
 
 import { RequestError } from '@/api/RequestError';
-import { findThermostat, useSnapshotStore } from '@/store/useSnapshotStore';
 
-import { isValidCommand, type CommandInput } from './commandInput';
-import { getOutcomeMessage, type CommandOutcome } from './commandOutcome';
-import { deliverCommand } from './deliverCommand';
-import { removeOutdatedFailures, showFailureToast } from './failureToast';
-import { applyOverlays, createOverlay } from './overlay';
+import type { CommandInput } from './commandInput';
+import type { CommandOutcome } from './commandOutcome';
+import { enqueueCommand, sendIfValid, trackCommand, type SubmitOptions } from './trackCommand';
 import {
-  addPendingCommand,
   findPendingCommand,
-  listEarlierCommands,
   listPendingCommands,
   removePendingCommand,
   updatePendingCommand,
   usePendingCommandStore,
   type PendingCommand,
+  type SubmittedCommand,
 } from './usePendingCommandStore';
 
 const SETPOINT_DEBOUNCE_MS = 600;
 
-let lastSequenceNumber = 0;
-
-interface SubmitOptions {
-  /** Omits the toast and the announcement, for a caller that reports the outcome itself. */
-  silent?: boolean;
+interface HomeSubmitOptions extends SubmitOptions {
+  /**
+   * Lets the server choose the rooms, as for ending or editing an action, which may be in a room
+   * that has not confirmed it yet. `thermostatIds` then only shows the pending state at once.
+   */
+  omitsRooms?: boolean;
 }
 
 /** Shows the command's values at once, sends it and resolves with its result. It never rejects. */
@@ -36,16 +32,56 @@ export function submitCommand(
   options: SubmitOptions = {},
 ): Promise<CommandOutcome> {
   flushDebouncedSetpoints();
-  return executeCommand(
-    enqueueCommand({ id: randomUUID(), thermostatId, input, phase: 'sending' }),
+  const command = enqueueCommand({ id: randomUUID(), thermostatId, input, phase: 'sending' });
+  return trackCommand(command, sendIfValid([command]), options);
+}
+
+/** Sends one request for several rooms, and resolves with each result, by thermostat id. */
+export function submitHomeCommand(
+  homeId: string,
+  thermostatIds: string[],
+  input: CommandInput,
+  { omitsRooms = false, ...options }: HomeSubmitOptions = {},
+): Promise<Record<string, CommandOutcome>> {
+  return submitRequest(
+    { id: randomUUID(), home: { id: homeId, omitsRooms }, input },
+    thermostatIds,
     options,
+  );
+}
+
+export async function submitRequest(
+  request: Pick<SubmittedCommand, 'id' | 'home' | 'input'>,
+  thermostatIds: string[],
+  options?: SubmitOptions,
+): Promise<Record<string, CommandOutcome>> {
+  flushDebouncedSetpoints();
+  const commands = thermostatIds.map((thermostatId) =>
+    enqueueCommand({ ...request, thermostatId, phase: 'sending' }),
+  );
+  const sendResults = sendIfValid(commands);
+  const outcomes = new Map(
+    commands.map((command) => [command.thermostatId, trackCommand(command, sendResults, options)]),
+  );
+
+  for (const [thermostatId, result] of (await sendResults) ?? []) {
+    if (outcomes.has(thermostatId)) continue;
+    // The server chose this room. Its live event may have passed, so an accepted command is polled.
+    const command = enqueueCommand({ ...request, thermostatId, phase: 'sent' });
+    const refusal = result instanceof RequestError ? sendResults : Promise.resolve(null);
+    outcomes.set(thermostatId, trackCommand(command, refusal, options));
+  }
+  return Object.fromEntries(
+    await Promise.all(
+      [...outcomes].map(async ([thermostatId, outcome]) => [thermostatId, await outcome]),
+    ),
   );
 }
 
 /** Shows `setpointC` at once. Calls within 600 ms of each other become one command. */
 export function submitSetpoint(thermostatId: string, setpointC: number): void {
   const replaced = listPendingCommands(thermostatId).find(({ phase }) => phase === 'debouncing');
-  if (replaced) removePendingCommand(replaced.id);
+  if (replaced) removePendingCommand(replaced);
 
   const input: CommandInput = { kind: 'setpoint', payload: { setpointC } };
   const command = enqueueCommand({ id: randomUUID(), thermostatId, input, phase: 'debouncing' });
@@ -57,79 +93,7 @@ export function flushDebouncedSetpoints(): void {
 }
 
 function sendIfDebouncing(command: PendingCommand): void {
-  if (findPendingCommand(command.id)?.phase !== 'debouncing') return;
-  updatePendingCommand(command.id, { phase: 'sending' });
-  void executeCommand(command);
-}
-
-function enqueueCommand(
-  fields: Omit<PendingCommand, 'overlay' | 'sequenceNumber'>,
-): PendingCommand {
-  const thermostat = findThermostat(useSnapshotStore.getState(), fields.thermostatId);
-  const earlierOverlays = listPendingCommands(fields.thermostatId).map(({ overlay }) => overlay);
-  const overlay =
-    thermostat && isValidCommand(fields.input)
-      ? createOverlay(applyOverlays(thermostat, earlierOverlays), fields.input)
-      : {};
-  lastSequenceNumber += 1;
-  const command = { ...fields, overlay, sequenceNumber: lastSequenceNumber };
-  addPendingCommand(command);
-  removeOutdatedFailures(command);
-  return command;
-}
-
-async function executeCommand(
-  command: PendingCommand,
-  { silent }: SubmitOptions = {},
-): Promise<CommandOutcome> {
-  const outcome: CommandOutcome = isValidCommand(command.input)
-    ? await deliverCommand(command)
-    : { status: 'rejected', error: new RequestError('validation_failed') };
-  if (!findPendingCommand(command.id)) return { status: 'cancelled' };
-
-  if (outcome.status === 'acked' || outcome.status === 'failed') supersedeEarlierCommands(command);
-  if (!silent && !isReplacedByLaterSetpoint(command)) reportOutcome(command, outcome);
-  removePendingCommand(command.id);
-  return outcome;
-}
-
-function isSetpointCommand({ input }: PendingCommand): boolean {
-  return input.kind === 'setpoint';
-}
-
-function isReplacedByLaterSetpoint(command: PendingCommand): boolean {
-  const latest = listPendingCommands(command.thermostatId).findLast(isSetpointCommand);
-  return isSetpointCommand(command) && latest?.id !== command.id;
-}
-
-/**
- * The server settles commands in order, so the snapshot already reflects those before `command`,
- * even if their results were missed. Their overlays would hide its newer values, and the Retry of an
- * earlier setpoint would undo them.
- */
-function supersedeEarlierCommands(command: PendingCommand): void {
-  for (const earlier of listEarlierCommands(command)) {
-    if (isSetpointCommand(earlier) && isSetpointCommand(command)) removePendingCommand(earlier.id);
-    else updatePendingCommand(earlier.id, { overlay: {} });
-  }
-}
-
-function reportOutcome(command: PendingCommand, outcome: CommandOutcome): void {
-  const thermostat = findThermostat(useSnapshotStore.getState(), command.thermostatId);
-  if (!thermostat) return;
-
-  const message = getOutcomeMessage(outcome, thermostat.name);
-  if (outcome.status === 'acked') {
-    AccessibilityInfo.announceForAccessibility(message);
-    return;
-  }
-  const onRetry = outcome.status === 'rejected' ? undefined : () => retryCommand(command, outcome);
-  showFailureToast(message, { command, onRetry });
-}
-
-function retryCommand(command: PendingCommand, outcome: CommandOutcome): void {
-  // A command with an unknown result may have been applied, and the same id is not applied twice.
-  const id = outcome.status === 'unknown' ? command.id : randomUUID();
-  flushDebouncedSetpoints();
-  void executeCommand(enqueueCommand({ ...command, id, phase: 'sending' }));
+  if (findPendingCommand(command)?.phase !== 'debouncing') return;
+  updatePendingCommand(command, { phase: 'sending' });
+  void trackCommand(command, sendIfValid([command]));
 }

@@ -1,12 +1,52 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { resumeProgram } from '@/api/generated';
+import { resumeProgram, type Thermostat } from '@/api/generated';
+import { ACK_TIMEOUT_MS } from '@/commands/commandResults';
+import { waitForRetryInterval } from '@/commands/sendCommands';
+import { translate } from '@/localization/translate';
 import { useTranslation } from '@/localization/useTranslation';
 import { showErrorToast } from '@/store/showErrorToast';
-import { applyHome } from '@/store/useSnapshotStore';
+import { useConnectionStore } from '@/store/useConnectionStore';
+import { applyHome, useSnapshotStore } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
+import { refreshSnapshot } from '@/sync/refreshSnapshot';
+import { isResponding } from '@/utils/thermostatAppearance';
 
 import { useConnectionBlock } from './useConnectionBlock';
+import { getFormatters } from './useFormatters';
+
+function listUnconfirmedRooms(rooms: Thermostat[]): Thermostat[] {
+  return rooms.filter(
+    ({ mode, configConfirmed, fault }) =>
+      mode === 'geoAway' || !configConfirmed || fault === 'unreachable',
+  );
+}
+
+/** Reports success only once each room's device has the program, and names those that do not. */
+async function reportResumption(homeId: string): Promise<void> {
+  const listRooms = () =>
+    useSnapshotStore.getState().thermostats.filter((room) => room.homeId === homeId);
+  const deadline = Date.now() + ACK_TIMEOUT_MS;
+  await refreshSnapshot();
+  while (listUnconfirmedRooms(listRooms()).some(isResponding) && Date.now() < deadline) {
+    await waitForRetryInterval();
+    if (!useConnectionStore.getState().isSocketConnected) await refreshSnapshot();
+  }
+  // The user has signed out or left the home.
+  if (listRooms().length === 0) return;
+
+  const names = listUnconfirmedRooms(listRooms()).map(({ name }) => name);
+  showToast(
+    names.length === 0
+      ? { tone: 'success', message: translate('geolocation.awayBanner.resumed') }
+      : {
+          tone: 'error',
+          message: translate('commands.resumeUnconfirmed', {
+            names: getFormatters().formatList(names),
+          }),
+        },
+  );
+}
 
 /** Returns the props of a button that ends geo-away until the next departure. */
 export function useResumeProgram(homeId: string) {
@@ -16,7 +56,7 @@ export function useResumeProgram(homeId: string) {
     mutationFn: () => resumeProgram({ path: { homeId } }),
     onSuccess: ({ data }) => {
       applyHome(data);
-      showToast({ tone: 'success', message: t('geolocation.awayBanner.resumed') });
+      void reportResumption(homeId);
     },
     onError: showErrorToast,
   });

@@ -23,6 +23,7 @@ interface SnapshotState extends Snapshot {
   selectedHomeId: string | null;
 }
 
+const MIN_INSTANT = '1970-01-01T00:00:00Z';
 const MAX_INSTANT = '9999-12-31T23:59:59Z';
 
 const cacheSchema = z.object({
@@ -57,11 +58,20 @@ export function getServerTime(): number {
   return Date.now() + useSnapshotStore.getState().clockOffsetMs;
 }
 
+let serverTimeReading: { serverTime: number; monotonicTime: number } | undefined;
+
+/** Returns a time that the server has certainly reached, however the phone's clock is changed. */
+export function getEarliestServerTime(): number {
+  if (!serverTimeReading) return Date.parse(useSnapshotStore.getState().asOf ?? MIN_INSTANT);
+  return serverTimeReading.serverTime + performance.now() - serverTimeReading.monotonicTime;
+}
+
 function updateSnapshot(merge: (snapshot: Snapshot) => Snapshot): void {
   useSnapshotStore.setState((state) => ({ ...merge(state), receivedAt: getServerTime() }));
 }
 
 export function applyHomeList(list: HomeList): void {
+  serverTimeReading = { serverTime: Date.parse(list.asOf), monotonicTime: performance.now() };
   useSnapshotStore.setState((state) => {
     const snapshot = mergeHomeList(state, list);
     if (snapshot === state) return state;

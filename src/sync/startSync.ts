@@ -1,6 +1,9 @@
 import { AppState } from 'react-native';
 
+import { updateFailureToast, watchFailures } from '@/commands/failureToast';
 import { flushDebouncedSetpoints } from '@/commands/submitCommand';
+import { resolveCommands } from '@/commands/trackCommand';
+import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { startLiveUpdates } from './startLiveUpdates';
 import { watchReachability } from './watchReachability';
@@ -8,12 +11,18 @@ import { watchReachability } from './watchReachability';
 /** Keeps the stores current while the app is in the foreground. Returns a stop function. */
 export function startSync(): () => void {
   const stopWatchingReachability = watchReachability();
+  const stopWatchingFailures = watchFailures();
+  // A new list of homes shows that the server answers.
+  const stopResolvingCommands = useSnapshotStore.subscribe(({ asOf }, previous) => {
+    if (asOf !== null && asOf !== previous.asOf) resolveCommands();
+  });
   // iOS mounts the app in the background to deliver a geofence event.
   let stopLiveUpdates = AppState.currentState === 'background' ? null : startLiveUpdates();
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
       stopLiveUpdates ??= startLiveUpdates();
+      updateFailureToast();
     } else if (appState === 'background') {
       // Timers are suspended in the background, so the debounce would not elapse.
       flushDebouncedSetpoints();
@@ -25,6 +34,8 @@ export function startSync(): () => void {
   return () => {
     appStateSubscription.remove();
     stopLiveUpdates?.();
+    stopResolvingCommands();
+    stopWatchingFailures();
     stopWatchingReachability();
   };
 }

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from tepore.api.access import get_current_session, load_member_home, load_member_thermostat
 from tepore.api.blueprint import ApiBlueprint
+from tepore.api.deadline import DEADLINE_OPENAPI, read_deadline
 from tepore.api.rate_limits import limit_commands_per_user
 from tepore.schemas.command_requests import (
     CommandRequestSchema,
@@ -33,12 +34,13 @@ blueprint = ApiBlueprint("commands", __name__)
     body=CommandRequestSchema,
     response=CommandSchema,
     status=HTTPStatus.ACCEPTED,
+    openapi=DEADLINE_OPENAPI,
 )
 @limit_commands_per_user
 def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     """Send a command, which stays pending for up to 15 s. Repeating its id is safe."""
     thermostat = load_member_thermostat(thermostat_id)
-    return submit_command(thermostat.id, get_current_session().user_id, body)
+    return submit_command(thermostat.id, get_current_session().user_id, body, read_deadline())
 
 
 @blueprint.declare_route(
@@ -47,12 +49,13 @@ def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     body=ProgramRequestSchema,
     response=CommandSchema,
     status=HTTPStatus.ACCEPTED,
+    openapi=DEADLINE_OPENAPI,
 )
 @limit_commands_per_user
 def save_program(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     """Replace the weekly program, as a command of kind `program`."""
     thermostat = load_member_thermostat(thermostat_id)
-    return submit_command(thermostat.id, get_current_session().user_id, body)
+    return submit_command(thermostat.id, get_current_session().user_id, body, read_deadline())
 
 
 @blueprint.declare_route(
@@ -71,14 +74,14 @@ def get_command(thermostat_id: UUID, command_id: UUID) -> CommandResult:
     body=HomeCommandRequestSchema,
     response=HomeCommandResultSchema,
     status=HTTPStatus.ACCEPTED,
+    openapi=DEADLINE_OPENAPI,
 )
 @limit_commands_per_user
 def send_home_command(home_id: UUID, body: CommandSubmission) -> dict[str, object]:
     """Send one command to several rooms, with a result for each. Repeating its id is safe."""
     home = load_member_home(home_id)
-    return {
-        "results": home_commands.submit_home_command(home.id, get_current_session().user_id, body)
-    }
+    user_id = get_current_session().user_id
+    return {"results": home_commands.submit_home_command(home.id, user_id, body, read_deadline())}
 
 
 @blueprint.declare_route(

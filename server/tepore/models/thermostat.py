@@ -53,7 +53,7 @@ class Thermostat(Base):
 
     def is_config_confirmed(self, now: datetime) -> bool:
         """Return False if the device may be running another config than the stored one."""
-        # An online device is normally behind for the moment that a new version is in transit.
+        # A pending command or a stored dial turn also leaves an online device a version behind.
         is_online = self.telemetry.is_online(now)
         required_version = self.rollback_version if is_online else self.device.config_version
         has_required_version = self.telemetry.config_version >= required_version

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText/AppText';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
 import { FieldError } from '@/components/FieldError/FieldError';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
+import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
 
 interface ConfirmSheetProps extends DisabledProps {
@@ -14,6 +15,8 @@ interface ConfirmSheetProps extends DisabledProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Otherwise the confirm button is disabled while there is no connection. */
+  worksOffline?: boolean;
   loading?: boolean;
   error?: string;
   onConfirm: () => void;
@@ -27,6 +30,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   destructive = false,
+  worksOffline = false,
   loading,
   error,
   disabled,
@@ -36,14 +40,17 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps) {
   const t = useTranslation();
+  const connectionBlock = useConnectionBlock();
+  const connectionReason = worksOffline ? undefined : connectionBlock.disabledReason;
+  const displayedError = connectionReason ?? error;
   const footer = (
     <>
       <ActionButton
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}
         loading={loading}
-        disabled={disabled}
-        disabledReason={disabledReason}
+        disabled={disabled || connectionReason !== undefined}
+        disabledReason={connectionReason ?? disabledReason}
         onPress={onConfirm}
       />
       <ActionButton
@@ -57,7 +64,7 @@ export function ConfirmSheet({
     <BottomSheet footer={footer} {...sheetProps}>
       <AppText color="textMuted">{message}</AppText>
       {children}
-      {error ? <FieldError message={error} /> : null}
+      {displayedError ? <FieldError message={displayedError} /> : null}
     </BottomSheet>
   );
 }

@@ -5,8 +5,13 @@ import { useState } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
 import { useTranslation } from '@/localization/useTranslation';
 
+interface DiscardChangesGuardProps {
+  hasChanges: boolean;
+  onDiscard?: () => void;
+}
+
 /** While `hasChanges` is true, asks before a back button or gesture leaves the screen. */
-export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+export function DiscardChangesGuard({ hasChanges, onDiscard }: DiscardChangesGuardProps) {
   const t = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -14,6 +19,7 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
 
   function discardChanges() {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
@@ -25,6 +31,7 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
       destructive
+      worksOffline
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />

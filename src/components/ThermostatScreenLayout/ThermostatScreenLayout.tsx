@@ -8,6 +8,7 @@ import { useHome } from '@/hooks/useHome';
 import { useIsConnected } from '@/hooks/useIsConnected';
 
 import { OfflineBanner } from './OfflineBanner';
+import { UnconfirmedBanner } from './UnconfirmedBanner';
 
 interface ThermostatScreenLayoutProps extends Omit<
   ComponentProps<typeof ScreenLayout>,
@@ -17,12 +18,15 @@ interface ThermostatScreenLayoutProps extends Omit<
   /** Shown above the thermostat's name. Without it, that name is shown above the home's. */
   title?: string;
   trailing?: ReactNode;
+  /** Shown above the unconfirmed banner, which would move it under the user's finger. */
+  hero?: ReactNode;
 }
 
 export function ThermostatScreenLayout({
   thermostat,
   title,
   trailing,
+  hero,
   children,
   ...layoutProps
 }: ThermostatScreenLayoutProps): ReactElement {
@@ -42,6 +46,8 @@ export function ThermostatScreenLayout({
     >
       <ConnectionBanner />
       {isConnected && !thermostat.online && <OfflineBanner lastSeen={thermostat.lastSeen} />}
+      {hero}
+      {!thermostat.configConfirmed && <UnconfirmedBanner />}
       {children}
     </ScreenLayout>
   );

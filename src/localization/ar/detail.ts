@@ -9,10 +9,6 @@ export const detail: Catalog<'ar'>['detail'] = {
     notResponding: 'لا يستجيب',
     updated: 'آخر تحديث {{time}}',
   },
-  unconfirmed: {
-    title: 'الإعدادات غير مؤكدة',
-    message: 'لم يؤكد منظم الحرارة إعداداته. قد يكون مضبوطًا على درجة أخرى.',
-  },
   power: {
     label: 'التشغيل',
     confirmTitle: 'إيقاف {{name}}؟',
@@ -99,7 +95,6 @@ export const detail: Catalog<'ar'>['detail'] = {
     everyRoom: 'في كل هذه الغرف',
     thisRoom: 'في {{name}} فقط',
   },
-  roomsFailed: 'فشل التغيير أو لم يتأكد في {{names}}.',
   holiday: {
     scheduledTitle: 'توجد عطلة مجدولة',
     scheduledAntifreeze: '{{temperature}} من {{start}} حتى {{end}}.',

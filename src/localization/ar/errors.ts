@@ -43,8 +43,15 @@ export const errors: Catalog<'ar'>['errors'] = {
     action_ended: 'انتهى ذلك أو أُلغي بالفعل.',
     device_update_required: 'يحتاج منظم الحرارة هذا إلى تحديث ليتمكن من ذلك.',
     auto_mode_required: 'يمكن تمديد الفترة في الوضع التلقائي فقط.',
+    bridge_code_unknown: 'هذا الرمز غير صالح. اطلب رمزًا جديدًا.',
+    bridge_code_used: 'استُخدم هذا الرمز من قبل. اطلب رمزًا جديدًا.',
+    bridge_code_expired: 'انتهت صلاحية هذا الرمز. اطلب رمزًا جديدًا.',
+    bridge_offline: 'جسر Zigbee غير متصل. تأكد من أن حاسوبه يعمل ومتصل.',
+    valve_in_use: 'هذا الصمام تابع لغرفة أخرى.',
+
     not_participating: 'تحديد الموقع غير مفعّل لهذا الهاتف.',
     app_outdated: 'حدّث Tepore. هذا الإصدار أقدم من أن يعمل.',
+    deadline_exceeded: 'وصل التغيير متأخرًا ولم يُطبَّق. حاول مرة أخرى.',
   },
   input: {
     nameBlank: 'أدخل اسمًا.',

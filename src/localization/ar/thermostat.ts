@@ -25,4 +25,8 @@ export const thermostat: Catalog<'ar'>['thermostat'] = {
   removedTitle: 'لم يعد منظم الحرارة هذا موجودًا',
   removedMessage: 'أُلغي اقترانه أو لم يعد منزله مشارَكًا معك.',
   backToHomes: 'العودة إلى المنازل',
+  unconfirmed: {
+    title: 'الإعدادات غير مؤكدة',
+    message: 'قد يستخدم منظم الحرارة إعدادات تختلف عن المعروضة هنا.',
+  },
 };

@@ -9,11 +9,6 @@ export const detail: Catalog<'de'>['detail'] = {
     notResponding: 'Keine Antwort',
     updated: 'Stand: {{time}}',
   },
-  unconfirmed: {
-    title: 'Einstellungen nicht bestätigt',
-    message:
-      'Das Thermostat hat seine Einstellungen nicht bestätigt. Es hält vielleicht einen anderen Sollwert.',
-  },
   power: {
     label: 'Ein/Aus',
     confirmTitle: '{{name}} ausschalten?',
@@ -99,7 +94,6 @@ export const detail: Catalog<'de'>['detail'] = {
     everyRoom: 'In all diesen Räumen',
     thisRoom: 'Nur {{name}}',
   },
-  roomsFailed: 'Änderung fehlgeschlagen oder nicht bestätigt: {{names}}.',
   holiday: {
     scheduledTitle: 'Ein Urlaub ist geplant',
     scheduledAntifreeze: '{{temperature}} von {{start}} bis {{end}}.',

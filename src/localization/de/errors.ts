@@ -49,8 +49,17 @@ export const errors: Catalog<'de'>['errors'] = {
     action_ended: 'Das ist schon beendet oder wurde abgesagt.',
     device_update_required: 'Dafür braucht dieses Thermostat ein Update.',
     auto_mode_required: 'Eine Phase lässt sich nur im Auto-Modus verlängern.',
+    bridge_code_unknown: 'Dieser Code ist ungültig. Fordere einen neuen an.',
+    bridge_code_used: 'Dieser Code wurde schon verwendet. Fordere einen neuen an.',
+    bridge_code_expired: 'Dieser Code ist abgelaufen. Fordere einen neuen an.',
+    bridge_offline:
+      'Die Zigbee-Bridge ist offline. Prüfe, ob ihr Computer läuft und verbunden ist.',
+    valve_in_use: 'Dieses Ventil gehört zu einem anderen Raum.',
+
     not_participating: 'Geofencing ist für dieses Handy nicht eingeschaltet.',
     app_outdated: 'Aktualisiere Tepore. Diese Version ist zu alt.',
+    deadline_exceeded:
+      'Die Änderung kam zu spät an und wurde nicht übernommen. Versuche es erneut.',
   },
   input: {
     nameBlank: 'Gib einen Namen ein.',

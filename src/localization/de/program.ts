@@ -52,6 +52,7 @@ export const program: Catalog<'de'>['program'] = {
     unsaved: 'Änderungen nicht gespeichert',
     saving: 'Warten auf Bestätigung…',
     failed: 'Nicht bestätigt. Deine Änderungen sind noch da.',
+    unconfirmed: 'Das Thermostat folgt womöglich einem anderen Programm',
   },
   conflict: {
     message: 'Jemand hat dieses Programm inzwischen geändert. Speichern ersetzt diese Änderungen.',

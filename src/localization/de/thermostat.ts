@@ -26,4 +26,8 @@ export const thermostat: Catalog<'de'>['thermostat'] = {
   removedTitle: 'Dieses Thermostat ist nicht mehr da',
   removedMessage: 'Es wurde entkoppelt, oder sein Zuhause wird nicht mehr mit dir geteilt.',
   backToHomes: 'Zur Übersicht',
+  unconfirmed: {
+    title: 'Einstellungen nicht bestätigt',
+    message: 'Das Thermostat nutzt womöglich andere Einstellungen als die hier gezeigten.',
+  },
 };

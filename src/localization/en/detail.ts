@@ -7,10 +7,6 @@ export const detail = {
     notResponding: 'Not responding',
     updated: 'Updated {{time}}',
   },
-  unconfirmed: {
-    title: 'Settings not confirmed',
-    message: 'The thermostat may be using a different target from the one shown here.',
-  },
   power: {
     label: 'Power',
     confirmTitle: 'Turn off {{name}}?',
@@ -90,7 +86,6 @@ export const detail = {
     everyRoom: 'In all these rooms',
     thisRoom: 'Only in {{name}}',
   },
-  roomsFailed: 'Change failed or not confirmed in {{names}}.',
   holiday: {
     scheduledTitle: 'A holiday is planned',
     scheduledAntifreeze: '{{temperature}} from {{start}} until {{end}}.',

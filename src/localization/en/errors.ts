@@ -46,8 +46,15 @@ export const errors = {
     device_update_required: 'This thermostat needs an update before it can do that.',
     auto_mode_required: 'A stage can be extended only in Auto.',
 
+    bridge_code_unknown: 'This code is not valid. Get a new one.',
+    bridge_code_used: 'This code has been used. Get a new one.',
+    bridge_code_expired: 'This code has expired. Get a new one.',
+    bridge_offline: 'The Zigbee bridge is offline. Check that its computer is on and connected.',
+    valve_in_use: 'This valve belongs to another room.',
+
     not_participating: 'Geolocation is not turned on for this phone.',
     app_outdated: 'Update Tepore. This version is too old to work.',
+    deadline_exceeded: 'The change arrived too late and was not applied. Try again.',
   },
   input: {
     nameBlank: 'Enter a name.',

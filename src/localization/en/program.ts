@@ -44,6 +44,7 @@ export const program = {
     unsaved: 'You have unsaved changes',
     saving: 'Waiting for the thermostat to confirm…',
     failed: 'Not confirmed. Your changes are still here.',
+    unconfirmed: 'The thermostat may be running a different program',
   },
   conflict: {
     message: 'Someone changed this program while you were editing. Saving replaces their changes.',

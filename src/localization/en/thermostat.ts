@@ -23,4 +23,8 @@ export const thermostat = {
   removedTitle: 'This thermostat is no longer here',
   removedMessage: 'It was unpaired, or its home is no longer shared with you.',
   backToHomes: 'Back to homes',
+  unconfirmed: {
+    title: 'Settings not confirmed',
+    message: 'The thermostat may be using different settings from those shown here.',
+  },
 } as const;

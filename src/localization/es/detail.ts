@@ -9,10 +9,6 @@ export const detail: Catalog<'es'>['detail'] = {
     notResponding: 'No responde',
     updated: 'Actualizado {{time}}',
   },
-  unconfirmed: {
-    title: 'Ajustes sin confirmar',
-    message: 'El termostato no ha confirmado sus ajustes. Puede que mantenga otro objetivo.',
-  },
   power: {
     label: 'Encendido',
     confirmTitle: '¿Apagar «{{name}}»?',
@@ -96,7 +92,6 @@ export const detail: Catalog<'es'>['detail'] = {
     everyRoom: 'En todas ellas',
     thisRoom: 'Solo en {{name}}',
   },
-  roomsFailed: 'Cambio fallido o sin confirmar en {{names}}.',
   holiday: {
     scheduledTitle: 'Vacaciones programadas',
     scheduledAntifreeze: '{{temperature}} del {{start}} al {{end}}.',

@@ -45,8 +45,16 @@ export const errors: Catalog<'es'>['errors'] = {
     action_ended: 'Eso ya terminó o se canceló.',
     device_update_required: 'Este termostato necesita una actualización para hacer eso.',
     auto_mode_required: 'Un tramo solo se puede ampliar en Auto.',
+    bridge_code_unknown: 'Este código no es válido. Pide uno nuevo.',
+    bridge_code_used: 'Este código ya se ha usado. Pide uno nuevo.',
+    bridge_code_expired: 'Este código ha caducado. Pide uno nuevo.',
+    bridge_offline:
+      'El puente Zigbee está desconectado. Comprueba que su ordenador esté encendido y conectado.',
+    valve_in_use: 'Esta válvula pertenece a otra habitación.',
+
     not_participating: 'La geolocalización no está activada en este teléfono.',
     app_outdated: 'Actualiza Tepore. Esta versión es demasiado antigua.',
+    deadline_exceeded: 'El cambio llegó demasiado tarde y no se aplicó. Inténtalo de nuevo.',
   },
   input: {
     nameBlank: 'Escribe un nombre.',

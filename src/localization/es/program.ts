@@ -52,6 +52,7 @@ export const program: Catalog<'es'>['program'] = {
     unsaved: 'Tienes cambios sin guardar',
     saving: 'Esperando la confirmación…',
     failed: 'Sin confirmar. Tus cambios siguen aquí.',
+    unconfirmed: 'Puede que el termostato siga otro programa',
   },
   conflict: {
     message:

@@ -26,4 +26,8 @@ export const thermostat: Catalog<'es'>['thermostat'] = {
   removedTitle: 'Este termostato ya no está aquí',
   removedMessage: 'Se ha desvinculado o su casa ya no se comparte contigo.',
   backToHomes: 'Volver a Casas',
+  unconfirmed: {
+    title: 'Ajustes sin confirmar',
+    message: 'Puede que el termostato use ajustes distintos de los que se muestran aquí.',
+  },
 };

@@ -9,10 +9,6 @@ export const detail: Catalog<'fr'>['detail'] = {
     notResponding: 'Ne répond pas',
     updated: 'Actualisé {{time}}',
   },
-  unconfirmed: {
-    title: 'Réglages non confirmés',
-    message: 'Le thermostat n’a pas confirmé ses réglages. Il suit peut-être une autre consigne.',
-  },
   power: {
     label: 'Marche/arrêt',
     confirmTitle: 'Éteindre « {{name}} » ?',
@@ -96,7 +92,6 @@ export const detail: Catalog<'fr'>['detail'] = {
     everyRoom: 'Dans toutes ces pièces',
     thisRoom: 'Seulement {{name}}',
   },
-  roomsFailed: 'Échec ou absence de confirmation pour {{names}}.',
   holiday: {
     scheduledTitle: 'Vacances prévues',
     scheduledAntifreeze: '{{temperature}} du {{start}} au {{end}}.',

@@ -47,8 +47,16 @@ export const errors: Catalog<'fr'>['errors'] = {
     action_ended: 'C’est déjà terminé ou annulé.',
     device_update_required: 'Ce thermostat doit être mis à jour pour faire cela.',
     auto_mode_required: 'Une plage ne se prolonge qu’en Auto.',
+    bridge_code_unknown: 'Ce code n’est pas valide. Demandez-en un nouveau.',
+    bridge_code_used: 'Ce code a déjà été utilisé. Demandez-en un nouveau.',
+    bridge_code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
+    bridge_offline:
+      'Le pont Zigbee est hors ligne. Vérifiez que son ordinateur est allumé et connecté.',
+    valve_in_use: 'Cette vanne appartient à une autre pièce.',
+
     not_participating: 'La géolocalisation n’est pas activée pour ce téléphone.',
     app_outdated: 'Mettez à jour Tepore. Cette version est trop ancienne.',
+    deadline_exceeded: 'La modification est arrivée trop tard et n’a pas été appliquée. Réessayez.',
   },
   input: {
     nameBlank: 'Saisissez un nom.',

@@ -52,6 +52,7 @@ export const program: Catalog<'fr'>['program'] = {
     unsaved: 'Modifications non enregistrées',
     saving: 'En attente de confirmation…',
     failed: 'Non confirmé. Vos modifications sont conservées.',
+    unconfirmed: 'Le thermostat suit peut-être un autre programme',
   },
   conflict: {
     message:

@@ -26,4 +26,8 @@ export const thermostat: Catalog<'fr'>['thermostat'] = {
   removedTitle: 'Ce thermostat n’est plus là',
   removedMessage: 'Il a été dissocié, ou son domicile n’est plus partagé avec vous.',
   backToHomes: 'Retour aux domiciles',
+  unconfirmed: {
+    title: 'Réglages non confirmés',
+    message: 'Le thermostat utilise peut-être d’autres réglages que ceux affichés ici.',
+  },
 };

@@ -9,10 +9,6 @@ export const detail: Catalog<'he'>['detail'] = {
     notResponding: 'לא מגיב',
     updated: 'עודכן {{time}}',
   },
-  unconfirmed: {
-    title: 'ההגדרות לא אושרו',
-    message: 'התרמוסטט לא אישר את ההגדרות. ייתכן שהוא מכוון ליעד אחר.',
-  },
   power: {
     label: 'הפעלה',
     confirmTitle: 'לכבות את {{name}}?',
@@ -96,7 +92,6 @@ export const detail: Catalog<'he'>['detail'] = {
     everyRoom: 'בכל החדרים האלה',
     thisRoom: 'רק {{name}}',
   },
-  roomsFailed: 'השינוי נכשל או לא אושר עבור {{names}}.',
   holiday: {
     scheduledTitle: 'מתוכננת חופשה',
     scheduledAntifreeze: '{{temperature}} מ־{{start}} עד {{end}}.',

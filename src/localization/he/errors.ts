@@ -43,8 +43,15 @@ export const errors: Catalog<'he'>['errors'] = {
     action_ended: 'זה כבר הסתיים או בוטל.',
     device_update_required: 'כדי לעשות זאת צריך לעדכן את התרמוסטט.',
     auto_mode_required: 'אפשר להאריך שלב רק במצב אוטומטי.',
+    bridge_code_unknown: 'הקוד הזה אינו תקף. יש לבקש קוד חדש.',
+    bridge_code_used: 'כבר נעשה שימוש בקוד הזה. יש לבקש קוד חדש.',
+    bridge_code_expired: 'תוקף הקוד הזה פג. יש לבקש קוד חדש.',
+    bridge_offline: 'גשר ה-Zigbee לא מחובר. יש לוודא שהמחשב שלו פועל ומחובר.',
+    valve_in_use: 'השסתום הזה שייך לחדר אחר.',
+
     not_participating: 'זיהוי המיקום לא מופעל בטלפון הזה.',
     app_outdated: 'יש לעדכן את Tepore. הגרסה הזו ישנה מדי.',
+    deadline_exceeded: 'השינוי הגיע מאוחר מדי ולא הוחל. יש לנסות שוב.',
   },
   input: {
     nameBlank: 'יש להזין שם.',

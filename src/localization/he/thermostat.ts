@@ -25,4 +25,8 @@ export const thermostat: Catalog<'he'>['thermostat'] = {
   removedTitle: 'התרמוסטט הזה כבר לא כאן',
   removedMessage: 'הצימוד שלו בוטל, או שהבית שלו כבר לא משותף איתך.',
   backToHomes: 'חזרה לבתים',
+  unconfirmed: {
+    title: 'ההגדרות לא אושרו',
+    message: 'ייתכן שהתרמוסטט משתמש בהגדרות שונות מאלה שמוצגות כאן.',
+  },
 };

@@ -9,11 +9,6 @@ export const detail: Catalog<'it'>['detail'] = {
     notResponding: 'Non risponde',
     updated: 'Aggiornato {{time}}',
   },
-  unconfirmed: {
-    title: 'Impostazioni non confermate',
-    message:
-      'Il termostato non ha confermato le impostazioni. Potrebbe mantenere un’altra temperatura.',
-  },
   power: {
     label: 'Accensione',
     confirmTitle: 'Spegnere «{{name}}»?',
@@ -98,7 +93,6 @@ export const detail: Catalog<'it'>['detail'] = {
     everyRoom: 'In tutte queste stanze',
     thisRoom: 'Solo {{name}}',
   },
-  roomsFailed: 'Modifica non riuscita o non confermata per {{names}}.',
   holiday: {
     scheduledTitle: 'Vacanza in programma',
     scheduledAntifreeze: '{{temperature}} da {{start}} a {{end}}.',

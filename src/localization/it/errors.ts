@@ -45,8 +45,16 @@ export const errors: Catalog<'it'>['errors'] = {
     action_ended: 'È già terminato o è stato annullato.',
     device_update_required: 'Per farlo, questo termostato deve essere aggiornato.',
     auto_mode_required: 'Puoi prolungare una fascia solo in Auto.',
+    bridge_code_unknown: 'Questo codice non è valido. Richiedine uno nuovo.',
+    bridge_code_used: 'Questo codice è già stato usato. Richiedine uno nuovo.',
+    bridge_code_expired: 'Questo codice è scaduto. Richiedine uno nuovo.',
+    bridge_offline:
+      'Il bridge Zigbee è offline. Controlla che il suo computer sia acceso e connesso.',
+    valve_in_use: 'Questa valvola appartiene a un’altra stanza.',
+
     not_participating: 'La geolocalizzazione non è attiva su questo telefono.',
     app_outdated: 'Aggiorna Tepore. Questa versione è troppo vecchia per funzionare.',
+    deadline_exceeded: 'La modifica è arrivata troppo tardi e non è stata applicata. Riprova.',
   },
   input: {
     nameBlank: 'Inserisci un nome.',

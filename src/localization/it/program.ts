@@ -52,6 +52,7 @@ export const program: Catalog<'it'>['program'] = {
     unsaved: 'Hai modifiche non salvate',
     saving: 'In attesa di conferma dal termostato…',
     failed: 'Non confermato. Le tue modifiche sono ancora qui.',
+    unconfirmed: 'Il termostato potrebbe seguire un programma diverso',
   },
   conflict: {
     message:

@@ -26,4 +26,8 @@ export const thermostat: Catalog<'it'>['thermostat'] = {
   removedTitle: 'Questo termostato non c’è più',
   removedMessage: 'È stato dissociato, oppure la sua casa non è più condivisa con te.',
   backToHomes: 'Torna alle case',
+  unconfirmed: {
+    title: 'Impostazioni non confermate',
+    message: 'Il termostato potrebbe usare impostazioni diverse da quelle mostrate qui.',
+  },
 };

@@ -9,10 +9,6 @@ export const detail: Catalog<'zh'>['detail'] = {
     notResponding: '无响应',
     updated: '{{time}}更新',
   },
-  unconfirmed: {
-    title: '设置未确认',
-    message: '温控器尚未确认设置，实际目标温度可能不同。',
-  },
   power: {
     label: '电源',
     confirmTitle: '要关闭“{{name}}”吗？',
@@ -94,7 +90,6 @@ export const detail: Catalog<'zh'>['detail'] = {
     everyRoom: '所有这些房间',
     thisRoom: '仅“{{name}}”',
   },
-  roomsFailed: '{{names}}的更改失败或未确认。',
   holiday: {
     scheduledTitle: '已安排假期',
     scheduledAntifreeze: '{{start}} 至 {{end}} 保持 {{temperature}}。',

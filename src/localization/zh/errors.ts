@@ -42,8 +42,15 @@ export const errors: Catalog<'zh'>['errors'] = {
     action_ended: '该操作已结束或已取消。',
     device_update_required: '此温控器需要更新后才能执行该操作。',
     auto_mode_required: '仅在自动模式下才能延长时段。',
+    bridge_code_unknown: '此代码无效。请获取新代码。',
+    bridge_code_used: '此代码已被使用。请获取新代码。',
+    bridge_code_expired: '此代码已过期。请获取新代码。',
+    bridge_offline: 'Zigbee 网桥已离线。请确认其计算机已开机并联网。',
+    valve_in_use: '此阀门属于另一个房间。',
+
     not_participating: '此手机未参与定位。',
     app_outdated: '请更新 Tepore。此版本过旧，无法使用。',
+    deadline_exceeded: '更改送达过晚，未被应用。请重试。',
   },
   input: {
     nameBlank: '请输入名称。',

@@ -48,6 +48,7 @@ export const program: Catalog<'zh'>['program'] = {
     unsaved: '有未保存的更改',
     saving: '正在等待温控器确认…',
     failed: '未获确认，你的更改仍保留在此。',
+    unconfirmed: '温控器可能正在运行其他程序',
   },
   conflict: {
     message: '你编辑期间有人更改了此程序。保存将覆盖对方的更改。',

@@ -25,4 +25,8 @@ export const thermostat: Catalog<'zh'>['thermostat'] = {
   removedTitle: '此温控器已不存在',
   removedMessage: '它已解除配对，或所在家庭不再与你共享。',
   backToHomes: '返回家庭列表',
+  unconfirmed: {
+    title: '设置未确认',
+    message: '温控器使用的设置可能与此处显示的不同。',
+  },
 };

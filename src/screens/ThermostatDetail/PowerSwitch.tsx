@@ -35,6 +35,9 @@ export function PowerSwitch({ thermostat }: { thermostat: Thermostat }): ReactEl
         message={t('detail.power.confirmMessage')}
         confirmLabel={t('detail.power.turnOff')}
         destructive
+        disabled={block !== null}
+        disabledReason={block?.message}
+        error={block?.reason === 'offline' ? block.message : undefined}
         onConfirm={() => submitPower(false)}
         onClose={() => setIsConfirming(false)}
       />

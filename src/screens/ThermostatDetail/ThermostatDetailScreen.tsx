@@ -40,19 +40,16 @@ function DetailContent({ thermostat, home }: LoadedThermostat): ReactElement {
       {...pullToRefresh}
       thermostat={thermostat}
       trailing={<PowerSwitch thermostat={thermostat} />}
+      hero={
+        <>
+          <AlertBanners thermostats={[thermostat]} />
+          {thermostat.fault && (
+            <NoticeBanner tone="danger" message={t(`thermostat.faults.${thermostat.fault}`)} />
+          )}
+          <ThermostatHero thermostat={thermostat} />
+        </>
+      }
     >
-      <AlertBanners thermostats={[thermostat]} />
-      {thermostat.fault && (
-        <NoticeBanner tone="danger" message={t(`thermostat.faults.${thermostat.fault}`)} />
-      )}
-      <ThermostatHero thermostat={thermostat} />
-      {!thermostat.configConfirmed && !thermostat.isPending && (
-        <NoticeBanner
-          tone="warning"
-          title={t('detail.unconfirmed.title')}
-          message={t('detail.unconfirmed.message')}
-        />
-      )}
       <ModeSelector thermostat={thermostat} home={home} />
       <ModeStatus thermostat={thermostat} home={home} />
       <SetbackButtons thermostat={thermostat} home={home} />

@@ -1,7 +1,6 @@
 import type { Thermostat } from '@/api/generated';
 import type { CommandInput } from '@/commands/commandInput';
 import { submitCommand } from '@/commands/submitCommand';
-import { getFormatters } from '@/hooks/useFormatters';
 import { translate } from '@/localization/translate';
 import { showToast } from '@/store/useToastStore';
 
@@ -20,24 +19,6 @@ export function warnIfSetbackIsReplaced({ name, mode, manualReason }: Thermostat
   }
 }
 
-/** Sends each room its command. With several rooms, one toast names those that failed. */
 export async function submitRoomCommands(commands: RoomCommand[]): Promise<void> {
-  const outcomes = await Promise.all(
-    commands.map(({ thermostat, input }) => submitCommand(thermostat.id, input)),
-  );
-  const failedCommands = commands.filter((_, index) => {
-    const status = outcomes[index]?.status;
-    return status !== 'acked' && status !== 'cancelled';
-  });
-  if (commands.length === 1 || failedCommands.length === 0) return;
-
-  const names = getFormatters().formatList(failedCommands.map(({ thermostat }) => thermostat.name));
-  showToast({
-    tone: 'error',
-    message: translate('detail.roomsFailed', { names }),
-    action: {
-      label: translate('common.retry'),
-      onPress: () => void submitRoomCommands(failedCommands),
-    },
-  });
+  await Promise.all(commands.map(({ thermostat, input }) => submitCommand(thermostat.id, input)));
 }

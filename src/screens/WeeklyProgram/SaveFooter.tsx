@@ -14,7 +14,10 @@ const STATUS_COLORS: Record<DraftStatus, ColorName> = {
   saving: 'textMuted',
   confirmed: 'success',
   failed: 'danger',
+  unconfirmed: 'warning',
 };
+
+const UNCHANGED_STATUSES: DraftStatus[] = ['saved', 'confirmed', 'unconfirmed'];
 
 interface SaveFooterProps extends DisabledProps {
   status: DraftStatus;
@@ -38,7 +41,7 @@ export function SaveFooter({
       <ActionButton
         label={t('program.save')}
         loading={status === 'saving'}
-        disabled={disabled || status === 'saved' || status === 'confirmed'}
+        disabled={disabled || UNCHANGED_STATUSES.includes(status)}
         disabledReason={disabledReason ?? statusText}
         onPress={onSave}
       />

@@ -43,6 +43,7 @@ export function ScenarioCountControl({
         }
       />
       <ConfirmSheet
+        worksOffline
         visible={isConfirming}
         title={t('program.scenarios.reduceTitle')}
         message={t('program.scenarios.reduceMessage')}

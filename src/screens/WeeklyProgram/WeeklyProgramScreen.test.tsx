@@ -203,6 +203,18 @@ describe('draft', () => {
     expect(getButton(EDITED_BAND)).toBeOnTheScreen();
   });
 
+  test('returns after a save that failed when the screen was closed', async () => {
+    const api = await renderApp(`/thermostats/${THERMOSTAT_ID}`);
+    api.dropAcks = true;
+    await pressControl('button', /^Weekly program/);
+    await raiseSecondBand();
+    await pressControl('button', 'Save program');
+    await pressControl('button', 'Back');
+    await advanceTime(15_000);
+    await pressControl('button', /^Weekly program/);
+    expect(getButton(EDITED_BAND)).toBeOnTheScreen();
+  });
+
   test('saving again removes the Retry that would send the older program', async () => {
     const api = await renderProgram();
     api.dropAcks = true;

@@ -87,7 +87,7 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
           <CollapsedDay key={otherDay.weekday} day={otherDay} onExpand={expandDay} />
         ))}
       <LoadProgramButton {...controls} thermostat={thermostat} onLoad={editProgram} />
-      <DiscardChangesGuard hasChanges={hasUnsentChanges} />
+      <DiscardChangesGuard hasChanges={hasUnsentChanges} onDiscard={discardDraft} />
     </ThermostatScreenLayout>
   );
 }

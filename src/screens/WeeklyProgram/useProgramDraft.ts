@@ -1,21 +1,20 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Thermostat } from '@/api/generated';
 import type { Program } from '@/api/programSchema';
 import { submitCommand } from '@/commands/submitCommand';
+import {
+  findUnconfirmedProgram,
+  removeUnconfirmedProgram,
+  storeUnconfirmedProgram,
+  type ProgramChange,
+} from '@/commands/unconfirmedPrograms';
 import { listPendingCommands, usePendingCommandStore } from '@/commands/usePendingCommandStore';
-import { dismissToast } from '@/store/useToastStore';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 import { fitProgramToRange, isSameProgram } from './editing/programEditing';
 
-export type DraftStatus = 'saved' | 'unsaved' | 'saving' | 'confirmed' | 'failed';
-
-interface Draft {
-  program: Program;
-  /** The saved program from which the edits started. */
-  baseProgram: Program;
-}
+export type DraftStatus = 'saved' | 'unsaved' | 'saving' | 'confirmed' | 'failed' | 'unconfirmed';
 
 interface ProgramDraft {
   /** The draft, or the saved program while there is none. */
@@ -30,16 +29,24 @@ interface ProgramDraft {
   saveDraft: () => Promise<void>;
 }
 
-function getStatus(hasChanges: boolean, isSaving: boolean, wasSubmitted: boolean): DraftStatus {
+function getStatus(
+  hasChanges: boolean,
+  isSaving: boolean,
+  wasSubmitted: boolean,
+  configConfirmed: boolean,
+): DraftStatus {
   if (isSaving) return 'saving';
   if (hasChanges) return wasSubmitted ? 'failed' : 'unsaved';
+  if (!configConfirmed) return 'unconfirmed';
   return wasSubmitted ? 'confirmed' : 'saved';
 }
 
-/** Keeps edits until the thermostat's saved program equals them, whatever else happens. */
+/** Keeps edits until the thermostat's saved program equals them. Once submitted, they outlive the screen. */
 export function useProgramDraft(thermostat: Thermostat): ProgramDraft {
-  const [draft, setDraft] = useState<Draft | null>(null);
-  const [submittedProgram, setSubmittedProgram] = useState<Program | null>(null);
+  const [draft, setDraft] = useState<ProgramChange | null>(
+    () => findUnconfirmedProgram(thermostat.id) ?? null,
+  );
+  const [submittedProgram, setSubmittedProgram] = useState(draft?.program ?? null);
   const isSaving = usePendingCommandStore((state) =>
     listPendingCommands(thermostat.id, state).some(({ input }) => input.kind === 'program'),
   );
@@ -50,6 +57,16 @@ export function useProgramDraft(thermostat: Thermostat): ProgramDraft {
   // A pending save is about to replace the saved program, so until then an equal draft still counts.
   if (hasChanges && !isSaving && isSameProgram(program, savedProgram)) setDraft(null);
 
+  useEffect(() => {
+    if (!hasChanges) removeUnconfirmedProgram(thermostat.id);
+  }, [hasChanges, thermostat.id]);
+
+  function discardDraft(): void {
+    setDraft(null);
+    // The screen can be unmounted before the effect runs.
+    removeUnconfirmedProgram(thermostat.id);
+  }
+
   function wasSubmitted(candidate: Program): boolean {
     return submittedProgram !== null && isSameProgram(candidate, submittedProgram);
   }
@@ -58,23 +75,22 @@ export function useProgramDraft(thermostat: Thermostat): ProgramDraft {
     hasChanges && !isSameProgram(draft.baseProgram, savedProgram) && !wasSubmitted(savedProgram);
 
   async function saveDraft(): Promise<void> {
-    // The Retry of an earlier failure would overwrite this program with the older one.
-    dismissToast();
     // An earlier save from this draft must not count as a conflict once submittedProgram changes.
     if (!hasConflict) setDraft({ program, baseProgram: savedProgram });
     setSubmittedProgram(program);
+    storeUnconfirmedProgram(thermostat.id, { program, baseProgram: savedProgram });
     const { status } = await submitCommand(thermostat.id, { kind: 'program', payload: program });
     if (status === 'acked') playSuccessHaptic();
   }
 
   return {
     program,
-    status: getStatus(hasChanges, isSaving, wasSubmitted(program)),
+    status: getStatus(hasChanges, isSaving, wasSubmitted(program), thermostat.configConfirmed),
     hasUnsentChanges: hasChanges && !(isSaving && wasSubmitted(program)),
     hasConflict,
     editProgram: (editedProgram) =>
       setDraft({ program: editedProgram, baseProgram: draft?.baseProgram ?? savedProgram }),
-    discardDraft: () => setDraft(null),
+    discardDraft,
     saveDraft,
   };
 }

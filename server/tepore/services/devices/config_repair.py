@@ -20,7 +20,7 @@ from tepore.services.thermostats.config_sync import (
     publish_after_commit,
     publish_current_version,
     publish_new_version,
-    publish_rollback,
+    publish_unconfirmed_version,
     store_config,
 )
 from tepore.services.thermostats.manual_changes import find_unstored_dial_turn, store_dial_turns
@@ -51,7 +51,7 @@ def repair_thermostats(thermostat_ids: Collection[UUID], time_requests: TimeRequ
             adopt_protocol_version(thermostat, now)
         elif reported_version > current_version:
             # The database was restored from a backup that is older than the device's config.
-            publish_rollback(thermostat, now)
+            publish_unconfirmed_version(thermostat, now)
         elif _has_first_window_contact(thermostat):
             _enable_window_pause(thermostat, now)
         is_behind = reported_version < current_version and thermostat.id not in republished_ids

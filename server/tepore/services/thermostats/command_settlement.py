@@ -16,7 +16,7 @@ from tepore.domain.thermostat_config import apply_changes
 from tepore.models import CommandLog, Device, Thermostat
 from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.services.notifications.outbox import notify_home
-from tepore.services.thermostats.config_sync import lock_thermostats, publish_rollback
+from tepore.services.thermostats.config_sync import lock_thermostats, publish_unconfirmed_version
 from tepore.services.thermostats.manual_changes import store_dial_turns, store_manual_change
 from tepore.services.thermostats.thermostat_state import SettledCommand, emit_thermostats_changed
 from tepore.services.transaction import commit, run_after_commit
@@ -80,7 +80,7 @@ def fail_overdue_commands(thermostats: Sequence[Thermostat], now: datetime) -> l
     for thermostat in overdue_thermostats:
         settled = _settle_commands(thermostat, thermostat.pending_commands, CommandStatus.FAILED)
         settled_by_thermostat[thermostat.id] = settled
-        publish_rollback(thermostat, now)
+        publish_unconfirmed_version(thermostat, now)
     changed_ids = {*settled_by_thermostat, *store_dial_turns(overdue_thermostats, now)}
     run_after_commit(partial(emit_thermostats_changed, changed_ids, settled_by_thermostat))
     return list(settled_by_thermostat)

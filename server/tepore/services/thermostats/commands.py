@@ -51,17 +51,30 @@ class CommandResult:
 
 
 def submit_command(
-    thermostat_id: UUID, user_id: UUID, submission: CommandSubmission
+    thermostat_id: UUID,
+    user_id: UUID,
+    submission: CommandSubmission,
+    deadline: datetime | None = None,
 ) -> CommandState:
     """Log and publish a command. A repeated id returns the logged command and applies nothing."""
     thermostats, now = lock_thermostats(Thermostat.id == thermostat_id)
     if not thermostats:
         raise ThermostatNotFoundError(thermostat_id)
+    require_before_deadline(deadline, now)
     fail_overdue_commands(thermostats, now)
     logged_command = db.session.get(CommandLog, (thermostat_id, submission.id))
     state = submit_room_command(thermostats[0], logged_command, user_id, submission, now)
     commit()
     return state
+
+
+def require_before_deadline(deadline: datetime | None, now: datetime) -> None:
+    """Refuse a request that its sender has given up. `now` must be read after taking the locks."""
+    if deadline is not None and now >= deadline:
+        raise RequestError(
+            ErrorCode.DEADLINE_EXCEEDED,
+            f"The deadline {deadline.isoformat()} has passed; the time is {now.isoformat()}.",
+        )
 
 
 def submit_room_command(

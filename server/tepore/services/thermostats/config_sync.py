@@ -51,7 +51,7 @@ def change_home_configs(home_id: UUID, decide: Callable[[ThermostatConfig], Conf
         config = apply_changes(thermostat.config, decide(thermostat.config))
         if config != thermostat.config:
             store_config(thermostat, config, now)
-            publish_new_version(thermostat, now)
+            publish_unconfirmed_version(thermostat, now)
             changed_ids.append(thermostat.id)
     run_after_commit(partial(emit_thermostats_changed, changed_ids))
 
@@ -96,7 +96,7 @@ def adopt_protocol_version(thermostat: Thermostat, now: datetime) -> None:
     thermostat.protocol_version = thermostat.telemetry.protocol_version
     config = remove_unsupported_values(thermostat.config, thermostat.protocol_version)
     store_config(thermostat, config, now)
-    publish_rollback(thermostat, now)
+    publish_unconfirmed_version(thermostat, now)
 
 
 def publish_if_conversion_changed(thermostat: Thermostat, since: datetime, now: datetime) -> None:
@@ -106,8 +106,8 @@ def publish_if_conversion_changed(thermostat: Thermostat, since: datetime, now: 
         publish_new_version(thermostat, now)
 
 
-def publish_rollback(thermostat: Thermostat, now: datetime) -> None:
-    """Replace a config that the device may hold and that the server does not store."""
+def publish_unconfirmed_version(thermostat: Thermostat, now: datetime) -> None:
+    """Publish a new version, and show the config as unconfirmed until the device reports it."""
     publish_new_version(thermostat, now)
     thermostat.rollback_version = thermostat.device.config_version
 

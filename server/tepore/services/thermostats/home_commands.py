@@ -18,7 +18,11 @@ from tepore.extensions import db
 from tepore.models import CommandLog, Thermostat
 from tepore.schemas.command_requests import CommandSubmission
 from tepore.services.thermostats.command_settlement import fail_overdue_commands
-from tepore.services.thermostats.commands import CommandState, submit_room_command
+from tepore.services.thermostats.commands import (
+    CommandState,
+    require_before_deadline,
+    submit_room_command,
+)
 from tepore.services.thermostats.config_sync import get_published_config, lock_thermostats
 from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
 from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError, load_thermostats
@@ -36,10 +40,11 @@ class RoomResult:
 
 
 def submit_home_command(
-    home_id: UUID, user_id: UUID, submission: CommandSubmission
+    home_id: UUID, user_id: UUID, submission: CommandSubmission, deadline: datetime | None = None
 ) -> list[RoomResult]:
     """Log and publish a command for each room. An invalid field refuses the request whole."""
     thermostats, now = lock_thermostats(Thermostat.home_id == home_id)
+    require_before_deadline(deadline, now)
     fail_overdue_commands(thermostats, now)
     rooms = {thermostat.id: thermostat for thermostat in thermostats}
     query = select(CommandLog).where(

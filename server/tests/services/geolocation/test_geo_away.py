@@ -304,11 +304,12 @@ def test_offline_room_that_missed_the_end_is_unconfirmed(geo_home, room, owner, 
     assert not room.get_state()["configConfirmed"]
 
 
-def test_online_room_stays_confirmed_while_the_end_is_in_transit(geo_home, room, owner):
+def test_online_room_is_unconfirmed_until_it_has_applied_the_end(geo_home, room, owner):
     geo_home.start_geo_away()
     room.device.exchange_messages()
 
     geo_home.report_presence(owner, "home")
 
-    assert room.device.inbox
+    assert not room.get_state()["configConfirmed"]
+    room.device.exchange_messages()
     assert room.get_state()["configConfirmed"]

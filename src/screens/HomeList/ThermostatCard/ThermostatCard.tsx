@@ -72,14 +72,14 @@ export const ThermostatCard = memo(function ThermostatCard({
           </View>
         </View>
 
-        {content.footnote && (
-          <View style={[styles.row, styles.footnote]}>
-            <AppIcon icon={content.footnote.icon} size={layoutSizes.icon.sm} color={color} />
+        {content.footnotes.map(({ icon, label }) => (
+          <View key={label} style={[styles.row, styles.footnote]}>
+            <AppIcon icon={icon} size={layoutSizes.icon.sm} color={color} />
             <AppText variant="secondary" color={color} style={styles.wrappingText}>
-              {content.footnote.label}
+              {label}
             </AppText>
           </View>
-        )}
+        ))}
       </GradientPanel>
     </PressableSurface>
   );

@@ -25,7 +25,7 @@ interface CardContent {
   badge: IconLabel;
   setpointText: string;
   caption: string | null;
-  footnote: IconLabel | null;
+  footnotes: IconLabel[];
   accessibilityLabel: string;
 }
 
@@ -55,13 +55,17 @@ function getCaption({ thermostat, t, format, now }: CardContext): string | null 
   return mode === 'permManual' ? t('homeList.card.untilChanged') : null;
 }
 
-function getFootnote({ thermostat: { fault, holiday }, t, format }: CardContext): IconLabel | null {
-  if (fault) return { icon: TriangleAlert, label: t(`thermostat.faults.${fault}`) };
-  if (holiday?.status !== 'scheduled') return null;
-  return {
-    icon: Plane,
-    label: t('homeList.card.holidayScheduled', { time: format.formatDateTime(holiday.startAt) }),
-  };
+function listFootnotes({ thermostat, t, format }: CardContext): IconLabel[] {
+  const { fault, configConfirmed, holiday } = thermostat;
+  const footnotes: IconLabel[] = [];
+  if (fault) footnotes.push({ icon: TriangleAlert, label: t(`thermostat.faults.${fault}`) });
+  if (!configConfirmed)
+    footnotes.push({ icon: TriangleAlert, label: t('thermostat.unconfirmed.title') });
+  if (holiday?.status === 'scheduled') {
+    const time = format.formatDateTime(holiday.startAt);
+    footnotes.push({ icon: Plane, label: t('homeList.card.holidayScheduled', { time }) });
+  }
+  return footnotes;
 }
 
 function describeRoom({ thermostat, t, format }: CardContext): string[] {
@@ -80,15 +84,15 @@ export function getCardContent(context: CardContext): CardContent {
   const badge = getBadge(context);
   const setpointText = getSetpointText(context);
   const caption = getCaption(context);
-  const footnote = getFootnote(context);
+  const footnotes = listFootnotes(context);
   const accessibilityLabel = [
     ...describeRoom(context),
     badge.label,
     setpointText,
     caption,
-    footnote?.label,
+    ...footnotes.map(({ label }) => label),
   ]
     .filter(Boolean)
     .join(context.t('common.list.separator'));
-  return { badge, setpointText, caption, footnote, accessibilityLabel };
+  return { badge, setpointText, caption, footnotes, accessibilityLabel };
 }
