@@ -49,7 +49,7 @@ function sendPowerOff() {
 /** Empties the store of commands and loads it again, `durationMs` later. */
 async function restartApp(durationMs) {
   const entry = await AsyncStorage.getItem('tepore.commands');
-  act(() => usePendingCommandStore.setState(usePendingCommandStore.getInitialState()));
+  act(() => void usePendingCommandStore.setState(usePendingCommandStore.getInitialState()));
   await advanceTime(durationMs);
   await AsyncStorage.setItem('tepore.commands', entry);
   await act(async () => void (await usePendingCommandStore.persist.rehydrate()));

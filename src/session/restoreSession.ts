@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { getDefaultServerUrl, getServerUrl, useServerStore } from '@/api/useServerStore';
+import { usePendingCommandStore } from '@/commands/usePendingCommandStore';
 import { getServices } from '@/services/services';
 import { usePresenceStore } from '@/store/usePresenceStore';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -18,6 +19,7 @@ async function loadStoredSession(): Promise<void> {
     useSessionStore.persist.rehydrate(),
     useSnapshotStore.persist.rehydrate(),
     usePresenceStore.persist.rehydrate(),
+    usePendingCommandStore.persist.rehydrate(),
   ]);
   // The keychain is locked from a reboot until the first unlock, so the next call reads it again.
   if (tokenRead.status === 'rejected' && AppState.currentState === 'background') return;
