@@ -1,4 +1,5 @@
 import { getCommand, type Command } from '@/api/generated';
+import { LIMITS } from '@/api/limits';
 import { subscribeToLiveEvent } from '@/api/liveSocket';
 import { RequestError, toRequestError } from '@/api/RequestError';
 import { useConnectionStore } from '@/store/useConnectionStore';
@@ -12,7 +13,6 @@ import {
   type SubmittedCommand,
 } from './usePendingCommandStore';
 
-export const ACK_TIMEOUT_MS = 15_000;
 const POLL_TIMEOUT_MS = 3_000;
 
 async function fetchStatus({
@@ -42,7 +42,8 @@ async function pollOutcome(command: SubmittedCommand, dueAt: number): Promise<Co
       const status = await fetchStatus(command);
       if (status === 'acked' || status === 'failed') return { status };
       if (status === 'missing' && polledAt >= sendDeadline) return { status: 'undelivered' };
-      const latestResultAt = status === 'unanswered' ? dueAt : sendDeadline + ACK_TIMEOUT_MS;
+      const latestResultAt =
+        status === 'unanswered' ? dueAt : sendDeadline + LIMITS.commandTimeoutMs;
       if (Date.now() >= latestResultAt + POLL_TIMEOUT_MS) return { status: 'unknown' };
     }
     await waitForRetryInterval();
@@ -59,7 +60,7 @@ async function followSendResult(
   if (result instanceof RequestError) return { status: 'rejected', error: result };
   updatePendingCommand(command, { phase: 'sent' });
   // Otherwise the response was lost or found the command settled, and no live event need follow.
-  return pollOutcome(command, Date.now() + (result === 'pending' ? ACK_TIMEOUT_MS : 0));
+  return pollOutcome(command, Date.now() + (result === 'pending' ? LIMITS.commandTimeoutMs : 0));
 }
 
 /** Resolves with the outcome of a pending command, from a live event or a poll. It never rejects. */

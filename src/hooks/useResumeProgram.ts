@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { resumeProgram, type Thermostat } from '@/api/generated';
-import { ACK_TIMEOUT_MS } from '@/commands/commandResults';
+import { LIMITS } from '@/api/limits';
 import { waitForRetryInterval } from '@/commands/sendCommands';
 import { translate } from '@/localization/translate';
 import { useTranslation } from '@/localization/useTranslation';
@@ -26,7 +26,7 @@ function listUnconfirmedRooms(rooms: Thermostat[]): Thermostat[] {
 async function reportResumption(homeId: string): Promise<void> {
   const listRooms = () =>
     useSnapshotStore.getState().thermostats.filter((room) => room.homeId === homeId);
-  const deadline = Date.now() + ACK_TIMEOUT_MS;
+  const deadline = Date.now() + LIMITS.commandTimeoutMs;
   await refreshSnapshot();
   while (listUnconfirmedRooms(listRooms()).some(isResponding) && Date.now() < deadline) {
     await waitForRetryInterval();

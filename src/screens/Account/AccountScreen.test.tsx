@@ -128,9 +128,9 @@ describe('account language', () => {
   });
 });
 
-test('signing out without a connection shows the cause of its failure', async () => {
+test('signing out shows the cause of its failure', async () => {
   const api = await renderApp('/account');
-  await setNetworkConnected(api, false);
+  api.isReachable = false;
   await pressControl('button', 'Sign out');
 
   await pressControl('button', 'Sign out of this phone');

@@ -1,6 +1,6 @@
 import type { Thermostat } from '@/api/generated';
 import type { CommandInput } from '@/commands/commandInput';
-import { submitCommand } from '@/commands/submitCommand';
+import { submitHomeCommand } from '@/commands/submitCommand';
 import { translate } from '@/localization/translate';
 import { showToast } from '@/store/useToastStore';
 
@@ -20,5 +20,9 @@ export function warnIfSetbackIsReplaced({ name, mode, manualReason }: Thermostat
 }
 
 export async function submitRoomCommands(commands: RoomCommand[]): Promise<void> {
-  await Promise.all(commands.map(({ thermostat, input }) => submitCommand(thermostat.id, input)));
+  await Promise.all(
+    commands.map(({ thermostat, input }) =>
+      submitHomeCommand(thermostat.homeId, [thermostat.id], input),
+    ),
+  );
 }
