@@ -129,10 +129,12 @@ def _build_report(device: Device, reading: Reading) -> TelemetryReport:
 
 def _connect_devices(simulator_url: str) -> None:
     """Have each online room continue from its last reported temperature."""
-    serials = [room.serial for room in ROOMS if not room.offline_duration]
+    rooms = {room.serial: room for room in ROOMS if not room.offline_duration}
     query = select(Device.serial, DeviceTelemetry.measured_raw_c).join(DeviceTelemetry)
-    for serial, measured_raw_c in db.session.execute(query.where(Device.serial.in_(serials))):
-        body = {"serial": serial, "rawTemperatureC": measured_raw_c}
+    for serial, measured_raw_c in db.session.execute(query.where(Device.serial.in_(rooms))):
+        body = {"serial": serial, "hasWindowContact": rooms[serial].has_window_contact}
+        if measured_raw_c is not None:
+            body["rawTemperatureC"] = measured_raw_c
         requests.post(f"{simulator_url}/devices", json=body, timeout=30).raise_for_status()
 
 

@@ -1,5 +1,6 @@
 """The demo's people and rooms, and what happened in each room."""
 
+from zoneinfo import ZoneInfo
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -82,6 +83,25 @@ def plan_bank_holiday(simulation: RoomSimulation, users: DemoUsers, today: date)
     )
 
 
+def simulate_kitchen(simulation: RoomSimulation, users: DemoUsers) -> None:
+    """Ends while the room preheats for a band that starts in about an hour."""
+    local_end = simulation.ends_at.astimezone(ZoneInfo(TIME_ZONE))
+    warm_minute = (local_end.hour * 60 + local_end.minute) // 15 * 15 + 75
+    candidate_minutes = (0, *((warm_minute + hours * 60) % 1440 for hours in (0, 3, 9, 15)))
+    bands = [
+        {
+            "start": f"{minute // 60:02}:{minute % 60:02}",
+            "setpointC": 21 if (minute - warm_minute) % 1440 < 180 else 17,
+        }
+        for minute in sorted(list(dict.fromkeys(candidate_minutes))[:4])
+    ]
+    days = [{"weekday": weekday, "bands": bands} for weekday in WEEKDAYS]
+    simulation.send_command(users.owner_id, "program", scenarioCount=len(bands), days=days)
+    simulate_room_in_auto(simulation, users)
+    simulation.run_until(local_end.date(), f"{local_end:%H:%M}")
+    simulation.send_command(users.owner_id, "preheat", preheatEnabled=True)
+
+
 def simulate_guest_room(simulation: RoomSimulation, users: DemoUsers) -> None:
     departure_date = simulation.list_remaining_dates()[-3]
     simulation.run_until(departure_date, "08:15")
@@ -122,6 +142,7 @@ class DemoRoom:
     name: str
     simulate_past: Callable[[RoomSimulation, DemoUsers], None]
     offline_duration: timedelta = timedelta()
+    has_window_contact: bool = False
 
 
 ROOMS = (
@@ -129,7 +150,7 @@ ROOMS = (
     DemoRoom("TP-000102", MAIN_HOME_NAME, "Bedroom", simulate_room_in_auto),
     DemoRoom("TP-000103", MAIN_HOME_NAME, "Bathroom", simulate_bathroom),
     DemoRoom(
-        "TP-000107", MAIN_HOME_NAME, "Kitchen", partial(simulate_starting_week, RoomKind.KITCHEN)
+        "TP-000107", MAIN_HOME_NAME, "Kitchen", simulate_kitchen, has_window_contact=True
     ),
     DemoRoom("TP-000108", MAIN_HOME_NAME, "Kids", partial(simulate_starting_week, RoomKind.KIDS)),
     DemoRoom(

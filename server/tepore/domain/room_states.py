@@ -34,6 +34,7 @@ class WarmUp:
     """
 
     setpoint_c: float
+    since: datetime
     due_at: datetime | None
     expected_at: datetime | None
     is_late: bool

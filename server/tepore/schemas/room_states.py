@@ -20,6 +20,7 @@ class WindowPauseSchema(ExtensibleSchema):
 
 class WarmUpSchema(ExtensibleSchema):
     setpoint_c = Setpoint(required=True)
+    since = Instant(required=True)
     due_at = Instant(required=True, allow_none=True)
     expected_at = Instant(required=True, allow_none=True)
     is_late = StrictBoolean(required=True)

@@ -25,7 +25,11 @@ class RandomRun:
         self.thermostat = WallThermostat()
         self.sample_c = 19.0
         self.thermostat.hardware.read_temperature = lambda: self.sample_c
-        self.thermostat.send_config(holiday=build_holiday(start="14:00", end="16:00"))
+        self.thermostat.send_config(
+            holiday=build_holiday(start="14:00", end="16:00"),
+            preheat_enabled=True,
+            window_pause_enabled=True,
+        )
         self.switched_at = self.thermostat.now - timedelta(days=1)
         self.held_setpoint_c = self.thermostat.get_outcome()[1]
 

@@ -6,6 +6,7 @@ from dev.device_simulator.hardware import SimulatedHardware
 from dev.device_simulator.memory_store import MemoryStateStore
 from tepore.device.relay_driver import RelayDriver
 from tepore.device.runtime import ThermostatRuntime
+from tepore.domain.thermostat_config import StoredMode
 from tepore.schemas.device_messages import ConfigMessage, TimeReply
 from tests.support.configs import build_config, parse_time
 
@@ -48,7 +49,7 @@ class WallThermostat:
         return self.runtime.handle_config(message, self.system_time)
 
     def send_setpoint(self, setpoint_c, **fields):
-        return self.send_config(mode="permManual", manual_setpoint_c=setpoint_c, **fields)
+        return self.send_config(mode=StoredMode.PERM_MANUAL, manual_setpoint_c=setpoint_c, **fields)
 
     def build_time_reply(self):
         reply = TimeReply(self.get_telemetry().sent_at, self.now)

@@ -49,6 +49,7 @@ class RoomController:
         self._tracker = WarmUpTracker(records, monotonic_time)
         self._plan: Plan | None = None
         self._preheat_target: PreheatTarget | None = None
+        self._preheat_since = monotonic_time
         self._last_heating_at = -math.inf
         self._was_measured_at_radiator = False
 
@@ -67,7 +68,9 @@ class RoomController:
         """Raise setpoint_c for a preheat, or cap it for an open window. Call on every cycle."""
         mean = self._record_reading(reading, config.offset_c, moment.monotonic_time)
         plan = self._update_plan(config, setpoint_c, setpoint_range, moment.time)
-        self._preheat_target = self._select_preheat_target(plan, mean, moment.time)
+        target = self._select_preheat_target(plan, mean, moment.time)
+        if target != self._preheat_target:
+            self._preheat_target, self._preheat_since = target, moment.monotonic_time
         if self._preheat_target:
             setpoint_c = self._preheat_target.setpoint_c
         pause = self._find_pause(config, setpoint_c, setpoint_range, moment)
@@ -96,6 +99,7 @@ class RoomController:
         if reading.is_measured_at_radiator != self._was_measured_at_radiator:
             self._was_measured_at_radiator = reading.is_measured_at_radiator
             self._trend = TemperatureTrend()
+        self._trend.fit_to_room(self._tracker.model.minutes_per_degree)
         raw_c = reading.measured_raw_c
         self._trend.record_reading(
             raw_c, is_radiator_steady or not reading.is_measured_at_radiator, now
@@ -162,11 +166,14 @@ class RoomController:
         expected_at = None if arrival is None else _round_time(moment.convert_to_time(arrival))
         if target:
             is_late = bool(expected_at and expected_at > target.due_at + MAX_ON_TIME_DELAY)
-            return WarmUp(target.setpoint_c, target.due_at, expected_at, is_late)
-        if expected_at is None or plan.setpoint_c is None:
+            since = moment.convert_to_time(self._preheat_since)
+            return WarmUp(target.setpoint_c, since, target.due_at, expected_at, is_late)
+        warm_up = self._tracker.warm_up
+        if warm_up is None or expected_at is None or plan.setpoint_c is None:
             return None
+        since = moment.convert_to_time(warm_up.started_at)
         is_late = plan.next_fall_at is not None and expected_at > plan.next_fall_at
-        return WarmUp(plan.setpoint_c, None, expected_at, is_late)
+        return WarmUp(plan.setpoint_c, since, None, expected_at, is_late)
 
 
 def _round_time(instant: datetime) -> datetime:

@@ -6,7 +6,10 @@ from typing import NamedTuple
 
 # The median of this long a run of readings has little noise, and no short glitch.
 SAMPLE_SECONDS = 20
-MEAN_SECONDS = 600
+MIN_MEAN_SECONDS = 600
+MAX_MEAN_SECONDS = 1800
+# The mean spans the time in which the room gains this much.
+MEAN_RISE_C = 0.4
 # A slow sensor's value is repeated until its next measurement, and must not count as new.
 REPEAT_SECONDS = 300
 FALL_SECONDS = 360
@@ -22,13 +25,19 @@ class Sample(NamedTuple):
 
 class TemperatureTrend:
     def __init__(self) -> None:
-        # The mean of the last MEAN_SECONDS, dated at the mean of its samples' times.
+        # The recent mean, dated at the mean of its samples' times.
         self.mean: Sample | None = None
         self.is_falling_fast = False
+        self._mean_seconds: float = MIN_MEAN_SECONDS
         self._readings_c: list[float] = []
         self._sampled_at = -float(SAMPLE_SECONDS)
         self._mean_samples: deque[Sample] = deque()
         self._fall_samples: deque[Sample] = deque()
+
+    def fit_to_room(self, minutes_per_degree: float) -> None:
+        """In a slow room, a little noise is worth many minutes, so its mean takes more samples."""
+        seconds = 60 * minutes_per_degree * MEAN_RISE_C
+        self._mean_seconds = min(max(seconds, MIN_MEAN_SECONDS), MAX_MEAN_SECONDS)
 
     def record_reading(self, reading_c: float | None, is_fall_meaningful: bool, now: float) -> None:
         if reading_c is not None:
@@ -48,7 +57,7 @@ class TemperatureTrend:
             return
         is_repeated = bool(samples) and samples[-1].temperature_c == sample.temperature_c
         if not is_repeated or sample.time - samples[-1].time >= REPEAT_SECONDS:
-            _append_sample(samples, sample, MEAN_SECONDS)
+            _append_sample(samples, sample, self._mean_seconds)
             self.mean = Sample(*(fmean(values) for values in zip(*samples, strict=True)))
 
     def _update_fall(self, sample: Sample | None) -> None:

@@ -14,6 +14,8 @@ MAX_SLOWDOWN = 2
 # Keeps the weight of an input that has hardly varied near zero.
 RIDGE_PENALTY = 0.02
 FIT_ROUND_COUNT = 50
+USUAL_RISE_C = 3.0
+COLD_WALL_EXPONENT = 0.75
 
 
 @dataclass(frozen=True)
@@ -47,8 +49,8 @@ class WarmUpModel:
         minutes = plain_minutes + sum(weight * (value - mean) for value, mean, weight in inputs)
         minutes = min(max(minutes, plain_minutes / 2), plain_minutes * 2)
         # Far beyond the usual rise, as after a holiday, the walls have to be warmed too.
-        excess = rise_c / max(self._max_rise_c, 3)
-        return max(minutes, plain_minutes * excess**0.5) if excess > 1 else minutes
+        excess = rise_c / max(self._max_rise_c, USUAL_RISE_C)
+        return max(minutes, plain_minutes * excess**COLD_WALL_EXPONENT) if excess > 1 else minutes
 
     def _fit_correction(self, records: Sequence[WarmUpRecord]) -> None:
         """Ridge regression on the errors of the mean rate, solved one weight at a time."""

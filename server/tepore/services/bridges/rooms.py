@@ -47,6 +47,9 @@ def update_room(thermostat: Thermostat, devices: RoomDevices) -> None:
         raise RequestError(ErrorCode.NOT_FOUND, f"Thermostat {thermostat.id} is not bridged.")
     other_rooms = [room for room in bridge.layout.rooms if room.serial != serial]
     _validate_devices(bridge, devices, other_rooms, current_room)
+    if devices.contact_ids and not current_room.contact_ids:
+        # The room's first report of the contact turns its window pause on.
+        thermostat.has_had_window_contact = False
     room = RoomLayout(serial, **vars(devices))
     store_layout(bridge, replace(bridge.layout, rooms=[*other_rooms, room]))
     commit()

@@ -154,3 +154,18 @@ def test_replaced_battery_notifies_again_when_it_runs_low(thermostat, clock):
     send_reports(thermostat, [20], battery=build_battery(100, None))
 
     assert send_reports(thermostat, [20], battery=build_battery(9, None)) == ["lowBattery"]
+
+
+@pytest.mark.parametrize(("measured_raw_c", "expected_events"), [(15, ["windowOpen"]), (22, [])])
+def test_contact_open_for_thirty_minutes_notifies_once_if_the_room_needs_heat(
+    thermostat, measured_raw_c, expected_events
+):
+    assert send_reports(thermostat, [measured_raw_c] * 6, is_contact_open=True) == []
+    assert send_reports(thermostat, [measured_raw_c] * 3) == expected_events
+
+
+def test_pause_raises_no_not_warming_alert(thermostat):
+    thermostat.apply_command("windowPause", windowPauseEnabled=True)
+    send_reports(thermostat, [15] * 12, heating_active=True)
+
+    assert send_reports(thermostat, [15] * 24, is_contact_open=True) == ["windowOpen"]
