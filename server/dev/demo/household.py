@@ -1,11 +1,11 @@
 """The demo's people and rooms, and what happened in each room."""
 
-from zoneinfo import ZoneInfo
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import partial
 from uuid import NAMESPACE_OID, UUID, uuid5
+from zoneinfo import ZoneInfo
 
 from dev.demo.room_simulation import RoomSimulation
 from dev.room_model import RoomParameters
@@ -149,9 +149,7 @@ ROOMS = (
     DemoRoom("TP-000101", MAIN_HOME_NAME, "Living", simulate_living_room),
     DemoRoom("TP-000102", MAIN_HOME_NAME, "Bedroom", simulate_room_in_auto),
     DemoRoom("TP-000103", MAIN_HOME_NAME, "Bathroom", simulate_bathroom),
-    DemoRoom(
-        "TP-000107", MAIN_HOME_NAME, "Kitchen", simulate_kitchen, has_window_contact=True
-    ),
+    DemoRoom("TP-000107", MAIN_HOME_NAME, "Kitchen", simulate_kitchen, has_window_contact=True),
     DemoRoom("TP-000108", MAIN_HOME_NAME, "Kids", partial(simulate_starting_week, RoomKind.KIDS)),
     DemoRoom(
         "TP-000109", MAIN_HOME_NAME, "Office", partial(simulate_starting_week, RoomKind.OFFICE)

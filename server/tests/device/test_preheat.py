@@ -48,7 +48,9 @@ def test_new_thermostat_preheats_by_thirty_minutes_a_degree():
     assert thermostat.get_telemetry().warm_up is None
 
     thermostat.advance_time(minutes=2)
-    assert thermostat.get_telemetry().warm_up == WarmUp(20, parse_time("16:00"), parse_time("17:00"), None, False)
+    assert thermostat.get_telemetry().warm_up == WarmUp(
+        20, parse_time("16:00"), parse_time("17:00"), None, False
+    )
     assert thermostat.runtime.decision.setpoint_c == 20
 
 
@@ -78,7 +80,9 @@ def test_raised_target_has_an_estimate():
 
     thermostat.send_setpoint(20)
 
-    assert thermostat.get_telemetry().warm_up == WarmUp(20, thermostat.now, None, parse_time("12:40"), False)
+    assert thermostat.get_telemetry().warm_up == WarmUp(
+        20, thermostat.now, None, parse_time("12:40"), False
+    )
 
 
 def test_cold_house_is_heated_from_twelve_hours_before_a_holiday_ends():
