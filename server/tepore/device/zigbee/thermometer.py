@@ -11,6 +11,7 @@ class Thermometer(SensorMonitor):
     def __init__(self, property_name: str | None) -> None:
         super().__init__()
         self._property_name = property_name
+        self.has_sample = False
         self._sample_c: float | None = None
         self._sampled_at = 0.0
 
@@ -20,5 +21,5 @@ class Thermometer(SensorMonitor):
         sample_c = read_number(state, self._property_name)
         is_repeat_due = sample_c is not None and now - self._sampled_at >= REPEAT_INTERVAL_SECONDS
         if sample_c != self._sample_c or is_repeat_due:
-            self._sample_c, self._sampled_at = sample_c, now
+            self.has_sample, self._sample_c, self._sampled_at = True, sample_c, now
             self.record_sample(None if sample_c is None else round(sample_c, 1), now)

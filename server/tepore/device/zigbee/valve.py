@@ -85,6 +85,7 @@ class Valve(Device):
         self._read_child_lock(state)
         if self.own_override.handle_state(state, now):
             self._turns.ignore_changes(until=now + SIDE_EFFECT_WINDOW_SECONDS)
+            self._writes.skip_retry_delay()
         if not is_replay and not self._writes.has_unconfirmed_writes():
             self._turns.record_confirmed_report(now)
         controls = self._read_modes(state) | self._read_setpoint(state, now)

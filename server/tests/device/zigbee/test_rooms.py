@@ -135,6 +135,21 @@ class TestWithSensor:
         assert bridge.get_outcome()[1] == 18
         assert list_setpoints(valves) == [turned_c, turned_c]
 
+    def test_valves_are_lowered_at_once_when_the_room_overshoots(self, bridge, valves, sensor):
+        bridge.zigbee.report_state(sensor, temperature=19.7)
+        bridge.advance_time(seconds=1)
+
+        assert max(list_setpoints(valves)) <= 19
+
+    def test_glitch_of_the_sensor_is_no_reading_and_moves_no_valve(self, bridge, valves, sensor):
+        setpoints_before = list_setpoints(valves)
+
+        bridge.zigbee.report_state(sensor, temperature=0)
+        bridge.advance_time(minutes=2)
+
+        assert bridge.get_telemetry().measured_raw_c is None
+        assert list_setpoints(valves) == setpoints_before
+
     def test_valves_take_over_from_a_silent_sensor(self, bridge, valves):
         bridge.advance_time(hours=2.5)
 
