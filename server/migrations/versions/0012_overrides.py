@@ -1,5 +1,6 @@
 """Overrides beside the mode, ids for holidays, and the order of a home's rooms."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid5
 
@@ -41,11 +42,13 @@ def downgrade() -> None:
 def _convert_configs() -> None:
     connection = op.get_bind()
     config = thermostats.c.config
-    query = sa.select(thermostats.c.id, config, sa.func.now()).where(
+    query = sa.select(thermostats.c.id, config, sa.func.clock_timestamp()).where(
         config["manualReason"].astext.is_not(None) | config["holiday"].astext.is_not(None)
     )
     for thermostat_id, values, now in connection.execute(query).all():
-        setback = _convert_values(thermostat_id, values, now.isoformat())
+        # A wrong device clock can have put modeChangedAt in the future.
+        started_at = min(datetime.fromisoformat(values["modeChangedAt"]), now)
+        setback = _convert_values(thermostat_id, values, started_at.isoformat())
         values["overrides"] = [setback] if setback else []
         connection.execute(thermostats.update().filter_by(id=thermostat_id).values(config=values))
 

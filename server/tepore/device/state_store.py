@@ -20,7 +20,7 @@ from tepore.schemas.device_messages import (
     VersionedMessageSchema,
 )
 from tepore.schemas.fields import Instant
-from tepore.schemas.thermostat_config import ThermostatConfigSchema
+from tepore.schemas.thermostat_config import DeviceConfigSchema
 
 StateT = TypeVar("StateT")
 
@@ -62,7 +62,7 @@ class WarmUpRecordSchema(ExtensibleSchema):
 
 
 class DeviceStateSchema(VersionedMessageSchema):
-    config = fields.Nested(ThermostatConfigSchema, required=True)
+    config = fields.Nested(DeviceConfigSchema, required=True)
     dial_turn = fields.Nested(DialTurnSchema, required=True, allow_none=True)
     setpoint_range = fields.Nested(SetpointRangeSchema)
     stored_time = fields.Nested(StoredTimeSchema)

@@ -26,7 +26,7 @@ from tepore.schemas.fields import (
     StrictInteger,
 )
 from tepore.schemas.room_states import WarmUpSchema, WindowPauseSchema
-from tepore.schemas.thermostat_config import ThermostatConfigSchema
+from tepore.schemas.thermostat_config import DeviceConfigSchema
 
 DEFAULT_TOPIC_PREFIX = "thermostats"
 # A serial is an MQTT topic level and a broker username.
@@ -140,7 +140,7 @@ class VersionedMessageSchema(ExtensibleSchema):
 class ConfigMessageSchema(VersionedMessageSchema):
     apply_by = Instant(allow_none=True)
     time_reply = fields.Nested(TimeReplySchema, allow_none=True)
-    config = fields.Nested(ThermostatConfigSchema, required=True)
+    config = fields.Nested(DeviceConfigSchema, required=True)
 
 
 class TelemetryMessageSchema(VersionedMessageSchema):

@@ -1,6 +1,7 @@
 """The JSON form of a config, in the database and on the wire."""
 
 from typing import Any
+from uuid import uuid4
 
 from marshmallow import ValidationError, fields, post_load, validates_schema
 
@@ -114,6 +115,18 @@ class ThermostatConfigSchema(ConfigFieldsSchema):
         manual_reason = data.pop("manual_reason", None)
         config = ThermostatConfig(overrides=tuple(data.pop("overrides", ())), **data)
         return convert_version_1_setback(config, manual_reason) if manual_reason else config
+
+
+class DeviceOverrideSchema(OverrideSchema):
+    id = fields.UUID(load_only=True, load_default=uuid4)
+    reason = fields.Enum(OverrideReason, by_value=True, load_only=True)
+
+
+class DeviceConfigSchema(ThermostatConfigSchema):
+    """Omits what names an action, which a device does not need, so that the config fits 4 KB."""
+
+    frost_only_id = fields.UUID(allow_none=True, load_only=True)
+    overrides = fields.List(fields.Nested(DeviceOverrideSchema))
 
 
 _config_schema = ThermostatConfigSchema()
