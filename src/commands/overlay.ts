@@ -153,7 +153,12 @@ export function createOverlay(thermostat: Thermostat, input: CommandInput): Over
 
 export function applyOverlays(thermostat: Thermostat, overlays: Overlay[]): Thermostat {
   const result = overlays.reduce<Thermostat>(
-    (merged, overlay) => ({ ...merged, ...overlay }),
+    // Only the device can say what a new setpoint does to a preheat or an estimate.
+    (merged, overlay) => ({
+      ...merged,
+      ...('setpointC' in overlay && { warmUp: null }),
+      ...overlay,
+    }),
     thermostat,
   );
   if (result.offsetC === thermostat.offsetC || result.measuredRawC === null) return result;

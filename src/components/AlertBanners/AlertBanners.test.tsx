@@ -41,3 +41,14 @@ test('a banner disappears when its episode closes', async () => {
 
   expect(screen.queryByText('Frost risk in Living')).toBeNull();
 });
+
+test.each([
+  [{ sensorFault: 'noReading' }, /Check the sensor and its batteries/],
+  [{ sensorFault: 'roomSensorSilent' }, /The valves use their own readings/],
+  [{ battery: { levelPercent: 3, isLow: true, deviceName: null } }, /They are at 3%/],
+  [{ battery: { levelPercent: null, isLow: true, deviceName: 'sofa' } }, /new batteries: sofa/],
+] as const)('the home list says what to do about %j', async (fields, text) => {
+  await renderApp('/', { thermostats: [buildThermostat(fields)] });
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});

@@ -15,10 +15,11 @@ export const thermostat: Catalog<'de'>['thermostat'] = {
   offline: 'Offline',
   noReading: 'Kein Messwert',
   faults: {
-    notFollowing: 'Das Gerät folgt seinem Sollwert nicht.',
+    notFollowing:
+      'Das Gerät folgt seinem Sollwert nicht. Prüfe die Batterien und ob es richtig montiert ist.',
     unreachable: 'Das Gerät antwortet nicht. Prüfe Batterien und Empfang.',
     wrongClock:
-      'Die Uhr des Geräts geht falsch. Die Heizung kann daher von dieser Anzeige abweichen.',
+      'Die Uhr des Geräts geht falsch. Die Heizung kann daher von dieser Anzeige abweichen. Prüfe seine Internetverbindung.',
     unknown: 'Das Gerät meldet ein Problem. Aktualisiere Tepore, um zu sehen, welches.',
   },
   offlineTitle: 'Thermostat offline',

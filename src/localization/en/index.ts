@@ -17,6 +17,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { preferences } from './preferences';
 import { program } from './program';
+import { room } from './room';
 import { server } from './server';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -44,6 +45,7 @@ export const en = {
   notifications,
   preferences,
   program,
+  room,
   server,
   settings,
   sharing,

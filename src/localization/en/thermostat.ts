@@ -13,9 +13,11 @@ export const thermostat = {
   offline: 'Offline',
   noReading: 'No reading',
   faults: {
-    notFollowing: 'The device is not following its target.',
+    notFollowing:
+      'The device is not following its target. Check its batteries and that it is mounted properly.',
     unreachable: 'The device is not responding. Check its batteries and signal.',
-    wrongClock: 'The device’s clock is wrong, so the heating may not match what you see here.',
+    wrongClock:
+      'The device’s clock is wrong, so the heating may not match what you see here. Check its internet connection.',
     unknown: 'The device reports a problem. Update Tepore to see which.',
   },
   offlineTitle: 'Thermostat offline',

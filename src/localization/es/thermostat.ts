@@ -15,10 +15,10 @@ export const thermostat: Catalog<'es'>['thermostat'] = {
   offline: 'Sin conexión',
   noReading: 'Sin lectura',
   faults: {
-    notFollowing: 'El dispositivo no sigue su objetivo.',
+    notFollowing: 'El dispositivo no sigue su objetivo. Revisa las pilas y que esté bien montado.',
     unreachable: 'El dispositivo no responde. Revisa las pilas y la señal.',
     wrongClock:
-      'La hora del dispositivo es incorrecta, así que la calefacción puede no coincidir con lo que ves aquí.',
+      'La hora del dispositivo es incorrecta, así que la calefacción puede no coincidir con lo que ves aquí. Revisa su conexión a internet.',
     unknown: 'El dispositivo informa de un problema. Actualiza Tepore para saber cuál.',
   },
   offlineTitle: 'Termostato sin conexión',

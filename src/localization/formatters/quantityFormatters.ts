@@ -13,6 +13,11 @@ export function createQuantityFormatters(settings: PhoneSettings) {
     return getNumberFormat(getFormattingLocale(settings), { maximumFractionDigits }).format(value);
   }
 
+  function formatPercent(percent: number) {
+    const format = getNumberFormat(getFormattingLocale(settings), { style: 'percent' });
+    return format.format(percent / 100);
+  }
+
   function formatDistance(meters: number) {
     return meters < 1000
       ? t('common.units.meters', { distance: formatNumber(meters) })
@@ -42,5 +47,12 @@ export function createQuantityFormatters(settings: PhoneSettings) {
     return t('common.list.withLastItem', { items: leadingItems, lastItem });
   }
 
-  return { formatDistance, formatDuration, formatList, formatNumber, formatRelativeTime };
+  return {
+    formatDistance,
+    formatDuration,
+    formatList,
+    formatNumber,
+    formatPercent,
+    formatRelativeTime,
+  };
 }

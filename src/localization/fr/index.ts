@@ -18,6 +18,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { preferences } from './preferences';
 import { program } from './program';
+import { room } from './room';
 import { server } from './server';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -45,6 +46,7 @@ export const fr: Catalog<'fr'> = {
   notifications,
   preferences,
   program,
+  room,
   server,
   settings,
   sharing,

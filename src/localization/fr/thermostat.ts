@@ -15,10 +15,10 @@ export const thermostat: Catalog<'fr'>['thermostat'] = {
   offline: 'Hors ligne',
   noReading: 'Aucune mesure',
   faults: {
-    notFollowing: 'L’appareil ne suit pas sa consigne.',
+    notFollowing: 'L’appareil ne suit pas sa consigne. Vérifiez ses piles et son montage.',
     unreachable: 'L’appareil ne répond pas. Vérifiez ses piles et le signal.',
     wrongClock:
-      'L’appareil n’est pas à l’heure : le chauffage peut différer de ce qui est affiché ici.',
+      'L’appareil n’est pas à l’heure : le chauffage peut différer de ce qui est affiché ici. Vérifiez sa connexion à Internet.',
     unknown: 'L’appareil signale un problème. Mettez à jour Tepore pour savoir lequel.',
   },
   offlineTitle: 'Thermostat hors ligne',

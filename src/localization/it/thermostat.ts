@@ -15,10 +15,11 @@ export const thermostat: Catalog<'it'>['thermostat'] = {
   offline: 'Offline',
   noReading: 'Nessuna lettura',
   faults: {
-    notFollowing: 'Il dispositivo non segue la temperatura impostata.',
+    notFollowing:
+      'Il dispositivo non segue la temperatura impostata. Controlla le batterie e che sia montato bene.',
     unreachable: 'Il dispositivo non risponde. Controlla batterie e segnale.',
     wrongClock:
-      'L’ora del dispositivo è sbagliata: il riscaldamento potrebbe non corrispondere a ciò che vedi qui.',
+      'L’ora del dispositivo è sbagliata: il riscaldamento potrebbe non corrispondere a ciò che vedi qui. Controlla la sua connessione a internet.',
     unknown: 'Il dispositivo segnala un problema. Aggiorna Tepore per sapere quale.',
   },
   offlineTitle: 'Termostato offline',

@@ -15,9 +15,9 @@ export const thermostat: Catalog<'zh'>['thermostat'] = {
   offline: '离线',
   noReading: '无读数',
   faults: {
-    notFollowing: '设备未按目标温度运行。',
+    notFollowing: '设备未按目标温度运行。请检查电池以及是否安装到位。',
     unreachable: '设备没有响应。请检查电池和信号。',
-    wrongClock: '设备时间不准，实际供暖可能与此处显示的不一致。',
+    wrongClock: '设备时间不准，实际供暖可能与此处显示的不一致。请检查它的网络连接。',
     unknown: '设备报告了一个问题。请更新 Tepore 以查看详情。',
   },
   offlineTitle: '温控器已离线',

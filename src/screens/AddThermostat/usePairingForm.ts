@@ -9,6 +9,7 @@ import { toRequestError, type RequestErrorCode } from '@/api/RequestError';
 import { useSelectedHome } from '@/hooks/useSelectedHome';
 import { getPhoneTimeZone } from '@/localization/usePreferenceStore';
 import { useTranslation } from '@/localization/useTranslation';
+import { offerPreheat } from '@/store/usePreheatOfferStore';
 import { selectHome } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
@@ -77,10 +78,11 @@ export function usePairingForm(): PairingFormState {
 
   const { mutate, status } = useMutation({
     mutationFn: pairThermostat,
-    onSuccess: ({ homeId, name }, values) => {
+    onSuccess: ({ id, homeId, name }, values) => {
       const isAsRequested = name === values.name && (values.homeId ?? homeId) === homeId;
       const message = t(`addThermostat.${isAsRequested ? 'paired' : 'alreadyPaired'}`, { name });
       selectHome(homeId);
+      offerPreheat(id);
       playSuccessHaptic();
       showToast({ tone: 'success', message });
     },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Home } from '@/api/generated';
 import { AlertBanners } from '@/components/AlertBanners/AlertBanners';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
+import { PreheatOffer } from '@/components/PreheatOffer/PreheatOffer';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 
@@ -23,6 +24,7 @@ export function HomeNotices({ home }: { home: Home }): ReactElement {
       <AlertBanners thermostats={thermostats} />
       <GeoAwayBanner home={home} />
       <MemberNotices />
+      <PreheatOffer thermostats={thermostats} />
       <RevokedLocationBanner />
       <TimeZoneNotice timeZone={home.timeZone} />
     </View>

@@ -14,7 +14,9 @@ import { useTranslation } from '@/localization/useTranslation';
 import { layoutSizes } from '@/styles/layoutSizes';
 import { isolateText } from '@/utils/bidirectionalText';
 
+import { BatteryRow } from './BatteryRow';
 import { EcoSection } from './EcoSection';
+import { FeatureSection } from './FeatureSection';
 import { NameSection } from './NameSection';
 import { OffsetSection } from './OffsetSection';
 import { UnpairButton } from './UnpairButton';
@@ -47,6 +49,8 @@ function SettingsSections({ thermostat, home }: LoadedThermostat) {
     <ThermostatScreenLayout thermostat={thermostat} title={t('settings.title')}>
       <PoweredOffBanner thermostat={thermostat} />
       <NameSection thermostat={thermostat} />
+      <FeatureSection thermostat={thermostat} feature="preheat" {...disabledProps} />
+      <FeatureSection thermostat={thermostat} feature="windowPause" {...disabledProps} />
       <OffsetSection thermostat={thermostat} {...disabledProps} />
       <EcoSection thermostat={thermostat} {...disabledProps} />
       <SectionTitle title={t('settings.device.title')} />
@@ -56,6 +60,7 @@ function SettingsSections({ thermostat, home }: LoadedThermostat) {
           title={t('settings.device.firmware')}
           value={isolateText(thermostat.firmwareVersion || t('settings.device.unknownFirmware'))}
         />
+        {thermostat.battery && <BatteryRow battery={thermostat.battery} />}
       </SurfacePanel>
       {isOwner && <UnpairButton thermostat={thermostat} />}
     </ThermostatScreenLayout>
