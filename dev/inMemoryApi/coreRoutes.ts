@@ -56,6 +56,17 @@ export const coreRoutes: Route[] = [
     addHome(api, body),
   ),
 
+  defineRoute<Api.ListStartingWeeksData, Api.StartingWeekList>('get', '/starting-weeks', () => {
+    const bands = [
+      { start: '00:00', setpointC: 16 },
+      { start: '06:30', setpointC: 19 },
+      { start: '08:00', setpointC: 17 },
+      { start: '23:00', setpointC: 16 },
+    ];
+    const days = buildThermostat().days.map(({ weekday }) => ({ weekday, bands }));
+    return { weeks: [{ roomKind: 'bedroom', scenarioCount: 4, days }] };
+  }),
+
   defineRoute<Api.ClaimThermostatData, Api.Thermostat>(
     'post',
     '/thermostats/claim',

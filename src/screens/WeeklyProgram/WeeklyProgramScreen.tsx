@@ -17,10 +17,10 @@ import { useTranslation } from '@/localization/useTranslation';
 import { getServerTime } from '@/store/useSnapshotStore';
 import { layoutSizes } from '@/styles/layoutSizes';
 
+import { CollapsedDay } from './CollapsedDay/CollapsedDay';
 import { CopyDayButton } from './CopyDay/CopyDayButton';
 import { DayEditor } from './DayEditor/DayEditor';
 import { DaySelector } from './DaySelector/DaySelector';
-import { CollapsedDay } from './DaySummary/CollapsedDay';
 import { getDay, setDayBands } from './editing/programEditing';
 import { LoadProgramButton } from './LoadProgramButton';
 import { SaveFooter } from './SaveFooter';

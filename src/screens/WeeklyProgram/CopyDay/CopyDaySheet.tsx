@@ -7,6 +7,7 @@ import type { Program } from '@/api/programSchema';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
 import { CheckMark } from '@/components/CheckMark/CheckMark';
+import { DaySummary } from '@/components/DaySummary/DaySummary';
 import { PillButton } from '@/components/PillButton/PillButton';
 import { PressableSurface } from '@/components/PressableSurface/PressableSurface';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
@@ -14,7 +15,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { SheetProps } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 
-import { DaySummary } from '../DaySummary/DaySummary';
 import { setDayBands } from '../editing/programEditing';
 import { WEEKDAY_GROUPS } from '../weekdayGroups';
 import { styles } from './CopyDaySheet.styles';

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 
 import type { DayProgram } from '@/api/generated';
+import { DaySummary } from '@/components/DaySummary/DaySummary';
 import { PressableSurface } from '@/components/PressableSurface/PressableSurface';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { isSameDay } from '../editing/programEditing';
-import { DaySummary } from './DaySummary';
-import { styles } from './DaySummary.styles';
+import { styles } from './CollapsedDay.styles';
 
 interface CollapsedDayProps {
   day: DayProgram;
