@@ -159,6 +159,7 @@ def _get_day_interval(day: date, time_zone: str) -> tuple[datetime, datetime]:
 
 
 def _validate_interval(start_at: datetime, end_at: datetime, now: datetime) -> None:
+    end_at = end_at.replace(microsecond=0)
     if end_at <= now:
         raise InvalidFieldError("endAt", "must be in the future")
     if end_at <= start_at:

@@ -226,6 +226,21 @@ def test_activity_shows_an_override_with_its_author_and_values(house, clock):
 
 
 @pytest.mark.parametrize(
+    ("kind", "payload"),
+    [("boost", {}), ("holidayPause", OUT), ("dayProgram", {"date": "2027-01-12", "weekday": 6})],
+)
+def test_activity_has_the_interval_of_each_kind_of_override(thermostat, kind, payload):
+    thermostat.apply_command(kind, **payload)
+    (action,) = thermostat.get_state()["actions"]
+
+    query = f"startDate=2027-01-11&endDate=2027-01-11&kinds={kind}"
+    (entry,) = thermostat.client.get(f"{thermostat.url}/activity?{query}").json["entries"]
+
+    details = entry["details"]
+    assert (details["startAt"], details["endAt"]) == (action["startAt"], action["endAt"])
+
+
+@pytest.mark.parametrize(
     ("kind", "payload", "expected_events"),
     [
         ("cancelHoliday", {}, ["holidayCancelled"]),

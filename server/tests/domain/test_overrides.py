@@ -246,6 +246,7 @@ def test_pending_command_does_not_restore_a_setback_that_an_arrival_ended():
     [
         (SetbackRequest(parse_time("18:00"), parse_time("17:00")), "endAt"),
         (SetbackRequest(end_at=NOON), "endAt"),
+        (BoostRequest(end_at=NOON.replace(microsecond=500_000)), "endAt"),
         (BoostRequest(end_at=parse_time("12:15", day=31)), "endAt"),
         (HolidayPauseRequest(NOON + timedelta(days=368), NOON + timedelta(days=367)), "startAt"),
         (DayProgramRequest(MONDAY - timedelta(days=1), 6), "date"),
