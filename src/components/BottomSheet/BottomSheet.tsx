@@ -1,4 +1,4 @@
-import { createContext, use, useLayoutEffect, useState } from 'react';
+import { use } from 'react';
 import { Platform, View } from 'react-native';
 
 import { ToastHost } from '@/components/ToastHost/ToastHost';
@@ -9,6 +9,7 @@ import { SheetLayer } from './SheetLayer';
 import type { SheetPanelProps } from './SheetPanel';
 import { useSheetPresentation } from './sheetStack';
 import { SlidingModal } from './SlidingModal';
+import { OpenSheetPickerContext, useDateTimePicker } from './useDateTimePicker';
 
 interface BottomSheetProps extends SheetPanelProps {
   visible: boolean;
@@ -16,32 +17,17 @@ interface BottomSheetProps extends SheetPanelProps {
   onClosed?: () => void;
 }
 
-const SetNestedSheetContext = createContext<((props: BottomSheetProps) => void) | null>(null);
-
-/**
- * A sheet inside another one is drawn in that one's native modal. On iOS, React Native dismisses an
- * unmounted modal through the modal's own view controller. If that is presenting a second modal,
- * UIKit dismisses only the second, and the first stays on screen and blocks every touch.
- */
-export function BottomSheet(props: BottomSheetProps) {
-  const setNestedSheet = use(SetNestedSheetContext);
-
-  useLayoutEffect(() => {
-    if (!setNestedSheet || !props.visible) return;
-    setNestedSheet(props);
-    return () => setNestedSheet({ ...props, visible: false });
-  }, [props, setNestedSheet]);
-
-  return setNestedSheet ? null : <NativeModalSheet {...props} />;
-}
-
-function NativeModalSheet({ onClosed, ...layerProps }: BottomSheetProps) {
+/** A sheet in a native modal. Only a `DateTimeRow`'s picker opens above it; other sheets are siblings. */
+export function BottomSheet({ onClosed, ...layerProps }: BottomSheetProps) {
   const { visible, title, onClose } = layerProps;
   const { isShown, reportDismissal } = useSheetPresentation(visible);
-  const [nestedSheet, setNestedSheet] = useState<BottomSheetProps | null>(null);
+  const { picker, isPickerOpen, openPicker, closePicker } = useDateTimePicker();
+  if (use(OpenSheetPickerContext))
+    throw new Error(`BottomSheet "${title}" is inside another. Render it as a sibling.`);
 
   function handleDismissal() {
     reportDismissal();
+    closePicker();
     if (!visible) onClosed?.();
   }
 
@@ -53,34 +39,20 @@ function NativeModalSheet({ onClosed, ...layerProps }: BottomSheetProps) {
     <SlidingModal
       aria-label={title}
       isVisible={isShown}
-      onBackButtonPress={nestedSheet?.visible ? nestedSheet.onClose : onClose}
+      onBackButtonPress={isPickerOpen ? closePicker : onClose}
       statusBarTranslucent
       {...dismissalProps}
     >
       <WindowRoot>
-        {/* A stacking context, which keeps the nested sheet's zIndex below the toast. */}
+        {/* A stacking context, which keeps the picker's zIndex below the toast. */}
         <View collapsable={false} style={styles.window}>
-          <SetNestedSheetContext value={setNestedSheet}>
-            <SheetLayer {...layerProps} covered={nestedSheet?.visible} />
-          </SetNestedSheetContext>
-          {nestedSheet && <NestedSheet key={nestedSheet.title} {...nestedSheet} />}
+          <OpenSheetPickerContext value={openPicker}>
+            <SheetLayer {...layerProps} covered={isPickerOpen} />
+            {picker}
+          </OpenSheetPickerContext>
         </View>
         <ToastHost edge="top" />
       </WindowRoot>
-    </SlidingModal>
-  );
-}
-
-function NestedSheet({ onClosed, ...layerProps }: BottomSheetProps) {
-  return (
-    <SlidingModal
-      role="dialog"
-      aria-label={layerProps.title}
-      coverScreen={false}
-      isVisible={layerProps.visible}
-      onModalHide={onClosed}
-    >
-      <SheetLayer {...layerProps} />
     </SlidingModal>
   );
 }

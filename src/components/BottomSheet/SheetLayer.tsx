@@ -9,7 +9,7 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 interface SheetLayerProps extends SheetPanelProps {
   visible: boolean;
-  /** Whether a nested sheet is open above this one. */
+  /** Whether a picker is open above this one. */
   covered?: boolean;
 }
 

@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { use } from 'react';
 
+import {
+  OpenSheetPickerContext,
+  useDateTimePicker,
+} from '@/components/BottomSheet/useDateTimePicker';
 import { ListRow } from '@/components/ListRow/ListRow';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DateTimeOptions } from '@/services/DateTimePicker';
-import { getServices } from '@/services/services';
 import { clampDate } from '@/utils/clampDate';
 
 interface DateTimeRowProps extends Omit<DateTimeOptions, 'minuteInterval'>, DisabledProps {
@@ -24,15 +27,19 @@ export function DateTimeRow({
   disabledReason,
   ...options
 }: DateTimeRowProps) {
-  const { DateTimePicker } = getServices();
   const { formatClockTime, formatDateTime } = useFormatters(options.timeZone);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openSheetPicker = use(OpenSheetPickerContext);
+  const ownPicker = useDateTimePicker();
   const formatValue = options.mode === 'time' ? formatClockTime : formatDateTime;
 
-  function confirmValue(value: Date) {
-    setIsPickerOpen(false);
-    // Android's time dialog has no minimum or maximum.
-    onChange(clampDate(value, options));
+  function openPicker() {
+    (openSheetPicker ?? ownPicker.openPicker)({
+      ...options,
+      title: label,
+      minuteInterval,
+      // Android's time dialog has no minimum or maximum.
+      onConfirm: (value) => onChange(clampDate(value, options)),
+    });
   }
 
   return (
@@ -42,16 +49,9 @@ export function DateTimeRow({
         value={valueText ?? formatValue(options.value)}
         disabled={disabled}
         disabledReason={disabledReason}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
       />
-      <DateTimePicker
-        visible={isPickerOpen}
-        title={label}
-        minuteInterval={minuteInterval}
-        onConfirm={confirmValue}
-        onClose={() => setIsPickerOpen(false)}
-        {...options}
-      />
+      {ownPicker.picker}
     </>
   );
 }

@@ -1,7 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
+import { NestedSheet } from '@/components/BottomSheet/NestedSheet';
+import { OpenSheetPickerContext } from '@/components/BottomSheet/useDateTimePicker';
 import { useTranslation } from '@/localization/useTranslation';
 import type { DateTimePickerProps } from '@/services/DateTimePicker';
 
@@ -11,10 +13,11 @@ interface DateTimeSheetProps extends DateTimePickerProps {
 
 /** The sheet around a picker. It holds the picked value as a draft until Done. */
 export function DateTimeSheet(props: DateTimeSheetProps) {
+  const Sheet = use(OpenSheetPickerContext) ? NestedSheet : BottomSheet;
   return (
-    <BottomSheet visible={props.visible} title={props.title} onClose={props.onClose}>
+    <Sheet visible={props.visible} title={props.title} onClose={props.onClose}>
       <DraftEditor {...props} />
-    </BottomSheet>
+    </Sheet>
   );
 }
 
