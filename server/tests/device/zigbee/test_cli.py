@@ -1,10 +1,12 @@
 import json
 import os
+import ssl
 import stat
 import threading
 from http.server import BaseHTTPRequestHandler, HTTPServer
 
 import pytest
+import trustme
 from click.testing import CliRunner
 
 from dev.stack.addresses import find_free_port
@@ -35,8 +37,17 @@ def zigbee(tmp_path_factory):
 
 
 @pytest.fixture
-def server(zigbee):
+def ca_path(tmp_path):
+    return tmp_path / "ca.pem"
+
+
+@pytest.fixture
+def server(zigbee, ca_path):
+    authority, context = trustme.CA(), ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    authority.cert_pem.write_to_path(ca_path)
+    authority.issue_cert("127.0.0.1").configure_cert(context)
     with HTTPServer(("127.0.0.1", 0), ConnectHandler) as server:
+        server.socket = context.wrap_socket(server.socket, server_side=True)
         server.request_bodies, server.status = [], 200
         server.reply = {
             "serial": "TB-1",
@@ -57,9 +68,16 @@ def config_path(tmp_path):
 
 
 @pytest.fixture
-def run_connect(zigbee, server, config_path):
-    def invoke_command(*arguments, url=f"http://127.0.0.1:{server.server_port}/"):
-        options = ["--config", config_path, "--zigbee2mqtt-url", zigbee.mqtt_url]
+def run_connect(zigbee, server, config_path, ca_path):
+    def invoke_command(*arguments, url=f"https://127.0.0.1:{server.server_port}/"):
+        options = [
+            "--config",
+            config_path,
+            "--ca-file",
+            ca_path,
+            "--zigbee2mqtt-url",
+            zigbee.mqtt_url,
+        ]
         return CliRunner().invoke(run_cli, ["connect", *options, url, "7kq2", "m9xd", *arguments])
 
     umask = os.umask(0o022)
@@ -112,6 +130,14 @@ def test_refusal_is_named(run_connect, server, config_path, status, reply, expec
 
 def test_plain_http_to_another_computer_is_refused(run_connect):
     assert "not an https:// URL" in run_connect(url="http://heat.test").stderr
+
+
+def test_server_with_an_untrusted_certificate_gets_no_code(run_connect, server, ca_path):
+    trustme.CA().cert_pem.write_to_path(ca_path)
+
+    result = run_connect()
+
+    assert ("certificate verify failed" in result.stderr, server.request_bodies) == (True, [])
 
 
 def test_unreachable_server_is_named(run_connect):
