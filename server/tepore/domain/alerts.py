@@ -173,10 +173,17 @@ def _advance_frost_risk(state: AlertState, reading: Reading, measured_c: float) 
     return state
 
 
+def _is_heating(reading: Reading) -> bool:
+    """A device that reports no heating state is taken to heat while its room is well short."""
+    if reading.heating_active is None and reading.measured_c is not None:
+        return _get_shortfall_c(reading, reading.measured_c) > NOT_WARMING_SHORTFALL_C
+    return bool(reading.heating_active)
+
+
 def _continues_heating_run(previous: Reading | None, reading: Reading) -> bool:
     if previous is None or not is_continuous(previous, reading):
         return False
-    if not reading.heating_active or reading.paused_since:
+    if not _is_heating(reading) or reading.paused_since:
         return False
     # A valve heats for hours to hold its setpoint. That time does not count towards a new one.
     was_holding = (
@@ -187,7 +194,7 @@ def _continues_heating_run(previous: Reading | None, reading: Reading) -> bool:
 
 
 def _detect_not_warming(state: AlertState, reading: Reading, measured_c: float) -> AlertState:
-    if not reading.heating_active:
+    if not _is_heating(reading):
         return state
     if state.baseline_at is None or _get_rise_c(state, measured_c) >= MIN_WARMING_RISE_C:
         return replace(state, baseline_at=reading.reported_at, baseline_c=measured_c)
