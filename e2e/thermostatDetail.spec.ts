@@ -31,7 +31,7 @@ test('acceptance 7: a band that ends at 17:00 extends to 20:00 and no further', 
 }) => {
   const { thermostat } = await user.pairThermostat(await user.createHome());
   const page = await openDetail(await openPhone(user));
-  await expect(page.getByText('Stage 3 until 17:00')).toBeVisible();
+  await expect(page.getByText('18.0° until 17:00')).toBeVisible();
 
   for (const endTime of ['18:00', '19:00', '20:00']) {
     await page.getByRole('button', { name: 'Extend stage' }).click();
@@ -46,7 +46,7 @@ test('acceptance 7: a band that ends at 17:00 extends to 20:00 and no further', 
   await expect(user.runCommand(thermostat, 'extend', { minutes: 30 })).rejects.toThrow(
     'extension_limit_exceeded',
   );
-  await expect(page.getByText('Stage 3 until 20:00')).toBeVisible();
+  await expect(page.getByText('18.0° until 20:00')).toBeVisible();
 });
 
 test('acceptance 12: an unacknowledged setpoint reverts in the app and on the device', async ({
@@ -110,7 +110,7 @@ test('the device follows each of the three modes', async ({ user, openPhone }) =
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: /^Keep 18.5°/ }).click();
   await expect.poll(() => device.getState()).toMatchObject({ mode: 'tempManual', setpointC: 18.5 });
-  await expect(page.getByText(/^Temporary until \w{3} 1[45]:/)).toBeVisible();
+  await expect(page.getByText(/^18.5° until \w{3} 1[45]:/)).toBeVisible();
 
   await page.getByRole('radio', { name: 'Permanent' }).click();
   await expect.poll(() => device.getState()).toMatchObject({ mode: 'permManual', setpointC: 18.5 });

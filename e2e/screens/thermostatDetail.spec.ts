@@ -140,6 +140,6 @@ test('thermostat detail when offline, faulty and in geo-away', async ({
   await captureRoom(page, 'Study', 'detail-offline');
   await captureRoom(page, 'Bathroom', 'detail-fault');
   await openDetail(page);
-  await page.getByText(t('detail.status.awayMessage')).waitFor();
+  await page.getByRole('button', { name: t('detail.status.resumeProgram') }).waitFor();
   await captureScreen(page, 'detail-geo-away');
 });

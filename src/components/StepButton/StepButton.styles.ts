@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
     borderRadius: layoutSizes.radius.round,
     backgroundColor: colors.lightOverlay,
   },
+  light: { backgroundColor: colors.selectedFill },
   compact: { width: layoutSizes.touchTarget, height: layoutSizes.touchTarget },
 });

@@ -15,14 +15,23 @@ interface StepButtonProps extends DisabledProps {
   label: string;
   onStep: () => void;
   compact?: boolean;
+  light?: boolean;
 }
 
 const HOLD_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 140;
 
 /** Calls `onStep` on a tap, and repeatedly while it is held. */
-export function StepButton({ icon, label, onStep, compact, ...disabledProps }: StepButtonProps) {
+export function StepButton({
+  icon,
+  label,
+  onStep,
+  compact,
+  light,
+  ...disabledProps
+}: StepButtonProps) {
   const [isHeld, setIsHeld] = useState(false);
+  const isLight = light && !disabledProps.disabled;
   const repeatStep = useEffectEvent(onStep);
   // A button that is disabled during a press may never report its release.
   if (isHeld && disabledProps.disabled) setIsHeld(false);
@@ -46,10 +55,10 @@ export function StepButton({ icon, label, onStep, compact, ...disabledProps }: S
       onPress={() => onStep()}
       onLongPress={startHold}
       onPressOut={() => setIsHeld(false)}
-      style={[styles.button, compact && styles.compact]}
+      style={[styles.button, compact && styles.compact, isLight && styles.light]}
       {...disabledProps}
     >
-      <AppIcon icon={icon} size={layoutSizes.icon.lg} />
+      <AppIcon icon={icon} size={layoutSizes.icon.lg} color={isLight ? 'textOnSelected' : 'text'} />
     </PressableSurface>
   );
 }

@@ -57,6 +57,7 @@ export function TemperatureStepper({
   return (
     <View style={[styles.row, unmirroredRowStyle]}>
       <StepButton
+        light={onGradient}
         icon={Minus}
         label={t('common.decrease', { label })}
         disabled={isDisabled || currentC <= minC}
@@ -93,6 +94,7 @@ export function TemperatureStepper({
         </View>
       </View>
       <StepButton
+        light={onGradient}
         icon={Plus}
         label={t('common.increase', { label })}
         disabled={isDisabled || currentC >= maxC}

@@ -22,12 +22,9 @@ export const detail: Catalog<'ar'>['detail'] = {
   mode: 'الوضع',
   status: {
     bandUntil: 'الفترة {{number}} حتى {{time}}',
-    extended: 'ممدّدة · {{nextChange}}',
-    temporaryUntil: 'مؤقت حتى {{time}}',
-    permanent: 'إلى أن تغيّره',
+    extended: 'ممدّدة',
+    permanent: '{{temperature}} إلى أن تغيّره',
     programPaused: 'البرنامج متوقف مؤقتًا',
-    away: 'الجميع خارج المنزل',
-    awayMessage: 'توفير حتى يعود أحد',
     thenSetpoint: 'ثم {{temperature}}',
     setpointFrom: '{{temperature}} من {{time}}',
     offFrom: 'إيقاف من {{time}}',
@@ -36,6 +33,10 @@ export const detail: Catalog<'ar'>['detail'] = {
     changeEndLabel: 'تغيير وقت الانتهاء',
     resume: 'استئناف',
     resumeProgram: 'استئناف البرنامج',
+    until: '{{temperature}} حتى {{time}}',
+    untilDate: '{{temperature}} حتى {{time}}',
+    band: 'الفترة {{number}}',
+    untilArrival: '{{temperature}} حتى يعود أحد',
   },
   temporary: {
     title: 'يدوي مؤقت',
@@ -54,7 +55,6 @@ export const detail: Catalog<'ar'>['detail'] = {
     available: 'تستمر هذه الفترة حتى {{time}}. يمكنك إضافة {{remaining}} كحد أقصى.',
     partlyUsed: 'مُدّدت بمقدار {{used}}. يمكنك إضافة {{remaining}} أخرى كحد أقصى.',
     exhausted: 'مُدّدت بمقدار {{used}}، وهو الحد الأقصى.',
-    autoRequired: 'يمكن تمديد الفترة في الوضع التلقائي فقط، ودون عودة متأخرة مجدولة.',
     remove: 'إلغاء التمديد',
   },
   setback: {

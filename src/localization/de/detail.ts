@@ -22,12 +22,9 @@ export const detail: Catalog<'de'>['detail'] = {
   mode: 'Modus',
   status: {
     bandUntil: 'Phase {{number}} bis {{time}}',
-    extended: 'Verlängert · {{nextChange}}',
-    temporaryUntil: 'Befristet bis {{time}}',
-    permanent: 'Bis du es änderst',
+    extended: 'Verlängert',
+    permanent: '{{temperature}}, bis du es änderst',
     programPaused: 'Das Programm pausiert',
-    away: 'Alle sind unterwegs',
-    awayMessage: 'Eco, bis jemand zurück ist',
     thenSetpoint: 'Danach {{temperature}}',
     setpointFrom: '{{temperature}} ab {{time}}',
     offFrom: 'Aus ab {{time}}',
@@ -36,6 +33,10 @@ export const detail: Catalog<'de'>['detail'] = {
     changeEndLabel: 'Endzeit ändern',
     resume: 'Fortsetzen',
     resumeProgram: 'Programm fortsetzen',
+    until: '{{temperature}} bis {{time}}',
+    untilDate: '{{temperature}} bis {{time}}',
+    band: 'Phase {{number}}',
+    untilArrival: '{{temperature}}, bis jemand zurück ist',
   },
   temporary: {
     title: 'Befristet manuell',
@@ -54,8 +55,6 @@ export const detail: Catalog<'de'>['detail'] = {
     available: 'Diese Phase läuft bis {{time}}. Du kannst sie um bis zu {{remaining}} verlängern.',
     partlyUsed: 'Schon um {{used}} verlängert. Bis zu {{remaining}} sind noch möglich.',
     exhausted: 'Schon um {{used}} verlängert. Mehr geht nicht.',
-    autoRequired:
-      'Eine Phase lässt sich nur im Auto-Modus verlängern, wenn kein „Später zurück“ geplant ist.',
     remove: 'Verlängerung aufheben',
   },
   setback: {

@@ -20,12 +20,9 @@ export const detail = {
   mode: 'Mode',
   status: {
     bandUntil: 'Stage {{number}} until {{time}}',
-    extended: 'Extended · {{nextChange}}',
-    temporaryUntil: 'Temporary until {{time}}',
-    permanent: 'Until you change it',
+    extended: 'Extended',
+    permanent: '{{temperature}} until you change it',
     programPaused: 'The program is paused',
-    away: 'Everyone is away',
-    awayMessage: 'Eco until someone is home',
     thenSetpoint: 'Then {{temperature}}',
     setpointFrom: '{{temperature}} from {{time}}',
     offFrom: 'Off from {{time}}',
@@ -34,6 +31,10 @@ export const detail = {
     changeEndLabel: 'Change the end time',
     resume: 'Resume',
     resumeProgram: 'Resume program',
+    until: '{{temperature}} until {{time}}',
+    untilDate: '{{temperature}} until {{time}}',
+    band: 'Stage {{number}}',
+    untilArrival: '{{temperature}} until someone is home',
   },
   temporary: {
     title: 'Temporary Manual',
@@ -52,7 +53,6 @@ export const detail = {
     available: 'This stage ends at {{time}}. You can add up to {{remaining}}.',
     partlyUsed: 'Already extended by {{used}}. You can add up to {{remaining}} more.',
     exhausted: 'Already extended by {{used}}, which is the limit.',
-    autoRequired: 'A stage can be extended only in Auto, with no “Home late” planned.',
     remove: 'Remove extension',
   },
   setback: {

@@ -22,12 +22,9 @@ export const detail: Catalog<'es'>['detail'] = {
   mode: 'Modo',
   status: {
     bandUntil: 'Tramo {{number}} hasta las {{time}}',
-    extended: 'Ampliado · {{nextChange}}',
-    temporaryUntil: 'Temporal hasta las {{time}}',
-    permanent: 'Hasta que lo cambies',
+    extended: 'Ampliado',
+    permanent: '{{temperature}} hasta que lo cambies',
     programPaused: 'El programa está en pausa',
-    away: 'No hay nadie en casa',
-    awayMessage: 'Eco hasta que vuelva alguien',
     thenSetpoint: 'Después, {{temperature}}',
     setpointFrom: '{{temperature}} desde las {{time}}',
     offFrom: 'Apagado desde las {{time}}',
@@ -36,6 +33,10 @@ export const detail: Catalog<'es'>['detail'] = {
     changeEndLabel: 'Cambiar la hora de fin',
     resume: 'Reanudar',
     resumeProgram: 'Reanudar programa',
+    until: '{{temperature}} hasta las {{time}}',
+    untilDate: '{{temperature}} hasta el {{time}}',
+    band: 'Tramo {{number}}',
+    untilArrival: '{{temperature}} hasta que vuelva alguien',
   },
   temporary: {
     title: 'Manual temporal',
@@ -54,7 +55,6 @@ export const detail: Catalog<'es'>['detail'] = {
     available: 'Este tramo termina a las {{time}}. Puedes añadir hasta {{remaining}}.',
     partlyUsed: 'Ya se ha ampliado {{used}}. Puedes añadir hasta {{remaining}} más.',
     exhausted: 'Ya se ha ampliado {{used}}, que es el límite.',
-    autoRequired: 'Un tramo solo se puede ampliar en Auto y sin «Llego tarde» programado.',
     remove: 'Quitar ampliación',
   },
   setback: {

@@ -22,12 +22,9 @@ export const detail: Catalog<'fr'>['detail'] = {
   mode: 'Mode',
   status: {
     bandUntil: 'Plage {{number}} jusqu’à {{time}}',
-    extended: 'Prolongée · {{nextChange}}',
-    temporaryUntil: 'Temporaire jusqu’à {{time}}',
-    permanent: 'Jusqu’à nouvel ordre',
+    extended: 'Prolongée',
+    permanent: '{{temperature}} jusqu’à nouvel ordre',
     programPaused: 'Le programme est en pause',
-    away: 'Tout le monde est sorti',
-    awayMessage: 'Éco jusqu’au premier retour',
     thenSetpoint: 'Puis {{temperature}}',
     setpointFrom: '{{temperature}} dès {{time}}',
     offFrom: 'Arrêt dès {{time}}',
@@ -36,6 +33,10 @@ export const detail: Catalog<'fr'>['detail'] = {
     changeEndLabel: 'Modifier l’heure de fin',
     resume: 'Reprendre',
     resumeProgram: 'Retour au programme',
+    until: '{{temperature}} jusqu’à {{time}}',
+    untilDate: '{{temperature}} jusqu’au {{time}}',
+    band: 'Plage {{number}}',
+    untilArrival: '{{temperature}} jusqu’au premier retour',
   },
   temporary: {
     title: 'Manuel temporaire',
@@ -54,7 +55,6 @@ export const detail: Catalog<'fr'>['detail'] = {
     available: 'Cette plage dure jusqu’à {{time}}. Vous pouvez ajouter {{remaining}} au plus.',
     partlyUsed: 'Déjà prolongée de {{used}}. Vous pouvez encore ajouter {{remaining}} au plus.',
     exhausted: 'Déjà prolongée de {{used}}, soit le maximum.',
-    autoRequired: 'Une plage ne se prolonge qu’en Auto, sans Retour tardif prévu.',
     remove: 'Retirer la prolongation',
   },
   setback: {

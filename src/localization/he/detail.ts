@@ -22,12 +22,9 @@ export const detail: Catalog<'he'>['detail'] = {
   mode: 'מצב',
   status: {
     bandUntil: 'שלב {{number}} עד {{time}}',
-    extended: 'הוארך · {{nextChange}}',
-    temporaryUntil: 'זמני עד {{time}}',
-    permanent: 'עד לשינוי הבא',
+    extended: 'הוארך',
+    permanent: '{{temperature}} עד לשינוי הבא',
     programPaused: 'התוכנית מושהית',
-    away: 'כולם בחוץ',
-    awayMessage: 'חיסכון עד שמישהו יחזור',
     thenSetpoint: 'אחר כך {{temperature}}',
     setpointFrom: '{{temperature}} מ־{{time}}',
     offFrom: 'כבוי מ־{{time}}',
@@ -36,6 +33,10 @@ export const detail: Catalog<'he'>['detail'] = {
     changeEndLabel: 'שינוי שעת הסיום',
     resume: 'חידוש',
     resumeProgram: 'חזרה לתוכנית',
+    until: '{{temperature}} עד {{time}}',
+    untilDate: '{{temperature}} עד {{time}}',
+    band: 'שלב {{number}}',
+    untilArrival: '{{temperature}} עד שמישהו יחזור',
   },
   temporary: {
     title: 'ידני זמני',
@@ -54,7 +55,6 @@ export const detail: Catalog<'he'>['detail'] = {
     available: 'השלב נמשך עד {{time}}. אפשר להוסיף עד {{remaining}}.',
     partlyUsed: 'כבר הוארך ב־{{used}}. אפשר להוסיף עוד עד {{remaining}}.',
     exhausted: 'כבר הוארך ב־{{used}}, וזה המקסימום.',
-    autoRequired: 'אפשר להאריך שלב רק במצב אוטומטי, כשלא מתוכננת חזרה מאוחרת.',
     remove: 'ביטול ההארכה',
   },
   setback: {

@@ -22,12 +22,9 @@ export const detail: Catalog<'it'>['detail'] = {
   mode: 'Modalità',
   status: {
     bandUntil: 'Fascia {{number}} fino alle {{time}}',
-    extended: 'Prolungata · {{nextChange}}',
-    temporaryUntil: 'Manuale fino alle {{time}}',
-    permanent: 'Finché non la cambi',
+    extended: 'Prolungata',
+    permanent: '{{temperature}} finché non la cambi',
     programPaused: 'Il programma è in pausa',
-    away: 'Sono tutti fuori',
-    awayMessage: 'Eco fino al primo rientro',
     thenSetpoint: 'Poi {{temperature}}',
     setpointFrom: '{{temperature}} dalle {{time}}',
     offFrom: 'Spento dalle {{time}}',
@@ -36,6 +33,10 @@ export const detail: Catalog<'it'>['detail'] = {
     changeEndLabel: 'Cambia l’ora di fine',
     resume: 'Riprendi',
     resumeProgram: 'Riprendi programma',
+    until: '{{temperature}} fino alle {{time}}',
+    untilDate: '{{temperature}} fino a {{time}}',
+    band: 'Fascia {{number}}',
+    untilArrival: '{{temperature}} fino al primo rientro',
   },
   temporary: {
     title: 'Manuale a tempo',
@@ -54,7 +55,6 @@ export const detail: Catalog<'it'>['detail'] = {
     available: 'Questa fascia finisce alle {{time}}. Puoi aggiungere fino a {{remaining}}.',
     partlyUsed: 'Già prolungata di {{used}}. Puoi aggiungere ancora fino a {{remaining}}.',
     exhausted: 'Già prolungata di {{used}}, che è il limite.',
-    autoRequired: 'Puoi prolungare una fascia solo in Auto e senza «Rientro tardi» in programma.',
     remove: 'Rimuovi prolungamento',
   },
   setback: {

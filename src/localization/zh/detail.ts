@@ -22,12 +22,9 @@ export const detail: Catalog<'zh'>['detail'] = {
   mode: '模式',
   status: {
     bandUntil: '时段 {{number}}，至 {{time}}',
-    extended: '已延长 · {{nextChange}}',
-    temporaryUntil: '临时，至 {{time}}',
-    permanent: '保持到你更改为止',
+    extended: '已延长',
+    permanent: '{{temperature}}，保持到你更改为止',
     programPaused: '程序已暂停',
-    away: '所有人都已外出',
-    awayMessage: '节能运行，直到有人回家',
     thenSetpoint: '之后 {{temperature}}',
     setpointFrom: '{{time}} 起 {{temperature}}',
     offFrom: '{{time}} 起关闭',
@@ -36,6 +33,10 @@ export const detail: Catalog<'zh'>['detail'] = {
     changeEndLabel: '更改结束时间',
     resume: '恢复',
     resumeProgram: '恢复程序',
+    until: '{{temperature}}，至 {{time}}',
+    untilDate: '{{temperature}}，至 {{time}}',
+    band: '时段 {{number}}',
+    untilArrival: '{{temperature}}，直到有人回家',
   },
   temporary: {
     title: '临时手动',
@@ -54,7 +55,6 @@ export const detail: Catalog<'zh'>['detail'] = {
     available: '此时段于 {{time}} 结束，最多可延长{{remaining}}。',
     partlyUsed: '已延长{{used}}，最多还可延长{{remaining}}。',
     exhausted: '已延长{{used}}，达到上限。',
-    autoRequired: '仅在自动模式且未安排“晚回家”时才能延长时段。',
     remove: '取消延长',
   },
   setback: {

@@ -1,40 +1,49 @@
 import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plane from 'lucide-react-native/icons/plane';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import type { Thermostat } from '@/api/generated';
-import { ListRow } from '@/components/ListRow/ListRow';
-import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { AppIcon } from '@/components/AppIcon/AppIcon';
+import { AppText } from '@/components/AppText/AppText';
+import { PressableSurface } from '@/components/PressableSurface/PressableSurface';
 import { useTranslation } from '@/localization/useTranslation';
-import { getOpenHoliday } from '@/utils/getOpenHoliday';
-import { MODE_ICONS } from '@/utils/thermostatAppearance';
+import { layoutSizes } from '@/styles/layoutSizes';
 
-export function DetailLinks({ thermostat }: { thermostat: Thermostat }): ReactElement {
+import { styles } from './DetailLinks.styles';
+
+const LINKS = [
+  { route: 'program', icon: CalendarDays },
+  { route: 'holiday', icon: Plane },
+  { route: 'history', icon: ChartLine },
+  { route: 'settings', icon: Settings },
+] as const;
+
+/** At the default font size. A narrower window has two columns. */
+const MIN_FOUR_COLUMN_WINDOW_WIDTH = 375;
+
+export function DetailLinks({ thermostatId }: { thermostatId: string }): ReactElement {
   const t = useTranslation();
-  const holiday = getOpenHoliday(thermostat);
-  const holidayStatus = holiday?.status === 'active' ? 'active' : 'scheduled';
-  const links = [
-    { route: 'program', icon: MODE_ICONS.auto, value: undefined },
-    {
-      route: 'holiday',
-      icon: MODE_ICONS.holiday,
-      value: holiday ? t(`holiday.summary.${holidayStatus}`) : undefined,
-    },
-    { route: 'history', icon: ChartLine, value: undefined },
-    { route: 'settings', icon: Settings, value: undefined },
-  ] as const;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_FOUR_COLUMN_WINDOW_WIDTH;
 
   return (
-    <SurfacePanel>
-      {links.map(({ route, ...rowProps }) => (
-        <ListRow
+    <View style={styles.grid}>
+      {LINKS.map(({ route, icon }) => (
+        <PressableSurface
           key={route}
-          {...rowProps}
-          title={t(`detail.links.${route}`)}
-          onPress={() => router.navigate(`/thermostats/${thermostat.id}/${route}`)}
-        />
+          aria-label={t(`detail.links.${route}`)}
+          style={[styles.link, hasTwoColumns && styles.wideLink]}
+          onPress={() => router.navigate(`/thermostats/${thermostatId}/${route}`)}
+        >
+          <AppIcon icon={icon} size={layoutSizes.icon.lg} color="accentOnDark" />
+          <AppText weight="medium" align="center" style={styles.label}>
+            {t(`detail.links.${route}`)}
+          </AppText>
+        </PressableSurface>
       ))}
-    </SurfacePanel>
+    </View>
   );
 }

@@ -10,16 +10,17 @@ import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { MODE_ICONS } from '@/utils/thermostatAppearance';
 
-import { warnIfSetbackIsReplaced } from './detailCommands';
 import { TemporaryManualSheet } from './TemporaryManualSheet';
 import { styles } from './ThermostatDetailScreen.styles';
 import { useHeatingControls } from './useHeatingControls';
 
 const STORED_MODES: StoredMode[] = ['auto', 'tempManual', 'permManual'];
 
-/** Auto is not a no-op while it would clear an extension or a scheduled setback. */
+/** A mode is not a no-op while it would end an extension or a running override. */
 function isUnchangedByMode(thermostat: Thermostat, mode: StoredMode): boolean {
-  return thermostat.mode === mode && thermostat.storedMode === mode && !thermostat.extendUntil;
+  const { storedMode, extendUntil, activeAction } = thermostat;
+  const endsOverride = activeAction?.kind === 'boost' || activeAction?.kind === 'setback';
+  return thermostat.mode === mode && storedMode === mode && !extendUntil && !endsOverride;
 }
 
 export function ModeSelector({ thermostat, home }: LoadedThermostat): ReactElement {
@@ -33,7 +34,6 @@ export function ModeSelector({ thermostat, home }: LoadedThermostat): ReactEleme
     if (mode === 'tempManual') {
       sheet.open();
     } else if (!isUnchangedByMode(thermostat, mode)) {
-      warnIfSetbackIsReplaced(thermostat);
       void submitCommand(thermostat.id, { kind: 'mode', payload: { mode } });
     }
   }

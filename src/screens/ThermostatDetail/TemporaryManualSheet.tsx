@@ -13,7 +13,6 @@ import { useTranslation } from '@/localization/useTranslation';
 import { getServerTime } from '@/store/useSnapshotStore';
 
 import { addMinutes } from './addMinutes';
-import { warnIfSetbackIsReplaced } from './detailCommands';
 import { EndTimeField } from './EndTimeField';
 import { useHeatingControls } from './useHeatingControls';
 
@@ -37,7 +36,6 @@ export function TemporaryManualSheet({
 
   function submitMode(): void {
     sheetProps.onClose();
-    warnIfSetbackIsReplaced(thermostat);
     void submitCommand(thermostat.id, {
       kind: 'mode',
       payload: { mode: 'tempManual', setpointC, manualUntil: endTime.toISOString() },

@@ -197,7 +197,7 @@ describe('extension', () => {
     await pressControl('radio', '+1 h 30 min');
     await pressControl('button', 'Keep 18.0° until 18:30');
 
-    expect(screen.getByText('Stage 3 until 18:30')).toBeOnTheScreen();
+    expect(screen.getByText('18.0° until 18:30')).toBeOnTheScreen();
   });
 
   test('disables the options above the remaining time', async () => {
@@ -211,7 +211,7 @@ describe('extension', () => {
 
   test.each([
     ['at the limit', { extensionMinutesLeft: 0 }, /3 h, which is the limit/],
-    ['while Home late is scheduled', { storedMode: 'tempManual' }, /only in Auto/],
+    ['outside Auto', { storedMode: 'tempManual' }, /only in Auto/],
   ])('is refused %s, with the reason', async (_description, fields, expectedReason) => {
     await renderDetail(fields);
 

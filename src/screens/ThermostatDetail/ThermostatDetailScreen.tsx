@@ -27,6 +27,7 @@ function DetailSkeleton(): ReactElement {
       <SkeletonBlock height={layoutSizes.touchTarget} radius={layoutSizes.radius.round} />
       <SkeletonBlock height={72} radius={layoutSizes.radius.row} />
       <SkeletonBlock height={layoutSizes.touchTarget} radius={layoutSizes.radius.round} />
+      <SkeletonBlock height={88} radius={layoutSizes.radius.row} />
     </>
   );
 }
@@ -53,8 +54,8 @@ function DetailContent({ thermostat, home }: LoadedThermostat): ReactElement {
       <ModeSelector thermostat={thermostat} home={home} />
       <ModeStatus thermostat={thermostat} home={home} />
       <SetbackButtons thermostat={thermostat} home={home} />
+      <DetailLinks thermostatId={thermostat.id} />
       <TodayBands thermostat={thermostat} home={home} />
-      <DetailLinks thermostat={thermostat} />
     </ThermostatScreenLayout>
   );
 }

@@ -27,7 +27,7 @@ function describeLimit(thermostat: Thermostat, t: Translate, format: Formatters)
   const { storedMode, extendUntil, extensionMinutesLeft, currentBand } = thermostat;
   const used = format.formatDuration(MAX_EXTENSION_MINUTES - extensionMinutesLeft);
   const remaining = format.formatDuration(extensionMinutesLeft);
-  if (storedMode !== 'auto') return t('detail.extend.autoRequired');
+  if (storedMode !== 'auto') return t('errors.codes.auto_mode_required');
   if (extensionMinutesLeft === 0) return t('detail.extend.exhausted', { used });
   if (extendUntil) return t('detail.extend.partlyUsed', { used, remaining });
   return t('detail.extend.available', {

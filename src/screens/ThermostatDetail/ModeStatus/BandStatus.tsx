@@ -9,7 +9,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { ExtendSheet } from '../ExtendSheet/ExtendSheet';
 import { useHeatingControls } from '../useHeatingControls';
 import { StatusPanel } from './StatusPanel';
-import { useNextChangeText } from './useNextChangeText';
+import { useStatusText } from './useStatusText';
 
 export function BandStatus(props: LoadedThermostat): ReactElement {
   const { currentBand, extendUntil } = props.thermostat;
@@ -17,19 +17,21 @@ export function BandStatus(props: LoadedThermostat): ReactElement {
   const format = useFormatters(props.home.timeZone);
   const now = useServerTime();
   const controls = useHeatingControls(props.thermostat);
-  const nextChange = useNextChangeText(props, currentBand.endsAt);
+  const { title, nextChange, changesEarly } = useStatusText(props, currentBand.endsAt);
   const sheet = useSheetState();
+  const number = format.formatNumber(currentBand.index + 1);
+  const bandText = changesEarly
+    ? t('detail.status.bandUntil', {
+        number,
+        time: format.formatNearbyTime(currentBand.endsAt, now),
+      })
+    : t('detail.status.band', { number });
 
   return (
     <>
       <StatusPanel
-        title={t('detail.status.bandUntil', {
-          number: format.formatNumber(currentBand.index + 1),
-          time: format.formatNearbyTime(currentBand.endsAt, now),
-        })}
-        message={
-          extendUntil && nextChange ? t('detail.status.extended', { nextChange }) : nextChange
-        }
+        title={title}
+        details={[bandText, extendUntil && t('detail.status.extended'), nextChange]}
         action={{ ...controls, label: t('detail.extend.title'), onPress: sheet.open }}
       />
       <ExtendSheet key={sheet.key} {...sheet.props} {...props} />

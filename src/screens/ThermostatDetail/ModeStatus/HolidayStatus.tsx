@@ -49,6 +49,8 @@ export function HolidayStatus({
   const sheet = useSheetState();
   const [isCancelling, setIsCancelling] = useState(false);
 
+  const { title, message } = describeHoliday(holiday, t, format);
+
   async function cancelHoliday(rooms: Thermostat[]): Promise<void> {
     sheet.props.onClose();
     setIsCancelling(true);
@@ -59,7 +61,8 @@ export function HolidayStatus({
   return (
     <>
       <StatusPanel
-        {...describeHoliday(holiday, t, format)}
+        title={title}
+        details={[message]}
         action={{
           variant: 'outline',
           label: t('holiday.cancel'),

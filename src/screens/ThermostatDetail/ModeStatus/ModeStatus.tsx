@@ -6,6 +6,7 @@ import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useControlBlock } from '@/hooks/useControlBlock';
+import { useGeoAwayTitle } from '@/hooks/useGeoAwayTitle';
 import { useTranslation } from '@/localization/useTranslation';
 import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
@@ -17,6 +18,7 @@ import { HolidayStatus } from './HolidayStatus';
 import { SetbackStatus } from './SetbackStatus';
 import { StatusPanel } from './StatusPanel';
 import { TemporaryStatus } from './TemporaryStatus';
+import { useStatusText } from './useStatusText';
 
 function PowerOffStatus({ thermostat }: { thermostat: Thermostat }): ReactElement {
   const t = useTranslation();
@@ -25,7 +27,7 @@ function PowerOffStatus({ thermostat }: { thermostat: Thermostat }): ReactElemen
   return (
     <StatusPanel
       title={t('detail.power.offTitle')}
-      message={t('detail.power.offMessage')}
+      details={[t('detail.power.offMessage')]}
       action={{
         label: t('detail.power.turnOn'),
         disabled: block?.reason !== 'poweredOff',
@@ -38,15 +40,18 @@ function PowerOffStatus({ thermostat }: { thermostat: Thermostat }): ReactElemen
 }
 
 /** Permanent Manual and geo-away, neither of which has an end time. */
-function PausedProgramStatus({ thermostat }: { thermostat: Thermostat }): ReactElement {
+function PausedProgramStatus(props: LoadedThermostat): ReactElement {
+  const { thermostat } = props;
   const t = useTranslation();
   const controls = useHeatingControls(thermostat);
+  const geoAwayTitle = useGeoAwayTitle(thermostat.homeId);
+  const { title: temperature, nextChange } = useStatusText(props, null);
   const isAway = thermostat.mode === 'geoAway';
 
   return (
     <StatusPanel
-      title={t(isAway ? 'detail.status.away' : 'detail.status.permanent')}
-      message={t(isAway ? 'detail.status.awayMessage' : 'detail.status.programPaused')}
+      title={t(isAway ? 'detail.status.untilArrival' : 'detail.status.permanent', { temperature })}
+      details={[isAway ? geoAwayTitle : t('detail.status.programPaused'), nextChange]}
       action={{
         ...controls,
         label: t('detail.status.resume'),
@@ -73,7 +78,7 @@ function CurrentModeStatus(props: LoadedThermostat): ReactElement | null {
       return getStoredSetback(thermostat) ? null : <TemporaryStatus {...props} />;
     case 'permManual':
     case 'geoAway':
-      return <PausedProgramStatus thermostat={thermostat} />;
+      return <PausedProgramStatus {...props} />;
     case 'holiday':
       return null;
     case 'unknown':

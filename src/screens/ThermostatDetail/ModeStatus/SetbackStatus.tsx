@@ -13,7 +13,7 @@ import { useSetbackFormatter } from '../Setback/useSetbackFormatter';
 import { useHeatingControls } from '../useHeatingControls';
 import { CancelSetbackSheet } from './CancelSetbackSheet';
 import { StatusPanel } from './StatusPanel';
-import { useNextChangeText } from './useNextChangeText';
+import { useStatusText } from './useStatusText';
 
 /** Shows a scheduled or running setback, and cancels it here or in every room that has it. */
 export function SetbackStatus({
@@ -26,7 +26,7 @@ export function SetbackStatus({
   const formatSetback = useSetbackFormatter(home.timeZone);
   const now = useServerTime();
   const controls = useHeatingControls(thermostat);
-  const nextChange = useNextChangeText({ thermostat, home }, setback.manualUntil);
+  const { nextChange } = useStatusText({ thermostat, home }, setback.manualUntil);
   const [isChoosingRooms, setIsChoosingRooms] = useState(false);
   const { manualReason } = setback;
   const otherRooms = useHomeThermostats(home.id).filter(
@@ -48,7 +48,7 @@ export function SetbackStatus({
     <>
       <StatusPanel
         title={isRunning ? runningTitle : t('detail.setback.scheduledTitle')}
-        message={isRunning ? nextChange : formatSetback(setback)}
+        details={[isRunning ? nextChange : formatSetback(setback)]}
         action={{
           ...controls,
           variant: 'outline',

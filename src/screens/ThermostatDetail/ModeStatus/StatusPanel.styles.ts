@@ -9,9 +9,10 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: layoutSizes.gap.md,
     paddingHorizontal: layoutSizes.gap.lg,
+    paddingVertical: 14,
     borderRadius: layoutSizes.radius.row,
   },
   // The text takes the spare width, and the action fills a row of its own only after wrapping.
-  text: { flexGrow: 1000, flexShrink: 1 },
+  text: { flexGrow: 1000, flexShrink: 1, flexBasis: 140 },
   action: { flexGrow: 1 },
 });

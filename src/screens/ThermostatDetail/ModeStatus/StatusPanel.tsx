@@ -9,16 +9,19 @@ import { styles } from './StatusPanel.styles';
 
 interface StatusPanelProps {
   title: string;
-  message?: string;
+  /** Shown below the title, as one line. */
+  details: (string | false | null | undefined)[];
   action: ComponentProps<typeof ActionButton>;
 }
 
-export function StatusPanel({ title, message, action }: StatusPanelProps): ReactElement {
+export function StatusPanel({ title, details, action }: StatusPanelProps): ReactElement {
+  const message = details.filter(Boolean).join(' · ');
+
   return (
     <SurfacePanel padded style={styles.panel}>
       <View accessible style={styles.text}>
         <AppText variant="bodyLarge">{title}</AppText>
-        {message && (
+        {message !== '' && (
           <AppText variant="secondary" color="textMuted">
             {message}
           </AppText>

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
+import type { SetpointRange } from '@/api/generated';
 import { colors } from '@/styles/colors';
 
-import { buildTrackPath, getArcLength, getArcPoint, MAX_ANGLE } from './dialGeometry';
+import { buildTrackPath, getArcLength, MAX_ANGLE } from './dialGeometry';
+import { DialScale, DialTick } from './DialScale';
 import { DIAL_RADIUS, DIAL_SIZE, TRACK_WIDTH } from './SetpointDial.styles';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -13,15 +15,16 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const VIEW_BOX = [-DIAL_SIZE / 2, -DIAL_SIZE / 2, DIAL_SIZE, DIAL_SIZE].join(' ');
 const TRACK_PATH = buildTrackPath(DIAL_RADIUS);
 const TRACK_LENGTH = getArcLength(MAX_ANGLE, DIAL_RADIUS);
-const MARKER_DISTANCE = DIAL_RADIUS - 21;
 
 interface DialTrackProps {
+  range: SetpointRange;
   setpointAngle: SharedValue<number>;
   measuredAngle: number | null;
   fillOpacity: number;
 }
 
 export function DialTrack({
+  range,
   setpointAngle,
   measuredAngle,
   fillOpacity,
@@ -29,7 +32,6 @@ export function DialTrack({
   const fillProps = useAnimatedProps(() => ({
     strokeDashoffset: TRACK_LENGTH - getArcLength(setpointAngle.get(), DIAL_RADIUS),
   }));
-  const marker = measuredAngle === null ? null : getArcPoint(measuredAngle, MARKER_DISTANCE);
 
   return (
     <Svg
@@ -49,7 +51,12 @@ export function DialTrack({
           animatedProps={fillProps}
         />
       </G>
-      {marker && <Circle cx={marker.x} cy={marker.y} r={3.5} fill={colors.text} />}
+      <DialScale {...range} />
+      {measuredAngle !== null && (
+        <G stroke={colors.text} strokeWidth={4} strokeLinecap="round">
+          <DialTick angle={measuredAngle} length={12} />
+        </G>
+      )}
     </Svg>
   );
 }

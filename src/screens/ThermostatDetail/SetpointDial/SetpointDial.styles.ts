@@ -11,20 +11,26 @@ const KNOB_SIZE = 28;
 const KNOB_TOUCH_SIZE = 56;
 export const DIAL_SIZE = 2 * DIAL_RADIUS + KNOB_TOUCH_SIZE;
 const TOUCH_MARGIN = (KNOB_TOUCH_SIZE - KNOB_SIZE) / 2;
-const GAP_HEIGHT = DIAL_RADIUS - getArcPoint(MAX_ANGLE, DIAL_RADIUS).y;
+const TRACK_END = getArcPoint(MAX_ANGLE, DIAL_RADIUS);
+const GAP_HEIGHT = DIAL_RADIUS - TRACK_END.y;
+const LIMIT_LABEL_Y = TRACK_END.y + 22;
 
 export const styles = StyleSheet.create({
   // The square centres the knob and contains its touch area. The margins trim it to the arc.
   dial: {
     width: DIAL_SIZE,
     height: DIAL_SIZE,
-    marginTop: -TOUCH_MARGIN,
-    marginBottom: -TOUCH_MARGIN - GAP_HEIGHT,
+    marginTop: -TOUCH_MARGIN - layoutSizes.gap.sm,
+    marginBottom: -layoutSizes.gap.xs - GAP_HEIGHT,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  readout: { maxWidth: 2 * (DIAL_RADIUS - 2 * TRACK_WIDTH), marginBottom: layoutSizes.gap.lg },
+  readout: { maxWidth: 2 * (DIAL_RADIUS - 2 * TRACK_WIDTH), marginBottom: layoutSizes.gap.sm },
+  // Transforms are not mirrored in a right-to-left layout, and neither is the dial.
+  limitLabel: { position: 'absolute' },
+  minLabel: { transform: [{ translateX: 12 - TRACK_END.x }, { translateY: LIMIT_LABEL_Y }] },
+  maxLabel: { transform: [{ translateX: TRACK_END.x - 12 }, { translateY: LIMIT_LABEL_Y }] },
   knobTouchArea: {
     position: 'absolute',
     width: KNOB_TOUCH_SIZE,

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AdjustableValue } from '@/components/AdjustableValue/AdjustableValue';
+import { AppText } from '@/components/AppText/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 import { motionDurations } from '@/styles/motion';
@@ -55,10 +56,23 @@ export function SetpointDial({
   return (
     <View style={styles.dial}>
       <DialTrack
+        range={range}
         setpointAngle={angle}
         measuredAngle={measuredC === null ? null : convertTemperatureToAngle(measuredC, range)}
         fillOpacity={isOff ? 0 : fillOpacity}
       />
+      {[range.minC, range.maxC].map((limitC) => (
+        <AppText
+          key={limitC}
+          aria-hidden
+          variant="caption"
+          align="center"
+          maxFontSizeMultiplier={1}
+          style={[styles.limitLabel, limitC === range.minC ? styles.minLabel : styles.maxLabel]}
+        >
+          {format.formatCompactDegrees(limitC)}
+        </AppText>
+      ))}
       <View style={styles.readout}>{children}</View>
       <GestureDetector gesture={gesture} touchAction={allowsScroll ? 'pan-y' : 'none'}>
         <Animated.View style={[styles.knobTouchArea, knobStyle]}>

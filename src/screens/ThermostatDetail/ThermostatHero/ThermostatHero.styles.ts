@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { layoutSizes } from '@/styles/layoutSizes';
 
 export const styles = StyleSheet.create({
-  panel: { gap: layoutSizes.gap.xs },
+  panel: { gap: layoutSizes.gap.xs, paddingVertical: 14 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,24 +8,24 @@ import { useTranslation } from '@/localization/useTranslation';
 import { playLimitHaptic, playSelectionHaptic } from '@/utils/haptics';
 import { getThermostatGradient } from '@/utils/thermostatAppearance';
 
-import { warnIfSetbackIsReplaced } from '../detailCommands';
 import { SetpointDial } from '../SetpointDial/SetpointDial';
-import { useHeatingControls } from '../useHeatingControls';
+import { isSetpointLocked, useSetpointControls } from '../useHeatingControls';
 import { HeroReadout } from './HeroReadout';
 import { HeroStatusRow } from './HeroStatusRow';
 import { styles } from './ThermostatHero.styles';
 
-function getCaptionKey({ isPending, setpointC, mode }: DisplayedThermostat) {
-  if (isPending) return 'commands.sending';
-  if (setpointC === null) return 'homeList.card.noFrostProtection';
-  return mode === 'holiday' ? 'holiday.antifreeze' : 'detail.hero.target';
+function getCaptionKey(thermostat: DisplayedThermostat) {
+  if (thermostat.isPending) return 'commands.sending';
+  if (thermostat.setpointC === null) return 'homeList.card.noFrostProtection';
+  return isSetpointLocked(thermostat) ? 'holiday.antifreeze' : 'detail.hero.target';
 }
 
 export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat }): ReactElement {
   const t = useTranslation();
-  const controls = useHeatingControls(thermostat);
+  const controls = useSetpointControls(thermostat);
   const [previewC, setPreviewC] = useState<number | null>(null);
   const { measuredC, setpointRange, isPending } = thermostat;
+  const hasDial = thermostat.powered && !isSetpointLocked(thermostat);
   const isDragging = previewC !== null;
 
   function previewSetpoint(setpointC: number | null): void {
@@ -35,27 +35,30 @@ export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat
   }
 
   function changeSetpoint(setpointC: number): void {
-    warnIfSetbackIsReplaced(thermostat);
     submitSetpoint(thermostat.id, setpointC);
   }
 
   return (
     <GradientPanel gradient={getThermostatGradient(thermostat)} style={styles.panel}>
       <HeroStatusRow thermostat={thermostat} />
-      <SetpointDial
-        setpointC={thermostat.setpointC}
-        measuredC={measuredC}
-        range={setpointRange}
-        disabled={controls.disabled || thermostat.setpointC === null}
-        isDragging={isDragging}
-        onPreview={previewSetpoint}
-        onChange={changeSetpoint}
-      >
-        <HeroReadout
-          label={t(isDragging ? 'detail.hero.target' : 'detail.hero.inside')}
-          temperatureC={previewC ?? measuredC}
-        />
-      </SetpointDial>
+      {hasDial ? (
+        <SetpointDial
+          setpointC={thermostat.setpointC}
+          measuredC={measuredC}
+          range={setpointRange}
+          disabled={controls.disabled || thermostat.setpointC === null}
+          isDragging={isDragging}
+          onPreview={previewSetpoint}
+          onChange={changeSetpoint}
+        >
+          <HeroReadout
+            label={t(isDragging ? 'detail.hero.target' : 'detail.hero.inside')}
+            temperatureC={previewC ?? measuredC}
+          />
+        </SetpointDial>
+      ) : (
+        <HeroReadout label={t('detail.hero.inside')} temperatureC={measuredC} />
+      )}
       <TemperatureStepper
         {...setpointRange}
         {...controls}
