@@ -140,6 +140,16 @@ def test_cooling_radiator_beside_a_valve_does_not_pause(thermostat):
         assert get_source(thermostat) is None
 
 
+@pytest.mark.parametrize(("is_valve", "expected_source"), [(False, "temperature"), (True, None)])
+def test_fall_in_one_step_pauses_unless_a_valve_reports_it(thermostat, is_valve, expected_source):
+    with report_values(thermostat, is_measured_at_radiator=is_valve):
+        thermostat.advance_time(minutes=1)
+
+        lower_temperature(thermostat, 1.5, minutes=1)
+
+        assert get_source(thermostat) == expected_source
+
+
 def test_pause_keeps_its_length_when_the_clock_is_stepped(thermostat):
     open_contact(thermostat)
 

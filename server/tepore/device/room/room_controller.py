@@ -44,14 +44,13 @@ class Plan:
 
 class RoomController:
     def __init__(self, records: list[WarmUpRecord], monotonic_time: float) -> None:
-        self._trend = TemperatureTrend()
+        self._trend = TemperatureTrend(is_measured_at_radiator=False)
         self._window = WindowMonitor()
         self._tracker = WarmUpTracker(records, monotonic_time)
         self._plan: Plan | None = None
         self._preheat_target: PreheatTarget | None = None
         self._preheat_since = monotonic_time
         self._last_heating_at = -math.inf
-        self._was_measured_at_radiator = False
 
     @property
     def warm_up_records(self) -> list[WarmUpRecord]:
@@ -96,9 +95,8 @@ class RoomController:
         is_radiator_steady = (
             reading.heating_active or now - self._last_heating_at >= RADIATOR_COOLING_SECONDS
         )
-        if reading.is_measured_at_radiator != self._was_measured_at_radiator:
-            self._was_measured_at_radiator = reading.is_measured_at_radiator
-            self._trend = TemperatureTrend()
+        if reading.is_measured_at_radiator != self._trend.is_measured_at_radiator:
+            self._trend = TemperatureTrend(reading.is_measured_at_radiator)
         self._trend.fit_to_room(self._tracker.model.minutes_per_degree)
         raw_c = reading.measured_raw_c
         self._trend.record_reading(

@@ -24,7 +24,8 @@ class Sample(NamedTuple):
 
 
 class TemperatureTrend:
-    def __init__(self) -> None:
+    def __init__(self, is_measured_at_radiator: bool) -> None:
+        self.is_measured_at_radiator = is_measured_at_radiator
         # The recent mean, dated at the mean of its samples' times.
         self.mean: Sample | None = None
         self.is_falling_fast = False
@@ -67,9 +68,12 @@ class TemperatureTrend:
             return
         _append_sample(self._fall_samples, sample, FALL_SECONDS)
         temperatures_c = {item.temperature_c for item in self._fall_samples}
-        is_single_step = len(temperatures_c) <= 2
         fall_c = round(max(temperatures_c) - sample.temperature_c, 2)
-        self.is_falling_fast = fall_c >= (SUDDEN_FALL_C if is_single_step else GRADUAL_FALL_C)
+        if len(temperatures_c) > 2:
+            self.is_falling_fast = fall_c >= GRADUAL_FALL_C
+        else:
+            # One step of a valve's sensor can hold a whole hour's cooling.
+            self.is_falling_fast = fall_c >= SUDDEN_FALL_C and not self.is_measured_at_radiator
 
 
 def _append_sample(samples: deque[Sample], sample: Sample, max_age_seconds: float) -> None:
