@@ -14,10 +14,11 @@ umask 077
 
 copy_if_changed() {
   [ -f "$1" ] && ! cmp -s "$1" "secrets/$2" || return 0
-  cp "$1" secrets/copy
-  chown "$broker_user" secrets/copy
-  mv secrets/copy "secrets/$2"
-  has_changed=true
+  # Chained, because `set -e` has no effect in the reload loop and a partial copy must not be loaded.
+  cp "$1" secrets/copy &&
+    chown "$broker_user" secrets/copy &&
+    mv secrets/copy "secrets/$2" &&
+    has_changed=true
 }
 
 copy_inputs() {
@@ -51,7 +52,7 @@ done
 # exec keeps this shell's process id, so $$ is Mosquitto's.
 while sleep 1 && kill -0 $$; do
   # A failed copy is repeated in the next iteration.
-  copy_inputs || continue
+  copy_inputs || true
   if $has_changed; then kill -HUP $$; fi
 done &
 trap '' HUP
