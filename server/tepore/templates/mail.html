@@ -5,20 +5,21 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>{{ subject }}</title>
   </head>
-  <body style="margin: 0; padding: 24px; font: 16px/1.5 sans-serif">
+  <body style="margin: 0; padding: 16px; font: 16px/1.5 sans-serif">
     <div
       style="
         max-width: 420px;
         margin: auto;
-        padding: 32px;
+        padding: 24px;
         border-radius: 26px;
         background: #201f55;
         color: #ffffff;
+        word-break: break-word;
       "
     >
       <p style="margin-top: 0; font-size: 20px; font-weight: bold; color: #a79bff">Tepore</p>
       <p>{{ introduction }}</p>
-      <p style="font-size: 32px; font-weight: bold"><bdi>{{ highlight }}</bdi></p>
+      <p style="margin: 16px 0; font-size: 32px; font-weight: bold; line-height: 1.25"><bdi>{{ highlight }}</bdi></p>
       <p>{{ instructions }}</p>
       {% if link %}
       <a
@@ -35,7 +36,7 @@
         "
         >{{ link_label }}</a
       >
-      <p style="overflow-wrap: anywhere">{{ link_help }}</p>
+      <p>{{ link_help }}</p>
       {% endif %}
       <p style="margin-bottom: 0; font-size: 14px; color: #b4aee6">{{ footer }}</p>
     </div>
