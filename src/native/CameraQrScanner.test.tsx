@@ -50,6 +50,12 @@ test('the permission is read again on a return to the app', () => {
   expect(readPermission).toHaveBeenCalled();
 });
 
+test('the permission is not read while its prompt keeps the app inactive', () => {
+  renderScanner(null);
+  AppState.addEventListener.mock.lastCall[1]('inactive');
+  expect(readPermission).not.toHaveBeenCalled();
+});
+
 test('a camera that fails to start is explained', () => {
   renderScanner({ granted: true });
   act(() => getCameraProps().onMountError({ message: 'Camera is in use' }));

@@ -17,7 +17,10 @@ export function CameraQrScanner({ onScan }: QrScannerProps) {
 
   // The user may have granted the permission in the system's settings.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void readPermission());
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // iOS is inactive during its prompt, when a read would look like a refusal.
+      if (appState === 'active') void readPermission();
+    });
     return () => subscription.remove();
   }, [readPermission]);
 

@@ -12,8 +12,8 @@ jest.mock('expo-notifications', () => jest.requireActual('./expoNotifications'))
 jest.mock('expo-secure-store', () => jest.requireActual('./expoSecureStore'));
 jest.mock('expo-task-manager', () => jest.requireActual('./expoTaskManager'));
 jest.mock('expo-background-task');
-jest.mock('expo-camera', () => ({}));
-jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-camera', () => jest.requireActual('./expoCamera'));
+jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./dateTimePicker'));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('@/native/buildConfig', () => ({
   getAppVersion: () => '1.2.3 (45)',
