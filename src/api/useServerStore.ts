@@ -19,8 +19,9 @@ export const useServerStore = create<ServerState>()(
   }),
 );
 
+/** Normalized like a typed address, so that a link to the default server compares equal. */
 export function getDefaultServerUrl(): string {
-  return getServices().apiUrl.replace(/\/+$/, '');
+  return new URL(getServices().apiUrl).href.replace(/\/+$/, '');
 }
 
 export function selectServerUrl({ chosenUrl }: ServerState): string {

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
+import { switchServer } from '@/session/switchServer';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { buildHome, buildId, HOME_ID, THERMOSTAT_ID } from '../../dev/inMemoryApi/fixtures';
@@ -50,6 +51,18 @@ describe('registration', () => {
       expect.objectContaining({ method: 'delete', path: '/account/push-token' }),
     );
     expect(screen.getByRole('button', { name: /^Living,/ })).toBeOnTheScreen();
+  });
+
+  it('sends nothing if the session ends while it waits for the server', async () => {
+    push.registration = REGISTRATION;
+    const api = await renderWithPush();
+    api.responseDelayMs = 1000;
+    await setAppState('active');
+
+    await act(() => switchServer('https://heat.example.com'));
+    await advanceTime(2000);
+
+    expect(listRequestBodies(api, '/push-token')).toEqual([REGISTRATION]);
   });
 
   it('is repeated on a return to the foreground', async () => {

@@ -6,6 +6,7 @@ import { deletePushToken, getServerInfo, savePushToken } from '@/api/generated';
 import type { PushMessage } from '@/services/PushService';
 import { getServices } from '@/services/services';
 import { usePushStore } from '@/store/usePushStore';
+import { useSessionStore } from '@/store/useSessionStore';
 import { selectHome } from '@/store/useSnapshotStore';
 import { refreshAllData } from '@/sync/refreshAllData';
 
@@ -41,10 +42,16 @@ async function canServerPush(): Promise<boolean> {
 }
 
 async function registerPushToken(): Promise<void> {
+  const { token } = useSessionStore.getState();
+  // After a switch of server, the push token would go to a server that has no session.
+  const hasSessionEnded = (): boolean => useSessionStore.getState().token !== token;
+
   const isUnsupportedByServer = !(await canServerPush());
+  if (hasSessionEnded()) return;
   usePushStore.setState({ isUnsupportedByServer });
   if (isUnsupportedByServer) return;
   const registration = await getServices().push.register();
+  if (hasSessionEnded()) return;
   usePushStore.setState({ isUnavailable: !registration });
   // A failed request is repeated on the next return to the foreground.
   // The platform accepts messages that a phone may not show, so only a deletion brings the e-mail.

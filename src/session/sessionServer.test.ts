@@ -12,7 +12,7 @@ import {
 } from '../../dev/inMemoryApi/fixtures';
 import { advanceTime, setUpTestEnvironment } from '../../dev/testing/testEnvironment';
 import { restoreSession } from './restoreSession';
-import { signInWithCode } from './signIn';
+import { getUnexpiredSignIn, signInWithCode } from './signIn';
 import { switchServer } from './switchServer';
 
 const DEFAULT_URL = 'https://default.example.com';
@@ -51,6 +51,23 @@ test.each([
 
   expect(useSessionStore.getState()).toMatchObject({ status: 'signedOut', token: null });
   expect(useSnapshotStore.getState().homes).toEqual([]);
+});
+
+test.each([
+  [DEFAULT_URL, true],
+  ['https://previous.example.com', false],
+])('a sign-in with a code from %s is resumed: %s', async (serverUrl, isResumed) => {
+  await setUpTestEnvironment({ signedIn: false, services: { apiUrl: DEFAULT_URL } });
+  const pendingSignIn = { email: 'you@example.com', sentAt: Date.now(), serverUrl };
+  useSessionStore.setState({ pendingSignIn });
+
+  expect(getUnexpiredSignIn()).toEqual(isResumed ? pendingSignIn : null);
+});
+
+test("the build's default server is normalized like a typed address", async () => {
+  await setUpTestEnvironment({ services: { apiUrl: 'https://Default.Example.com:443/' } });
+
+  expect(getServerUrl()).toBe(DEFAULT_URL);
 });
 
 test('a token that arrives after a switch of server is discarded', async () => {

@@ -9,13 +9,15 @@ const CODE_LIFETIME_MS = 10 * 60_000;
 export async function sendSignInCode(email: string): Promise<void> {
   await requestSignInCode({ body: { email, language: getLanguage() } });
   // Not a route parameter: the router decodes those twice, which alters an address with a "%".
-  useSessionStore.setState({ pendingSignIn: { email, sentAt: Date.now() } });
+  useSessionStore.setState({
+    pendingSignIn: { email, sentAt: Date.now(), serverUrl: getServerUrl() },
+  });
 }
 
-/** Returns the sign-in whose code may still be valid. */
+/** Returns the sign-in whose code may still be valid on the current server. */
 export function getUnexpiredSignIn(): PendingSignIn | null {
   const { pendingSignIn } = useSessionStore.getState();
-  if (pendingSignIn === null) return null;
+  if (pendingSignIn?.serverUrl !== getServerUrl()) return null;
   const ageMs = Date.now() - pendingSignIn.sentAt;
   return ageMs >= 0 && ageMs < CODE_LIFETIME_MS ? pendingSignIn : null;
 }

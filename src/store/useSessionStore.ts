@@ -7,9 +7,13 @@ import { zAccount } from '@/api/generated/zod.gen';
 
 import { createCacheOptions } from './createCacheOptions';
 
-const pendingSignInSchema = z.object({ email: z.string(), sentAt: z.number() });
+const pendingSignInSchema = z.object({
+  email: z.string(),
+  sentAt: z.number(),
+  serverUrl: z.string(),
+});
 
-/** The address to which a sign-in code was last sent, and when, in epoch milliseconds. */
+/** The address to which a sign-in code was last sent, when (epoch ms), and by which server. */
 export type PendingSignIn = z.infer<typeof pendingSignInSchema>;
 
 interface SessionState {

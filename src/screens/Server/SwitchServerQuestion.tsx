@@ -38,6 +38,8 @@ export function SwitchServerQuestion({ serverUrl }: { serverUrl: string }) {
     try {
       if (isSignedIn) await signOutOfAccount();
     } catch {
+      // Cancel during the request leaves the phone signed in.
+      if (!navigation.isFocused()) return null;
       // A server that no longer exists must not hold the phone forever.
       if (!hasSignOutFailed) {
         setHasSignOutFailed(true);

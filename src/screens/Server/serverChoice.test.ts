@@ -212,6 +212,19 @@ describe('an invite link', () => {
 
     expect(getServerUrl()).toBe(OTHER_SERVER_URL);
   });
+
+  it('keeps the session if Switch anyway is cancelled during the sign-out', async () => {
+    const { defaultApi } = await renderWithTwoServers(INVITE_LINK, { signedIn: true });
+    defaultApi.routes.unshift(defineFailingRoute('post', '/auth/sign-out', 503, 'service_unavailable'));
+    await pressControl('button', 'Switch');
+    defaultApi.responseDelayMs = 5000;
+    await pressControl('button', 'Switch anyway');
+
+    await pressControl('button', 'Cancel');
+    await advanceTime(5000);
+
+    expect(getServerUrl()).toBe(DEFAULT_SERVER_URL);
+  });
 });
 
 test('a phone that its server refuses as outdated can still switch', async () => {
