@@ -2,7 +2,7 @@ import type * as Api from '@/api/generated';
 import type { CommandInput } from '@/commands/commandInput';
 import { applyOverlays, createOverlay } from '@/commands/overlay';
 
-import { buildHoliday } from './fixtures';
+import { buildHoliday, buildRoomPreview } from './fixtures';
 import type { InMemoryApi } from './InMemoryApi';
 import { defineRoute, RouteError, type Route } from './route';
 
@@ -92,6 +92,13 @@ export const commandRoutes: Route[] = [
     },
   ),
 
+  defineRoute<Api.PreviewHomeCommandData, Api.PreviewHomeCommandResponse>(
+    'post',
+    '/homes/{homeId}/command-previews',
+    ({ body: { thermostatIds = [] } }) => ({
+      previews: thermostatIds.map((thermostatId) => ({ ...buildRoomPreview(), thermostatId })),
+    }),
+  ),
   defineRoute<Api.SaveProgramData, Api.Command>(
     'put',
     '/thermostats/{thermostatId}/program',

@@ -19,11 +19,15 @@ export function SteppingDateTimePicker(props: DateTimePickerProps) {
       {(draft, setDraft) => (
         <View style={[styles.wheels, isRightToLeft && styles.unmirrored]}>
           <View style={styles.selection} />
-          {props.mode === 'datetime' && (
+          {props.mode !== 'time' && (
             <Wheel {...props} unit="day" value={draft} onChange={setDraft} />
           )}
-          <Wheel {...props} unit="hour" value={draft} onChange={setDraft} />
-          <Wheel {...props} unit="minutes" value={draft} onChange={setDraft} />
+          {props.mode !== 'date' && (
+            <>
+              <Wheel {...props} unit="hour" value={draft} onChange={setDraft} />
+              <Wheel {...props} unit="minutes" value={draft} onChange={setDraft} />
+            </>
+          )}
         </View>
       )}
     </DateTimeSheet>

@@ -6,18 +6,26 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { parsePhoneSettings, type PhoneSettings } from './phoneSettings';
 
 /** What the user chose. A preference that is undefined follows the phone. */
-type Preferences = Partial<Pick<PhoneSettings, 'language' | 'temperatureScale' | 'hourCycle'>>;
+type Preferences = Partial<Pick<PhoneSettings, 'language' | 'temperatureScale' | 'hourCycle'>> & {
+  showsSecondScale?: boolean;
+};
 
 interface PreferenceState extends Preferences {
   phone: PhoneSettings;
 }
 
 export const usePreferenceStore = create<PreferenceState>()(
-  persist((): PreferenceState => ({ phone: parsePhoneSettings(getLocales(), getCalendars()) }), {
-    name: 'tepore.preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ phone, ...preferences }) => preferences,
-  }),
+  persist(
+    (): PreferenceState => ({
+      phone: parsePhoneSettings(getLocales(), getCalendars()),
+      showsSecondScale: true,
+    }),
+    {
+      name: 'tepore.preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ phone, ...preferences }) => preferences,
+    },
+  ),
 );
 
 export function setPreferences(preferences: Preferences): void {

@@ -11,6 +11,7 @@ export function AndroidDateTimePicker(props: DateTimePickerProps) {
   const { hourCycle } = useFormatters();
 
   function openDialog(mode: 'date' | 'time', value: Date) {
+    const isLastDialog = mode === 'time' || props.mode === 'date';
     DateTimePickerAndroid.open({
       mode,
       value,
@@ -19,10 +20,10 @@ export function AndroidDateTimePicker(props: DateTimePickerProps) {
       maximumDate: props.maximumDate,
       minuteInterval: props.minuteInterval,
       is24Hour: hourCycle === 24,
-      positiveButton: { label: t(mode === 'date' ? 'common.continue' : 'common.done') },
+      positiveButton: { label: t(isLastDialog ? 'common.done' : 'common.continue') },
       negativeButton: { label: t('common.cancel') },
       onValueChange: (_, pickedValue) =>
-        mode === 'date' ? openDialog('time', pickedValue) : props.onConfirm(pickedValue),
+        isLastDialog ? props.onConfirm(pickedValue) : openDialog('time', pickedValue),
       onDismiss: props.onClose,
       onError: props.onClose,
     });

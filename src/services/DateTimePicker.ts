@@ -1,7 +1,7 @@
 import type { DateLimits } from '@/utils/clampDate';
 
 export interface DateTimeOptions extends DateLimits {
-  mode: 'time' | 'datetime';
+  mode: 'time' | 'date' | 'datetime';
   value: Date;
   /** The IANA zone in which `value` is shown and edited. */
   timeZone: string;

@@ -11,4 +11,5 @@ export const preferences: Catalog<'ar'>['preferences'] = {
   twelveHour: '12 ساعة',
   twentyFourHour: '24 ساعة',
   language: 'اللغة',
+  secondScale: 'إظهار المقياس الثاني',
 };

@@ -11,4 +11,5 @@ export const preferences: Catalog<'de'>['preferences'] = {
   twelveHour: '12 Stunden',
   twentyFourHour: '24 Stunden',
   language: 'Sprache',
+  secondScale: 'Zweite Skala anzeigen',
 };

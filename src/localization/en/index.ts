@@ -1,5 +1,6 @@
 import { about } from './about';
 import { account } from './account';
+import { actions } from './actions';
 import { addThermostat } from './addThermostat';
 import { alerts } from './alerts';
 import { commands } from './commands';
@@ -28,6 +29,7 @@ import { update } from './update';
 export const en = {
   about,
   account,
+  actions,
   addThermostat,
   alerts,
   commands,

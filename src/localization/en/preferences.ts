@@ -9,4 +9,5 @@ export const preferences = {
   twelveHour: '12-hour',
   twentyFourHour: '24-hour',
   language: 'Language',
+  secondScale: 'Show the second scale',
 } as const;

@@ -11,4 +11,5 @@ export const preferences: Catalog<'es'>['preferences'] = {
   twelveHour: '12 horas',
   twentyFourHour: '24 horas',
   language: 'Idioma',
+  secondScale: 'Mostrar la segunda escala',
 };

@@ -11,4 +11,5 @@ export const preferences: Catalog<'fr'>['preferences'] = {
   twelveHour: '12 heures',
   twentyFourHour: '24 heures',
   language: 'Langue',
+  secondScale: 'Afficher la seconde échelle',
 };

@@ -11,4 +11,5 @@ export const preferences: Catalog<'he'>['preferences'] = {
   twelveHour: '12 שעות',
   twentyFourHour: '24 שעות',
   language: 'שפה',
+  secondScale: 'הצגת הסולם השני',
 };

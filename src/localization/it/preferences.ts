@@ -11,4 +11,5 @@ export const preferences: Catalog<'it'>['preferences'] = {
   twelveHour: '12 ore',
   twentyFourHour: '24 ore',
   language: 'Lingua',
+  secondScale: 'Mostra la seconda scala',
 };

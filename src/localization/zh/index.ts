@@ -1,6 +1,7 @@
 import type { Catalog } from '../types';
 import { about } from './about';
 import { account } from './account';
+import { actions } from './actions';
 import { addThermostat } from './addThermostat';
 import { alerts } from './alerts';
 import { commands } from './commands';
@@ -29,6 +30,7 @@ import { update } from './update';
 export const zh: Catalog<'zh'> = {
   about,
   account,
+  actions,
   addThermostat,
   alerts,
   commands,

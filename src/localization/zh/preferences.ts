@@ -11,4 +11,5 @@ export const preferences: Catalog<'zh'>['preferences'] = {
   twelveHour: '12 小时制',
   twentyFourHour: '24 小时制',
   language: '语言',
+  secondScale: '显示第二温标',
 };

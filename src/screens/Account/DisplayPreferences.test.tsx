@@ -27,13 +27,13 @@ test('Fahrenheit changes the readings on the cards', async () => {
 
 test("a choice is stored without the phone's own settings", async () => {
   await choosePreference(/^Clock/, '12-hour');
-  expect(await readStoredPreferences()).toEqual({ hourCycle: 12 });
+  expect(await readStoredPreferences()).toEqual({ hourCycle: 12, showsSecondScale: true });
 });
 
 test('Automatic removes the stored choice', async () => {
   await choosePreference(/^Clock/, '12-hour');
   await choosePreference(/^Clock/, /^Automatic/);
-  expect(await readStoredPreferences()).toEqual({});
+  expect(await readStoredPreferences()).toEqual({ showsSecondScale: true });
 });
 
 test('Hebrew turns the text right to left at once', async () => {

@@ -5,6 +5,7 @@ import { OptionSheet } from '@/components/OptionSheet/OptionSheet';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { SegmentedControl } from '@/components/SegmentedControl/SegmentedControl';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { languageNames, languages } from '@/localization/languages';
 import { setPreferences, usePreferenceStore } from '@/localization/usePreferenceStore';
@@ -13,7 +14,7 @@ import { useTranslation } from '@/localization/useTranslation';
 export function DisplayPreferences() {
   const t = useTranslation();
   const { scale } = useFormatters();
-  const { hourCycle, language, phone } = usePreferenceStore();
+  const { hourCycle, language, phone, showsSecondScale = true } = usePreferenceStore();
   return (
     <>
       <SectionTitle title={t('preferences.title')} />
@@ -31,6 +32,11 @@ export function DisplayPreferences() {
         }
       />
       <SurfacePanel>
+        <SwitchRow
+          label={t('preferences.secondScale')}
+          value={showsSecondScale}
+          onChange={(value) => setPreferences({ showsSecondScale: value })}
+        />
         <PreferenceRow
           title={t('preferences.clock')}
           options={[

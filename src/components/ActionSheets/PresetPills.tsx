@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PillButton } from '@/components/PillButton/PillButton';
+
+import { styles } from './ActionSheets.styles';
+
+interface PresetPillsProps<Value> {
+  label: string;
+  presets: { value: Value; label: string; accessibilityLabel?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function PresetPills<Value extends string | number>({
+  label,
+  presets,
+  value,
+  onChange,
+}: PresetPillsProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.pills}>
+      {presets.map(({ value: presetValue, ...labels }) => (
+        <PillButton
+          key={presetValue}
+          grow
+          selected={presetValue === value}
+          onPress={() => onChange(presetValue)}
+          {...labels}
+        />
+      ))}
+    </View>
+  );
+}

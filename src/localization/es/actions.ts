@@ -1,0 +1,90 @@
+import type { Catalog } from '../types';
+
+export const actions: Catalog<'es'>['actions'] = {
+  names: {
+    out: 'Fuera',
+    leavingEarly: 'Salgo antes',
+    homeLate: 'Llego tarde',
+    boost: 'Calor extra',
+    keepWarm: 'Mantener caliente',
+    dial: 'Dial',
+    holidayPause: 'Pausa de vacaciones',
+    dayProgram: 'Otro día',
+    holiday: 'Vacaciones',
+    frostOnly: 'Solo antihielo',
+  },
+  until: '{{name}} hasta {{end}}',
+  between: '{{name}}, de {{start}} a {{end}}',
+  runsAs: '{{day}} como {{weekday}}',
+  antifreezeAt: 'Antihielo {{temperature}}',
+  noFrostProtection: 'Sin antihielo',
+  listLabel: 'En curso y previsto',
+  edit: 'Editar',
+  cancelPlan: 'Cancelar este plan',
+  endNow: 'Terminar ahora',
+  keep: 'Mantener',
+  endMessage: 'La calefacción de {{names}} seguirá sin este plan.',
+  rooms: {
+    title: 'Habitaciones',
+    all: 'Todas las habitaciones',
+    choose: 'Elige una habitación',
+    expand: 'Muestra estas habitaciones una a una',
+  },
+  effects: {
+    lowered: 'Baja a {{temperature}}',
+    raised: 'Sube a {{temperature}}',
+    unchanged: 'Ya está a {{temperature}} · sigue igual',
+    endsBoost: 'Termina el calor extra · {{temperature}}',
+    runsWeekday: 'Sigue su programa del {{weekday}}',
+    noChange: 'Sin cambios',
+    removed: 'Termina en esta habitación',
+  },
+  refusals: {
+    offline: 'Sin conexión · mantiene sus ajustes',
+    poweredOff: 'Apagado · sigue apagado',
+  },
+  fields: {
+    other: 'Otra…',
+    until: 'Hasta',
+    from: 'Desde',
+    startsNow: 'Empieza ahora',
+    duration: 'Duración',
+    temperature: 'Temperatura',
+    perRoom: 'Según la habitación',
+    day: 'Día',
+    runsAs: 'Funciona como',
+    tooLong: 'Puede durar {{days}} días como máximo.',
+  },
+  setback: {
+    outTitle: 'Fuera hasta',
+    message: 'Cada habitación baja y después sigue como estaba.',
+    submit: 'Bajar hasta {{end}}',
+  },
+  boost: {
+    message: 'Más calor durante un rato y después, como siempre.',
+    submit: 'Calor extra durante {{duration}}',
+  },
+  keepWarm: {
+    title: 'Mantener el calor',
+    message: 'Para invitados o un día en cama. El programa no cambia.',
+    submit: 'Mantener hasta {{end}}',
+  },
+  holidayPause: {
+    title: 'Pausar las vacaciones',
+    message:
+      'La calefacción funciona como siempre durante una visita y después siguen las vacaciones.',
+    submit: 'Pausar hasta {{end}}',
+    noHoliday: 'No hay vacaciones previstas.',
+    outsideHoliday: 'Elige un periodo dentro de las vacaciones.',
+  },
+  dayProgram: {
+    title: 'Usar un día como otro',
+    message: 'Para un festivo o un día libre. Solo cambia esa fecha.',
+    submit: 'Usar como {{weekday}}',
+  },
+  frostOnly: {
+    message:
+      'La calefacción solo se enciende para no bajar de {{temperature}}, hasta que lo termines.',
+    submit: 'Pasar a solo antihielo',
+  },
+};

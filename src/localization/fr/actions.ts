@@ -1,0 +1,90 @@
+import type { Catalog } from '../types';
+
+export const actions: Catalog<'fr'>['actions'] = {
+  names: {
+    out: 'Sortie',
+    leavingEarly: 'Départ avancé',
+    homeLate: 'Retour tardif',
+    boost: 'Boost',
+    keepWarm: 'Garder au chaud',
+    dial: 'Molette',
+    holidayPause: 'Pause vacances',
+    dayProgram: 'Autre jour',
+    holiday: 'Vacances',
+    frostOnly: 'Hors-gel',
+  },
+  until: '{{name}} jusqu’à {{end}}',
+  between: '{{name}}, de {{start}} à {{end}}',
+  runsAs: '{{day}} comme un {{weekday}}',
+  antifreezeAt: 'Hors-gel {{temperature}}',
+  noFrostProtection: 'Sans hors-gel',
+  listLabel: 'En cours et à venir',
+  edit: 'Modifier',
+  cancelPlan: 'Annuler ce plan',
+  endNow: 'Arrêter maintenant',
+  keep: 'Conserver',
+  endMessage: 'Le chauffage continuera sans ce plan : {{names}}.',
+  rooms: {
+    title: 'Pièces',
+    all: 'Toutes les pièces',
+    choose: 'Choisissez une pièce',
+    expand: 'Affiche ces pièces une par une',
+  },
+  effects: {
+    lowered: 'Baisse à {{temperature}}',
+    raised: 'Monte à {{temperature}}',
+    unchanged: 'Déjà à {{temperature}} · y reste',
+    endsBoost: 'Fin du boost · {{temperature}}',
+    runsWeekday: 'Suit son programme du {{weekday}}',
+    noChange: 'Aucun changement',
+    removed: 'S’arrête dans cette pièce',
+  },
+  refusals: {
+    offline: 'Hors ligne · garde ses réglages',
+    poweredOff: 'Éteint · reste éteint',
+  },
+  fields: {
+    other: 'Autre…',
+    until: 'Jusqu’à',
+    from: 'À partir de',
+    startsNow: 'Commence maintenant',
+    duration: 'Durée',
+    temperature: 'Température',
+    perRoom: 'Selon la pièce',
+    day: 'Jour',
+    runsAs: 'Comme un',
+    tooLong: 'La durée maximale est de {{days}} jours.',
+  },
+  setback: {
+    outTitle: 'Sortie jusqu’à',
+    message: 'Chaque pièce baisse, puis reprend comme avant.',
+    submit: 'Baisser jusqu’à {{end}}',
+  },
+  boost: {
+    message: 'Plus de chaleur un moment, puis retour à la normale.',
+    submit: 'Boost pendant {{duration}}',
+  },
+  keepWarm: {
+    title: 'Garder des pièces au chaud',
+    message: 'Pour des invités ou un jour au lit. Le programme ne change pas.',
+    submit: 'Au chaud jusqu’à {{end}}',
+  },
+  holidayPause: {
+    title: 'Suspendre les vacances',
+    message:
+      'Le chauffage fonctionne normalement le temps d’une visite, puis les vacances reprennent.',
+    submit: 'Suspendre jusqu’à {{end}}',
+    noHoliday: 'Aucune période de vacances prévue.',
+    outsideHoliday: 'Choisissez une période pendant les vacances.',
+  },
+  dayProgram: {
+    title: 'Chauffer un jour comme un autre',
+    message: 'Pour un jour férié ou de congé. Seule cette date change.',
+    submit: 'Chauffer comme un {{weekday}}',
+  },
+  frostOnly: {
+    message:
+      'Le chauffage ne sert qu’à rester au-dessus de {{temperature}}, jusqu’à ce que vous l’arrêtiez.',
+    submit: 'Passer en hors-gel',
+  },
+};
