@@ -1,3 +1,4 @@
+import { applyHomeBridge } from '@/api/bridgeQueries';
 import type { HomeChangedEvent } from '@/api/generated';
 import { refreshInvites } from '@/api/inviteQueries';
 import { subscribeToLiveEvent } from '@/api/liveSocket';
@@ -27,6 +28,7 @@ export function subscribeStoresToLiveEvents(): () => void {
     subscribeToLiveEvent('thermostatRemoved', ({ thermostatId }) => removeThermostat(thermostatId)),
     subscribeToLiveEvent('homeChanged', handleHomeChanged),
     subscribeToLiveEvent('homeRemoved', ({ homeId, asOf }) => removeHome(homeId, asOf)),
+    subscribeToLiveEvent('bridgeChanged', applyHomeBridge),
     subscribeToLiveEvent('invitesChanged', () => void refreshInvites()),
     subscribeToLiveEvent('noticesChanged', () => void refreshNotices()),
     subscribeToLiveEvent('sessionRevoked', () => void endSession()),

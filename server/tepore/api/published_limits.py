@@ -11,7 +11,8 @@ from tepore.domain.override_changes import (
     MAX_OVERRIDE_LEAD_TIME,
 )
 from tepore.domain.pairing_code import PAIRING_CODE_LENGTH
-from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
+from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, RELEASED_VALVE_SETPOINT_C
+from tepore.limits import MAX_CONTACTS_PER_ROOM, MAX_VALVES_PER_ROOM
 from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.schemas.fields import MAX_OFFSET_C, MIN_ECO_SETPOINT_C, OFFSET_STEP_C
 from tepore.schemas.homes import MAX_RADIUS_M, MIN_RADIUS_M
@@ -40,4 +41,7 @@ PUBLISHED_LIMITS = {
     "maxEmailLength": MAX_EMAIL_LENGTH,
     "signInCodeLength": SIGN_IN_CODE_LENGTH,
     "pairingCodeLength": PAIRING_CODE_LENGTH,
+    "maxValvesPerRoom": MAX_VALVES_PER_ROOM,
+    "maxContactsPerRoom": MAX_CONTACTS_PER_ROOM,
+    "releasedValveSetpointC": RELEASED_VALVE_SETPOINT_C,
 }

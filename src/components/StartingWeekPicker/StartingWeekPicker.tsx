@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listStartingWeeks } from '@/api/generated';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import type { Program } from '@/api/programSchema';
+import { startingWeeksQuery } from '@/api/startingWeeksQuery';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { PillButton } from '@/components/PillButton/PillButton';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
@@ -37,10 +37,7 @@ export function StartingWeekPicker({
   onChange,
 }: StartingWeekPickerProps): ReactElement {
   const t = useTranslation();
-  const { data, error, isPending, refetch } = useQuery({
-    queryKey: ['startingWeeks'],
-    queryFn: async () => (await listStartingWeeks()).data.weeks,
-  });
+  const { data, error, isPending, refetch } = useQuery(startingWeeksQuery);
   const rooms = useHomeThermostats(homeId).filter(({ id }) => id !== excludedThermostatId);
   const [firstRoom] = rooms;
   const isCopying = rooms.some(({ id }) => id === value?.sourceId);

@@ -4,9 +4,11 @@ import { account } from './account';
 import { actions } from './actions';
 import { addThermostat } from './addThermostat';
 import { alerts } from './alerts';
+import { bridge } from './bridge';
 import { commands } from './commands';
 import { common } from './common';
 import { detail } from './detail';
+import { devices } from './devices';
 import { errors } from './errors';
 import { geolocation } from './geolocation';
 import { history } from './history';
@@ -20,6 +22,7 @@ import { notifications } from './notifications';
 import { preferences } from './preferences';
 import { program } from './program';
 import { room } from './room';
+import { rooms } from './rooms';
 import { server } from './server';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -33,9 +36,11 @@ export const de: Catalog<'de'> = {
   actions,
   addThermostat,
   alerts,
+  bridge,
   commands,
   common,
   detail,
+  devices,
   errors,
   geolocation,
   history,
@@ -49,6 +54,7 @@ export const de: Catalog<'de'> = {
   preferences,
   program,
   room,
+  rooms,
   server,
   settings,
   sharing,

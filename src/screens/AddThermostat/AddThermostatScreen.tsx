@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 
 import { MAX_NAME_LENGTH } from '@/api/inputSchemas';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardChangesGuard';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
+import { HomeFields } from '@/components/HomeFields/HomeFields';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
@@ -14,7 +16,6 @@ import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useSnapshotStatus } from '@/hooks/useSnapshotStatus';
 import { useTranslation } from '@/localization/useTranslation';
 
-import { HomeFields } from './HomeFields';
 import { ScanButton } from './ScanButton';
 import { usePairingForm } from './usePairingForm';
 
@@ -27,7 +28,7 @@ export function AddThermostatScreen(): ReactElement {
     snapshotStatus === 'loading'
       ? { disabled: true, disabledReason: t('addThermostat.loadingHomes') }
       : connectionBlock;
-  const { form, status, chooseHome, submitForm } = usePairingForm();
+  const { form, status, submitForm } = usePairingForm();
   const { errors, isDirty } = form.formState;
   const isPaired = status === 'success';
 
@@ -76,7 +77,11 @@ export function AddThermostatScreen(): ReactElement {
         enterKeyHint="done"
       />
       {snapshotStatus === 'loading' && <SkeletonBlock height={56} />}
-      {snapshotStatus === 'ready' && <HomeFields form={form} onChooseHome={chooseHome} />}
+      {snapshotStatus === 'ready' && (
+        <FormProvider {...form}>
+          <HomeFields />
+        </FormProvider>
+      )}
       <DiscardChangesGuard hasChanges={isDirty && !isPaired} />
     </ScreenLayout>
   );

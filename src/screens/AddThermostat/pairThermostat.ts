@@ -1,17 +1,14 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import { claimThermostat, type Thermostat } from '@/api/generated';
 import { nameSchema, pairingCodeSchema } from '@/api/inputSchemas';
+import { homeChoiceSchema } from '@/components/HomeFields/homeChoice';
 import { applyThermostat } from '@/store/useSnapshotStore';
 import { refreshSnapshot } from '@/sync/refreshSnapshot';
 
-export const pairingFormSchema = z.object({
+export const pairingFormSchema = homeChoiceSchema.extend({
   code: pairingCodeSchema,
   name: nameSchema,
-  /** Null selects a new home, described by `homeName` and `timeZone`. */
-  homeId: z.string().nullable(),
-  homeName: nameSchema,
-  timeZone: z.string(),
 });
 
 export type PairingForm = z.infer<typeof pairingFormSchema>;

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import Heater from 'lucide-react-native/icons/heater';
 import Plus from 'lucide-react-native/icons/plus';
+import Router from 'lucide-react-native/icons/router';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 
@@ -11,12 +13,14 @@ import { useIsOwner } from '@/hooks/useIsOwner';
 import { useTranslation } from '@/localization/useTranslation';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
+import { getAddBridgeRoute } from './getAddBridgeRoute';
 import { InviteOffer } from './InviteOffer';
 import { MemberNotices } from './MemberNotices';
 
 export function NoThermostats({ home }: { home: Home | undefined }): ReactElement {
   const t = useTranslation();
   const isOwner = useIsOwner(home);
+  const hasOwnBridge = isOwner && home?.bridge;
   const isFirstThermostat = useSnapshotStore(({ thermostats }) => thermostats.length === 0);
 
   return (
@@ -34,6 +38,21 @@ export function NoThermostats({ home }: { home: Home | undefined }): ReactElemen
           label={t(isFirstThermostat ? 'homeList.addFirst' : 'homeList.addAnother')}
           onPress={() => router.navigate('/add-thermostat')}
         />
+        {hasOwnBridge ? (
+          <ActionButton
+            variant="outline"
+            icon={Heater}
+            label={t('rooms.addFirst')}
+            onPress={() => router.navigate(`/homes/${home.id}/rooms/new`)}
+          />
+        ) : (
+          <ActionButton
+            variant="outline"
+            icon={Router}
+            label={t('bridge.add.fromEmptyState')}
+            onPress={() => router.navigate(getAddBridgeRoute(home, isOwner))}
+          />
+        )}
       </EmptyState>
     </>
   );

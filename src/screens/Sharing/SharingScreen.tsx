@@ -1,22 +1,18 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import House from 'lucide-react-native/icons/house';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Home } from '@/api/generated';
-import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
-import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { MissingHome } from '@/components/MissingHome/MissingHome';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
-import { SnapshotLoadError } from '@/components/SnapshotLoadError/SnapshotLoadError';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { TopBar } from '@/components/TopBar/TopBar';
 import { useHome } from '@/hooks/useHome';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useSnapshotStatus } from '@/hooks/useSnapshotStatus';
 import { useTranslation } from '@/localization/useTranslation';
 import { layoutSizes } from '@/styles/layoutSizes';
 
@@ -43,7 +39,7 @@ export function SharingScreen(): ReactElement {
       header={<TopBar title={t('sharing.title')} subtitle={home?.name} />}
       {...pullToRefresh}
     >
-      {home ? <HomeSharing home={home} /> : <MissingHome />}
+      {home ? <HomeSharing home={home} /> : <MissingHome skeleton={skeleton} />}
     </ScreenLayout>
   );
 }
@@ -70,22 +66,5 @@ function HomeSharing({ home }: { home: Home }): ReactElement {
         <NoticeBanner message={t('sharing.ownerOnly')} />
       )}
     </>
-  );
-}
-
-function MissingHome(): ReactElement {
-  const t = useTranslation();
-  const status = useSnapshotStatus();
-  if (status === 'loading') return skeleton;
-  if (status === 'error') return <SnapshotLoadError />;
-
-  return (
-    <EmptyState
-      icon={House}
-      title={t('sharing.homeRemovedTitle')}
-      message={t('sharing.homeRemovedMessage')}
-    >
-      <ActionButton label={t('thermostat.backToHomes')} onPress={() => router.dismissTo('/')} />
-    </EmptyState>
   );
 }

@@ -8,6 +8,7 @@ import {
   type LoadedThermostat,
 } from '@/components/ThermostatLoader/ThermostatLoader';
 import { ThermostatScreenLayout } from '@/components/ThermostatScreenLayout/ThermostatScreenLayout';
+import { UnpairButton } from '@/components/UnpairButton/UnpairButton';
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useTranslation } from '@/localization/useTranslation';
@@ -19,7 +20,6 @@ import { EcoSection } from './EcoSection';
 import { FeatureSection } from './FeatureSection';
 import { NameSection } from './NameSection';
 import { OffsetSection } from './OffsetSection';
-import { UnpairButton } from './UnpairButton';
 
 const skeleton = (
   <>

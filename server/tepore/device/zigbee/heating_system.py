@@ -8,10 +8,10 @@ from tepore.device.zigbee.network import ZigbeeNetwork
 from tepore.device.zigbee.relay import Relay
 from tepore.device.zigbee.room_driver import RoomDriver
 from tepore.device.zigbee.valve import Valve
+from tepore.domain.setpoint_range import RELEASED_VALVE_SETPOINT_C
 from tepore.schemas.bridge_messages import BoilerReport, LayoutMessage, RoomLayout
 
 # A valve that leaves its room would otherwise keep a holiday's or a boost's setpoint for good.
-RELEASED_VALVE_SETPOINT_C = 17.0
 
 logger = logging.getLogger(__name__)
 

@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '@/api/inputSchemas';
@@ -11,19 +11,15 @@ import { PillButton } from '@/components/PillButton/PillButton';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { TimeZoneSheet } from '@/components/TimeZoneSheet/TimeZoneSheet';
+import { useOwnedHomes } from '@/hooks/useOwnedHomes';
 import { useTranslation } from '@/localization/useTranslation';
 import { getTimeZoneCity } from '@/utils/timeZones';
 
-import { styles } from './AddThermostatScreen.styles';
-import type { PairingForm } from './pairThermostat';
-import { useOwnedHomes } from './useOwnedHomes';
+import { useDefaultHomeChoice, type HomeChoice } from './homeChoice';
+import { styles } from './HomeFields.styles';
 
-interface HomeFieldsProps {
-  form: UseFormReturn<PairingForm>;
-  onChooseHome: (homeId: string | null) => void;
-}
-
-function NewHomeFields({ form }: Pick<HomeFieldsProps, 'form'>): ReactElement {
+function NewHomeFields(): ReactElement {
+  const form = useFormContext<HomeChoice>();
   const t = useTranslation();
   const timeZone = useWatch({ control: form.control, name: 'timeZone' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -57,10 +53,27 @@ function NewHomeFields({ form }: Pick<HomeFieldsProps, 'form'>): ReactElement {
   );
 }
 
-export function HomeFields({ form, onChooseHome }: HomeFieldsProps): ReactElement {
+/** Edits the `HomeChoice` fields of the surrounding `FormProvider`. */
+export function HomeFields(): ReactElement {
+  const { control, formState, resetField, setValue } = useFormContext<HomeChoice>();
   const t = useTranslation();
   const homes = useOwnedHomes();
-  const homeId = useWatch({ control: form.control, name: 'homeId' });
+  const homeId = useWatch({ control, name: 'homeId' });
+  const defaultHomeId = useDefaultHomeChoice().homeId;
+  const hasNamedNewHome = Boolean(formState.dirtyFields.homeName);
+  const [hasChosenHome, setHasChosenHome] = useState(false);
+
+  // The homes can load, or gain one, after the form has opened.
+  useEffect(() => {
+    if (!hasChosenHome && !hasNamedNewHome) setValue('homeId', defaultHomeId);
+  }, [defaultHomeId, hasChosenHome, hasNamedNewHome, setValue]);
+
+  function chooseHome(chosenHomeId: string | null): void {
+    setHasChosenHome(true);
+    // An invalid name in the hidden field would block the form.
+    if (chosenHomeId !== null) resetField('homeName');
+    setValue('homeId', chosenHomeId);
+  }
 
   return (
     <>
@@ -78,7 +91,7 @@ export function HomeFields({ form, onChooseHome }: HomeFieldsProps): ReactElemen
                 role="radio"
                 label={name}
                 selected={id === homeId}
-                onPress={() => onChooseHome(id)}
+                onPress={() => chooseHome(id)}
               />
             ))}
             <PillButton
@@ -86,12 +99,12 @@ export function HomeFields({ form, onChooseHome }: HomeFieldsProps): ReactElemen
               icon={Plus}
               label={t('addThermostat.newHome')}
               selected={homeId === null}
-              onPress={() => onChooseHome(null)}
+              onPress={() => chooseHome(null)}
             />
           </View>
         </>
       )}
-      {homeId === null && <NewHomeFields form={form} />}
+      {homeId === null && <NewHomeFields />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { Home } from '@/api/generated';
 import { useHomes } from '@/hooks/useHomes';
 import { useSessionStore } from '@/store/useSessionStore';
 
-/** Returns the homes with which the user may pair a thermostat. */
+/** Returns the homes to which the user may add a thermostat or a bridge. */
 export function useOwnedHomes(): Home[] {
   const accountId = useSessionStore(({ account }) => account?.id);
   return useHomes().filter(({ ownerId }) => ownerId === accountId);

@@ -1,0 +1,1 @@
+export { ChooseBridgeHomeScreen as default } from '@/screens/ConnectBridge/ChooseBridgeHomeScreen';

@@ -1,0 +1,1 @@
+export { ConnectBridgeScreen as default } from '@/screens/ConnectBridge/ConnectBridgeScreen';

@@ -1,0 +1,1 @@
+export { EditRoomScreen as default } from '@/screens/RoomForm/EditRoomScreen';

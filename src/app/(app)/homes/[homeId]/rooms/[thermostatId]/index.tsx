@@ -1,0 +1,1 @@
+export { RoomDevicesScreen as default } from '@/screens/Devices/RoomDevicesScreen';

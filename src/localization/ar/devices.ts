@@ -1,0 +1,78 @@
+import type { Catalog } from '../types';
+
+export const devices: Catalog<'ar'>['devices'] = {
+  title: 'الأجهزة',
+  rooms: 'الغرف',
+  unassigned: 'ليست في غرفة بعد',
+  addToRoom: 'إضافة {{name}} إلى غرفة',
+  ownerOnly: 'المالك وحده يمكنه تغيير الغرف والغلاية والجسر.',
+  valveCount: {
+    zero: 'لا صمامات',
+    one: 'صمام واحد',
+    two: 'صمامان',
+    few: '{{count}} صمامات',
+    many: '{{count}} صمامًا',
+    other: '{{count}} صمام',
+  },
+  sensor: 'مستشعر',
+  window: 'نافذة',
+  state: {
+    battery: 'البطارية {{percent}}',
+    batteryLow: 'البطارية ضعيفة',
+    unreachable: 'لا يستجيب',
+    open: 'مفتوحة',
+    closed: 'مغلقة',
+    on: 'يعمل',
+    off: 'متوقف',
+  },
+  boiler: {
+    on: 'الغلاية تعمل',
+    off: 'الغلاية متوقفة',
+    unknown: 'حالة الغلاية غير معروفة',
+    none: 'لا يوجد مُرحِّل للغلاية',
+    noneHint: 'بوجوده يشغّل Tepore الغلاية عندما تحتاج غرفة إلى التدفئة.',
+    relay: 'يتحكم بها {{name}}',
+    since: 'منذ {{time}}',
+    forRooms: 'من أجل {{rooms}}، منذ {{time}}',
+    startsSoon: 'ستعمل قريبًا من أجل {{rooms}}',
+  },
+  relay: {
+    title: 'مُرحِّل الغلاية',
+    hint: 'اختر المُرحِّل الموصول بالغلاية.',
+    noneFound: 'لا يوجد مُرحِّل. أقرن واحدًا في Zigbee2MQTT ليظهر هنا.',
+    confirmTitle: 'هل يتحكم {{name}} بالغلاية؟',
+    confirmMessage:
+      'سيشغّله Tepore كلما احتاجت غرفة إلى التدفئة، حتى ليلًا وفي غياب الجميع، ويبقيه متوقفًا فيما عدا ذلك. تأكد من أنه لا يغذّي شيئًا آخر.',
+    confirm: 'نعم، إنه للغلاية',
+    replaceNote: 'يُطفأ المُرحِّل الحالي أولًا.',
+    remove: 'إزالة المُرحِّل',
+    removeTitle: 'إيقاف التحكم بالغلاية؟',
+    removeMessage:
+      'يُطفأ مُرحِّل الغلاية. ما لم يشغّلها شيء آخر، تبقى المشعاعات باردة ولا توجد حماية من التجمد.',
+  },
+  bridge: {
+    title: 'الجسر',
+    connected: {
+      zero: 'متصل · لا أجهزة',
+      one: 'متصل · جهاز واحد',
+      two: 'متصل · جهازان',
+      few: 'متصل · {{count}} أجهزة',
+      many: 'متصل · {{count}} جهازًا',
+      other: 'متصل · {{count}} جهاز',
+    },
+    lastSeen: 'غير متصل · آخر ظهور {{time}}',
+    unconfirmed: 'لم يؤكد آخر تغيير بعد',
+    reconnect: 'إعادة التوصيل',
+    reconnectHint: 'لحاسوب جديد أو ملف إعدادات مفقود',
+  },
+  childLock: {
+    title: 'قفل الأطفال',
+    label: 'قفل الأطفال في {{name}}',
+    hint: 'يقفل قرص الصمام',
+    pending: 'في انتظار الصمام…',
+  },
+  notices: {
+    silentTitle: 'لا استجابة في {{name}}',
+    silent: 'تحقق من بطاريات {{devices}} ومن الإشارة.',
+  },
+};

@@ -1,0 +1,68 @@
+export const devices = {
+  title: 'Devices',
+  rooms: 'Rooms',
+  unassigned: 'Not in a room yet',
+  addToRoom: 'Add {{name}} to a room',
+  ownerOnly: 'Only the owner can change the rooms, the boiler and the bridge.',
+  valveCount: {
+    one: '{{count}} valve',
+    other: '{{count}} valves',
+  },
+  sensor: 'sensor',
+  window: 'window',
+  state: {
+    battery: 'battery {{percent}}',
+    batteryLow: 'battery low',
+    unreachable: 'not responding',
+    open: 'open',
+    closed: 'closed',
+    on: 'on',
+    off: 'off',
+  },
+  boiler: {
+    on: 'Boiler on',
+    off: 'Boiler off',
+    unknown: 'No news from the boiler',
+    none: 'No boiler relay',
+    noneHint: 'With one, Tepore starts the boiler when a room needs heat.',
+    relay: 'Switched by {{name}}',
+    since: 'Since {{time}}',
+    forRooms: 'For {{rooms}}, since {{time}}',
+    startsSoon: 'Due to start for {{rooms}}',
+  },
+  relay: {
+    title: 'Boiler relay',
+    hint: 'Choose the relay that is wired to the boiler.',
+    noneFound: 'No relay has been found. Pair one in Zigbee2MQTT, and it appears here.',
+    confirmTitle: 'Does {{name}} switch the boiler?',
+    confirmMessage:
+      'Tepore will switch it on whenever a room needs heat, also at night and with nobody home, and keep it off otherwise. Make sure that it powers nothing else.',
+    confirm: 'Yes, it is the boiler’s',
+    replaceNote: 'The present relay is switched off first.',
+    remove: 'Remove the relay',
+    removeTitle: 'Stop switching the boiler?',
+    removeMessage:
+      'The boiler’s relay is switched off. Unless something else starts the boiler, the radiators stay cold and there is no frost protection.',
+  },
+  bridge: {
+    title: 'Bridge',
+    connected: {
+      one: 'Connected · {{count}} device',
+      other: 'Connected · {{count}} devices',
+    },
+    lastSeen: 'Offline · seen {{time}}',
+    unconfirmed: 'It has not confirmed the last change yet',
+    reconnect: 'Connect again',
+    reconnectHint: 'For a new computer, or a lost config file',
+  },
+  childLock: {
+    title: 'Child lock',
+    label: 'Child lock of {{name}}',
+    hint: 'Locks the valve’s dial',
+    pending: 'Waiting for the valve…',
+  },
+  notices: {
+    silentTitle: 'Not responding in {{name}}',
+    silent: 'Check the batteries and signal of {{devices}}.',
+  },
+} as const;
