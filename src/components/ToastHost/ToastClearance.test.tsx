@@ -13,7 +13,8 @@ test('only the bars of the focused screen count towards the clearance', async ()
   reportHeight(screen.getByRole('tab', { name: 'Homes' }), 64);
   expect(useToastClearance.getState()).toBe(64);
 
-  await pressControl('button', 'Add thermostat');
+  await pressControl('button', 'Add');
+  await pressControl('button', /^Thermostat,/);
   reportHeight(screen.getByRole('button', { name: 'Pair thermostat' }), 78);
 
   expect(useToastClearance.getState()).toBe(78);

@@ -27,7 +27,8 @@ async function scanText(text) {
 
 async function openForm(options) {
   const api = await renderApp('/', { thermostats: [], ...options });
-  await pressButton('Add thermostat');
+  await pressButton('Add');
+  await pressButton(/^Thermostat,/);
   await enterText('Name', 'Study');
   return api;
 }
@@ -106,7 +107,8 @@ describe('while the homes are loading', () => {
   async function openFormWithoutHomes() {
     const api = await renderApp('/', { thermostats: [] });
     act(() => void useSnapshotStore.setState(useSnapshotStore.getInitialState()));
-    await pressButton('Add thermostat');
+    await pressButton('Add');
+    await pressButton(/^Thermostat,/);
     await enterText('Name', 'Study');
     return api;
   }

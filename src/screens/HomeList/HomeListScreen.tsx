@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HomePills } from '@/components/HomePills/HomePills';
-import { IconButton } from '@/components/IconButton/IconButton';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SnapshotLoadError } from '@/components/SnapshotLoadError/SnapshotLoadError';
 import { TopBar } from '@/components/TopBar/TopBar';
@@ -14,6 +11,7 @@ import { useSnapshotStatus } from '@/hooks/useSnapshotStatus';
 import { useTranslation } from '@/localization/useTranslation';
 import { useSnapshotStore } from '@/store/useSnapshotStore';
 
+import { AddButton } from './AddButton';
 import { styles } from './HomeListScreen.styles';
 import { HomeListSkeleton } from './HomeListSkeleton';
 import { HomeMenu } from './HomeMenu/HomeMenu';
@@ -38,12 +36,7 @@ export function HomeListScreen(): ReactElement {
         trailing={
           <>
             <InvitesButton />
-            <IconButton
-              variant="accent"
-              icon={Plus}
-              label={t('addThermostat.title')}
-              onPress={() => router.navigate('/add-thermostat')}
-            />
+            <AddButton home={home} />
           </>
         }
       />

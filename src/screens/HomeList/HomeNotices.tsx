@@ -8,6 +8,7 @@ import { PreheatOffer } from '@/components/PreheatOffer/PreheatOffer';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 
+import { BridgeNotices } from './BridgeNotices';
 import { GeoAwayBanner } from './GeoAwayBanner';
 import { styles } from './HomeListScreen.styles';
 import { MemberNotices } from './MemberNotices';
@@ -21,6 +22,7 @@ export function HomeNotices({ home }: { home: Home }): ReactElement {
       {/* An empty first child makes `gap` add a top margin only when a notice is shown. */}
       <View />
       <ConnectionBanner />
+      <BridgeNotices home={home} />
       <AlertBanners thermostats={thermostats} />
       <GeoAwayBanner home={home} />
       <MemberNotices />

@@ -3,6 +3,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Globe from 'lucide-react-native/icons/globe';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Router from 'lucide-react-native/icons/router';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -41,9 +42,9 @@ export function HomeActionsSheet({
     return { ...connectionBlock, onPress: () => onSelect(action) };
   }
 
-  function openSharing(): void {
+  function openScreen(name: 'sharing' | 'devices'): void {
     sheetProps.onClose();
-    router.navigate(`/homes/${home.id}/sharing`);
+    router.navigate(`/homes/${home.id}/${name}`);
   }
 
   return (
@@ -57,8 +58,11 @@ export function HomeActionsSheet({
           icon={Users}
           title={t('sharing.title')}
           value={t('homeMenu.memberCount', { count: home.members.length })}
-          onPress={openSharing}
+          onPress={() => openScreen('sharing')}
         />
+        {home.bridge && (
+          <ListRow icon={Router} title={t('devices.title')} onPress={() => openScreen('devices')} />
+        )}
         {isOwner && (
           <ListRow icon={Pencil} title={t('homeMenu.rename')} {...getActionProps('rename')} />
         )}

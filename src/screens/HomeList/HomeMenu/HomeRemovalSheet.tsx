@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { deleteHome, leaveHome, type Home } from '@/api/generated';
 import { AppText } from '@/components/AppText/AppText';
+import { BridgeRemovalNote } from '@/components/BridgeRemovalNote/BridgeRemovalNote';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 import type { SheetProps } from '@/hooks/useSheetState';
@@ -39,6 +40,7 @@ export function HomeRemovalSheet({
       confirmLabel={t(`homeMenu.${action}.action`)}
       sendRequest={sendRequest}
     >
+      {action === 'delete' && home.bridge && <BridgeRemovalNote bridge={home.bridge} />}
       {action === 'delete' && hasOfflineThermostat && (
         <AppText color="warning">{t('homeMenu.delete.offlineNote')}</AppText>
       )}
