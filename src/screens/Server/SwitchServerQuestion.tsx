@@ -8,11 +8,12 @@ import { getErrorMessage } from '@/api/getErrorMessage';
 import { formatServerUrl } from '@/api/serverAddress';
 import { selectServerUrl, useServerStore } from '@/api/useServerStore';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
-import { EmptyState } from '@/components/EmptyState/EmptyState';
+import { AppText } from '@/components/AppText/AppText';
 import { FieldError } from '@/components/FieldError/FieldError';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { ScreenLayout } from '@/components/ScreenLayout/ScreenLayout';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { TopBar } from '@/components/TopBar/TopBar';
 import { useTranslation } from '@/localization/useTranslation';
 import { signOutOfAccount } from '@/session/signOut';
 import { switchServer } from '@/session/switchServer';
@@ -56,36 +57,30 @@ export function SwitchServerQuestion({ serverUrl }: { serverUrl: string }) {
     setIsSwitching(false);
   }
 
+  const cancelSwitch = () => (router.canGoBack() ? router.back() : leaveServerScreens('/'));
+
   return (
-    <ScreenLayout>
-      <EmptyState icon={Server} title={t('server.switch.title')} message={t('server.switch.message')}>
-        <SurfacePanel>
-          <ListRow
-            icon={Server}
-            title={formatServerUrl(serverUrl)}
-            subtitle={t('server.switch.target')}
+    <ScreenLayout
+      header={<TopBar title={t('server.switch.title')} onBack={cancelSwitch} />}
+      footer={
+        <>
+          {problem && <FieldError message={problem} />}
+          <ActionButton
+            label={t(hasSignOutFailed ? 'server.switch.confirmAnyway' : 'server.switch.confirm')}
+            loading={isSwitching}
+            onPress={confirmSwitch}
           />
-          {isSignedIn && (
-            <ListRow
-              icon={LogOut}
-              title={currentServer}
-              subtitle={t('server.switch.signOutEffect')}
-            />
-          )}
-        </SurfacePanel>
-{/* Not in a footer: on a small screen it would hide the sign-out. */}
-      {problem && <FieldError message={problem} />}
-      <ActionButton
-        label={t(hasSignOutFailed ? 'server.switch.confirmAnyway' : 'server.switch.confirm')}
-        loading={isSwitching}
-        onPress={confirmSwitch}
-      />
-      <ActionButton
-        variant="text"
-        label={t('common.cancel')}
-        onPress={() => (router.canGoBack() ? router.back() : leaveServerScreens('/'))}
-      />
-      </EmptyState>
+          <ActionButton variant="text" label={t('common.cancel')} onPress={cancelSwitch} />
+        </>
+      }
+    >
+      <AppText color="textMuted">{t('server.switch.message')}</AppText>
+      <SurfacePanel>
+        <ListRow icon={Server} title={formatServerUrl(serverUrl)} subtitle={t('server.switch.target')} />
+        {isSignedIn && (
+          <ListRow icon={LogOut} title={currentServer} subtitle={t('server.switch.signOutEffect')} />
+        )}
+      </SurfacePanel>
     </ScreenLayout>
   );
 }
