@@ -12,10 +12,12 @@ from schemathesis.specs.openapi.checks import (
 from sqlalchemy import delete
 
 from dev.stack.server_stack import SERVER_DIRECTORY
+from tepore.domain.notices import NoticeKind
 from tepore.domain.program import DEFAULT_PROGRAM
 from tepore.extensions import db, limiter
 from tepore.models.command_log import IS_PENDING, CommandLog
 from tepore.schemas.program import ProgramSchema
+from tepore.services.notifications.notices import add_notices
 from tests.support.bridges import RELAY_ID, ROOM_DEVICES, SECOND_VALVE_ID, VALVE_ID
 
 CHECKS = [
@@ -41,12 +43,15 @@ def path_ids(home, thermostat, home_bridge, owner, member, stranger):
     """Random ids would stop every request at a 404."""
     owner.put(f"/homes/{home.id}/participation", json={"participating": True})
     invite = owner.post(f"/homes/{home.id}/invites", json={"email": stranger.email}).json
+    add_notices(home, NoticeKind.OWNERSHIP_RECEIVED, [owner.user_id])
+    db.session.commit()
     return {
         "homeId": str(home.id),
         "thermostatId": str(thermostat.id),
         "roomId": home_bridge.create_room().json["id"],
         "userId": str(member.user_id),
         "inviteId": invite["id"],
+        "noticeId": owner.get("/notices").json[0]["id"],
         "commandId": thermostat.apply_command("offset", offsetC=1).json["id"],
     }
 
