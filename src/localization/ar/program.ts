@@ -16,6 +16,10 @@ export const program: Catalog<'ar'>['program'] = {
     reduceMessage:
       'يحتفظ كل يوم بفتراته الأربع الأولى، وتستمر الرابعة حتى منتصف الليل. لا يتغير شيء في منظم الحرارة حتى تحفظ.',
     reduce: 'إبقاء الأربع الأولى',
+    before: 'قبل',
+    after: 'بعد',
+    changedFrom: 'تبقى {{temperature}} من {{time}} حتى منتصف الليل',
+    unchanged: 'تبقى التدفئة كما هي في كل الأيام.',
   },
   day: 'اليوم',
   editDay: 'تعديل يوم {{day}}',
@@ -31,7 +35,7 @@ export const program: Catalog<'ar'>['program'] = {
     limits: 'يمكن أن تمتد من {{earliest}} إلى {{latest}}. للمزيد، حرّك الفترات المجاورة أولًا.',
   },
   copy: {
-    open: 'نسخ {{day}} إلى أيام أخرى',
+    open: 'نسخ {{day}}',
     title: 'نسخ {{day}} إلى',
     presets: 'مجموعات الأيام',
     weekdays: 'الاثنين–الجمعة',
@@ -84,5 +88,22 @@ export const program: Catalog<'ar'>['program'] = {
     use: 'استخدام هذا الأسبوع',
     choose: 'اختر أسبوعًا',
     saved: 'تتبع {{name}} أسبوعها الجديد',
+  },
+  copyToRooms: {
+    open: 'نسخ إلى غرف أخرى',
+    message: 'يحل أسبوع {{name}} كاملًا محل أسبوع كل غرفة تختارها.',
+    savesDraft: 'تُحفظ تغييراتك في {{name}} أيضًا.',
+    replaced: 'يُستبدل أسبوعها',
+    kept: 'تحتفظ بأسبوعها',
+    identical: 'لديها هذا الأسبوع بالفعل',
+    confirm: {
+      zero: 'لم تُحدَّد غرف',
+      one: 'نسخ إلى غرفة واحدة',
+      two: 'نسخ إلى غرفتين',
+      few: 'نسخ إلى {{count}} غرف',
+      many: 'نسخ إلى {{count}} غرفة',
+      other: 'نسخ إلى {{count}} غرفة',
+    },
+    copied: 'نُسخ الأسبوع إلى {{names}}',
   },
 };

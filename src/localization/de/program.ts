@@ -12,6 +12,10 @@ export const program: Catalog<'de'>['program'] = {
     reduceMessage:
       'Jeder Tag behält seine ersten vier Phasen, die vierte dauert dann bis Mitternacht. Am Thermostat ändert sich erst beim Speichern etwas.',
     reduce: 'Die ersten vier behalten',
+    before: 'Vorher',
+    after: 'Nachher',
+    changedFrom: 'Bleibt von {{time}} bis Mitternacht bei {{temperature}}',
+    unchanged: 'Die Heizung bleibt an allen Tagen gleich.',
   },
   day: 'Tag',
   editDay: '{{day}} bearbeiten',
@@ -77,5 +81,18 @@ export const program: Catalog<'de'>['program'] = {
     use: 'Diese Woche verwenden',
     choose: 'Woche wählen',
     saved: '{{name}} folgt der neuen Woche',
+  },
+  copyToRooms: {
+    open: 'In andere Räume kopieren',
+    message: 'Die ganze Woche von {{name}} ersetzt die Woche jedes gewählten Raums.',
+    savesDraft: 'Deine Änderungen werden auch in {{name}} gespeichert.',
+    replaced: 'Die Woche wird ersetzt',
+    kept: 'Behält die eigene Woche',
+    identical: 'Hat diese Woche schon',
+    confirm: {
+      one: 'In {{count}} Raum kopieren',
+      other: 'In {{count}} Räume kopieren',
+    },
+    copied: 'Woche kopiert nach {{names}}',
   },
 };

@@ -7,6 +7,10 @@ export const program = {
     reduceMessage:
       'Each day keeps its first four stages, and the fourth then lasts until midnight. Nothing changes on the thermostat until you save.',
     reduce: 'Keep the first four',
+    before: 'Before',
+    after: 'After',
+    changedFrom: 'Stays at {{temperature}} from {{time}} until midnight',
+    unchanged: 'The heating stays the same on every day.',
   },
   day: 'Day',
   editDay: 'Edit {{day}}',
@@ -23,7 +27,7 @@ export const program = {
       'It can run from {{earliest}} to {{latest}}. To go further, move the stages next to it first.',
   },
   copy: {
-    open: 'Copy {{day}} to other days',
+    open: 'Copy {{day}}',
     title: 'Copy {{day}} to',
     presets: 'Groups of days',
     weekdays: 'Weekdays',
@@ -69,5 +73,15 @@ export const program = {
     use: 'Use this week',
     choose: 'Choose a week',
     saved: '{{name}} follows its new week',
+  },
+  copyToRooms: {
+    open: 'Copy to other rooms',
+    message: 'The whole week of {{name}} replaces the week of each room you choose.',
+    savesDraft: 'Your changes are saved in {{name}} too.',
+    replaced: 'Its week is replaced',
+    kept: 'Keeps its week',
+    identical: 'Already has this week',
+    confirm: { one: 'Copy to {{count}} room', other: 'Copy to {{count}} rooms' },
+    copied: 'Week copied to {{names}}',
   },
 } as const;

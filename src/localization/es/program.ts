@@ -12,6 +12,10 @@ export const program: Catalog<'es'>['program'] = {
     reduceMessage:
       'Cada día conserva sus cuatro primeros tramos y el cuarto dura hasta medianoche. Nada cambia en el termostato hasta que guardes.',
     reduce: 'Conservar los 4 primeros',
+    before: 'Antes',
+    after: 'Después',
+    changedFrom: 'Se queda en {{temperature}} desde las {{time}} hasta medianoche',
+    unchanged: 'La calefacción queda igual todos los días.',
   },
   day: 'Día',
   editDay: 'Editar el {{day}}',
@@ -78,5 +82,18 @@ export const program: Catalog<'es'>['program'] = {
     use: 'Usar esta semana',
     choose: 'Elige una semana',
     saved: '{{name}} sigue su nueva semana',
+  },
+  copyToRooms: {
+    open: 'Copiar a otras habitaciones',
+    message: 'Toda la semana de {{name}} sustituye a la de cada habitación elegida.',
+    savesDraft: 'Tus cambios también se guardan en {{name}}.',
+    replaced: 'Se sustituye su semana',
+    kept: 'Conserva su semana',
+    identical: 'Ya tiene esta semana',
+    confirm: {
+      one: 'Copiar a {{count}} habitación',
+      other: 'Copiar a {{count}} habitaciones',
+    },
+    copied: 'Semana copiada a {{names}}',
   },
 };

@@ -12,6 +12,10 @@ export const program: Catalog<'fr'>['program'] = {
     reduceMessage:
       'Chaque jour garde ses quatre premières plages, et la quatrième dure alors jusqu’à minuit. Rien ne change sur le thermostat avant l’enregistrement.',
     reduce: 'Garder les 4 premières',
+    before: 'Avant',
+    after: 'Après',
+    changedFrom: 'Reste à {{temperature}} de {{time}} à minuit',
+    unchanged: 'Le chauffage reste le même tous les jours.',
   },
   day: 'Jour',
   editDay: 'Modifier le {{day}}',
@@ -78,5 +82,18 @@ export const program: Catalog<'fr'>['program'] = {
     use: 'Utiliser cette semaine',
     choose: 'Choisir une semaine',
     saved: '{{name}} suit sa nouvelle semaine',
+  },
+  copyToRooms: {
+    open: 'Copier vers d’autres pièces',
+    message: 'Toute la semaine de {{name}} remplace celle de chaque pièce choisie.',
+    savesDraft: 'Vos modifications sont aussi enregistrées dans {{name}}.',
+    replaced: 'Sa semaine est remplacée',
+    kept: 'Garde sa semaine',
+    identical: 'A déjà cette semaine',
+    confirm: {
+      one: 'Copier vers {{count}} pièce',
+      other: 'Copier vers {{count}} pièces',
+    },
+    copied: 'Semaine copiée vers {{names}}',
   },
 };

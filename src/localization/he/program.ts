@@ -12,6 +12,10 @@ export const program: Catalog<'he'>['program'] = {
     reduceMessage:
       'בכל יום יישארו ארבעת השלבים הראשונים, והרביעי יימשך עד חצות. דבר לא ישתנה בתרמוסטט עד לשמירה.',
     reduce: 'השארת ארבעת הראשונים',
+    before: 'לפני',
+    after: 'אחרי',
+    changedFrom: 'נשאר {{temperature}} מ־{{time}} עד חצות',
+    unchanged: 'החימום נשאר זהה בכל הימים.',
   },
   day: 'יום',
   editDay: 'עריכת {{day}}',
@@ -28,7 +32,7 @@ export const program: Catalog<'he'>['program'] = {
       'הטווח האפשרי הוא מ־{{earliest}} עד {{latest}}. להרחבה, קודם יש להזיז את השלבים הסמוכים.',
   },
   copy: {
-    open: 'העתקת {{day}} לימים אחרים',
+    open: 'העתקת {{day}}',
     title: 'העתקת {{day}} אל',
     presets: 'קבוצות ימים',
     weekdays: 'שני–שישי',
@@ -78,5 +82,19 @@ export const program: Catalog<'he'>['program'] = {
     use: 'שימוש בשבוע הזה',
     choose: 'יש לבחור שבוע',
     saved: 'השבוע החדש פועל ב{{name}}',
+  },
+  copyToRooms: {
+    open: 'העתקה לחדרים אחרים',
+    message: 'כל השבוע של {{name}} יחליף את השבוע בכל חדר שנבחר.',
+    savesDraft: 'השינויים שלך יישמרו גם ב{{name}}.',
+    replaced: 'השבוע שלו יוחלף',
+    kept: 'השבוע שלו נשאר',
+    identical: 'כבר יש לו את השבוע הזה',
+    confirm: {
+      one: 'העתקה לחדר אחד',
+      two: 'העתקה לשני חדרים',
+      other: 'העתקה ל־{{count}} חדרים',
+    },
+    copied: 'השבוע הועתק אל {{names}}',
   },
 };

@@ -12,6 +12,10 @@ export const program: Catalog<'it'>['program'] = {
     reduceMessage:
       'Ogni giorno mantiene le prime quattro fasce e la quarta dura fino a mezzanotte. Sul termostato non cambia nulla finché non salvi.',
     reduce: 'Tieni le prime quattro',
+    before: 'Prima',
+    after: 'Dopo',
+    changedFrom: 'Resta a {{temperature}} dalle {{time}} a mezzanotte',
+    unchanged: 'Il riscaldamento resta uguale in tutti i giorni.',
   },
   day: 'Giorno',
   editDay: 'Modifica {{day}}',
@@ -28,7 +32,7 @@ export const program: Catalog<'it'>['program'] = {
       'Può andare dalle {{earliest}} alle {{latest}}. Per allargarla, sposta prima le fasce vicine.',
   },
   copy: {
-    open: 'Copia {{day}} su altri giorni',
+    open: 'Copia {{day}}',
     title: 'Copia {{day}} su',
     presets: 'Gruppi di giorni',
     weekdays: 'Lun–ven',
@@ -78,5 +82,18 @@ export const program: Catalog<'it'>['program'] = {
     use: 'Usa questa settimana',
     choose: 'Scegli una settimana',
     saved: '{{name}} segue la nuova settimana',
+  },
+  copyToRooms: {
+    open: 'Copia in altre stanze',
+    message: 'L’intera settimana di {{name}} sostituisce quella di ogni stanza scelta.',
+    savesDraft: 'Le tue modifiche vengono salvate anche in {{name}}.',
+    replaced: 'La sua settimana viene sostituita',
+    kept: 'Mantiene la sua settimana',
+    identical: 'Ha già questa settimana',
+    confirm: {
+      one: 'Copia in {{count}} stanza',
+      other: 'Copia in {{count}} stanze',
+    },
+    copied: 'Settimana copiata in {{names}}',
   },
 };

@@ -10,6 +10,10 @@ export const program: Catalog<'zh'>['program'] = {
     reduceTitle: '要改为 4 个时段吗？',
     reduceMessage: '每天保留前四个时段，第四个时段将持续到午夜。保存前，温控器不会有任何变化。',
     reduce: '保留前四个',
+    before: '之前',
+    after: '之后',
+    changedFrom: '从 {{time}} 到午夜保持 {{temperature}}',
+    unchanged: '每天的供暖都保持不变。',
   },
   day: '星期',
   editDay: '编辑{{day}}',
@@ -25,7 +29,7 @@ export const program: Catalog<'zh'>['program'] = {
     limits: '可在 {{earliest}} 至 {{latest}} 之间调整。如需更大范围，请先移动相邻时段。',
   },
   copy: {
-    open: '将{{day}}复制到其他天',
+    open: '复制{{day}}',
     title: '将{{day}}复制到',
     presets: '快速选择',
     weekdays: '工作日',
@@ -73,5 +77,17 @@ export const program: Catalog<'zh'>['program'] = {
     use: '使用此程序',
     choose: '请选择程序',
     saved: '{{name}}已使用新的每周程序',
+  },
+  copyToRooms: {
+    open: '复制到其他房间',
+    message: '{{name}}的整周程序将替换所选房间的程序。',
+    savesDraft: '你的更改也会保存到{{name}}。',
+    replaced: '程序将被替换',
+    kept: '保留原程序',
+    identical: '已是此程序',
+    confirm: {
+      other: '复制到 {{count}} 个房间',
+    },
+    copied: '已复制到{{names}}',
   },
 };

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import * as daySummary from '@/components/DaySummary/DaySummary';
 import { setPreferences, usePreferenceStore } from '@/localization/usePreferenceStore';
 
 import { buildId, buildThermostat, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
@@ -7,7 +8,6 @@ import { buildProgram } from '../../../dev/testing/programFixtures';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { advanceTime } from '../../../dev/testing/testEnvironment';
 import { firePanGesture, pressControl } from '../../../dev/testing/userActions';
-import * as daySummary from './DaySummary/DaySummary';
 import { changeScenarioCount } from './editing/scenarioCount';
 
 const OTHER_PROGRAM = buildProgram({ '00:00': 15, '07:00': 22.5, '09:00': 16, '18:00': 21 });
@@ -98,8 +98,7 @@ describe('editing', () => {
   });
 
   test('declining the switch to 4 scenarios keeps all six bands', async () => {
-    await renderProgram();
-    await pressControl('radio', '6 scenarios');
+    await renderProgram(changeScenarioCount(OTHER_PROGRAM, 6));
 
     await pressControl('radio', '4 scenarios');
     await pressControl('button', 'Cancel');
@@ -115,7 +114,7 @@ describe('editing', () => {
     const api = await renderProgram();
     await raiseSecondBand();
 
-    await pressControl('button', 'Copy Monday to other days');
+    await pressControl('button', 'Copy Monday');
     await pressControl('radio', group);
     await pressControl('button', /^Overwrite/);
     await pressControl('button', 'Save program');
@@ -132,7 +131,7 @@ describe('editing', () => {
 
     await pressControl('button', 'Weekly program');
     await pressControl('radio', 'Wednesday');
-    await pressControl('button', 'Copy Wednesday to other days');
+    await pressControl('button', 'Copy Wednesday');
     await pressControl('button', 'Overwrite 4 days');
     await pressControl('button', 'Save program');
 
@@ -167,6 +166,54 @@ describe('editing', () => {
     expect(getButton(/^Stage 2:/)).toBeDisabled();
     expect(getButton(/^Copy/)).toBeDisabled();
   });
+});
+
+describe('a week whose Saturday has its fourth band at 23:30, viewed on Monday', () => {
+  const { days } = buildProgram({ '00:00': 17, '06:30': 18, '17:00': 21, '23:30': 16 });
+  const fields = { days: buildThermostat().days.with(5, days[5]) };
+
+  test('is the same after 4, 6 and 4 scenarios', async () => {
+    await renderProgram(fields);
+
+    await pressControl('radio', '6 scenarios');
+    await pressControl('radio', '4 scenarios');
+
+    expect(screen.getByText('The thermostat has this program')).toBeOnTheScreen();
+  });
+
+  test('names Saturday in the confirmation if there was an edit in between', async () => {
+    await renderProgram(fields);
+    await pressControl('radio', '6 scenarios');
+    await raiseSecondBand();
+
+    await pressControl('radio', '4 scenarios');
+
+    expect(screen.getByRole('listitem')).toHaveTextContent(/^SaturdayStays at 18.0° from 17:00/);
+  });
+});
+
+test('switching to 4 scenarios and back restores all six bands', async () => {
+  await renderProgram(
+    buildProgram({ '00:00': 16, '06:30': 21, '08:30': 17, '12:00': 20, '17:00': 21, '22:30': 16 }),
+  );
+  await pressControl('radio', '4 scenarios');
+  await pressControl('button', 'Keep the first four');
+
+  await pressControl('radio', '6 scenarios');
+
+  expect(getButton('Stage 6: 16.0° from 22:30 to 24:00')).toBeOnTheScreen();
+});
+
+test('copying a draft to another room saves both rooms in one request', async () => {
+  const api = await renderProgram({}, [buildThermostat({ id: buildId(10), name: 'Bedroom' })]);
+  await raiseSecondBand();
+
+  await pressControl('button', 'Copy to other rooms');
+  await pressControl('checkbox', /^Bedroom/);
+  await pressControl('button', 'Copy to 1 room');
+
+  expect(api.thermostats.map(({ days }) => days[0].bands[1].setpointC)).toEqual([20.5, 20.5]);
+  expect(api.requests.filter(({ path }) => /commands$|program$/.test(path))).toHaveLength(1);
 });
 
 describe('draft', () => {

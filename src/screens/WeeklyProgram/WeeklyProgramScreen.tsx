@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardChangesGuard';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
@@ -19,13 +19,15 @@ import { layoutSizes } from '@/styles/layoutSizes';
 
 import { CollapsedDay } from './CollapsedDay/CollapsedDay';
 import { CopyDayButton } from './CopyDay/CopyDayButton';
+import { CopyToRoomsButton } from './CopyToRooms/CopyToRoomsButton';
 import { DayEditor } from './DayEditor/DayEditor';
 import { DaySelector } from './DaySelector/DaySelector';
 import { getDay, setDayBands } from './editing/programEditing';
 import { LoadProgramButton } from './LoadProgramButton';
 import { SaveFooter } from './SaveFooter';
-import { ScenarioCountControl } from './ScenarioCountControl';
+import { ScenarioCountControl } from './ScenarioCount/ScenarioCountControl';
 import { useProgramDraft } from './useProgramDraft';
+import { styles } from './WeeklyProgramScreen.styles';
 
 function ProgramSkeleton(): ReactElement {
   return (
@@ -44,8 +46,16 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
   const [weekday, setWeekday] = useState(
     () => moment.tz(getServerTime(), home.timeZone).isoWeekday() - 1,
   );
-  const { program, status, hasUnsentChanges, hasConflict, editProgram, discardDraft, saveDraft } =
-    useProgramDraft(thermostat);
+  const {
+    program,
+    status,
+    hasUnsentChanges,
+    hasConflict,
+    editProgram,
+    discardDraft,
+    saveDraft,
+    copyToRooms,
+  } = useProgramDraft(thermostat);
   const controls = { disabled: block !== null, disabledReason: block?.message };
   const editorProps = { ...controls, program, onChange: editProgram };
   const day = getDay(program, weekday);
@@ -60,7 +70,6 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
       thermostat={thermostat}
       title={t('program.title')}
       scrollRef={scrollRef}
-      trailing={<CopyDayButton {...editorProps} sourceDay={day} />}
       footer={<SaveFooter {...controls} status={status} onSave={() => void saveDraft()} />}
     >
       <PoweredOffBanner thermostat={thermostat} />
@@ -73,6 +82,16 @@ function ProgramContent({ thermostat, home }: LoadedThermostat): ReactElement {
       )}
       <ScenarioCountControl {...editorProps} />
       <DaySelector selectedWeekday={weekday} onSelect={setWeekday} />
+      <View style={styles.copyButtons}>
+        <CopyDayButton {...editorProps} sourceDay={day} />
+        <CopyToRoomsButton
+          {...controls}
+          sourceRoom={thermostat}
+          program={program}
+          isDraft={hasUnsentChanges}
+          onCopy={copyToRooms}
+        />
+      </View>
       <DayEditor
         key={weekday}
         {...controls}

@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import type { Thermostat } from '@/api/generated';
 import type { Program } from '@/api/programSchema';
-import { submitCommand } from '@/commands/submitCommand';
+import type { CommandOutcome } from '@/commands/commandOutcome';
+import { submitCommand, submitHomeCommand } from '@/commands/submitCommand';
 import {
   findUnconfirmedProgram,
   removeUnconfirmedProgram,
@@ -27,6 +28,8 @@ interface ProgramDraft {
   editProgram: (program: Program) => void;
   discardDraft: () => void;
   saveDraft: () => Promise<void>;
+  /** Sends `program` to other rooms, in one request that also saves a draft. */
+  copyToRooms: (roomIds: string[]) => Promise<Record<string, CommandOutcome>>;
 }
 
 function getStatus(
@@ -74,13 +77,26 @@ export function useProgramDraft(thermostat: Thermostat): ProgramDraft {
   const hasConflict =
     hasChanges && !isSameProgram(draft.baseProgram, savedProgram) && !wasSubmitted(savedProgram);
 
-  async function saveDraft(): Promise<void> {
+  function markDraftSubmitted(): void {
     // An earlier save from this draft must not count as a conflict once submittedProgram changes.
     if (!hasConflict) setDraft({ program, baseProgram: savedProgram });
     setSubmittedProgram(program);
     storeUnconfirmedProgram(thermostat.id, { program, baseProgram: savedProgram });
+  }
+
+  async function saveDraft(): Promise<void> {
+    markDraftSubmitted();
     const { status } = await submitCommand(thermostat.id, { kind: 'program', payload: program });
     if (status === 'acked') playSuccessHaptic();
+  }
+
+  function copyToRooms(roomIds: string[]): Promise<Record<string, CommandOutcome>> {
+    if (hasChanges) markDraftSubmitted();
+    const thermostatIds = hasChanges ? [thermostat.id, ...roomIds] : roomIds;
+    return submitHomeCommand(thermostat.homeId, thermostatIds, {
+      kind: 'program',
+      payload: program,
+    });
   }
 
   return {
@@ -92,5 +108,6 @@ export function useProgramDraft(thermostat: Thermostat): ProgramDraft {
       setDraft({ program: editedProgram, baseProgram: draft?.baseProgram ?? savedProgram }),
     discardDraft,
     saveDraft,
+    copyToRooms,
   };
 }

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/IconButton/IconButton';
+import { PillButton } from '@/components/PillButton/PillButton';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSheetState } from '@/hooks/useSheetState';
@@ -20,7 +20,8 @@ export function CopyDayButton({
 
   return (
     <>
-      <IconButton
+      <PillButton
+        grow
         icon={Copy}
         label={t('program.copy.open', { day: formatWeekday(copyProps.sourceDay.weekday, 'long') })}
         disabled={disabled}

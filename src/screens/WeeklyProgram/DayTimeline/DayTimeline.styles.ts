@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { colors } from '@/styles/colors';
 import { layoutSizes } from '@/styles/layoutSizes';
 
-import { MAX_BAR_HEIGHT } from './timelineGeometry';
+import { HANDLE_SIZE, MAX_BAR_HEIGHT } from './timelineGeometry';
 
-const HANDLE_SIZE = 14;
 const TOOLTIP_WIDTH = 96;
 const TOOLTIP_CLEARANCE = 32;
 

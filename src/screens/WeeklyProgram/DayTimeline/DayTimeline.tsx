@@ -1,12 +1,15 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsRightToLeft } from '@/localization/useLanguage';
+import { MINUTES_PER_DAY, serializeTimeOfDay } from '@/utils/bandTimes';
 
 import { BandBar } from './BandBar';
 import { styles } from './DayTimeline.styles';
+import { type Boundary, listMovableBoundaries } from './timelineGeometry';
 import { type TimelineGestureOptions, useTimelineGesture } from './useTimelineGesture';
 
 const AXIS_LABELS = [
@@ -22,8 +25,16 @@ interface DayTimelineProps extends TimelineGestureOptions {
   draggedIndex?: number;
 }
 
-function BoundaryHandle({ start, isDragged }: { start: string; isDragged: boolean }): ReactElement {
+interface BoundaryHandleProps {
+  boundary: Boundary;
+  chartWidth: number;
+  isDragged: boolean;
+}
+
+function BoundaryHandle({ boundary, chartWidth, isDragged }: BoundaryHandleProps): ReactElement {
   const { formatTimeOfDay } = useFormatters();
+  const direction = useIsRightToLeft() ? -1 : 1;
+  const offset = ((boundary.handleMinute - boundary.minute) / MINUTES_PER_DAY) * chartWidth;
 
   return (
     <View style={styles.boundary}>
@@ -36,13 +47,13 @@ function BoundaryHandle({ start, isDragged }: { start: string; isDragged: boolea
               color="textOnSelected"
               maxFontSizeMultiplier={1}
             >
-              {formatTimeOfDay(start)}
+              {formatTimeOfDay(serializeTimeOfDay(boundary.minute))}
             </AppText>
           </View>
           <View style={styles.guideLine} />
         </>
       )}
-      <View style={styles.handle} />
+      <View style={[styles.handle, { transform: [{ translateX: direction * offset }] }]} />
     </View>
   );
 }
@@ -68,6 +79,15 @@ export function DayTimeline({ label, draggedIndex, ...options }: DayTimelineProp
   const { bands, disabled } = options;
   const [width, setWidth] = useState(0);
   const { gesture, draggedBoundary } = useTimelineGesture(options, width);
+  const boundaries = disabled ? [] : listMovableBoundaries(bands, width);
+
+  function renderHandle(bandIndex: number): ReactNode {
+    const boundary = boundaries.find(({ index }) => index === bandIndex);
+    const isDragged = bandIndex === draggedIndex;
+    return (
+      boundary && <BoundaryHandle boundary={boundary} chartWidth={width} isDragged={isDragged} />
+    );
+  }
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -78,11 +98,9 @@ export function DayTimeline({ label, draggedIndex, ...options }: DayTimelineProp
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <View style={styles.chart}>
-          {bands.map(({ start, setpointC }, index) => (
+          {bands.map(({ setpointC }, index) => (
             <Fragment key={index}>
-              {index > 0 && !disabled && (
-                <BoundaryHandle start={start} isDragged={index === draggedIndex} />
-              )}
+              {renderHandle(index)}
               <BandBar
                 bands={bands}
                 bandIndex={index}

@@ -44,7 +44,7 @@ export function useTimelineGesture(
   const isRightToLeft = useIsRightToLeft();
   const draggedBoundary = useSharedValue<Boundary | null>(null);
   const touchOffsetMinutes = useSharedValue(0);
-  const boundaries = listMovableBoundaries(bands);
+  const boundaries = listMovableBoundaries(bands, width);
   const toleranceMinutes = (layoutSizes.touchTarget / 2 / width) * MINUTES_PER_DAY;
 
   const convertXToMinute = (x: number): number => {

@@ -26,12 +26,12 @@ export function fitProgramToRange(program: Program, range: SetpointRange): Progr
   };
 }
 
+export function hasSameBands(left: Band[], right: Band[]): boolean {
+  return left.length === right.length && left.every((band, index) => shallow(band, right[index]));
+}
+
 export function isSameDay(left: DayProgram, right: DayProgram | undefined): boolean {
-  return (
-    left.weekday === right?.weekday &&
-    left.bands.length === right.bands.length &&
-    left.bands.every((band, index) => shallow(band, right.bands[index]))
-  );
+  return left.weekday === right?.weekday && hasSameBands(left.bands, right.bands);
 }
 
 export function isSameProgram(left: Program, right: Program): boolean {

@@ -9,7 +9,7 @@ import {
   createProgramArbitrary,
   PROPERTY_OPTIONS,
 } from '../../../../dev/testing/programFixtures';
-import { changeScenarioCount } from './scenarioCount';
+import { changeScenarioCount, listReductionChanges } from './scenarioCount';
 
 function listSetpointsByMinute({ bands }: DayProgram) {
   return bands
@@ -67,6 +67,20 @@ describe('from 4 to 6 scenarios', () => {
 });
 
 describe('from 6 to 4 scenarios', () => {
+  it('lists exactly the days whose heating would change', () => {
+    fc.assert(
+      fc.property(createProgramArbitrary(6), (program) => {
+        const reducedDays = changeScenarioCount(program, 4).days.map(listSetpointsByMinute);
+        const changedDays = program.days.filter(
+          (day, index) => listSetpointsByMinute(day) !== reducedDays[index],
+        );
+        const listedWeekdays = listReductionChanges(program).flatMap(({ weekdays }) => weekdays);
+        expect(listedWeekdays.sort()).toEqual(changedDays.map(({ weekday }) => weekday));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
   it('keeps the first four bands of each day', () => {
     const firstFour = { '00:00': 16, '06:30': 21, '08:30': 17, '12:00': 20 };
     const program = buildProgram({ ...firstFour, '17:00': 21, '22:30': 16 });

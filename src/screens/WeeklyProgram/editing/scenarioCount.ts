@@ -8,6 +8,8 @@ import {
   serializeTimeOfDay,
 } from '@/utils/bandTimes';
 
+import { hasSameBands } from './programEditing';
+
 const LATEST_SPLITTABLE_MINUTE = parseTimeOfDay('23:00');
 const ADDED_BANDS = [
   { offsetMinutes: MINUTES_PER_HOUR, latestMinute: parseTimeOfDay('23:15') },
@@ -47,4 +49,39 @@ export function changeScenarioCount(program: Program, scenarioCount: ScenarioCou
     scenarioCount,
     days: program.days.map((day) => ({ ...day, bands: resizeBands(day.bands, scenarioCount) })),
   };
+}
+
+export interface ReductionChange {
+  /** The days that have the bands `before`. */
+  weekdays: number[];
+  before: Band[];
+  after: Band[];
+  /** The first time of day at which the setpoint would differ. */
+  start: string;
+  /** The setpoint that would hold from `start` until midnight. */
+  setpointC: number;
+}
+
+/** Lists the days whose heating would change from 6 to 4 bands. Equal days share an entry. */
+export function listReductionChanges({ days }: Program): ReductionChange[] {
+  const changes: ReductionChange[] = [];
+  for (const { weekday, bands: before } of days) {
+    const after = resizeBands(before, 4);
+    const lastBand = after.at(-1);
+    const changedBand = before
+      .slice(after.length)
+      .find(({ setpointC }) => setpointC !== lastBand?.setpointC);
+    if (!lastBand || !changedBand) continue;
+    const equalChange = changes.find((change) => hasSameBands(change.before, before));
+    if (equalChange) equalChange.weekdays.push(weekday);
+    else
+      changes.push({
+        weekdays: [weekday],
+        before,
+        after,
+        start: changedBand.start,
+        setpointC: lastBand.setpointC,
+      });
+  }
+  return changes;
 }

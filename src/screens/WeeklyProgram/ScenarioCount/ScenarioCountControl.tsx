@@ -6,7 +6,9 @@ import type { DisabledProps } from '@/components/PressableSurface/PressableSurfa
 import { SegmentedControl } from '@/components/SegmentedControl/SegmentedControl';
 import { useTranslation } from '@/localization/useTranslation';
 
-import { changeScenarioCount } from './editing/scenarioCount';
+import { isSameProgram } from '../editing/programEditing';
+import { changeScenarioCount } from '../editing/scenarioCount';
+import { ChangedDays } from './ChangedDays';
 
 const SCENARIO_COUNTS: ScenarioCount[] = [4, 6];
 
@@ -22,11 +24,23 @@ export function ScenarioCountControl({
 }: ScenarioCountControlProps): ReactElement {
   const t = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [lastSwitch, setLastSwitch] = useState<{ before: Program; after: Program } | null>(null);
 
-  function applyCount(scenarioCount: ScenarioCount): void {
+  function applyProgram(after: Program): void {
     setIsConfirming(false);
-    onChange(changeScenarioCount(program, scenarioCount));
+    setLastSwitch({ before: program, after });
+    onChange(after);
   }
+
+  function selectCount(scenarioCount: ScenarioCount): void {
+    // Switching back with no edit in between restores the program that the switch replaced.
+    if (lastSwitch && isSameProgram(program, lastSwitch.after)) applyProgram(lastSwitch.before);
+    else if (scenarioCount < program.scenarioCount) setIsConfirming(true);
+    else applyProgram(changeScenarioCount(program, scenarioCount));
+  }
+
+  // The sheet keeps its content while it closes.
+  const sixBandProgram = program.scenarioCount === 6 ? program : (lastSwitch?.before ?? program);
 
   return (
     <>
@@ -38,9 +52,7 @@ export function ScenarioCountControl({
           label: t('program.scenarios.option', { count }),
         }))}
         value={program.scenarioCount}
-        onChange={(count) =>
-          count < program.scenarioCount ? setIsConfirming(true) : applyCount(count)
-        }
+        onChange={selectCount}
       />
       <ConfirmSheet
         worksOffline
@@ -48,9 +60,11 @@ export function ScenarioCountControl({
         title={t('program.scenarios.reduceTitle')}
         message={t('program.scenarios.reduceMessage')}
         confirmLabel={t('program.scenarios.reduce')}
-        onConfirm={() => applyCount(4)}
+        onConfirm={() => applyProgram(changeScenarioCount(program, 4))}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <ChangedDays program={sixBandProgram} />
+      </ConfirmSheet>
     </>
   );
 }
