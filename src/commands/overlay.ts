@@ -32,12 +32,7 @@ function isEndedByModeChange({ kind, status }: Action): boolean {
 }
 
 function createModeOverlay(thermostat: Thermostat, payload: ModePayload): Overlay {
-  const { mode, manualFrom = null, manualUntil = null, manualReason } = payload;
-  if (manualReason) {
-    const { setpointC = null } = payload;
-    const interval = { manualSetpointC: setpointC, manualFrom, manualUntil, manualReason };
-    return manualFrom ? interval : { ...interval, mode, setpointC };
-  }
+  const { mode, manualUntil = null } = payload;
   const overlay = {
     ...AUTO_FIELDS,
     ...removeActions(thermostat, isEndedByModeChange),

@@ -91,12 +91,8 @@ describe('pending values', () => {
   test('a pending Home late keeps the geo-away setpoint until its start', async () => {
     act(() => void api.updateThermostat(THERMOSTAT_ID, { mode: 'geoAway', setpointC: 16 }));
     api.ackDelayMs = 3000;
-    const payload = {
-      mode: 'tempManual',
-      manualReason: 'homeLate',
-      manualFrom: '2027-01-11T16:00:00Z',
-    };
-    await submitAndWait({ kind: 'mode', payload }, 0);
+    const payload = { reason: 'homeLate', startAt: '2027-01-11T16:00:00Z' };
+    await submitAndWait({ kind: 'setback', payload }, 0);
     expect(displayed.current).toMatchObject({ mode: 'geoAway', setpointC: 16, isPending: true });
   });
 

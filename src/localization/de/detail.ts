@@ -57,50 +57,8 @@ export const detail: Catalog<'de'>['detail'] = {
     exhausted: 'Schon um {{used}} verlängert. Mehr geht nicht.',
     remove: 'Verlängerung aufheben',
   },
-  setback: {
-    leavingEarly: {
-      title: 'Früher weg',
-      message: 'Senke die Temperatur jetzt ab. Danach übernimmt wieder das Wochenprogramm.',
-      until: 'Bis',
-      activeUntil: 'Früher weg, bis {{time}}',
-      cancel: '„Früher weg“ beenden',
-    },
-    homeLate: {
-      title: 'Später zurück',
-      message:
-        'Die Temperatur bleibt abgesenkt, bis du zurück bist. Dann übernimmt das Wochenprogramm.',
-      until: 'Zurück um',
-      activeUntil: 'Später zurück, bis {{time}}',
-      cancel: '„Später zurück“ beenden',
-    },
-    temperature: 'Soll bei Abwesenheit',
-    rooms: 'Räume',
-    fromNow: '{{temperature}} ab jetzt bis {{end}}',
-    fromLater: '{{temperature}} von {{start}} bis {{end}}',
-    unchanged: 'Keine Änderung: {{state}}',
-    notNeeded: 'Keine Änderung: Die Heizphase beginnt später',
-    coolerBands: 'Eine kühlere Phase behält ihren eigenen Sollwert.',
-    replacesManual:
-      'Das ersetzt den manuellen Modus, die Verlängerung oder den Plan für {{names}}.',
-    apply: {
-      one: 'Auf {{count}} Raum anwenden',
-      other: 'Auf {{count}} Räume anwenden',
-    },
-    chooseRoom: 'Raum wählen',
-    scheduledTitle: '„Später zurück“ ist geplant',
-    scheduledReplaced: 'Diese Änderung ersetzt das geplante „Später zurück“ für {{name}}.',
-    cancelMessage: 'Es gilt für {{names}}.',
-    everyRoom: 'In all diesen Räumen',
-    thisRoom: 'Nur {{name}}',
-  },
   holiday: {
-    scheduledTitle: 'Ein Urlaub ist geplant',
-    scheduledAntifreeze: '{{temperature}} von {{start}} bis {{end}}.',
-    scheduledOff: 'Aus von {{start}} bis {{end}}, ohne Frostschutz.',
-    activeTitle: 'Urlaub bis {{time}}',
-    activeAntifreeze: 'Frostschutz ist an. Hebe den Urlaub auf, um die Heizung zu steuern.',
-    activeOff: 'Kein Frostschutz. Hebe den Urlaub auf, um die Heizung zu steuern.',
-    blocked: 'Hebe den Urlaub auf, um die Heizung zu steuern.',
+    blocked: 'Pausiere den Urlaub oder hebe ihn auf, um die Heizung zu steuern.',
   },
   today: {
     now: 'Jetzt',
@@ -114,4 +72,5 @@ export const detail: Catalog<'de'>['detail'] = {
     history: 'Verlauf',
     settings: 'Einstellungen',
   },
+  needsUpdate: 'Für Boost und Urlaubspause braucht dieses Thermostat ein Update.',
 };

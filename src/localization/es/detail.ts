@@ -57,50 +57,8 @@ export const detail: Catalog<'es'>['detail'] = {
     exhausted: 'Ya se ha ampliado {{used}}, que es el límite.',
     remove: 'Quitar ampliación',
   },
-  setback: {
-    leavingEarly: {
-      title: 'Salgo antes',
-      message: 'Baja la calefacción ahora. Al terminar se reanuda el programa semanal.',
-      until: 'Hasta',
-      activeUntil: 'Salgo antes, hasta las {{time}}',
-      cancel: 'Cancelar «Salgo antes»',
-    },
-    homeLate: {
-      title: 'Llego tarde',
-      message:
-        'Mantén baja la calefacción hasta que vuelvas. Después se reanuda el programa semanal.',
-      until: 'Llegada',
-      activeUntil: 'Llego tarde, hasta las {{time}}',
-      cancel: 'Cancelar «Llego tarde»',
-    },
-    temperature: 'Objetivo mientras no estás',
-    rooms: 'Habitaciones',
-    fromNow: '{{temperature}} desde ahora hasta las {{end}}',
-    fromLater: '{{temperature}} desde las {{start}} hasta las {{end}}',
-    unchanged: 'Sin cambios: {{state}}',
-    notNeeded: 'Sin cambios: su tramo de calor empieza más tarde',
-    coolerBands: 'Un tramo más fresco mantiene su propio objetivo.',
-    replacesManual: 'Sustituye el modo manual, la ampliación o el plan de {{names}}.',
-    apply: {
-      one: 'Aplicar a {{count}} habitación',
-      other: 'Aplicar a {{count}} habitaciones',
-    },
-    chooseRoom: 'Elige una habitación',
-    scheduledTitle: '«Llego tarde» programado',
-    scheduledReplaced: 'Este cambio sustituye el «Llego tarde» programado en {{name}}.',
-    cancelMessage: 'Se aplica a {{names}}.',
-    everyRoom: 'En todas ellas',
-    thisRoom: 'Solo en {{name}}',
-  },
   holiday: {
-    scheduledTitle: 'Vacaciones programadas',
-    scheduledAntifreeze: '{{temperature}} del {{start}} al {{end}}.',
-    scheduledOff: 'Apagado del {{start}} al {{end}}, sin protección antihielo.',
-    activeTitle: 'Vacaciones hasta el {{time}}',
-    activeAntifreeze:
-      'El antihielo está activo. Cancela las vacaciones para ajustar la calefacción.',
-    activeOff: 'Sin protección antihielo. Cancela las vacaciones para ajustar la calefacción.',
-    blocked: 'Cancela las vacaciones para ajustar la calefacción.',
+    blocked: 'Pausa o cancela las vacaciones para ajustar la calefacción.',
   },
   today: {
     now: 'Ahora',
@@ -114,4 +72,6 @@ export const detail: Catalog<'es'>['detail'] = {
     history: 'Historial',
     settings: 'Ajustes',
   },
+  needsUpdate:
+    'Este termostato necesita una actualización para usar Boost o pausar unas vacaciones.',
 };

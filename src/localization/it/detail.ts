@@ -57,50 +57,8 @@ export const detail: Catalog<'it'>['detail'] = {
     exhausted: 'Già prolungata di {{used}}, che è il limite.',
     remove: 'Rimuovi prolungamento',
   },
-  setback: {
-    leavingEarly: {
-      title: 'Esco prima',
-      message: 'Abbassa subito il riscaldamento. Al termine riprende il programma settimanale.',
-      until: 'Fino a',
-      activeUntil: 'Esco prima, fino alle {{time}}',
-      cancel: 'Annulla «Esco prima»',
-    },
-    homeLate: {
-      title: 'Rientro tardi',
-      message:
-        'Tieni basso il riscaldamento fino al tuo rientro. Poi riprende il programma settimanale.',
-      until: 'Rientro',
-      activeUntil: 'Rientro tardi, fino alle {{time}}',
-      cancel: 'Annulla «Rientro tardi»',
-    },
-    temperature: 'Temperatura mentre sei fuori',
-    rooms: 'Stanze',
-    fromNow: '{{temperature}} da ora fino alle {{end}}',
-    fromLater: '{{temperature}} dalle {{start}} alle {{end}}',
-    unchanged: 'Nessuna modifica: {{state}}',
-    notNeeded: 'Nessuna modifica: la fascia calda inizia dopo',
-    coolerBands: 'Una fascia più fresca mantiene la propria temperatura.',
-    replacesManual:
-      'Sostituisce la modalità manuale, il prolungamento o il piano impostato per {{names}}.',
-    apply: {
-      one: 'Applica a {{count}} stanza',
-      other: 'Applica a {{count}} stanze',
-    },
-    chooseRoom: 'Scegli una stanza',
-    scheduledTitle: '«Rientro tardi» in programma',
-    scheduledReplaced: 'La modifica sostituisce il «Rientro tardi» previsto per {{name}}.',
-    cancelMessage: 'È impostato per {{names}}.',
-    everyRoom: 'In tutte queste stanze',
-    thisRoom: 'Solo {{name}}',
-  },
   holiday: {
-    scheduledTitle: 'Vacanza in programma',
-    scheduledAntifreeze: '{{temperature}} da {{start}} a {{end}}.',
-    scheduledOff: 'Spento da {{start}} a {{end}}, senza protezione antigelo.',
-    activeTitle: 'Vacanza fino a {{time}}',
-    activeAntifreeze: 'L’antigelo è attivo. Annulla la vacanza per regolare il riscaldamento.',
-    activeOff: 'Nessuna protezione antigelo. Annulla la vacanza per regolare il riscaldamento.',
-    blocked: 'Annulla la vacanza per regolare il riscaldamento.',
+    blocked: 'Sospendi o annulla la vacanza per regolare il riscaldamento.',
   },
   today: {
     now: 'Ora',
@@ -114,4 +72,5 @@ export const detail: Catalog<'it'>['detail'] = {
     history: 'Storico',
     settings: 'Impostazioni',
   },
+  needsUpdate: 'Questo termostato va aggiornato per usare Boost o sospendere una vacanza.',
 };

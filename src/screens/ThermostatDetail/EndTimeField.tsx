@@ -6,7 +6,6 @@ import { PillButton } from '@/components/PillButton/PillButton';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { addMinutes } from './addMinutes';
@@ -17,8 +16,6 @@ const PICKER_STEP_MS = 15 * 60_000;
 
 interface EndTimeFieldProps {
   label: string;
-  /** Whether the presets read "2 h" or "19:00". */
-  presetKind: 'duration' | 'clockTime';
   startTime: Date;
   endTime: Date;
   latestEndTime: Date;
@@ -32,7 +29,6 @@ function roundUpToPickerStep(time: Date): Date {
 
 export function EndTimeField({
   label,
-  presetKind,
   startTime,
   endTime,
   latestEndTime,
@@ -41,14 +37,10 @@ export function EndTimeField({
 }: EndTimeFieldProps): ReactElement {
   const t = useTranslation();
   const format = useFormatters(timeZone);
-  // Four 12-hour times do not fit in one row of a narrow window.
-  const presetCount = useIsNarrowWindow() && presetKind === 'clockTime' ? 3 : 4;
-  const presets = PRESET_DURATIONS_MINUTES.slice(0, presetCount).map((minutes) => {
-    const time = addMinutes(startTime, minutes);
-    if (presetKind === 'duration') return { time, label: format.formatDuration(minutes) };
-    const roundedTime = roundUpToPickerStep(time);
-    return { time: roundedTime, label: format.formatClockTime(roundedTime) };
-  });
+  const presets = PRESET_DURATIONS_MINUTES.map((minutes) => ({
+    time: addMinutes(startTime, minutes),
+    label: format.formatDuration(minutes),
+  }));
 
   return (
     <>

@@ -29,7 +29,8 @@ export function TemporaryManualSheet({
     thermostat.setpointC ?? thermostat.currentBand.setpointC,
   );
   const [endTime, setEndTime] = useState(
-    thermostat.mode === 'tempManual' && thermostat.manualUntil
+    // During a setback, manualUntil is the end of that setback.
+    thermostat.mode === 'tempManual' && !thermostat.activeAction && thermostat.manualUntil
       ? new Date(thermostat.manualUntil)
       : addMinutes(startTime, LIMITS.defaultManualMinutes),
   );
@@ -64,7 +65,6 @@ export function TemporaryManualSheet({
         />
       </SurfacePanel>
       <EndTimeField
-        presetKind="duration"
         label={t('detail.endTime.until')}
         startTime={startTime}
         endTime={endTime}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ActionList } from '@/components/ActionList/ActionList';
+import { useActionSheets } from '@/components/ActionSheets/useActionSheets';
 import { AlertBanners } from '@/components/AlertBanners/AlertBanners';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import { SkeletonBlock } from '@/components/SkeletonBlock/SkeletonBlock';
@@ -8,15 +10,17 @@ import {
   ThermostatLoader,
 } from '@/components/ThermostatLoader/ThermostatLoader';
 import { ThermostatScreenLayout } from '@/components/ThermostatScreenLayout/ThermostatScreenLayout';
+import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTranslation } from '@/localization/useTranslation';
 import { layoutSizes } from '@/styles/layoutSizes';
 
+import { ActionButtons } from './ActionButtons';
 import { DetailLinks } from './DetailLinks';
 import { ModeSelector } from './ModeSelector';
+import { getStatusAction } from './ModeStatus/ActionStatus';
 import { ModeStatus } from './ModeStatus/ModeStatus';
 import { PowerSwitch } from './PowerSwitch';
-import { SetbackButtons } from './Setback/SetbackButtons';
 import { ThermostatHero } from './ThermostatHero/ThermostatHero';
 import { TodayBands } from './TodayBands/TodayBands';
 
@@ -35,6 +39,8 @@ function DetailSkeleton(): ReactElement {
 function DetailContent({ thermostat, home }: LoadedThermostat): ReactElement {
   const t = useTranslation();
   const pullToRefresh = usePullToRefresh();
+  const { openSheet, sheets } = useActionSheets(home, thermostat);
+  const statusActionId = getStatusAction(thermostat)?.id;
 
   return (
     <ThermostatScreenLayout
@@ -52,10 +58,17 @@ function DetailContent({ thermostat, home }: LoadedThermostat): ReactElement {
       }
     >
       <ModeSelector thermostat={thermostat} home={home} />
-      <ModeStatus thermostat={thermostat} home={home} />
-      <SetbackButtons thermostat={thermostat} home={home} />
+      <ModeStatus thermostat={thermostat} home={home} openSheet={openSheet} />
+      <ActionButtons thermostat={thermostat} openSheet={openSheet} />
       <DetailLinks thermostatId={thermostat.id} />
+      <TimeZoneNotice timeZone={home.timeZone} />
+      <ActionList
+        actions={thermostat.actions.filter(({ id }) => id !== statusActionId)}
+        home={home}
+        onSelect={(action) => openSheet('manage', action)}
+      />
       <TodayBands thermostat={thermostat} home={home} />
+      {sheets}
     </ThermostatScreenLayout>
   );
 }

@@ -3,6 +3,8 @@ import { getCalendars } from 'expo-localization';
 import moment from 'moment-timezone';
 
 import {
+  buildAction,
+  buildHoliday,
   buildHome,
   buildId,
   buildThermostat,
@@ -12,17 +14,19 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { setNetworkConnected } from '../../../dev/testing/testEnvironment';
 import { pressControl } from '../../../dev/testing/userActions';
 
-const SCHEDULED_HOLIDAY = {
-  startAt: '2027-01-15T07:00:00Z',
+const HOLIDAY = buildAction({
+  kind: 'holiday',
   endAt: '2027-01-24T17:00:00Z',
-  action: 'antifreeze',
-  antifreezeC: 7,
-  status: 'scheduled',
-};
+  setpointC: 7,
+  holidayAction: 'antifreeze',
+});
 const ON_HOLIDAY = {
   mode: 'holiday',
   setpointC: 7,
-  holiday: { ...SCHEDULED_HOLIDAY, status: 'active' },
+  nextChange: null,
+  holiday: buildHoliday({ endAt: HOLIDAY.endAt }),
+  actions: [HOLIDAY],
+  activeAction: HOLIDAY,
 };
 const POWERED_OFF = { powered: false, setpointC: null };
 const CONTROLS = [
@@ -31,6 +35,7 @@ const CONTROLS = [
   ['button', 'Increase Target'],
   ['radio', 'Permanent'],
   ['button', 'Extend stage'],
+  ['button', 'Boost'],
   ['button', 'Leaving early'],
   ['button', 'Home late'],
 ];
@@ -59,8 +64,13 @@ test.each([
   ['unconfirmed', { configConfirmed: false }, 'Settings not confirmed'],
   ['faulty', { fault: 'notFollowing' }, /not following its target/],
   ['unreachable', { fault: 'unreachable' }, 'Not responding'],
-  ['before a holiday', { holiday: SCHEDULED_HOLIDAY }, /^7.0° from Fri 15 Jan, 08:00 until/],
-  ['on holiday', ON_HOLIDAY, 'Holiday until Sun 24 Jan, 18:00'],
+  ['on holiday', ON_HOLIDAY, '7.0° until 24 Jan, 18:00'],
+  [
+    'on holiday on a 1.0.0 server',
+    { ...ON_HOLIDAY, actions: [], activeAction: null },
+    '7.0° until 24 Jan, 18:00',
+  ],
+  ['on 1.0.0 firmware', { needsUpdate: true }, /needs an update to boost/],
 ])('describes a thermostat that is %s', async (_description, fields, expectedText) => {
   await renderState(fields);
 
@@ -71,7 +81,13 @@ test.each([
   ['in Auto', {}, CONTROLS.map(([, name]) => name)],
   ['offline', { online: false }, []],
   ['off', POWERED_OFF, ['Power']],
-  ['on holiday', ON_HOLIDAY, ['Power']],
+  ['on holiday', ON_HOLIDAY, ['Power', 'Boost']],
+  [
+    'boosted on holiday',
+    { ...ON_HOLIDAY, setpointC: 20, activeAction: buildAction({ id: buildId(11), kind: 'boost' }) },
+    ['Power', 'Temperature dial', 'Increase Target', 'Boost'],
+  ],
+  ['on 1.0.0 firmware and on holiday', { ...ON_HOLIDAY, needsUpdate: true }, ['Power']],
 ])('enables only the controls that work while %s', async (_description, fields, expectedNames) => {
   await renderState(fields);
 
@@ -92,7 +108,7 @@ test('cancels a holiday after a confirmation', async () => {
   await pressControl('button', 'Cancel holiday');
   await pressControl('button', 'Yes, cancel it');
 
-  expect(api.commands).toMatchObject([{ kind: 'cancelHoliday' }]);
+  expect(api.commands).toMatchObject([{ kind: 'endAction', payload: { actionIds: [HOLIDAY.id] } }]);
 });
 
 describe('cancelling a holiday that Study shares', () => {
@@ -117,10 +133,10 @@ describe('cancelling a holiday that Study shares', () => {
     ]);
   });
 
-  test('reaches only this room with the switch off', async () => {
+  test('reaches only this room when Study is deselected', async () => {
     const api = await openCancelSheet();
 
-    await pressControl('switch', 'Apply to every room');
+    await pressControl('checkbox', /^Study/);
     await pressControl('button', 'Yes, cancel it');
 
     expect(api.commands).toMatchObject([{ thermostatId: THERMOSTAT_ID }]);

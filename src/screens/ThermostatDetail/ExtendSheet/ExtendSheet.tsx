@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ExtendPayload, Thermostat } from '@/api/generated';
+import { zExtendPayload } from '@/api/generated/zod.gen';
+import { LIMITS } from '@/api/limits';
 import type { CommandInput } from '@/commands/commandInput';
 import { submitCommand } from '@/commands/submitCommand';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
@@ -20,12 +22,11 @@ import { styles as screenStyles } from '../ThermostatDetailScreen.styles';
 import { useHeatingControls } from '../useHeatingControls';
 import { styles } from './ExtendSheet.styles';
 
-const OPTIONS_MINUTES = [30, 60, 90, 120, 150, 180] as const;
-const MAX_EXTENSION_MINUTES = Math.max(...OPTIONS_MINUTES);
+const OPTIONS_MINUTES = zExtendPayload.shape.minutes.options.map(({ value }) => value);
 
 function describeLimit(thermostat: Thermostat, t: Translate, format: Formatters): string {
   const { storedMode, extendUntil, extensionMinutesLeft, currentBand } = thermostat;
-  const used = format.formatDuration(MAX_EXTENSION_MINUTES - extensionMinutesLeft);
+  const used = format.formatDuration(LIMITS.maxExtensionMinutes - extensionMinutesLeft);
   const remaining = format.formatDuration(extensionMinutesLeft);
   if (storedMode !== 'auto') return t('errors.codes.auto_mode_required');
   if (extensionMinutesLeft === 0) return t('detail.extend.exhausted', { used });

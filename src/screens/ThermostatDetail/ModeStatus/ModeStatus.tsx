@@ -2,20 +2,17 @@ import type { ReactElement } from 'react';
 
 import type { Thermostat } from '@/api/generated';
 import { submitCommand } from '@/commands/submitCommand';
+import type { OpenActionSheet } from '@/components/ActionSheets/useActionSheets';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
 import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatLoader';
-import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { useGeoAwayTitle } from '@/hooks/useGeoAwayTitle';
 import { useTranslation } from '@/localization/useTranslation';
-import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
 import { AUTO_MODE_COMMAND } from '../detailCommands';
-import { getStoredSetback } from '../Setback/setbackPlan';
 import { useHeatingControls } from '../useHeatingControls';
+import { ActionStatus, getStatusAction } from './ActionStatus';
 import { BandStatus } from './BandStatus';
-import { HolidayStatus } from './HolidayStatus';
-import { SetbackStatus } from './SetbackStatus';
 import { StatusPanel } from './StatusPanel';
 import { TemporaryStatus } from './TemporaryStatus';
 import { useStatusText } from './useStatusText';
@@ -67,39 +64,33 @@ function UnknownModeStatus(): ReactElement {
   return <NoticeBanner title={t('update.title')} message={t('update.unknownMode')} />;
 }
 
-/** Returns null for a running setback or holiday, which have a panel from when they are scheduled. */
-function CurrentModeStatus(props: LoadedThermostat): ReactElement | null {
+/** A 1.0.0 server lists no actions, and a pending cancellation has removed this one. */
+function HolidayStatus(props: LoadedThermostat): ReactElement {
+  const t = useTranslation();
+  const { title, nextChange } = useStatusText(props, props.thermostat.holiday?.endAt ?? null);
+  return <StatusPanel title={title} details={[t('thermostat.modes.holiday'), nextChange]} />;
+}
+
+/** Says what determines the setpoint now, and until when. */
+export function ModeStatus({
+  openSheet,
+  ...props
+}: LoadedThermostat & { openSheet: OpenActionSheet }): ReactElement {
   const { thermostat } = props;
+  const action = getStatusAction(thermostat);
   if (!thermostat.powered) return <PowerOffStatus thermostat={thermostat} />;
+  if (action) return <ActionStatus {...props} action={action} openSheet={openSheet} />;
   switch (thermostat.mode) {
     case 'auto':
       return <BandStatus {...props} />;
     case 'tempManual':
-      return getStoredSetback(thermostat) ? null : <TemporaryStatus {...props} />;
+      return <TemporaryStatus {...props} />;
     case 'permManual':
     case 'geoAway':
       return <PausedProgramStatus {...props} />;
     case 'holiday':
-      return null;
+      return <HolidayStatus {...props} />;
     case 'unknown':
       return <UnknownModeStatus />;
   }
-}
-
-/** Says what determines the setpoint now, and what is scheduled to override it. */
-export function ModeStatus(props: LoadedThermostat): ReactElement {
-  const { powered } = props.thermostat;
-  const setback = getStoredSetback(props.thermostat);
-  const holiday = getOpenHoliday(props.thermostat);
-
-  return (
-    <>
-      <CurrentModeStatus {...props} />
-      {powered && setback && holiday?.status !== 'active' && (
-        <SetbackStatus {...props} setback={setback} />
-      )}
-      {powered && holiday && <HolidayStatus {...props} holiday={holiday} />}
-      <TimeZoneNotice timeZone={props.home.timeZone} />
-    </>
-  );
 }

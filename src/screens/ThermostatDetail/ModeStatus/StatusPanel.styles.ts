@@ -14,5 +14,6 @@ export const styles = StyleSheet.create({
   },
   // The text takes the spare width, and the action fills a row of its own only after wrapping.
   text: { flexGrow: 1000, flexShrink: 1, flexBasis: 140 },
-  action: { flexGrow: 1 },
+  actions: { flexGrow: 1, flexDirection: 'row', maxWidth: '100%', gap: layoutSizes.gap.xs },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,8 +1,10 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { AppText } from '@/components/AppText/AppText';
+import { IconButton } from '@/components/IconButton/IconButton';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 
 import { styles } from './StatusPanel.styles';
@@ -11,10 +13,16 @@ interface StatusPanelProps {
   title: string;
   /** Shown below the title, as one line. */
   details: (string | false | null | undefined)[];
-  action: ComponentProps<typeof ActionButton>;
+  action?: ComponentProps<typeof ActionButton>;
+  editAction?: Omit<ComponentProps<typeof IconButton>, 'icon'>;
 }
 
-export function StatusPanel({ title, details, action }: StatusPanelProps): ReactElement {
+export function StatusPanel({
+  title,
+  details,
+  action,
+  editAction,
+}: StatusPanelProps): ReactElement {
   const message = details.filter(Boolean).join(' · ');
 
   return (
@@ -27,9 +35,14 @@ export function StatusPanel({ title, details, action }: StatusPanelProps): React
           </AppText>
         )}
       </View>
-      <View style={styles.action}>
-        <ActionButton compact {...action} />
-      </View>
+      {action && (
+        <View style={styles.actions}>
+          {editAction && <IconButton variant="plain" icon={Pencil} {...editAction} />}
+          <View style={styles.action}>
+            <ActionButton compact {...action} />
+          </View>
+        </View>
+      )}
     </SurfacePanel>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { usePreferenceStore } from '@/localization/usePreferenceStore';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { styles } from './ThermostatHero.styles';
@@ -18,6 +19,7 @@ interface HeroReadoutProps {
 export function HeroReadout({ label, temperatureC }: HeroReadoutProps): ReactElement {
   const t = useTranslation();
   const format = useFormatters();
+  const showsSecondScale = usePreferenceStore((state) => state.showsSecondScale);
 
   return (
     <View accessible style={styles.readout}>
@@ -27,11 +29,13 @@ export function HeroReadout({ label, temperatureC }: HeroReadoutProps): ReactEle
       <AppText variant="hero" maxFontSizeMultiplier={1}>
         {temperatureC === null ? '–' : format.formatDegrees(temperatureC)}
       </AppText>
-      <AppText align="center" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-        {temperatureC === null
-          ? t('thermostat.noReading')
-          : format.formatAlternateDegrees(temperatureC)}
-      </AppText>
+      {(showsSecondScale || temperatureC === null) && (
+        <AppText align="center" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+          {temperatureC === null
+            ? t('thermostat.noReading')
+            : format.formatAlternateDegrees(temperatureC)}
+        </AppText>
+      )}
     </View>
   );
 }
