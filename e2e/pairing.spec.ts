@@ -35,6 +35,22 @@ test('acceptance 2: a paired thermostat shows its live temperature within 10 s',
   await expect(card).toContainText('21.2°');
 });
 
+test('a starting week is offered after pairing, and reaches the device', async ({
+  stack,
+  user,
+  openPhone,
+}) => {
+  const device = await stack.addDevice();
+  const page = await openPhone(user);
+  await fillPairingForm(page, device.pairingCode);
+  await page.getByRole('button', { name: 'Pair thermostat' }).click();
+
+  await page.getByRole('radio', { name: 'Guests' }).click();
+  await page.getByRole('button', { name: 'Use this week' }).click();
+
+  await expect.poll(() => device.getState()).toMatchObject({ mode: 'auto', setpointC: 15 });
+});
+
 test('a scan after an unknown code pairs the thermostat, with one home created', async ({
   stack,
   user,

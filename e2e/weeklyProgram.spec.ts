@@ -89,3 +89,33 @@ test('a tap on the timeline opens that band', async ({ user, openPhone }) => {
 
   await expect(page.getByRole('heading', { name: /stage 3$/ })).toBeVisible();
 });
+
+test('one week reaches seven rooms in at most 6 taps from the Home list, in one request', async ({
+  user,
+  openPhone,
+}) => {
+  const rooms = await user.pairThermostats(await user.createHome());
+  await user.runCommand(rooms[0].thermostat, 'program', SIX_BAND_PROGRAM);
+  const page = await openPhone(user);
+  const commandUrls: string[] = [];
+  page.on('request', (request) => {
+    if (/\/(commands|program)$/.test(request.url()) && request.postData())
+      commandUrls.push(request.url());
+  });
+  const taps = [
+    page.getByRole('button', { name: /^Living,/ }),
+    page.getByRole('button', { name: 'Weekly program' }),
+    page.getByRole('button', { name: 'Copy to other rooms' }),
+    page.getByRole('checkbox', { name: 'All rooms' }),
+    page.getByRole('button', { name: 'Copy to 6 rooms' }),
+  ];
+
+  for (const control of taps) await control.click();
+
+  await expect(page.getByText(/^Week copied to/)).toBeVisible();
+  expect(taps.length).toBeLessThanOrEqual(6);
+  expect(commandUrls).toHaveLength(1);
+  expect(await user.callApi('GET', '/homes')).toMatchObject({
+    thermostats: Array(7).fill(SIX_BAND_PROGRAM),
+  });
+});

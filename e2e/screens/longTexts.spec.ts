@@ -44,6 +44,6 @@ test('24-character names, a 12-hour clock and Fahrenheit @main', async ({
 
   await page.goto('/');
   await openDetail(page, ROOM_NAME);
-  await captureSheet(getButton(t('detail.setback.homeLate.title')), 'long-home-late');
+  await captureSheet(getButton(t('actions.names.homeLate')), 'long-home-late');
   await captureSheet(page.getByRole('switch'), 'long-power-confirmation');
 });

@@ -50,3 +50,20 @@ test('pairing @main', async ({ user, openPhone, t }) => {
   await page.getByText(t('errors.codes.code_unknown')).waitFor();
   await captureScreen(page, 'add-thermostat-error');
 });
+
+test('starting week @main', async ({ stack, user, openPhone, t }) => {
+  await user.pairThermostats(await user.createHome(), ['Living', 'Kitchen']);
+  const device = await stack.addDevice();
+  const page = await openPhone(user);
+  await page.goto('/add-thermostat');
+  await page.getByRole('textbox', { name: t('addThermostat.codeLabel') }).fill(device.pairingCode);
+  await page
+    .getByRole('textbox', { name: t('addThermostat.nameLabel'), exact: true })
+    .fill('Bedroom');
+  await page.getByRole('button', { name: t('addThermostat.submit') }).click();
+
+  await page.getByRole('radio', { name: t('program.startingWeek.kinds.bedroom') }).click();
+  await captureScreen(page, 'starting-week');
+  await page.getByRole('radio', { name: t('program.startingWeek.copy') }).click();
+  await captureScreen(page, 'starting-week-copy');
+});

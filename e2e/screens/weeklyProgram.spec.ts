@@ -1,7 +1,9 @@
+import { buildProgram } from '../../dev/testing/programFixtures';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import {
   captureSheet,
+  closeSheet,
   getPoint,
   openDetail,
   SIX_BAND_PROGRAM,
@@ -37,9 +39,29 @@ test('weekly program and its sheets @main', async ({ user, openPhone, t }) => {
     page.getByRole('radio', { name: t('program.scenarios.option', { count: 4 }) }),
     'program-four-scenarios',
   );
+  await page.getByRole('button', { name: t('program.copyToRooms.open') }).click();
+  await page.getByRole('checkbox', { name: 'Bedroom' }).click();
+  await captureScreen(page, 'program-copy-to-rooms');
+  await closeSheet(page);
   await captureSheet(page.getByRole('button', { name: t('program.load.open') }), 'program-load');
   await captureScreen(page, 'program-week');
   await captureSheet(page.getByRole('button', { name: t('common.back') }), 'program-discard');
+});
+
+test('weekly program with close boundaries', async ({ user, openPhone, t }) => {
+  const { thermostat } = await user.pairThermostat(await user.createHome());
+  const setpoints = {
+    '00:00': 16,
+    '06:30': 21,
+    '06:45': 18,
+    '23:15': 20,
+    '23:30': 18,
+    '23:45': 16,
+  };
+  await user.runCommand(thermostat, 'program', buildProgram(setpoints));
+  const page = await openDetail(await openPhone(user));
+  await page.getByRole('button', { name: t('detail.links.program') }).click();
+  await captureScreen(page, 'program-close-boundaries');
 });
 
 test('weekly program while saving, after a failure and with the power off', async ({

@@ -10,6 +10,7 @@ import { useDefaultHomeChoice } from '@/components/HomeFields/homeChoice';
 import { useTranslation } from '@/localization/useTranslation';
 import { offerPreheat } from '@/store/usePreheatOfferStore';
 import { selectHome } from '@/store/useSnapshotStore';
+import { offerStartingWeek } from '@/store/useStartingWeekOfferStore';
 import { showToast } from '@/store/useToastStore';
 import { formatPairingCode } from '@/utils/formatPairingCode';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
@@ -54,6 +55,7 @@ export function usePairingForm(): PairingFormState {
       const isAsRequested = name === values.name && (values.homeId ?? homeId) === homeId;
       const message = t(`addThermostat.${isAsRequested ? 'paired' : 'alreadyPaired'}`, { name });
       selectHome(homeId);
+      if (isAsRequested) offerStartingWeek(id);
       offerPreheat(id);
       playSuccessHaptic();
       showToast({ tone: 'success', message });
