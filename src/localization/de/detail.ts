@@ -67,7 +67,7 @@ export const detail: Catalog<'de'>['detail'] = {
     currentBand: 'Jetzt: {{temperature}} bis {{end}}',
   },
   links: {
-    program: 'Wochenprogramm',
+    program: 'Programm',
     holiday: 'Urlaub',
     history: 'Verlauf',
     settings: 'Einstellungen',

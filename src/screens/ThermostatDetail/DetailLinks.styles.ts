@@ -10,11 +10,9 @@ export const styles = StyleSheet.create({
     flexBasis: '20%',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 2,
     paddingVertical: layoutSizes.gap.md,
     borderRadius: layoutSizes.radius.row,
     backgroundColor: colors.surface,
   },
   wideLink: { flexBasis: '40%' },
-  label: { fontSize: 13, lineHeight: 17 },
 });

@@ -39,7 +39,7 @@ export function DetailLinks({ thermostatId }: { thermostatId: string }): ReactEl
           onPress={() => router.navigate(`/thermostats/${thermostatId}/${route}`)}
         >
           <AppIcon icon={icon} size={layoutSizes.icon.lg} color="accentOnDark" />
-          <AppText weight="medium" align="center" style={styles.label}>
+          <AppText variant="caption" weight="medium" align="center">
             {t(`detail.links.${route}`)}
           </AppText>
         </PressableSurface>

@@ -13,7 +13,8 @@ export const DIAL_SIZE = 2 * DIAL_RADIUS + KNOB_TOUCH_SIZE;
 const TOUCH_MARGIN = (KNOB_TOUCH_SIZE - KNOB_SIZE) / 2;
 const TRACK_END = getArcPoint(MAX_ANGLE, DIAL_RADIUS);
 const GAP_HEIGHT = DIAL_RADIUS - TRACK_END.y;
-const LIMIT_LABEL_Y = TRACK_END.y + 22;
+const LIMIT_LABEL_Y = TRACK_END.y + 16;
+const LIMIT_LABEL_X = TRACK_END.x - 26;
 
 export const styles = StyleSheet.create({
   // The square centres the knob and contains its touch area. The margins trim it to the arc.
@@ -29,8 +30,8 @@ export const styles = StyleSheet.create({
   readout: { maxWidth: 2 * (DIAL_RADIUS - 2 * TRACK_WIDTH), marginBottom: layoutSizes.gap.sm },
   // Transforms are not mirrored in a right-to-left layout, and neither is the dial.
   limitLabel: { position: 'absolute' },
-  minLabel: { transform: [{ translateX: 12 - TRACK_END.x }, { translateY: LIMIT_LABEL_Y }] },
-  maxLabel: { transform: [{ translateX: TRACK_END.x - 12 }, { translateY: LIMIT_LABEL_Y }] },
+  minLabel: { transform: [{ translateX: -LIMIT_LABEL_X }, { translateY: LIMIT_LABEL_Y }] },
+  maxLabel: { transform: [{ translateX: LIMIT_LABEL_X }, { translateY: LIMIT_LABEL_Y }] },
   knobTouchArea: {
     position: 'absolute',
     width: KNOB_TOUCH_SIZE,
