@@ -19,7 +19,7 @@ MAX_INVENTORY_DEVICES = 250
 MAX_INVENTORY_BYTES = 120 * 1024
 MAX_DEVICE_NAME_LENGTH = 64
 # An IEEE address, then the endpoint of a device that has several.
-ZIGBEE_ID_PATTERN = re.compile(r"0x[0-9a-f]{16}(/[A-Za-z0-9_-]{1,32})?\Z")
+ZIGBEE_ID_PATTERN = re.compile(r"^0x[0-9a-f]{16}(/[A-Za-z0-9_-]{1,32})?$(?!\n)")
 # PostgreSQL stores neither NUL nor a lone surrogate.
 _UNPRINTABLE_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
 

@@ -30,7 +30,7 @@ from tepore.schemas.thermostat_config import DeviceConfigSchema
 
 DEFAULT_TOPIC_PREFIX = "thermostats"
 # A serial is an MQTT topic level and a broker username.
-SERIAL_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]{0,63}\Z")
+SERIAL_PATTERN = re.compile(r"^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$(?!\n)")
 NO_CONFIG_VERSION = 0
 # The largest integer that every JSON parser reads exactly.
 MAX_CONFIG_VERSION = 2**53 - 1
