@@ -1,14 +1,18 @@
+import { API_VERSION } from '@/api/apiVersion';
 import type {
   LiveEvents,
   Account,
+  Bridge,
   Command,
   Home,
+  HomeBridge,
   Invite,
   Notice,
   ReceivedInvite,
   Thermostat,
 } from '@/api/generated';
 
+import { bridgeRoutes } from './bridgeRoutes';
 import { commandRoutes } from './commandRoutes';
 import { coreRoutes } from './coreRoutes';
 import { buildAccount, buildHome, buildThermostat, SESSION_TOKEN } from './fixtures';
@@ -51,6 +55,8 @@ export class InMemoryApi {
   readonly requests: { method: string; path: string; body: unknown }[] = [];
   readonly socket = new InMemorySocket();
 
+  private readonly bridgesByHomeId = new Map<string, Bridge | null>();
+  apiVersion: number = API_VERSION;
   /** The token that is accepted. Set it to null to answer with 401. */
   token: string | null = SESSION_TOKEN;
   /** While false, requests fail with a network error and have no effect. */
@@ -78,7 +84,7 @@ export class InMemoryApi {
     this.receivedInvites = receivedInvites;
     this.sentInvites = sentInvites;
     this.notices = notices;
-    this.routes = [...routes, ...coreRoutes, ...commandRoutes, ...householdRoutes];
+    this.routes = [...routes, ...coreRoutes, ...commandRoutes, ...householdRoutes, ...bridgeRoutes];
   }
 
   getHome(homeId: string): Home {
@@ -87,6 +93,11 @@ export class InMemoryApi {
 
   getThermostat(thermostatId: string): Thermostat {
     return stampEntity(getById(this.thermostats, thermostatId));
+  }
+
+  getHomeBridge(homeId: string): HomeBridge {
+    const { asOf } = this.getHome(homeId);
+    return { homeId, asOf, bridge: this.bridgesByHomeId.get(homeId) ?? null };
   }
 
   emitEvent<Name extends keyof LiveEvents>(name: Name, event: LiveEvents[Name]): void {
@@ -99,6 +110,14 @@ export class InMemoryApi {
     this.homes = this.homes.map((stored) => (stored.id === homeId ? home : stored));
     this.emitEvent('homeChanged', { home });
     return home;
+  }
+
+  /** Stores `bridge` and emits `homeChanged` and `bridgeChanged`. */
+  setBridge(homeId: string, bridge: Bridge | null): HomeBridge {
+    this.bridgesByHomeId.set(homeId, bridge);
+    this.updateHome(homeId, { bridge: bridge && { online: bridge.online, boiler: bridge.boiler } });
+    this.emitEvent('bridgeChanged', this.getHomeBridge(homeId));
+    return this.getHomeBridge(homeId);
   }
 
   /** Stores `changes` and emits `thermostatChanged`. */

@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
-import { API_VERSION, API_VERSION_HEADER } from '@/api/apiVersion';
+import { API_VERSION_HEADER } from '@/api/apiVersion';
 
 import type { InMemoryApi } from './InMemoryApi';
 import { matchRoute, RouteError } from './route';
@@ -49,7 +49,7 @@ export function createAxiosAdapter(api: InMemoryApi): AxiosAdapter {
     const response = {
       ...(await createResponse(api, config)),
       statusText: '',
-      headers: { [API_VERSION_HEADER]: String(API_VERSION) },
+      headers: { [API_VERSION_HEADER]: String(api.apiVersion) },
       config,
     };
     if (responseDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, responseDelayMs));

@@ -79,6 +79,7 @@ describe('registration', () => {
 describe('a notification', () => {
   it.each([
     [`/thermostats/${THERMOSTAT_ID}`, OFFLINE_PAYLOAD],
+    [`/homes/${HOME_ID}/devices`, { event: 'boilerNotFollowing', homeId: HOME_ID }],
     ['/invites', { event: 'invite', homeId: buildId(30) }],
     ['/geolocation', { event: 'geoAwayStarted', homeId: HOME_ID }],
     ['/geolocation', { event: 'geoAwayEnded', homeId: HOME_ID }],

@@ -17,9 +17,10 @@ const payloadSchema = z.object({
   thermostatId: z.guid().optional(),
 });
 
-function getRoute({ event, thermostatId }: z.infer<typeof payloadSchema>): Href {
+function getRoute({ event, homeId, thermostatId }: z.infer<typeof payloadSchema>): Href {
   if (thermostatId) return `/thermostats/${thermostatId}`;
   if (event === 'invite') return '/invites';
+  if (event === 'boilerNotFollowing') return `/homes/${homeId}/devices`;
   return event.startsWith('geoAway') ? '/geolocation' : '/';
 }
 

@@ -5,6 +5,7 @@ export const devices: Catalog<'ar'>['devices'] = {
   rooms: 'الغرف',
   unassigned: 'ليست في غرفة بعد',
   addToRoom: 'إضافة {{name}} إلى غرفة',
+  addToNamedRoom: 'إضافة إلى {{name}}',
   ownerOnly: 'المالك وحده يمكنه تغيير الغرف والغلاية والجسر.',
   valveCount: {
     zero: 'لا صمامات',

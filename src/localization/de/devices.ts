@@ -5,6 +5,7 @@ export const devices: Catalog<'de'>['devices'] = {
   rooms: 'Räume',
   unassigned: 'Noch in keinem Raum',
   addToRoom: '{{name}} einem Raum hinzufügen',
+  addToNamedRoom: 'Zu {{name}} hinzufügen',
   ownerOnly: 'Nur der Eigentümer kann Räume, Heizkessel und Bridge ändern.',
   valveCount: {
     one: '{{count}} Ventil',

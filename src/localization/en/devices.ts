@@ -3,6 +3,7 @@ export const devices = {
   rooms: 'Rooms',
   unassigned: 'Not in a room yet',
   addToRoom: 'Add {{name}} to a room',
+  addToNamedRoom: 'Add to {{name}}',
   ownerOnly: 'Only the owner can change the rooms, the boiler and the bridge.',
   valveCount: {
     one: '{{count}} valve',

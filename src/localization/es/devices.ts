@@ -5,6 +5,7 @@ export const devices: Catalog<'es'>['devices'] = {
   rooms: 'Habitaciones',
   unassigned: 'Aún sin habitación',
   addToRoom: 'Añadir {{name}} a una habitación',
+  addToNamedRoom: 'Añadir a {{name}}',
   ownerOnly: 'Solo el propietario puede cambiar las habitaciones, la caldera y el puente.',
   valveCount: {
     one: '{{count}} válvula',

@@ -5,6 +5,7 @@ export const devices: Catalog<'fr'>['devices'] = {
   rooms: 'Pièces',
   unassigned: 'Pas encore dans une pièce',
   addToRoom: 'Ajouter {{name}} à une pièce',
+  addToNamedRoom: 'Ajouter à {{name}}',
   ownerOnly: 'Seul le propriétaire peut modifier les pièces, la chaudière et le pont.',
   valveCount: {
     one: '{{count}} vanne',

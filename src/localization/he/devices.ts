@@ -5,6 +5,7 @@ export const devices: Catalog<'he'>['devices'] = {
   rooms: 'חדרים',
   unassigned: 'עדיין לא בחדר',
   addToRoom: 'הוספת {{name}} לחדר',
+  addToNamedRoom: 'הוספה אל {{name}}',
   ownerOnly: 'רק לבעלים יש אפשרות לשנות את החדרים, דוד ההסקה והגשר.',
   valveCount: {
     one: 'שסתום אחד',

@@ -5,6 +5,7 @@ export const devices: Catalog<'it'>['devices'] = {
   rooms: 'Stanze',
   unassigned: 'Non ancora in una stanza',
   addToRoom: 'Aggiungi {{name}} a una stanza',
+  addToNamedRoom: 'Aggiungi a {{name}}',
   ownerOnly: 'Solo il proprietario può modificare stanze, caldaia e bridge.',
   valveCount: {
     one: '{{count}} valvola',

@@ -5,6 +5,7 @@ export const devices: Catalog<'zh'>['devices'] = {
   rooms: '房间',
   unassigned: '尚未加入房间',
   addToRoom: '将 {{name}} 加入房间',
+  addToNamedRoom: '加入{{name}}',
   ownerOnly: '只有所有者可以更改房间、锅炉和网桥。',
   valveCount: {
     other: '{{count}} 个阀门',

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { createHome } from '@/api/generated';
@@ -35,6 +35,7 @@ export function ChooseBridgeHomeScreen(): ReactElement {
     resolver: zodResolver(homeChoiceSchema),
     defaultValues: useDefaultHomeChoice(),
   });
+  const [isRetry, setIsRetry] = useState(false);
 
   async function resolveHomeId({ homeId, homeName, timeZone }: HomeChoice): Promise<string> {
     if (homeId !== null) return homeId;
@@ -42,7 +43,7 @@ export function ChooseBridgeHomeScreen(): ReactElement {
     const existingHome = ownedHomes.find(
       (home) => home.name === homeName && home.timeZone === timeZone && !home.bridge,
     );
-    if (existingHome && form.formState.submitCount > 0) return existingHome.id;
+    if (existingHome && isRetry) return existingHome.id;
     const { data: home } = await createHome({ body: { name: homeName, timeZone } });
     applyHome(home);
     return home.id;
@@ -51,6 +52,7 @@ export function ChooseBridgeHomeScreen(): ReactElement {
   const { mutate, isPending, error } = useMutation({
     mutationFn: resolveHomeId,
     onSuccess: (homeId) => selectHome(homeId),
+    onError: () => setIsRetry(true),
   });
   const submitForm = form.handleSubmit((choice) =>
     mutate(choice, { onSuccess: (homeId) => router.replace(`/homes/${homeId}/connect-bridge`) }),

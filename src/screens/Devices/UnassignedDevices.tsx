@@ -88,6 +88,7 @@ export function UnassignedDevices({ home, bridge }: LoadedBridge): ReactElement 
                 key={id}
                 icon={Heater}
                 title={name}
+                accessibilityLabel={t('devices.addToNamedRoom', { name })}
                 onPress={() => openRoomForm(`${id}/edit`, chosenDevice)}
               />
             ))}
