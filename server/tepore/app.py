@@ -13,6 +13,7 @@ from tepore.api.live import register_live_channel
 from tepore.api.request_log import register_request_log
 from tepore.cli import register_commands
 from tepore.config import load_config
+from tepore.database_ping import ping_idle_connections
 from tepore.database_timeout import set_reply_timeout
 from tepore.extensions import db, jwt, limiter, mail, migrate
 from tepore.log_config import build_log_config
@@ -23,12 +24,14 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 def create_app(config_overrides: Mapping[str, Any] | None = None) -> Flask:
     app = Flask("tepore", static_folder=None)
     app.config.update(load_config(config_overrides or {}))
+    app.json.sort_keys = False  # type: ignore[attr-defined]  # It is a DefaultJSONProvider.
     logging.config.dictConfig(build_log_config(app.config["LOG_LEVEL"]))
     register_request_log(app)
 
     db.init_app(app)
     with app.app_context():
         set_reply_timeout(db.engine, app.config["DATABASE_REPLY_TIMEOUT_SECONDS"])
+        ping_idle_connections(db.engine)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)

@@ -115,7 +115,8 @@ def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings["DATABASE_URL"],
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_pre_ping": True,
+            # Reuses the connection that has the most recently prepared statements.
+            "pool_use_lifo": True,
             "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
             # Keeps addresses, tokens and coordinates out of logged exceptions.
             "hide_parameters": True,

@@ -1,27 +1,39 @@
 """The caller's identity, and loaders that fetch a row only if the caller may use it."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 import flask_jwt_extended
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db, jwt
 from tepore.models import Home, Invite, Membership, Thermostat, User, UserSession
-from tepore.services.accounts.sessions import resume_session
+from tepore.services.accounts.sessions import ResumedSession, resume_session
 from tepore.services.locks import lock_home, lock_user
 from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
 
+HOME_QUERY = (
+    select(Home).where(Home.id == bindparam("home_id")).options(joinedload(Home.memberships))
+)
+
 
 @jwt.user_lookup_loader
-def _load_token_session(_header: dict[str, Any], claims: dict[str, Any]) -> UserSession | None:
+def _load_token_session(_header: dict[str, Any], claims: dict[str, Any]) -> ResumedSession | None:
     return resume_session(UUID(claims["sub"]))
 
 
 def get_current_session() -> UserSession:
-    session: UserSession = flask_jwt_extended.get_current_user()
-    return session
+    session: ResumedSession = flask_jwt_extended.get_current_user()
+    return session.row
+
+
+def get_request_time() -> datetime:
+    """Return the database's time of the session check, which precedes every read of the view."""
+    session: ResumedSession = flask_jwt_extended.get_current_user()
+    return session.resumed_at
 
 
 def get_current_user() -> User:
@@ -30,7 +42,7 @@ def get_current_user() -> User:
 
 def load_member_home(home_id: UUID, *, lock: bool = False) -> Home:
     """Return a home of the caller's. With `lock`, the access holds until the commit."""
-    home = lock_home(home_id) if lock else db.session.get(Home, home_id)
+    home = lock_home(home_id) if lock else _load_home(home_id)
     # A stranger gets the same reply whether or not the home exists.
     if home is None or home.find_membership(get_current_session().user_id) is None:
         raise RequestError(ErrorCode.NOT_FOUND, f"Home {home_id} not found.")
@@ -67,6 +79,10 @@ def lock_received_invite(invite_id: UUID) -> Invite:
     lock_home(_load_invite(invite_id, email=email).home_id)
     # The invite may have changed while this transaction waited for the lock.
     return _load_invite(invite_id, email=email)
+
+
+def _load_home(home_id: UUID) -> Home | None:
+    return db.session.scalars(HOME_QUERY, {"home_id": home_id}).unique().one_or_none()
 
 
 def _load_invite(invite_id: UUID, **column_values: object) -> Invite:

@@ -1,6 +1,7 @@
 """The blueprint class on which every route is declared."""
 
 from collections.abc import Callable
+from functools import wraps
 from http import HTTPStatus
 from typing import Any, Literal, NoReturn, TypeVar
 
@@ -15,6 +16,7 @@ from tepore.api.rate_limits import limit_requests_per_user
 from tepore.errors import ErrorCode, RequestError
 from tepore.limits import MAX_BODY_BYTES
 from tepore.schemas.base import convert_to_camel_case
+from tepore.services.transaction import use_autocommit
 
 View = TypeVar("View", bound=Callable[..., object])
 
@@ -36,6 +38,15 @@ class RequestParser(FlaskParser):
         raise ValidationError(messages) from error
 
 
+def _run_in_autocommit(handler: Callable[..., object]) -> Callable[..., object]:
+    @wraps(handler)
+    def run_handler(**arguments: object) -> object:
+        use_autocommit()
+        return handler(**arguments)
+
+    return run_handler
+
+
 class ApiBlueprint(Blueprint):  # type: ignore[misc]  # flask-smorest has no type annotations.
     ARGUMENTS_PARSER = RequestParser()
 
@@ -49,12 +60,14 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]  # flask-smorest has no typ
         response: type[Schema] | Schema | None = None,
         status: HTTPStatus | None = None,
         public: bool = False,
+        autocommit: bool = False,
         openapi: dict[str, Any] | None = None,
     ) -> Callable[[View], View]:
         """Declare a route, which requires a session unless it is `public`.
 
         The view receives the path parameters, `body` and `query` as keyword arguments, and its
         result is dumped with `response`. `status` defaults to 200, or to 204 without `response`.
+        A view that only reads, and takes no lock, can save round trips with `autocommit`.
         The view's name in camelCase is the operation id; `openapi` is merged into the operation.
         """
         default_status = HTTPStatus.OK if response else HTTPStatus.NO_CONTENT
@@ -70,6 +83,8 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]  # flask-smorest has no typ
                 handler = self.doc(security=[])(handler)
             else:
                 handler = jwt_required()(limit_requests_per_user(handler))
+            if autocommit:
+                handler = _run_in_autocommit(handler)
             handler = self.doc(operationId=convert_to_camel_case(view.__name__), **openapi or {})(
                 handler
             )

@@ -39,8 +39,7 @@ blueprint = ApiBlueprint("commands", __name__)
 @limit_commands_per_user
 def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     """Send a command, which stays pending for up to 15 s. Repeating its id is safe."""
-    thermostat = load_member_thermostat(thermostat_id)
-    return submit_command(thermostat.id, get_current_session().user_id, body, read_deadline())
+    return submit_command(thermostat_id, get_current_session().user_id, body, read_deadline())
 
 
 @blueprint.declare_route(
@@ -54,8 +53,7 @@ def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
 @limit_commands_per_user
 def save_program(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     """Replace the weekly program, as a command of kind `program`."""
-    thermostat = load_member_thermostat(thermostat_id)
-    return submit_command(thermostat.id, get_current_session().user_id, body, read_deadline())
+    return submit_command(thermostat_id, get_current_session().user_id, body, read_deadline())
 
 
 @blueprint.declare_route(

@@ -4,9 +4,14 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from tepore.api.access import get_current_session, load_member_home, load_owned_home
+from tepore.api.access import (
+    get_current_session,
+    get_request_time,
+    load_member_home,
+    load_owned_home,
+)
 from tepore.api.blueprint import ApiBlueprint
-from tepore.clock import get_current_time
+from tepore.api.fairness import share_worker
 from tepore.schemas.homes import (
     CreateHomeRequestSchema,
     HomeListSchema,
@@ -18,23 +23,21 @@ from tepore.services.homes import homes
 from tepore.services.homes.home_state import (
     HomeState,
     get_home_state,
-    list_home_ids,
-    list_home_states,
+    list_user_home_states,
 )
-from tepore.services.thermostats.thermostat_state import list_thermostat_states
+from tepore.services.thermostats.thermostat_state import iterate_thermostat_states
 
 blueprint = ApiBlueprint("homes", __name__)
 
 
-@blueprint.declare_route("GET", "/homes", response=HomeListSchema)
+@blueprint.declare_route("GET", "/homes", response=HomeListSchema, autocommit=True)
 def list_homes() -> dict[str, object]:
     """Get the caller's homes and all their thermostats."""
-    now = get_current_time()
-    home_ids = list_home_ids(get_current_session().user_id)
+    user_id, now = get_current_session().user_id, get_request_time()
     return {
         "as_of": now,
-        "homes": list_home_states(home_ids, now),
-        "thermostats": list_thermostat_states(home_ids, now),
+        "homes": list_user_home_states(user_id, now),
+        "thermostats": share_worker(iterate_thermostat_states(user_id, now)),
     }
 
 

@@ -10,6 +10,7 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import join_room
 from jwt import PyJWTError
 from socketio.exceptions import ConnectionRefusedError
+from socketio.packet import Packet
 from sqlalchemy import update
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -22,6 +23,12 @@ from tepore.services.accounts.sessions import resume_session
 from tepore.services.transaction import commit
 
 
+class TextPacket(Packet):  # type: ignore[misc]  # python-socketio has no type annotations.
+    """Skips the search of each payload for bytes, which no event has."""
+
+    uses_binary_events = False
+
+
 def register_live_channel(app: Flask) -> None:
     queue_url = app.config["SOCKETIO_MESSAGE_QUEUE"]
     socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
@@ -31,6 +38,7 @@ def register_live_channel(app: Flask) -> None:
         # Without long polling, several API workers need no sticky sessions.
         transports=["websocket"],
         async_handlers=False,
+        serializer=TextPacket,
         max_http_buffer_size=MAX_BODY_BYTES,
         client_manager=queue_url and LiveEventBus(queue_url, app.config["SOCKETIO_CHANNEL"]),
         cors_allowed_origins=app.config["SOCKETIO_ALLOWED_ORIGINS"],
@@ -76,4 +84,5 @@ def _authenticate_socket(auth: object) -> UserSession | None:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException):
         return None
-    return resume_session(UUID(claims["sub"]))
+    resumed = resume_session(UUID(claims["sub"]))
+    return resumed.row if resumed else None

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, time
 from functools import lru_cache
 from itertools import pairwise
+from typing import NamedTuple
 
 from tepore.domain.local_time import get_day_end, resolve_local_time
 
@@ -10,14 +11,13 @@ SCENARIO_COUNTS = (4, 6)
 BAND_STEP_MINUTES = 15
 
 
-@dataclass(frozen=True, slots=True)
-class Band:
+# Tuples, because they are cache keys, and a dataclass computes its hash in Python.
+class Band(NamedTuple):
     start: time
     setpoint_c: float
 
 
-@dataclass(frozen=True, slots=True)
-class DayProgram:
+class DayProgram(NamedTuple):
     weekday: int
     bands: tuple[Band, ...]
 

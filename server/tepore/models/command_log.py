@@ -14,6 +14,10 @@ from tepore.models.config_types import ConfigChangesType
 COMMAND_TIMEOUT = timedelta(seconds=15)
 
 
+def is_past_deadline(sent_at: datetime, now: datetime) -> bool:
+    return sent_at + COMMAND_TIMEOUT <= now
+
+
 class CommandLog(Base):
     """A member's request. `changes` reach the stored config only when the device acknowledges."""
 
@@ -51,7 +55,7 @@ class CommandLog(Base):
         return self.sent_at + COMMAND_TIMEOUT
 
     def is_overdue(self, now: datetime) -> bool:
-        return self.status == CommandStatus.PENDING and self.deadline <= now
+        return self.status == CommandStatus.PENDING and is_past_deadline(self.sent_at, now)
 
     def get_status(self, now: datetime) -> CommandStatus:
         """Return the status, reading an overdue command as failed before that is stored."""

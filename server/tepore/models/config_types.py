@@ -1,16 +1,27 @@
 """JSONB columns that are read and written as domain values."""
 
+import json
 from dataclasses import replace
 from datetime import time
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 
-from sqlalchemy import Dialect, TypeDecorator
+from sqlalchemy import ColumnElement, Dialect, Text, TypeDecorator, cast, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 
 from tepore.domain.program import Band, DayProgram, Program
 from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig
 from tepore.schemas.thermostat_config import dump_changes, dump_config, load_changes, load_config
+
+CONFIG_CACHE_SIZE = 4096
+
+
+class ConfigTextType(TypeDecorator[ThermostatConfig]):
+    impl = Text
+    cache_ok = True
+
+    def process_result_value(self, value: Any, dialect: Dialect) -> ThermostatConfig | None:
+        return None if value is None else _read_config(value)
 
 
 class ConfigType(TypeDecorator[ThermostatConfig]):
@@ -20,8 +31,9 @@ class ConfigType(TypeDecorator[ThermostatConfig]):
     def process_bind_param(self, value: ThermostatConfig | None, dialect: Dialect) -> Any:
         return None if value is None else dump_config(value)
 
-    def process_result_value(self, value: Any, dialect: Dialect) -> ThermostatConfig | None:
-        return None if value is None else _read_config(value)
+    def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Select the JSON's text, by which a config that was read before is found in the cache."""
+        return type_coerce(cast(column, Text), ConfigTextType)
 
 
 class ConfigChangesType(TypeDecorator[ConfigChanges]):
@@ -35,8 +47,10 @@ class ConfigChangesType(TypeDecorator[ConfigChanges]):
         return None if value is None else load_changes(value)
 
 
-def _read_config(data: dict[str, Any]) -> ThermostatConfig:
+@lru_cache(maxsize=CONFIG_CACHE_SIZE)
+def _read_config(text: str) -> ThermostatConfig:
     """Read a stored config. Validating its program again would cost 20 times all the rest."""
+    data = json.loads(text)
     config = load_config({key: value for key, value in data.items() if key != "program"})
     days = tuple(map(_read_day, data["program"]["days"]))
     return replace(config, program=Program(data["program"]["scenarioCount"], days))

@@ -51,10 +51,9 @@ class Thermostat(Base):
     def has_overdue_command(self, now: datetime) -> bool:
         return any(command.is_overdue(now) for command in self.pending_commands)
 
-    def is_config_confirmed(self, now: datetime) -> bool:
-        """Return False if the device may be running another config than the stored one."""
+    def has_reported_config(self, now: datetime) -> bool:
+        """Return False if the device's report leaves open that it runs the stored config."""
         # A pending command or a stored dial turn also leaves an online device a version behind.
         is_online = self.telemetry.is_online(now)
         required_version = self.rollback_version if is_online else self.device.config_version
-        has_required_version = self.telemetry.config_version >= required_version
-        return has_required_version and not self.has_overdue_command(now)
+        return self.telemetry.config_version >= required_version

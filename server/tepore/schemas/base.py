@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, fields, post_dump
+from marshmallow import EXCLUDE, Schema, fields, missing, post_dump
 from marshmallow.exceptions import SCHEMA
 
 
@@ -24,6 +24,12 @@ class BaseSchema(Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """Read a plain attribute directly, since a thermostat's state has over 150 of them."""
+        if not isinstance(obj, dict) and (value := getattr(obj, attr, missing)) is not missing:
+            return value
+        return super().get_attribute(obj, attr, default)
 
 
 class ExtensibleSchema(BaseSchema):

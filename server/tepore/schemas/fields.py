@@ -1,12 +1,13 @@
 """Fields that refuse marshmallow's coercions, such as "20" to a float or "yes" to a boolean."""
 
 import math
+from collections.abc import Hashable
 from datetime import UTC, datetime
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from zoneinfo import available_timezones
 
-from marshmallow import ValidationError, fields, validate
+from marshmallow import Schema, ValidationError, fields, validate
 
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
 from tepore.domain.temperature import MAX_SENSOR_TEMPERATURE_C, MIN_SENSOR_TEMPERATURE_C
@@ -17,6 +18,7 @@ OFFSET_STEP_C = 0.1
 # Far enough from datetime's own limits that date arithmetic cannot overflow.
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(3000, 1, 1, tzinfo=UTC)
+DUMP_CACHE_SIZE = 16_384
 
 
 class StrictFloat(fields.Float):
@@ -116,6 +118,22 @@ class TimeZone(fields.String):
         if name not in _list_time_zones():
             raise ValidationError("Must be an IANA time zone, such as Europe/Rome.")
         return name
+
+
+class CachedNested(fields.Nested):
+    """Dumps each distinct immutable value once. The result is a shallow copy of that dump."""
+
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:  # type: ignore[override]
+        if value is None:
+            return None
+        if self.many:
+            return tuple([dump_cached(self.schema, item).copy() for item in value])
+        return dump_cached(self.schema, value).copy()
+
+
+@lru_cache(maxsize=DUMP_CACHE_SIZE)
+def dump_cached(schema: Schema, value: Hashable) -> Any:
+    return schema.dump(value, many=False)
 
 
 class BoundedList(fields.List[Any]):

@@ -1,6 +1,5 @@
 import re
 from datetime import time
-from functools import cache
 from itertools import pairwise
 from typing import Any
 
@@ -17,7 +16,7 @@ from tepore.domain.program import (
 )
 from tepore.domain.starting_weeks import RoomKind
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
-from tepore.schemas.fields import BoundedList, Setpoint, StrictInteger
+from tepore.schemas.fields import BoundedList, CachedNested, Setpoint, StrictInteger
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
 CLOCK_TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
@@ -53,21 +52,9 @@ class BandSchema(ExtensibleSchema):
         return Band(**data)
 
 
-@cache
-def _dump_band(band: Band) -> dict[str, Any]:
-    return dict(BandSchema().dump(band))
-
-
-class BandList(BoundedList):
-    """Dumps each distinct band once: a state holds up to 42, and only 96 × 61 can exist."""
-
-    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
-        return [_dump_band(band).copy() for band in value]
-
-
 class DayProgramSchema(ExtensibleSchema):
     weekday = Weekday(required=True)
-    bands = BandList(fields.Nested(BandSchema), max(SCENARIO_COUNTS), required=True)
+    bands = BoundedList(CachedNested(BandSchema), max(SCENARIO_COUNTS), required=True)
 
     @validates_schema
     def validate_starts(self, data: dict[str, Any], **kwargs: Any) -> None:

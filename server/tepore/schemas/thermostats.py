@@ -12,7 +12,7 @@ from tepore.schemas.alerts import AlertSchema
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.device_health import BatterySchema
 from tepore.schemas.device_messages import DeviceFault, SetpointRangeSchema
-from tepore.schemas.fields import Instant, Setpoint
+from tepore.schemas.fields import CachedNested, Instant, Setpoint
 from tepore.schemas.holiday import HolidaySchema
 from tepore.schemas.program import DayProgramSchema
 from tepore.schemas.room_states import WarmUpSchema, WindowPauseSchema
@@ -64,7 +64,7 @@ class ThermostatSchema(SettingsSchema):
     measured_raw_c = fields.Float(required=True, allow_none=True)
     measured_c = fields.Float(required=True, allow_none=True)
     heating_active = fields.Boolean(required=True, allow_none=True)
-    setpoint_range = fields.Nested(SetpointRangeSchema, required=True)
+    setpoint_range = CachedNested(SetpointRangeSchema, required=True)
     config_confirmed = fields.Boolean(required=True)
     fault = fields.Enum(DeviceFault, by_value=True, required=True, allow_none=True)
     sensor_fault = fields.Enum(
@@ -82,7 +82,7 @@ class ThermostatSchema(SettingsSchema):
     alerts = fields.Nested(AlertSchema, many=True, required=True)
 
     scenario_count = fields.Integer(required=True, validate=validate.OneOf(SCENARIO_COUNTS))
-    days = fields.Nested(DayProgramSchema, many=True, required=True)
+    days = CachedNested(DayProgramSchema, many=True, required=True)
 
     mode = fields.Enum(Mode, by_value=True, required=True)
     stored_mode = fields.Enum(StoredMode, by_value=True, required=True)
@@ -97,17 +97,17 @@ class ThermostatSchema(SettingsSchema):
     )
     extend_until = Instant(required=True, allow_none=True)
     holiday = fields.Nested(HolidaySchema, required=True, allow_none=True)
-    current_band = fields.Nested(BandPeriodSchema, required=True)
-    today_bands = fields.Nested(BandPeriodSchema, many=True, required=True)
-    displayed_bands = fields.Nested(
+    current_band = CachedNested(BandPeriodSchema, required=True)
+    today_bands = CachedNested(BandPeriodSchema, many=True, required=True)
+    displayed_bands = CachedNested(
         DisplayedBandSchema, many=True, required=True, metadata={"default": []}
     )
-    next_change = fields.Nested(NextChangeSchema, required=True, allow_none=True)
+    next_change = CachedNested(NextChangeSchema, required=True, allow_none=True)
     extension_minutes_left = fields.Integer(required=True)
     latest_manual_until = Instant(required=True)
-    leaving_early = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
-    home_late = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
-    boost = fields.Nested(
+    leaving_early = CachedNested(SetbackProposalSchema, required=True, allow_none=True)
+    home_late = CachedNested(SetbackProposalSchema, required=True, allow_none=True)
+    boost = CachedNested(
         BoostProposalSchema, required=True, allow_none=True, metadata={"default": None}
     )
     previews = fields.Nested(

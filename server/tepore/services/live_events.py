@@ -4,16 +4,15 @@ A socket is only in the room of its session, and each emit reads its recipients 
 A removed member or a revoked session therefore stops receiving at once, on every API worker.
 """
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, func, select
 
 from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.extensions import db, socketio
-from tepore.models import Membership, UserSession
+from tepore.models import Home, Membership, UserSession
 from tepore.schemas.live_events import EVENT_SCHEMAS, EventName
 from tepore.services.homes.home_state import list_home_states
 
@@ -24,6 +23,16 @@ class LiveEvent:
 
     name: EventName
     payload: dict[str, object] = field(default_factory=dict)
+
+
+def select_recipient_ids(home_id: SQLColumnExpression[UUID]) -> ColumnElement[Sequence[UUID]]:
+    """Build a column with the ids of the sessions that receive the events of a home."""
+    session_ids = (
+        select(UserSession.id)
+        .join(Membership, Membership.user_id == UserSession.user_id)
+        .where(Membership.home_id == home_id, UserSession.expires_at > DATABASE_TIME)
+    )
+    return func.array(session_ids.scalar_subquery(), type_=ARRAY(Uuid))
 
 
 def emit_to_sessions(session_ids: Collection[UUID], event: LiveEvent) -> None:
@@ -45,19 +54,11 @@ def emit_to_users(user_ids: Collection[UUID], event: LiveEvent) -> None:
 
 def emit_to_homes(home_events: Sequence[tuple[UUID, LiveEvent]]) -> None:
     """Send each `(home_id, event)` to that home's members, with one SQL statement in all."""
-    recipients = db.session.execute(
-        select(Membership.home_id, UserSession.id)
-        .join(UserSession, UserSession.user_id == Membership.user_id)
-        .where(
-            Membership.home_id.in_({home_id for home_id, _ in home_events}),
-            UserSession.expires_at > DATABASE_TIME,
-        )
-    )
-    session_ids_by_home = defaultdict(list)
-    for home_id, session_id in recipients:
-        session_ids_by_home[home_id].append(session_id)
+    home_ids = {home_id for home_id, _ in home_events}
+    query = select(Home.id, select_recipient_ids(Home.id)).where(Home.id.in_(home_ids))
+    session_ids_by_home = dict(db.session.execute(query).all())
     for home_id, event in home_events:
-        emit_to_sessions(session_ids_by_home[home_id], event)
+        emit_to_sessions(session_ids_by_home.get(home_id, []), event)
 
 
 def emit_homes_changed(home_ids: Collection[UUID]) -> None:

@@ -18,6 +18,16 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
+def use_autocommit() -> None:
+    """Run each statement by itself until the next commit or rollback. For reads that take no lock.
+
+    It saves the round trips of BEGIN and ROLLBACK, and keeps the prepared statements, which psycopg
+    drops on every ROLLBACK. Under READ COMMITTED such reads see the same rows either way.
+    """
+    if not db.session().in_transaction():
+        db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def commit() -> None:
     """Commit, then run the callbacks in order, each in a transaction of its own.
 

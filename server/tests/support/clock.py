@@ -7,7 +7,7 @@ from sqlalchemy import text
 # A Monday, at noon in Europe/Rome.
 START_TIME = datetime(2027, 1, 11, 11, 0, tzinfo=UTC)
 
-# A schema that precedes pg_catalog in the search path shadows its clock_timestamp().
+# A schema that precedes pg_catalog in the search path shadows its functions.
 # The table is outside the search path, so that Alembic does not compare it with the models.
 INSTALL_SQL = """
 CREATE SCHEMA frozen_clock;
@@ -15,6 +15,8 @@ CREATE SCHEMA frozen_clock_data;
 CREATE TABLE frozen_clock_data.state AS SELECT NULL::timestamptz AS instant;
 CREATE FUNCTION frozen_clock.clock_timestamp() RETURNS timestamptz LANGUAGE sql
     AS 'SELECT coalesce(instant, pg_catalog.clock_timestamp()) FROM frozen_clock_data.state';
+CREATE FUNCTION frozen_clock.transaction_timestamp() RETURNS timestamptz LANGUAGE sql
+    AS 'SELECT coalesce(instant, pg_catalog.transaction_timestamp()) FROM frozen_clock_data.state';
 ALTER DATABASE {database_name} SET search_path = public, frozen_clock, pg_catalog;
 """
 

@@ -1,9 +1,10 @@
 """Starting and resuming sessions. `services.sign_out` ends them."""
 
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tepore.clock import DATABASE_TIME
 from tepore.extensions import db
@@ -14,6 +15,15 @@ SESSION_LIFETIME = timedelta(days=90)
 # Renewing on every request would turn each read into a write.
 SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
 
+SESSION_QUERY = select(UserSession, DATABASE_TIME).where(
+    UserSession.id == bindparam("session_id"), UserSession.expires_at > DATABASE_TIME
+)
+
+
+class ResumedSession(NamedTuple):
+    row: UserSession
+    resumed_at: datetime
+
 
 def start_session(user: User, now: datetime) -> UserSession:
     session = UserSession(user=user, created_at=now, expires_at=now + SESSION_LIFETIME)
@@ -21,13 +31,9 @@ def start_session(user: User, now: datetime) -> UserSession:
     return session
 
 
-def resume_session(session_id: UUID) -> UserSession | None:
+def resume_session(session_id: UUID) -> ResumedSession | None:
     """Return the session with its lifetime renewed, or None if it has expired or was revoked."""
-    row = db.session.execute(
-        select(UserSession, DATABASE_TIME).where(
-            UserSession.id == session_id, UserSession.expires_at > DATABASE_TIME
-        )
-    ).one_or_none()
+    row = db.session.execute(SESSION_QUERY, {"session_id": session_id}).one_or_none()
     if row is None:
         return None
     session, now = row
@@ -35,4 +41,4 @@ def resume_session(session_id: UUID) -> UserSession | None:
     if renewed_expires_at - session.expires_at >= SESSION_RENEWAL_INTERVAL:
         session.expires_at = renewed_expires_at
         commit()
-    return session
+    return ResumedSession(session, now)

@@ -16,13 +16,13 @@ from tepore.services.thermostats.command_settlement import fail_overdue_commands
 from tepore.services.thermostats.config_sync import (
     adopt_protocol_version,
     advance_config_version,
-    lock_thermostats,
     publish_after_commit,
     publish_current_version,
     publish_new_version,
     publish_unconfirmed_version,
     store_config,
 )
+from tepore.services.thermostats.loading import lock_thermostats
 from tepore.services.thermostats.manual_changes import find_unstored_dial_turn, store_dial_turns
 from tepore.services.transaction import commit
 

@@ -27,7 +27,8 @@ from tepore.services.devices.config_repair import (
 from tepore.services.devices.reports import TelemetryReport, filter_readings
 from tepore.services.history.recording import record_telemetry_batch
 from tepore.services.thermostats.config_sync import get_published_config
-from tepore.services.thermostats.thermostat_state import emit_watched_thermostats, load_thermostats
+from tepore.services.thermostats.loading import load_thermostats
+from tepore.services.thermostats.thermostat_state import emit_watched_thermostats
 from tepore.services.transaction import commit, run_after_commit
 
 logger = logging.getLogger(__name__)

@@ -1,27 +1,17 @@
-"""Reads open alerts, and sends one push message per episode. Nothing here commits."""
+"""Opens offline alerts, and sends one push message per episode. Nothing here commits."""
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
-from tepore.domain.alerts import AlertState
 from tepore.domain.notification_event import NotificationEvent
 from tepore.extensions import db
 from tepore.models import RecorderState
 from tepore.services.history.storage import lock_recorder_states
 from tepore.services.notifications.outbox import notify_thermostats
-
-
-def load_alert_states(thermostat_ids: Collection[UUID]) -> dict[UUID, AlertState]:
-    rows = db.session.execute(
-        select(RecorderState.thermostat_id, RecorderState.alert_state).where(
-            RecorderState.thermostat_id.in_(thermostat_ids)
-        )
-    )
-    return dict(rows.all())
 
 
 def open_offline_alerts(thermostat_ids: Collection[UUID], now: datetime) -> None:

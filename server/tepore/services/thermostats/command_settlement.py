@@ -6,7 +6,7 @@ from functools import partial
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 
 from tepore.clock import get_current_time
 from tepore.domain.change_events import list_change_events
@@ -16,12 +16,20 @@ from tepore.domain.thermostat_config import apply_changes
 from tepore.models import CommandLog, Device, Thermostat
 from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.services.notifications.outbox import notify_home
-from tepore.services.thermostats.config_sync import lock_thermostats, publish_unconfirmed_version
+from tepore.services.thermostats.config_sync import publish_unconfirmed_version
+from tepore.services.thermostats.loading import build_lock_query, lock_and_reload, lock_thermostats
 from tepore.services.thermostats.manual_changes import store_dial_turns, store_manual_change
 from tepore.services.thermostats.thermostat_state import SettledCommand, emit_thermostats_changed
 from tepore.services.transaction import commit, run_after_commit
 
 EXPIRY_BATCH_SIZE = 100
+
+ACK_LOCK_QUERY = build_lock_query(
+    Thermostat.device_id.in_(
+        select(Device.id).where(Device.serial == any_(bindparam("serials", type_=ARRAY(Text))))
+    ),
+    Thermostat.pending_commands.any(),
+)
 
 
 class MemberNotification(NamedTuple):
@@ -32,10 +40,7 @@ class MemberNotification(NamedTuple):
 
 def acknowledge_configs(versions_by_serial: Mapping[str, int]) -> None:
     """Store and acknowledge each device's pending commands up to the version that it applied."""
-    thermostats, now = lock_thermostats(
-        Thermostat.device_id.in_(select(Device.id).where(Device.serial.in_(versions_by_serial))),
-        Thermostat.pending_commands.any(),
-    )
+    thermostats, now = lock_and_reload(ACK_LOCK_QUERY, serials=list(versions_by_serial))
     fail_overdue_commands(thermostats, now)
     settled_by_thermostat = {}
     notifications: set[MemberNotification] = set()

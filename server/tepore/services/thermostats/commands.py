@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tepore.clock import get_current_time
 from tepore.domain.actions import find_action, list_actions
@@ -17,13 +17,14 @@ from tepore.extensions import db
 from tepore.models import CommandLog, Thermostat
 from tepore.schemas.activity import dump_action_details
 from tepore.schemas.command_requests import CommandSubmission
+from tepore.services.homes.home_state import USER_HOME_IDS
 from tepore.services.thermostats.command_settlement import fail_overdue_commands
 from tepore.services.thermostats.config_sync import (
     advance_config_version,
     get_published_config,
-    lock_thermostats,
     publish_current_version,
 )
+from tepore.services.thermostats.loading import BY_ID_QUERY, build_lock_query, take_locks
 from tepore.services.thermostats.room_decisions import decide_room_changes
 from tepore.services.thermostats.thermostat_state import (
     ThermostatNotFoundError,
@@ -31,6 +32,14 @@ from tepore.services.thermostats.thermostat_state import (
     get_thermostat_state,
 )
 from tepore.services.transaction import commit
+
+MEMBER_LOCK_QUERY = build_lock_query(
+    Thermostat.id == bindparam("thermostat_id"), Thermostat.home_id.in_(USER_HOME_IDS)
+)
+COMMAND_TARGETS_QUERY = BY_ID_QUERY.add_columns(CommandLog).outerjoin(
+    CommandLog,
+    (CommandLog.thermostat_id == Thermostat.id) & (CommandLog.id == bindparam("command_id")),
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -56,16 +65,27 @@ def submit_command(
     submission: CommandSubmission,
     deadline: datetime | None = None,
 ) -> CommandState:
-    """Log and publish a command. A repeated id returns the logged command and applies nothing."""
-    thermostats, now = lock_thermostats(Thermostat.id == thermostat_id)
-    if not thermostats:
+    """Log and publish a command, if `user_id` is a member of the thermostat's home.
+
+    A repeated id returns the logged command and applies nothing.
+    """
+    locked_ids, now = take_locks(MEMBER_LOCK_QUERY, thermostat_id=thermostat_id, user_id=user_id)
+    if not locked_ids:
         raise ThermostatNotFoundError(thermostat_id)
     require_before_deadline(deadline, now)
-    fail_overdue_commands(thermostats, now)
-    logged_command = db.session.get(CommandLog, (thermostat_id, submission.id))
-    state = submit_room_command(thermostats[0], logged_command, user_id, submission, now)
+    ((thermostat, logged_command),) = load_command_targets(locked_ids, submission.id).items()
+    fail_overdue_commands([thermostat], now)
+    state = submit_room_command(thermostat, logged_command, user_id, submission, now)
     commit()
     return state
+
+
+def load_command_targets(
+    thermostat_ids: list[UUID], command_id: UUID
+) -> dict[Thermostat, CommandLog | None]:
+    """Reload locked thermostats, each with the command of this id if it has logged one."""
+    parameters = {"thermostat_ids": thermostat_ids, "command_id": command_id}
+    return dict(db.session.execute(COMMAND_TARGETS_QUERY, parameters).unique().all())
 
 
 def require_before_deadline(deadline: datetime | None, now: datetime) -> None:

@@ -3,44 +3,22 @@
 Nothing here commits. A function that takes a thermostat needs it from `lock_thermostats`.
 """
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable
 from datetime import datetime
 from functools import partial, reduce
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm.attributes import flag_modified
 
-from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.domain.protocol import convert_for_device, remove_unsupported_values
 from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig, apply_changes
 from tepore.domain.thermostat_status import find_next_status_change
-from tepore.extensions import db
 from tepore.gateways import mqtt_publisher
 from tepore.models import Device, Thermostat
 from tepore.schemas.device_messages import ConfigMessage, TimeReply
-from tepore.services.thermostats.thermostat_state import emit_thermostats_changed, load_thermostats
+from tepore.services.thermostats.loading import lock_thermostats
+from tepore.services.thermostats.thermostat_state import emit_thermostats_changed
 from tepore.services.transaction import run_after_commit
-
-
-def lock_thermostats(
-    *criteria: ColumnElement[bool], limit: int | None = None, skip_locked: bool = False
-) -> tuple[Sequence[Thermostat], datetime]:
-    """Lock and reload thermostats. Return them with the time at which the locks were held."""
-    locked = (
-        select(Thermostat.id)
-        .where(*criteria)
-        .order_by(Thermostat.id)
-        .limit(limit)
-        .with_for_update(key_share=True, skip_locked=skip_locked)
-        .subquery()
-    )
-    # The outer query reads the clock for each row after the subquery has locked that row.
-    lock_times_by_id = dict(db.session.execute(select(locked.c.id, DATABASE_TIME)).all())
-    if not lock_times_by_id:
-        return [], get_current_time()
-    # A second statement, because one that waited for a lock reads joined rows from before the wait.
-    return load_thermostats(Thermostat.id.in_(lock_times_by_id)), max(lock_times_by_id.values())
 
 
 def change_home_configs(home_id: UUID, decide: Callable[[ThermostatConfig], ConfigChanges]) -> None:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from tepore.clock import get_current_time
 from tepore.domain.actions import find_action, list_actions
@@ -20,16 +20,20 @@ from tepore.schemas.command_requests import CommandSubmission
 from tepore.services.thermostats.command_settlement import fail_overdue_commands
 from tepore.services.thermostats.commands import (
     CommandState,
+    load_command_targets,
     require_before_deadline,
     submit_room_command,
 )
-from tepore.services.thermostats.config_sync import get_published_config, lock_thermostats
+from tepore.services.thermostats.config_sync import get_published_config
+from tepore.services.thermostats.loading import build_lock_query, load_thermostats, take_locks
 from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
-from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError, load_thermostats
+from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
 from tepore.services.transaction import commit
 
 # How long after an action was ended a retry of it is recognized. It bounds the search of the log.
 ENDED_ACTION_SEARCH_DURATION = timedelta(days=31)
+
+HOME_LOCK_QUERY = build_lock_query(Thermostat.home_id == bindparam("home_id"))
 
 
 @dataclass(frozen=True)
@@ -43,14 +47,13 @@ def submit_home_command(
     home_id: UUID, user_id: UUID, submission: CommandSubmission, deadline: datetime | None = None
 ) -> list[RoomResult]:
     """Log and publish a command for each room. An invalid field refuses the request whole."""
-    thermostats, now = lock_thermostats(Thermostat.home_id == home_id)
+    locked_ids, now = take_locks(HOME_LOCK_QUERY, home_id=home_id)
     require_before_deadline(deadline, now)
+    targets = load_command_targets(locked_ids, submission.id)
+    thermostats = list(targets)
     fail_overdue_commands(thermostats, now)
     rooms = {thermostat.id: thermostat for thermostat in thermostats}
-    query = select(CommandLog).where(
-        CommandLog.thermostat_id.in_(rooms), CommandLog.id == submission.id
-    )
-    logged_commands = {command.thermostat_id: command for command in db.session.scalars(query)}
+    logged_commands = {room.id: command for room, command in targets.items() if command}
     room_ids = _choose_room_ids(thermostats, submission, now)
     if _is_edit_of_ended_action(thermostats, submission, now):
         if not logged_commands:

@@ -27,9 +27,9 @@ from tepore.services.live_events import LiveEvent, emit_to_homes
 from tepore.services.locks import lock_user
 from tepore.services.thermostats.config_sync import (
     advance_config_version,
-    lock_thermostats,
     publish_after_commit,
 )
+from tepore.services.thermostats.loading import lock_thermostats
 from tepore.services.thermostats.thermostat_state import (
     ThermostatState,
     emit_thermostats_changed,

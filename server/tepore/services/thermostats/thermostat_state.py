@@ -1,14 +1,13 @@
 """A thermostat as its members see it, and the live event that carries it."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy import Executable, bindparam, exists, func, select
 
-from tepore.clock import get_current_time
+from tepore.clock import TRANSACTION_TIME
 from tepore.domain.alerts import Alert, AlertState, list_alerts
 from tepore.domain.command_enums import CommandStatus
 from tepore.domain.device_health import Battery, SensorFault
@@ -21,12 +20,15 @@ from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
-from tepore.models import Membership, Thermostat, UserSession
+from tepore.models import CommandLog, Membership, RecorderState, Thermostat, UserSession
+from tepore.models.command_log import IS_PENDING, is_past_deadline
 from tepore.schemas.device_messages import DeviceFault
 from tepore.schemas.live_events import EventName
-from tepore.services.history.alerts import load_alert_states
-from tepore.services.live_events import LiveEvent, emit_to_homes
+from tepore.services.homes.home_state import USER_HOME_IDS
+from tepore.services.live_events import LiveEvent, emit_to_sessions, select_recipient_ids
+from tepore.services.thermostats.loading import HAS_GIVEN_ID, THERMOSTATS_QUERY
 from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
+from tepore.services.transaction import use_autocommit
 
 HAS_CONNECTED_PHONE = exists().where(
     Membership.home_id == Thermostat.home_id,
@@ -40,19 +42,23 @@ PREVIEWED_REQUESTS: dict[str, CommandRequest] = {
     "frost_only": FrostOnlyRequest(),
 }
 
-# Built once: a command's round trip runs it three times.
-THERMOSTATS_QUERY = (
-    select(Thermostat)
-    .join(Thermostat.device)
-    .join(Thermostat.telemetry)
-    .order_by(Thermostat.created_at, Thermostat.id)
-    .options(
-        contains_eager(Thermostat.device),
-        contains_eager(Thermostat.telemetry),
-        joinedload(Thermostat.pending_commands),
-    )
-    .execution_options(populate_existing=True)
+OLDEST_PENDING_COMMAND_TIME = (
+    select(func.min(CommandLog.sent_at))
+    .where(CommandLog.thermostat_id == Thermostat.id, IS_PENDING)
+    .scalar_subquery()
 )
+STATES_QUERY = THERMOSTATS_QUERY.outerjoin(
+    RecorderState, RecorderState.thermostat_id == Thermostat.id
+).add_columns(RecorderState.alert_state, OLDEST_PENDING_COMMAND_TIME)
+STATE_QUERY = STATES_QUERY.where(Thermostat.id == bindparam("thermostat_id"))
+USER_STATES_QUERY = STATES_QUERY.where(Thermostat.home_id.in_(USER_HOME_IDS))
+EVENTS_QUERY = STATES_QUERY.add_columns(
+    TRANSACTION_TIME, select_recipient_ids(Thermostat.home_id)
+).where(HAS_GIVEN_ID)
+WATCHED_EVENTS_QUERY = EVENTS_QUERY.where(HAS_CONNECTED_PHONE)
+
+# Rows become objects in groups, so that a large account does not block its API worker.
+ROW_GROUP_SIZE = 10
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -95,64 +101,55 @@ class ThermostatNotFoundError(RequestError):
         super().__init__(ErrorCode.NOT_FOUND, f"Thermostat {thermostat_id} not found.")
 
 
-def load_thermostats(criterion: ColumnElement[bool]) -> Sequence[Thermostat]:
-    """Reload thermostats, oldest first, with their device, telemetry and pending commands."""
-    return db.session.scalars(THERMOSTATS_QUERY.where(criterion)).unique().all()
-
-
-def list_thermostat_states(home_ids: Collection[UUID], now: datetime) -> list[ThermostatState]:
-    """Read the thermostats of homes, oldest first."""
-    return _read_states(Thermostat.home_id.in_(home_ids), now)
+def iterate_thermostat_states(user_id: UUID, now: datetime) -> Iterator[ThermostatState]:
+    """Read the thermostats of a user's homes, oldest first, and build each state on demand."""
+    rows = db.session.execute(USER_STATES_QUERY, {"user_id": user_id}).yield_per(ROW_GROUP_SIZE)
+    return (_build_state(*row, now) for row in rows)
 
 
 def get_thermostat_state(thermostat_id: UUID, now: datetime) -> ThermostatState:
-    states = _read_states(Thermostat.id == thermostat_id, now)
-    if not states:
+    row = db.session.execute(STATE_QUERY, {"thermostat_id": thermostat_id}).one_or_none()
+    if row is None:
         raise ThermostatNotFoundError(thermostat_id)
-    return states[0]
+    return _build_state(*row, now)
 
 
 def emit_thermostats_changed(
     thermostat_ids: Collection[UUID],
     settled_by_thermostat: Mapping[UUID, Sequence[SettledCommand]] | None = None,
 ) -> None:
-    if thermostat_ids:
-        states = _read_states(Thermostat.id.in_(thermostat_ids), get_current_time())
-        emit_thermostat_states(states, settled_by_thermostat or {})
+    _emit_states(EVENTS_QUERY, thermostat_ids, settled_by_thermostat or {})
 
 
 def emit_watched_thermostats(thermostat_ids: Collection[UUID]) -> None:
     """Emit only to homes with a connected phone. A phone that connects later fetches the state."""
-    criterion = Thermostat.id.in_(thermostat_ids) & HAS_CONNECTED_PHONE
-    emit_thermostat_states(_read_states(criterion, get_current_time()), {})
+    _emit_states(WATCHED_EVENTS_QUERY, thermostat_ids, {})
 
 
-def emit_thermostat_states(
-    states: Sequence[ThermostatState],
+def _emit_states(
+    query: Executable,
+    thermostat_ids: Collection[UUID],
     settled_by_thermostat: Mapping[UUID, Sequence[SettledCommand]],
 ) -> None:
-    home_events = []
-    for state in states:
+    """Read the rows again after the commit.
+
+    A state built from the locked rows would have an `asOf` from before the commit, and lose to the
+    outdated state that another process has read in between.
+    """
+    if not thermostat_ids:
+        return
+    use_autocommit()
+    rows = db.session.execute(query, {"thermostat_ids": list(thermostat_ids)})
+    for *state_columns, session_ids in rows.all():
+        state = _build_state(*state_columns)
         payload = {"thermostat": state, "settled_commands": settled_by_thermostat.get(state.id, [])}
-        home_events.append((state.home_id, LiveEvent(EventName.THERMOSTAT_CHANGED, payload)))
-    emit_to_homes(home_events)
+        emit_to_sessions(session_ids, LiveEvent(EventName.THERMOSTAT_CHANGED, payload))
 
 
-def build_thermostat_states(
-    thermostats: Sequence[Thermostat], now: datetime
-) -> list[ThermostatState]:
-    alert_states = load_alert_states([thermostat.id for thermostat in thermostats])
-    return [
-        _build_state(thermostat, alert_states.get(thermostat.id, AlertState()), now)
-        for thermostat in thermostats
-    ]
-
-
-def _read_states(criterion: ColumnElement[bool], now: datetime) -> list[ThermostatState]:
-    return build_thermostat_states(load_thermostats(criterion), now)
-
-
-def _build_state(thermostat: Thermostat, alert_state: AlertState, now: datetime) -> ThermostatState:
+def _build_state(
+    thermostat: Thermostat, alert_state: AlertState, pending_since: datetime | None, now: datetime
+) -> ThermostatState:
+    has_overdue_command = pending_since is not None and is_past_deadline(pending_since, now)
     config, telemetry = thermostat.config, thermostat.telemetry
     raw_c = telemetry.measured_raw_c
     is_online = telemetry.is_online(now)
@@ -173,7 +170,7 @@ def _build_state(thermostat: Thermostat, alert_state: AlertState, now: datetime)
         measured_raw_c=raw_c,
         measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
         heating_active=telemetry.heating_active,
-        config_confirmed=thermostat.is_config_confirmed(now),
+        config_confirmed=thermostat.has_reported_config(now) and not has_overdue_command,
         fault=telemetry.fault,
         # A device of the first protocol version reports no sensor fault of its own.
         sensor_fault=telemetry.sensor_fault

@@ -1,8 +1,8 @@
 """Sends phones the states that change with time alone: a band, an override or a holiday."""
 
-from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import ColumnElement
 
@@ -10,12 +10,12 @@ from tepore.clock import get_current_time
 from tepore.domain.thermostat_status import find_next_status_change
 from tepore.models import Thermostat
 from tepore.services.history.activity import TimedChange, record_holiday_transitions
-from tepore.services.thermostats.config_sync import lock_thermostats, publish_if_conversion_changed
+from tepore.services.thermostats.config_sync import publish_if_conversion_changed
+from tepore.services.thermostats.loading import lock_thermostats
 from tepore.services.thermostats.manual_changes import propagate_geo_away_end
 from tepore.services.thermostats.thermostat_state import (
     HAS_CONNECTED_PHONE,
-    build_thermostat_states,
-    emit_thermostat_states,
+    emit_thermostats_changed,
 )
 from tepore.services.transaction import commit, run_after_commit
 
@@ -30,19 +30,14 @@ def emit_timed_changes() -> None:
     overlap share the work, since each skips the rows that another has locked.
     """
     is_due = Thermostat.next_change_at <= get_current_time()
-    while True:
-        thermostats, now = _advance_batch(is_due & HAS_CONNECTED_PHONE)
-        if not thermostats:
-            break
-        # No second read is needed, since the loaded rows hold what this transaction writes.
-        states = build_thermostat_states(thermostats, now)
-        run_after_commit(partial(emit_thermostat_states, states, {}))
+    while thermostat_ids := _advance_batch(is_due & HAS_CONNECTED_PHONE):
+        run_after_commit(partial(emit_thermostats_changed, thermostat_ids))
         commit()
     _advance_batch(is_due & ~HAS_CONNECTED_PHONE)
     commit()
 
 
-def _advance_batch(criterion: ColumnElement[bool]) -> tuple[Sequence[Thermostat], datetime]:
+def _advance_batch(criterion: ColumnElement[bool]) -> list[UUID]:
     """Lock a batch, record the changes that fell due, and schedule the next ones."""
     thermostats, now = lock_thermostats(criterion, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True)
     changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
@@ -53,4 +48,4 @@ def _advance_batch(criterion: ColumnElement[bool]) -> tuple[Sequence[Thermostat]
         )
         thermostat.next_change_at = find_next_status_change(thermostat.config, now)
         propagate_geo_away_end(thermostat, now)
-    return thermostats, now
+    return [thermostat.id for thermostat in thermostats]

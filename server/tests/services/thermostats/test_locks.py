@@ -6,7 +6,7 @@ from dev.stack.polling import wait_until
 from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.models import Thermostat
-from tepore.services.thermostats.config_sync import lock_thermostats
+from tepore.services.thermostats.loading import lock_thermostats
 
 BLOCKED_LOCKS_SQL = text(
     "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
