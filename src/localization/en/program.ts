@@ -77,7 +77,7 @@ export const program = {
   copyToRooms: {
     open: 'Copy to other rooms',
     message: 'The whole week of {{name}} replaces the week of each room you choose.',
-    savesDraft: 'Your changes are saved in {{name}} too.',
+    savesDraft: 'Copying also saves your changes in {{name}}.',
     replaced: 'Its week is replaced',
     kept: 'Keeps its week',
     identical: 'Already has this week',

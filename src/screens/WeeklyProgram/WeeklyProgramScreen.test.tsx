@@ -192,16 +192,31 @@ describe('a week whose Saturday has its fourth band at 23:30, viewed on Monday',
   });
 });
 
-test('switching to 4 scenarios and back restores all six bands', async () => {
-  await renderProgram(
-    buildProgram({ '00:00': 16, '06:30': 21, '08:30': 17, '12:00': 20, '17:00': 21, '22:30': 16 }),
-  );
-  await pressControl('radio', '4 scenarios');
-  await pressControl('button', 'Keep the first four');
+describe('after switching from 6 to 4 scenarios and back', () => {
+  beforeEach(async () => {
+    const setpoints = {
+      '00:00': 16,
+      '06:30': 21,
+      '08:30': 17,
+      '12:00': 20,
+      '17:00': 21,
+      '22:30': 16,
+    };
+    await renderProgram(buildProgram(setpoints));
+    await pressControl('radio', '4 scenarios');
+    await pressControl('button', 'Keep the first four');
+    await pressControl('radio', '6 scenarios');
+  });
 
-  await pressControl('radio', '6 scenarios');
+  test('all six bands are restored', () => {
+    expect(getButton('Stage 6: 16.0° from 22:30 to 24:00')).toBeOnTheScreen();
+  });
 
-  expect(getButton('Stage 6: 16.0° from 22:30 to 24:00')).toBeOnTheScreen();
+  test('a second switch to 4 asks again', async () => {
+    await pressControl('radio', '4 scenarios');
+
+    expect(getButton('Keep the first four')).toBeOnTheScreen();
+  });
 });
 
 test('copying a draft to another room saves both rooms in one request', async () => {

@@ -26,7 +26,8 @@ export function ScenarioCountControl({
   const [isConfirming, setIsConfirming] = useState(false);
   const [lastSwitch, setLastSwitch] = useState<{ before: Program; after: Program } | null>(null);
 
-  function applyProgram(after: Program): void {
+  function applyCount(scenarioCount: ScenarioCount): void {
+    const after = changeScenarioCount(program, scenarioCount);
     setIsConfirming(false);
     setLastSwitch({ before: program, after });
     onChange(after);
@@ -34,9 +35,11 @@ export function ScenarioCountControl({
 
   function selectCount(scenarioCount: ScenarioCount): void {
     // Switching back with no edit in between restores the program that the switch replaced.
-    if (lastSwitch && isSameProgram(program, lastSwitch.after)) applyProgram(lastSwitch.before);
-    else if (scenarioCount < program.scenarioCount) setIsConfirming(true);
-    else applyProgram(changeScenarioCount(program, scenarioCount));
+    if (lastSwitch && isSameProgram(program, lastSwitch.after)) {
+      setLastSwitch(null);
+      onChange(lastSwitch.before);
+    } else if (scenarioCount < program.scenarioCount) setIsConfirming(true);
+    else applyCount(scenarioCount);
   }
 
   // The sheet keeps its content while it closes.
@@ -60,7 +63,7 @@ export function ScenarioCountControl({
         title={t('program.scenarios.reduceTitle')}
         message={t('program.scenarios.reduceMessage')}
         confirmLabel={t('program.scenarios.reduce')}
-        onConfirm={() => applyProgram(changeScenarioCount(program, 4))}
+        onConfirm={() => applyCount(4)}
         onClose={() => setIsConfirming(false)}
       >
         <ChangedDays program={sixBandProgram} />
