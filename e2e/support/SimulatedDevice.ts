@@ -6,6 +6,10 @@ export interface DeviceControls {
   online?: boolean;
   rawTemperatureC?: number;
   holdTemperature?: boolean;
+  windowOpen?: boolean;
+  sensorFailure?: 'disconnected' | 'notANumber' | 'silent' | 'stuck' | null;
+  batteryPercent?: number | null;
+  skipSeconds?: number;
 }
 
 interface DeviceState {

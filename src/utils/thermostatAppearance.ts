@@ -9,6 +9,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { Thermostat } from '@/api/generated';
 import type { GradientName } from '@/styles/gradients';
 
+import { getPreheat } from './deviceStates';
+
 export const MODE_ICONS: Record<Thermostat['mode'], LucideIcon> = {
   auto: CalendarDays,
   tempManual: Timer,
@@ -30,10 +32,13 @@ export function isHeating({ online, powered, heatingActive }: Thermostat): boole
 
 export function getThermostatGradient(thermostat: Thermostat): GradientName {
   if (!isResponding(thermostat) || !thermostat.powered) return 'flat';
-  if (thermostat.mode === 'holiday') return 'holiday';
+  if (thermostat.windowPause) return 'holiday';
+  if (thermostat.mode === 'holiday' && !getPreheat(thermostat)) return 'holiday';
   return isHeating(thermostat) ? 'heating' : 'idle';
 }
 
-export function needsAttention({ online, fault, alerts }: Thermostat): boolean {
-  return !online || fault !== null || alerts.some(({ kind }) => kind !== 'backOnline');
+export function needsAttention(thermostat: Thermostat): boolean {
+  const { online, fault, sensorFault, battery, alerts } = thermostat;
+  const hasFault = fault !== null || sensorFault !== null || battery?.isLow === true;
+  return !online || hasFault || alerts.some(({ kind }) => kind !== 'backOnline');
 }

@@ -56,7 +56,6 @@ export const room: Catalog<'ar'>['room'] = {
   windowOpen: 'نافذة مفتوحة',
   pausedUntil: 'متوقفة حتى {{time}}',
   pausedUntilClosed: 'متوقفة حتى تُغلق النافذة',
-  then: 'ثم {{temperature}}',
   heatNow: 'تدفئة الآن',
   heatNowIn: 'تدفئة {{name}} الآن',
 };

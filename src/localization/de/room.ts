@@ -57,7 +57,6 @@ export const room: Catalog<'de'>['room'] = {
   windowOpen: 'Fenster offen',
   pausedUntil: 'Pause bis {{time}}',
   pausedUntilClosed: 'Pause, bis das Fenster zu ist',
-  then: 'Danach {{temperature}}',
   heatNow: 'Jetzt heizen',
   heatNowIn: 'Jetzt heizen in {{name}}',
 };

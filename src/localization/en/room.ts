@@ -55,7 +55,6 @@ export const room = {
   windowOpen: 'Window open',
   pausedUntil: 'Paused until {{time}}',
   pausedUntilClosed: 'Paused until the window closes',
-  then: 'Then {{temperature}}',
   heatNow: 'Heat now',
   heatNowIn: 'Heat now in {{name}}',
 } as const;

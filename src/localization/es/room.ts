@@ -57,7 +57,6 @@ export const room: Catalog<'es'>['room'] = {
   windowOpen: 'Ventana abierta',
   pausedUntil: 'En pausa hasta las {{time}}',
   pausedUntilClosed: 'En pausa hasta cerrar la ventana',
-  then: 'Después {{temperature}}',
   heatNow: 'Calentar ya',
   heatNowIn: 'Calentar ya en {{name}}',
 };

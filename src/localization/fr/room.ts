@@ -58,7 +58,6 @@ export const room: Catalog<'fr'>['room'] = {
   windowOpen: 'Fenêtre ouverte',
   pausedUntil: 'En pause jusqu’à {{time}}',
   pausedUntilClosed: 'En pause jusqu’à la fermeture',
-  then: 'Puis {{temperature}}',
   heatNow: 'Chauffer',
   heatNowIn: 'Chauffer maintenant dans {{name}}',
 };

@@ -55,7 +55,6 @@ export const room: Catalog<'he'>['room'] = {
   windowOpen: 'חלון פתוח',
   pausedUntil: 'מושהה עד {{time}}',
   pausedUntilClosed: 'מושהה עד לסגירת החלון',
-  then: 'אחר כך {{temperature}}',
   heatNow: 'לחמם עכשיו',
   heatNowIn: 'לחמם עכשיו את {{name}}',
 };

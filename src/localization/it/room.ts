@@ -58,7 +58,6 @@ export const room: Catalog<'it'>['room'] = {
   windowOpen: 'Finestra aperta',
   pausedUntil: 'In pausa fino alle {{time}}',
   pausedUntilClosed: 'In pausa finché la finestra è aperta',
-  then: 'Poi {{temperature}}',
   heatNow: 'Scalda ora',
   heatNowIn: 'Scalda ora in {{name}}',
 };

@@ -54,7 +54,6 @@ export const room: Catalog<'zh'>['room'] = {
   windowOpen: '窗户已打开',
   pausedUntil: '暂停至 {{time}}',
   pausedUntilClosed: '暂停至窗户关闭',
-  then: '之后 {{temperature}}',
   heatNow: '立即供暖',
   heatNowIn: '立即为“{{name}}”供暖',
 };

@@ -28,5 +28,9 @@ export function useHeatingControls(thermostat: Thermostat): DisabledProps {
 
 /** For the dial and the stepper. */
 export function useSetpointControls(thermostat: Thermostat): DisabledProps {
-  return useLockableControls(thermostat, isSetpointLocked(thermostat));
+  const t = useTranslation();
+  const controls = useLockableControls(thermostat, isSetpointLocked(thermostat));
+  // A step from the paused 5 °C would leave the room cold after the window has closed.
+  const isPaused = !controls.disabled && thermostat.windowPause !== null;
+  return isPaused ? { disabled: true, disabledReason: t('room.windowOpen') } : controls;
 }

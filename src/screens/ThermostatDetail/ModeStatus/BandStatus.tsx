@@ -5,11 +5,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
+import { getPreheat } from '@/utils/deviceStates';
 
 import { ExtendSheet } from '../ExtendSheet/ExtendSheet';
 import { useHeatingControls } from '../useHeatingControls';
 import { StatusPanel } from './StatusPanel';
 import { useStatusText } from './useStatusText';
+import { useWarmUpText } from './useWarmUpText';
 
 export function BandStatus(props: LoadedThermostat): ReactElement {
   const { currentBand, extendUntil } = props.thermostat;
@@ -18,6 +20,8 @@ export function BandStatus(props: LoadedThermostat): ReactElement {
   const now = useServerTime();
   const controls = useHeatingControls(props.thermostat);
   const { title, nextChange, changesEarly } = useStatusText(props, currentBand.endsAt);
+  const warmUpText = useWarmUpText(props);
+  const preheatText = getPreheat(props.thermostat) && warmUpText;
   const sheet = useSheetState();
   const number = format.formatNumber(currentBand.index + 1);
   const bandText = changesEarly
@@ -30,8 +34,12 @@ export function BandStatus(props: LoadedThermostat): ReactElement {
   return (
     <>
       <StatusPanel
-        title={title}
-        details={[bandText, extendUntil && t('detail.status.extended'), nextChange]}
+        title={preheatText?.title ?? title}
+        details={
+          preheatText
+            ? [preheatText.detail]
+            : [bandText, extendUntil && t('detail.status.extended'), nextChange]
+        }
         action={{ ...controls, label: t('detail.extend.title'), onPress: sheet.open }}
       />
       <ExtendSheet key={sheet.key} {...sheet.props} {...props} />

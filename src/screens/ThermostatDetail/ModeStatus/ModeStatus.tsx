@@ -8,6 +8,7 @@ import type { LoadedThermostat } from '@/components/ThermostatLoader/ThermostatL
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { useGeoAwayTitle } from '@/hooks/useGeoAwayTitle';
 import { useTranslation } from '@/localization/useTranslation';
+import { getPreheat } from '@/utils/deviceStates';
 
 import { AUTO_MODE_COMMAND } from '../detailCommands';
 import { useHeatingControls } from '../useHeatingControls';
@@ -16,6 +17,10 @@ import { BandStatus } from './BandStatus';
 import { StatusPanel } from './StatusPanel';
 import { TemporaryStatus } from './TemporaryStatus';
 import { useStatusText } from './useStatusText';
+import { WarmUpNotice } from './WarmUpNotice';
+import { WindowPauseStatus } from './WindowPauseStatus';
+
+type ModeStatusProps = LoadedThermostat & { openSheet: OpenActionSheet };
 
 function PowerOffStatus({ thermostat }: { thermostat: Thermostat }): ReactElement {
   const t = useTranslation();
@@ -71,11 +76,7 @@ function HolidayStatus(props: LoadedThermostat): ReactElement {
   return <StatusPanel title={title} details={[t('thermostat.modes.holiday'), nextChange]} />;
 }
 
-/** Says what determines the setpoint now, and until when. */
-export function ModeStatus({
-  openSheet,
-  ...props
-}: LoadedThermostat & { openSheet: OpenActionSheet }): ReactElement {
+function SetpointStatus({ openSheet, ...props }: ModeStatusProps): ReactElement {
   const { thermostat } = props;
   const action = getStatusAction(thermostat);
   if (!thermostat.powered) return <PowerOffStatus thermostat={thermostat} />;
@@ -93,4 +94,22 @@ export function ModeStatus({
     case 'unknown':
       return <UnknownModeStatus />;
   }
+}
+
+/** Says what determines the setpoint now, and until when. */
+export function ModeStatus(props: ModeStatusProps): ReactElement {
+  const { thermostat, home } = props;
+  if (thermostat.powered && thermostat.windowPause) {
+    return <WindowPauseStatus thermostat={thermostat} home={home} pause={thermostat.windowPause} />;
+  }
+  // BandStatus describes a preheat itself.
+  const isBandPreheat =
+    thermostat.mode === 'auto' && !getStatusAction(thermostat) && getPreheat(thermostat) !== null;
+
+  return (
+    <>
+      <SetpointStatus {...props} />
+      {!isBandPreheat && <WarmUpNotice thermostat={thermostat} home={home} />}
+    </>
+  );
 }

@@ -3,6 +3,7 @@ import Power from 'lucide-react-native/icons/power';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,8 +14,10 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServerTime } from '@/hooks/useServerTime';
 import type { Translate } from '@/localization/types';
 import { useTranslation } from '@/localization/useTranslation';
+import { getPreheat } from '@/utils/deviceStates';
 import { MODE_ICONS } from '@/utils/thermostatAppearance';
 
+import { BatteryLevel } from './BatteryLevel';
 import { styles } from './ThermostatHero.styles';
 
 function getBadgeProps(thermostat: Thermostat, t: Translate): ComponentProps<typeof StatusBadge> {
@@ -24,6 +27,10 @@ function getBadgeProps(thermostat: Thermostat, t: Translate): ComponentProps<typ
     return { icon: WifiOff, iconColor: 'warning', label: t('detail.hero.notResponding') };
   }
   if (!powered) return { icon: Power, label: t('common.off') };
+  if (thermostat.windowPause)
+    return { icon: Wind, iconColor: 'warning', label: t('room.windowOpen') };
+  if (getPreheat(thermostat))
+    return { icon: Flame, iconColor: 'warning', label: t('room.preheating') };
   if (heatingActive) return { icon: Flame, iconColor: 'warning', label: t('thermostat.heating') };
   if (mode === 'holiday' || mode === 'geoAway') {
     return { icon: MODE_ICONS[mode], label: t(`thermostat.modes.${mode}`) };
@@ -41,6 +48,7 @@ export function HeroStatusRow({ thermostat }: { thermostat: Thermostat }): React
   return (
     <View style={styles.statusRow}>
       <StatusBadge {...getBadgeProps(thermostat, t)} />
+      {thermostat.battery && <BatteryLevel battery={thermostat.battery} />}
       {/* For an unreachable valve, lastSeen is the time of its bridge's report, not of a reading. */}
       {thermostat.fault !== 'unreachable' && (
         <AppText variant="caption">

@@ -11,5 +11,12 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: layoutSizes.gap.xs,
   },
+  battery: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: layoutSizes.gap.xs,
+    marginStart: 'auto',
+    marginEnd: layoutSizes.gap.sm,
+  },
   readout: { alignItems: 'center' },
 });

@@ -5,6 +5,7 @@ import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { TemperatureStepper } from '@/components/TemperatureStepper/TemperatureStepper';
 import type { DisplayedThermostat } from '@/hooks/useThermostat';
 import { useTranslation } from '@/localization/useTranslation';
+import { getHeldSetpoint, getPreheat, isWindowPaused } from '@/utils/deviceStates';
 import { playLimitHaptic, playSelectionHaptic } from '@/utils/haptics';
 import { getThermostatGradient } from '@/utils/thermostatAppearance';
 
@@ -16,6 +17,7 @@ import { styles } from './ThermostatHero.styles';
 
 function getCaptionKey(thermostat: DisplayedThermostat) {
   if (thermostat.isPending) return 'commands.sending';
+  if (getPreheat(thermostat) || isWindowPaused(thermostat)) return 'detail.hero.target';
   if (thermostat.setpointC === null) return 'homeList.card.noFrostProtection';
   return isSetpointLocked(thermostat) ? 'holiday.antifreeze' : 'detail.hero.target';
 }
@@ -26,6 +28,7 @@ export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat
   const [previewC, setPreviewC] = useState<number | null>(null);
   const { measuredC, setpointRange, isPending } = thermostat;
   const hasDial = thermostat.powered && !isSetpointLocked(thermostat);
+  const heldC = getHeldSetpoint(thermostat);
   const isDragging = previewC !== null;
 
   function previewSetpoint(setpointC: number | null): void {
@@ -43,7 +46,7 @@ export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat
       <HeroStatusRow thermostat={thermostat} />
       {hasDial ? (
         <SetpointDial
-          setpointC={thermostat.setpointC}
+          setpointC={heldC}
           measuredC={measuredC}
           range={setpointRange}
           disabled={controls.disabled || thermostat.setpointC === null}
@@ -64,7 +67,7 @@ export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat
         {...controls}
         label={t('detail.hero.target')}
         caption={t(getCaptionKey(thermostat))}
-        valueC={previewC ?? thermostat.setpointC}
+        valueC={previewC ?? heldC}
         pending={isPending}
         onGradient
         onChange={changeSetpoint}
