@@ -1,6 +1,7 @@
 """Row locks, held until the commit. Take them in the order user, homes, thermostats.
 
 Each is FOR NO KEY UPDATE, which does not block the insert of a row that references the locked one.
+Whoever locks both a bridge and a thermostat holds their home first.
 """
 
 from collections.abc import Collection, Sequence
@@ -11,7 +12,7 @@ from sqlalchemy.orm import selectinload
 
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
-from tepore.models import Home, User
+from tepore.models import DeviceTelemetry, Home, User
 
 
 def lock_user(user_id: UUID) -> User:
@@ -38,3 +39,16 @@ def lock_homes(home_ids: Collection[UUID]) -> Sequence[Home]:
 
 def lock_home(home_id: UUID) -> Home | None:
     return next(iter(lock_homes([home_id])), None)
+
+
+def lock_telemetry(device_ids: Collection[UUID]) -> None:
+    """Call before deleting thermostats with their devices.
+
+    The telemetry consumer locks these rows, in this order, and then waits for a deleted thermostat.
+    """
+    db.session.execute(
+        select(DeviceTelemetry.device_id)
+        .where(DeviceTelemetry.device_id.in_(device_ids))
+        .order_by(DeviceTelemetry.device_id)
+        .with_for_update(key_share=True)
+    )

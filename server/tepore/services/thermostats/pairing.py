@@ -24,7 +24,7 @@ from tepore.schemas.live_events import EventName
 from tepore.services.bridges.layouts import remove_rooms
 from tepore.services.history.activity import record_rename
 from tepore.services.live_events import LiveEvent, emit_to_homes
-from tepore.services.locks import lock_user
+from tepore.services.locks import lock_telemetry, lock_user
 from tepore.services.thermostats.config_sync import (
     advance_config_version,
     publish_after_commit,
@@ -144,6 +144,7 @@ def _create_reset_config(
 def _unpair_thermostats(home: Home, *criteria: ColumnElement[bool]) -> None:
     """Reset each device and delete its thermostat, whose commands and history cascade."""
     thermostats, now = lock_thermostats(Thermostat.home_id == home.id, *criteria)
+    lock_telemetry([thermostat.device_id for thermostat in thermostats])
     serials_by_id = {thermostat.id: thermostat.device.serial for thermostat in thermostats}
     for thermostat in thermostats:
         device, telemetry = thermostat.device, thermostat.telemetry

@@ -1,16 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from sqlalchemy import text
-
-from dev.stack.polling import wait_until
 from tepore.clock import get_current_time
 from tepore.extensions import db
 from tepore.models import Thermostat
 from tepore.services.thermostats.loading import lock_thermostats
-
-BLOCKED_LOCKS_SQL = text(
-    "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
+from tests.support.locks import wait_for_blocked_lock
 
 
 def test_returned_time_follows_the_wait_for_the_lock(app, thermostat, clock):
@@ -23,7 +17,7 @@ def test_returned_time_follows_the_wait_for_the_lock(app, thermostat, clock):
     lock_thermostats(Thermostat.id == thermostat.id)
     with ThreadPoolExecutor() as executor:
         lock_time = executor.submit(get_lock_time)
-        wait_until(lambda: db.session.scalar(BLOCKED_LOCKS_SQL), "the second lock waits")
+        wait_for_blocked_lock()
         release_time = get_current_time()
         db.session.commit()
 
