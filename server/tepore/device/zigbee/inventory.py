@@ -24,6 +24,13 @@ KINDS_BY_TYPE: dict[type[Device], ZigbeeDeviceKind] = {
     WindowContact: ZigbeeDeviceKind.CONTACT,
     Relay: ZigbeeDeviceKind.RELAY,
 }
+# Heating needs the first two, and works without the others.
+KIND_ORDER = (
+    ZigbeeDeviceKind.VALVE,
+    ZigbeeDeviceKind.RELAY,
+    ZigbeeDeviceKind.SENSOR,
+    ZigbeeDeviceKind.CONTACT,
+)
 
 
 class InventoryReporter:
@@ -55,7 +62,7 @@ class InventoryReporter:
             used_ids |= {*room.valve_ids, room.sensor_id, *room.contact_ids}
         devices = [_describe_device(device, now) for device in system.network.devices.values()]
         # What does not fit is left off the end.
-        devices.sort(key=lambda device: (device.id not in used_ids, device.kind != "valve"))
+        devices.sort(key=lambda device: (device.id not in used_ids, KIND_ORDER.index(device.kind)))
         return InventoryMessage(
             layout_version=system.layout.layout_version,
             zigbee_connected=system.network.is_online(),

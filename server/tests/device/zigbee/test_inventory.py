@@ -55,3 +55,11 @@ def test_large_network_is_cut_to_size_and_keeps_the_devices_in_use(bridge, valve
 
     assert len(payload) <= MAX_INVENTORY_BYTES
     assert INVENTORY_CODEC.decode_message(payload).devices[0].id == valve.ieee_address
+
+
+def test_large_network_keeps_a_relay_that_could_be_the_boilers(bridge):
+    sensors = [create_sensor(f"sensor {number}", number) for number in range(1, 300)]
+    bridge.zigbee.devices += [*sensors, create_relay("boiler", 300)]
+    bridge.zigbee.publish_device_list()
+
+    assert "boiler" in [device.name for device in bridge.get_inventory().devices]
