@@ -16,6 +16,8 @@ from dev.zigbee.devices import (
 from tepore.device.broker_address import create_mqtt_client, parse_mqtt_url
 from tepore.device.zigbee.device_list import DEFAULT_BASE_TOPIC
 
+BRIDGE_INFO = {"version": "2.15.0", "config": {"advanced": {"output": "json"}}}
+
 
 class SimulatedZigbee2Mqtt:
     """publish takes a topic below the base topic, a payload and the retain flag."""
@@ -140,6 +142,7 @@ class ConnectedZigbee2Mqtt(SimulatedZigbee2Mqtt):
             self._client.subscribe(f"{self.base_topic}/+/{action}")
         with self.lock:
             self.publish_json("bridge/state", {"state": "online"}, retain=True)
+            self.publish_json("bridge/info", BRIDGE_INFO, retain=True)
             self.publish_device_list()
             for device in self.devices:
                 self.report_state(device)

@@ -102,14 +102,16 @@ def connect_to_server(
     if config.bridge_broker and not can_reach_broker(config.bridge_broker, topic):
         raise SetupError(
             f"Cannot connect to the server's broker at {credentials.broker_url}. Ask its operator "
-            "to check that port and its certificate. You need no new code to run the bridge."
+            "to check that address, its port and its certificate. If the address is wrong, change "
+            f"server.url in {config_path}. You need no new code to run the bridge."
         )
     if had_config or not sys.stdout.isatty():
         action = "Restart the bridge" if had_config else "Start the bridge"
         click.echo(f"{action}: tepore-bridge run {config_path}")
+        click.echo("If it is a service: sudo systemctl restart tepore-bridge")
         return
     click.echo("The bridge is running: make your rooms in the app. It stops with this terminal,")
-    click.echo("so set it to start at boot, as docs/zigbee-bridge.md shows.")
+    click.echo("so set it to start at boot, as docs/first-room.md shows.")
     _run_until_signal(config)
 
 
@@ -155,7 +157,8 @@ def _run_until_signal(config: BridgeConfig) -> None:
         try:
             fcntl.flock(lock_file, fcntl.LOCK_EX | fcntl.LOCK_NB)
         except BlockingIOError:
-            raise SetupError(f"A bridge already runs on {config.state_directory}.") from None
+            message = f"A bridge already runs on {config.state_directory}. Stop that one first."
+            raise SetupError(message) from None
         logging.basicConfig(
             level=logging.INFO, format="%(asctime)s %(levelname)s %(message)s", force=True
         )

@@ -2,17 +2,20 @@
 
 import json
 import queue
+import re
+import ssl
 import threading
 from collections.abc import Sequence
 from http import HTTPStatus
 from http.client import HTTPException
+from typing import Any
 from urllib.error import HTTPError
 from urllib.request import Request, urlopen
 
 from marshmallow import ValidationError
 from paho.mqtt.client import MQTTMessage
 
-from tepore.device.broker_address import BrokerAddress, load_tls_context
+from tepore.device.broker_address import BrokerAddress
 from tepore.device.mqtt_connection import MqttConnection
 from tepore.device.zigbee.device_list import DEVICE_LIST_TOPIC, DeviceListing, parse_device_list
 from tepore.device.zigbee.network import BRIDGE_STATE_TOPIC
@@ -24,6 +27,9 @@ from tepore.schemas.bridge_connection import (
 )
 from tepore.schemas.device_messages import JsonCodec, parse_json
 
+BRIDGE_INFO_TOPIC = "bridge/info"
+# Earlier versions do not answer `request/set`, so no write would take effect.
+MIN_ZIGBEE2MQTT_VERSION = (2, 15)
 ZIGBEE_TIMEOUT_SECONDS = 5
 SERVER_TIMEOUT_SECONDS = 15
 NEW_CODE_ADVICE = "Get a new one in the app: Add, Zigbee bridge."
@@ -40,7 +46,7 @@ class SetupError(Exception):
 
 
 def fetch_device_list(address: BrokerAddress, base_topic: str) -> list[DeviceListing]:
-    """Raise SetupError unless Zigbee2MQTT is running."""
+    """Raise SetupError unless a Zigbee2MQTT that the bridge can use is running."""
     messages: queue.Queue[MQTTMessage] = queue.Queue()
     has_connected = threading.Event()
     connection = MqttConnection(
@@ -53,11 +59,12 @@ def fetch_device_list(address: BrokerAddress, base_topic: str) -> list[DeviceLis
     payloads: dict[str, bytes | bytearray] = {}
     connection.connect()
     try:
-        while not {DEVICE_LIST_TOPIC, BRIDGE_STATE_TOPIC} <= payloads.keys():
+        while not {DEVICE_LIST_TOPIC, BRIDGE_STATE_TOPIC, BRIDGE_INFO_TOPIC} <= payloads.keys():
             message = messages.get(timeout=ZIGBEE_TIMEOUT_SECONDS)
             payloads[message.topic.removeprefix(f"{base_topic}/")] = message.payload
         if b"offline" in payloads[BRIDGE_STATE_TOPIC]:
             raise SetupError(f"Zigbee2MQTT is not running, though its broker at {location} is.")
+        _check_compatibility(parse_json(payloads[BRIDGE_INFO_TOPIC]))
         return parse_device_list(payloads[DEVICE_LIST_TOPIC])
     except queue.Empty:
         if has_connected.is_set():
@@ -69,8 +76,8 @@ def fetch_device_list(address: BrokerAddress, base_topic: str) -> list[DeviceLis
             f"Cannot connect to Zigbee2MQTT's broker at {location}. Check that it runs, and its "
             "URL: mqtt[s]://[username:password@]host[:port]."
         ) from None
-    except ValidationError as error:
-        raise SetupError(f"Zigbee2MQTT's device list cannot be read: {error}") from error
+    except (ValidationError, KeyError, TypeError) as error:
+        raise SetupError(f"Zigbee2MQTT's messages cannot be read: {error}") from error
     finally:
         connection.disconnect()
 
@@ -80,7 +87,10 @@ def fetch_credentials(
 ) -> BridgeCredentials:
     body = json.dumps(ConnectBridgeRequestSchema().dump({"code": code, "valves": valves})).encode()
     request = Request(f"{server_url}/bridges/connect", body, {"Content-Type": "application/json"})
-    context = load_tls_context(ca_file)
+    # ca_file may be the broker's authority alone, with a public certificate on the API.
+    context = ssl.create_default_context()
+    if ca_file:
+        context.load_verify_locations(ca_file)
     try:
         with urlopen(request, timeout=SERVER_TIMEOUT_SECONDS, context=context) as response:
             return CREDENTIALS_CODEC.decode_message(response.read())
@@ -108,6 +118,15 @@ def can_reach_broker(address: BrokerAddress, topic: str) -> bool:
         return has_connected.wait(SERVER_TIMEOUT_SECONDS)
     finally:
         connection.disconnect()
+
+
+def _check_compatibility(info: Any) -> None:
+    version = tuple(map(int, re.findall(r"\d+", info["version"])))
+    if version < MIN_ZIGBEE2MQTT_VERSION:
+        minimum = ".".join(map(str, MIN_ZIGBEE2MQTT_VERSION))
+        raise SetupError(f"Zigbee2MQTT is {info['version']}. Update it to {minimum} or later.")
+    if info["config"]["advanced"]["output"] == "attribute":
+        raise SetupError("Zigbee2MQTT publishes no JSON. Set its advanced.output to json.")
 
 
 def _describe_refusal(server_url: str, error: HTTPError) -> str:

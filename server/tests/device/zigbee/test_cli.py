@@ -4,6 +4,7 @@ import ssl
 import stat
 import threading
 from http.server import BaseHTTPRequestHandler, HTTPServer
+from uuid import uuid4
 
 import pytest
 import trustme
@@ -12,6 +13,7 @@ from click.testing import CliRunner
 from dev.stack.addresses import find_free_port
 from dev.zigbee.bridge_process import run_zigbee2mqtt
 from dev.zigbee.devices import create_valves
+from dev.zigbee.zigbee2mqtt import BRIDGE_INFO
 from tepore.device.zigbee import setup_requests
 from tepore.device.zigbee.bridge_config import load_bridge_config
 from tepore.device.zigbee.cli import run_cli
@@ -140,6 +142,17 @@ def test_server_with_an_untrusted_certificate_gets_no_code(run_connect, server, 
     assert ("certificate verify failed" in result.stderr, server.request_bodies) == (True, [])
 
 
+def test_authority_of_the_broker_does_not_replace_those_of_the_system(
+    run_connect, ca_path, config_path, monkeypatch
+):
+    monkeypatch.setenv("SSL_CERT_FILE", str(ca_path.rename(ca_path.with_name("system.pem"))))
+    trustme.CA().cert_pem.write_to_path(ca_path)
+
+    run_connect()
+
+    assert config_path.exists()
+
+
 def test_unreachable_server_is_named(run_connect):
     assert "Cannot reach the server" in run_connect(url=f"127.0.0.1:{find_free_port()}").stderr
 
@@ -152,13 +165,24 @@ def test_unreachable_zigbee2mqtt_is_named_and_costs_no_code(run_connect, server)
     assert server.request_bodies == []
 
 
-def test_stopped_zigbee2mqtt_is_named(run_connect, zigbee):
-    zigbee.publish_json("other/bridge/state", {"state": "offline"}, retain=True)
-    zigbee.publish_json("other/bridge/devices", [], retain=True)
+@pytest.mark.parametrize(
+    ("state", "info", "expected_error"),
+    [
+        ("offline", {}, "Zigbee2MQTT is not running"),
+        ("online", {"version": "2.9.1"}, "Update it to 2.15 or later"),
+        ("online", {"config": {"advanced": {"output": "attribute"}}}, "publishes no JSON"),
+        ("online", {"version": None}, "cannot be read"),
+    ],
+)
+def test_unusable_zigbee2mqtt_is_named(run_connect, zigbee, state, info, expected_error):
+    topic = uuid4().hex
+    zigbee.publish_json(f"{topic}/bridge/state", {"state": state}, retain=True)
+    zigbee.publish_json(f"{topic}/bridge/info", BRIDGE_INFO | info, retain=True)
+    zigbee.publish_json(f"{topic}/bridge/devices", [], retain=True)
 
-    result = run_connect("--base-topic", f"{zigbee.base_topic}/other")
+    result = run_connect("--base-topic", f"{zigbee.base_topic}/{topic}")
 
-    assert "Zigbee2MQTT is not running" in result.stderr
+    assert expected_error in result.stderr
 
 
 def test_upgrade_keeps_only_the_entries_that_became_no_room(run_connect, config_path):
