@@ -2,7 +2,7 @@
 
 from collections import defaultdict, deque
 from collections.abc import Sequence
-from dataclasses import dataclass, field, replace
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from dev.device_simulator.memory_store import MemoryStateStore
@@ -11,23 +11,12 @@ from dev.zigbee.zigbee2mqtt import SimulatedZigbee2Mqtt
 from tepore.device.runtime import OutgoingMessage, ThermostatRuntime
 from tepore.device.state_store import DeviceState
 from tepore.device.zigbee.heating_system import HeatingSystem
-from tepore.device.zigbee.layout_store import StoredLayout
 from tepore.device.zigbee.network import ZigbeeNetwork
 from tepore.device.zigbee.room_driver import run_room_cycle
+from tepore.device.zigbee.stored_layout import StoredLayout
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.schemas.bridge_messages import LayoutMessage
 from tepore.schemas.device_messages import ConfigMessage
-
-
-@dataclass
-class MemoryLayoutStore:
-    stored: StoredLayout = field(default_factory=StoredLayout)
-
-    def load_layout(self) -> StoredLayout:
-        return self.stored
-
-    def save_layout(self, stored: StoredLayout) -> None:
-        self.stored = stored
 
 
 class OfflineBridge:
@@ -35,7 +24,7 @@ class OfflineBridge:
         self.now = now
         self.uptime_seconds = 0.0
         self._requests: deque[tuple[str, bytes]] = deque()
-        self._layout_store = MemoryLayoutStore()
+        self._layout_store = MemoryStateStore[StoredLayout]()
         self._state_stores: dict[str, MemoryStateStore[DeviceState]] = defaultdict(MemoryStateStore)
         # A broker clears the retain flag on a message to an existing subscription.
         self.zigbee = SimulatedZigbee2Mqtt(

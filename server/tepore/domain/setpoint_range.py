@@ -22,5 +22,6 @@ class SetpointRange:
 
 FULL_SETPOINT_RANGE = SetpointRange(min_c=5.0, max_c=35.0, step_c=0.5)
 
-# Where a bridge leaves a valve that it no longer controls.
+# Where a bridge leaves a valve that it no longer controls, which would otherwise keep a holiday's
+# or a boost's setpoint.
 RELEASED_VALVE_SETPOINT_C = 17.0

@@ -15,14 +15,14 @@ from tepore.device.broker_address import BrokerAddress
 from tepore.device.connected_thermostat import CYCLE_INTERVAL_SECONDS, ConnectedThermostat
 from tepore.device.mqtt_connection import MqttConnection
 from tepore.device.runtime import ThermostatRuntime
-from tepore.device.state_store import FileStateStore
+from tepore.device.state_store import FileStateStore, FileStore
 from tepore.device.zigbee.bridge_config import BridgeConfig
 from tepore.device.zigbee.device_list import DEVICE_LIST_TOPIC
 from tepore.device.zigbee.heating_system import HeatingSystem
 from tepore.device.zigbee.inventory import InventoryReporter, encode_inventory
-from tepore.device.zigbee.layout_store import FileLayoutStore
 from tepore.device.zigbee.network import ZigbeeNetwork
 from tepore.device.zigbee.room_driver import RoomDriver, run_room_cycle
+from tepore.device.zigbee.stored_layout import STORED_LAYOUT_CODEC
 from tepore.schemas.bridge_messages import LAYOUT_CODEC, RoomLayout
 from tepore.schemas.device_messages import TopicKind, build_topic
 
@@ -60,7 +60,7 @@ class Bridge:
             )
         self._system = HeatingSystem(
             ZigbeeNetwork(self._publish_to_zigbee, get_monotonic_time),
-            FileLayoutStore(self._get_state_path(f"layout.{self._serial}")),
+            FileStore(self._get_state_path(f"layout.{self._serial}"), STORED_LAYOUT_CODEC),
             [RoomLayout(device.serial, [device.valve_id]) for device in config.devices],
         )
         self._reporter = InventoryReporter(self._system)

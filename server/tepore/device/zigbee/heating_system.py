@@ -2,16 +2,15 @@ import logging
 from collections.abc import Sequence
 from dataclasses import replace
 
+from tepore.device.state_store import Store
 from tepore.device.zigbee.boiler import Boiler, BoilerStatus, get_relay_status
-from tepore.device.zigbee.layout_store import LayoutStore, StoredLayout
 from tepore.device.zigbee.network import ZigbeeNetwork
 from tepore.device.zigbee.relay import Relay
 from tepore.device.zigbee.room_driver import RoomDriver
+from tepore.device.zigbee.stored_layout import StoredLayout
 from tepore.device.zigbee.valve import Valve
 from tepore.domain.setpoint_range import RELEASED_VALVE_SETPOINT_C
 from tepore.schemas.bridge_messages import BoilerReport, LayoutMessage, RoomLayout
-
-# A valve that leaves its room would otherwise keep a holiday's or a boost's setpoint for good.
 
 logger = logging.getLogger(__name__)
 
@@ -22,7 +21,7 @@ class HeatingSystem:
     def __init__(
         self,
         network: ZigbeeNetwork,
-        store: LayoutStore,
+        store: Store[StoredLayout],
         provisioned_rooms: Sequence[RoomLayout] = (),
     ) -> None:
         """provisioned_rooms are those of the config file, which may belong to other homes."""
@@ -31,7 +30,7 @@ class HeatingSystem:
         self.boiler_report: BoilerReport | None = None
         self._store = store
         self._provisioned_rooms = provisioned_rooms
-        self._stored = store.load_layout()
+        self._stored = store.load_state() or StoredLayout()
         self._boiler = Boiler(network.get_monotonic_time(), self._stored.boiler_needs_rest)
         self._update_drivers()
 
@@ -45,7 +44,7 @@ class HeatingSystem:
         previous_ids = {*_list_driven_ids(self.layout), *self._stored.released_ids}
         released_ids = sorted(previous_ids - _list_driven_ids(layout))
         stored = replace(self._stored, layout=layout, released_ids=released_ids)
-        self._store.save_layout(stored)
+        self._store.save_state(stored)
         self._stored = stored
         self._update_drivers()
 
@@ -121,7 +120,7 @@ class HeatingSystem:
             return
         self._stored = StoredLayout(stored.layout, released_ids, boiler_needs_rest)
         try:
-            self._store.save_layout(self._stored)
+            self._store.save_state(self._stored)
         except OSError:
             logger.exception("The layout could not be stored.")
 
