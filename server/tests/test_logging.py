@@ -26,6 +26,12 @@ def test_request_is_logged_as_json_under_its_route(log_stream, owner, home):
     assert entry.items() >= {"route": "/homes/<uuid:home_id>", "status": 200}.items()
 
 
+def test_health_probe_is_logged_at_debug_level(log_stream, anonymous):
+    anonymous.get("/health")
+
+    assert json.loads(log_stream.getvalue())["level"] == "DEBUG"
+
+
 @pytest.mark.parametrize("logger_name", ["socketio.server", "engineio.server"])
 def test_socket_library_adds_no_plain_text_handler(app, logger_name):
     assert logging.getLogger(logger_name).handlers == []

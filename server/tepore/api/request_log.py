@@ -24,5 +24,7 @@ def _log_request(response: Response) -> Response:
         "status": response.status_code,
         "duration_ms": round((time.perf_counter() - g.request_start_time) * 1000, 1),
     }
-    logger.info("Request served", extra=fields)
+    # Every open app probes this route every few seconds.
+    level = logging.DEBUG if request.endpoint == "health.get_health" else logging.INFO
+    logger.log(level, "Request served", extra=fields)
     return response

@@ -50,8 +50,10 @@ def reset_presence(home: Home) -> None:
     """Discard reports that refer to a previous geofence, in the caller's transaction."""
     for membership in home.memberships:
         membership.clear_presence()
-    home.geo_away_resumed_at = get_current_time()
+    resumed_at = home.geo_away_resumed_at
     apply_due_transition(home)
+    # Nobody has returned or stopped being counted, so new "away" reports start geo-away again.
+    home.geo_away_resumed_at = resumed_at
 
 
 def _get_membership(home: Home, session: UserSession) -> Membership:

@@ -5,6 +5,8 @@ from sqlalchemy import select
 
 from tepore.extensions import db
 from tepore.models import Notification
+from tepore.services.notifications.alert_mail import send_due_alert_mail
+from tests.support.devices import run_service
 
 
 @pytest.fixture(autouse=True)
@@ -112,7 +114,19 @@ def test_away_after_location_off_is_a_departure_only_if_the_phone_was_at_home(
     assert geo_home.is_geo_away() == expected
 
 
-def test_new_radius_does_not_start_geo_away(geo_home, owner, member):
+def test_geo_away_starts_again_when_every_phone_is_outside_a_new_radius(
+    geo_home, owner, member, geo_away
+):
+    owner.put(geo_home.url, json={"radiusM": 900})
+
+    for client in (owner, member):
+        geo_home.report_presence(client, "away")
+    geo_home.advance_hours(1)
+
+    assert geo_home.is_geo_away()
+
+
+def test_new_radius_does_not_start_geo_away_after_a_participant_was_lost(geo_home, owner, member):
     geo_home.report_presence(owner, "away")
     member.post("/auth/sign-out")
 
@@ -161,6 +175,17 @@ def test_participant_is_asked_to_open_the_app_after_24_hours(geo_home, owner, ho
     geo_home.advance_hours(hours)
 
     assert list_push_events() == expected
+
+
+def test_reminder_is_mailed_to_a_participant_without_push(geo_home, member, sent_mail):
+    geo_home.report_presence(member, "away")
+    geo_home.advance_hours(24)
+
+    run_service(send_due_alert_mail)
+
+    assert [(mail.recipients, mail.subject) for mail in sent_mail] == [
+        ([member.email], "Still away?")
+    ]
 
 
 def test_reminder_is_sent_once(geo_home, owner):

@@ -134,7 +134,7 @@ def test_start_and_end_of_geo_away_are_notified(geo_home, owner, apns):
 
     geo_home.report_presence(owner, "home")
 
-    assert send_and_list_titles(apns) == ["Everyone is out", "Back to the program"]
+    assert send_and_list_titles(apns) == ["Participating phones are away", "Back to the program"]
 
 
 def test_member_who_resumes_the_program_is_not_notified_of_it(geo_home, owner, apns):
@@ -143,7 +143,7 @@ def test_member_who_resumes_the_program_is_not_notified_of_it(geo_home, owner, a
 
     owner.post(f"{geo_home.url}/resume-program")
 
-    assert send_and_list_titles(apns) == ["Everyone is out"]
+    assert send_and_list_titles(apns) == ["Participating phones are away"]
 
 
 def test_rolled_back_transaction_sends_nothing(thermostat, apns):
