@@ -13,6 +13,7 @@ interface RequestErrorOptions extends ErrorOptions {
   status?: number;
   details?: Record<string, string[]>;
   isServerOlder?: boolean;
+  retryAfterSeconds?: number;
 }
 
 export class RequestError extends Error {
@@ -23,10 +24,18 @@ export class RequestError extends Error {
   readonly details: Record<string, string[]>;
   /** True if the response came from a server whose API version is below the app's. */
   readonly isServerOlder: boolean;
+  /** From the response's `Retry-After` header. */
+  readonly retryAfterSeconds?: number;
 
   constructor(
     code: RequestErrorCode,
-    { status, details = {}, isServerOlder = false, cause }: RequestErrorOptions = {},
+    {
+      status,
+      details = {},
+      isServerOlder = false,
+      retryAfterSeconds,
+      cause,
+    }: RequestErrorOptions = {},
   ) {
     super(`Request failed with code ${code}`, { cause });
     this.name = 'RequestError';
@@ -34,6 +43,7 @@ export class RequestError extends Error {
     this.status = status;
     this.details = details;
     this.isServerOlder = isServerOlder;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 
   /** True if the server certainly did not apply the request, so repeating it cannot help. */
@@ -54,6 +64,7 @@ export function toRequestError(cause: unknown): RequestError {
     details: body?.details,
     // Release 1.0.0 has API version 1, and sends no header.
     isServerOlder: Number(headers[API_VERSION_HEADER] ?? 1) < API_VERSION,
+    retryAfterSeconds: Number(headers['retry-after']) || undefined,
     cause,
   });
 }

@@ -19,6 +19,11 @@ test.each([
     /^Too many attempts/,
   ],
   [
+    'a rate limit with Retry-After',
+    buildResponseError(429, { code: 'rate_limited', message: '' }, { 'retry-after': '83401' }),
+    /Try again in 23\sh\s11\smin/,
+  ],
+  [
     'an address that only the server refuses',
     buildResponseError(422, {
       code: 'validation_failed',

@@ -6,7 +6,6 @@ import { waitForRetryInterval } from '@/commands/sendCommands';
 import { translate } from '@/localization/translate';
 import { useTranslation } from '@/localization/useTranslation';
 import { showErrorToast } from '@/store/showErrorToast';
-import { useConnectionStore } from '@/store/useConnectionStore';
 import { applyHome, useSnapshotStore } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
 import { refreshSnapshot } from '@/sync/refreshSnapshot';
@@ -30,7 +29,8 @@ async function reportResumption(homeId: string): Promise<void> {
   await refreshSnapshot();
   while (listUnconfirmedRooms(listRooms()).some(isResponding) && Date.now() < deadline) {
     await waitForRetryInterval();
-    if (!useConnectionStore.getState().isSocketConnected) await refreshSnapshot();
+    // A connected socket also misses events, while the server's Redis is down.
+    await refreshSnapshot();
   }
   // The user has signed out or left the home.
   if (listRooms().length === 0) return;

@@ -58,6 +58,14 @@ describe('Resume program', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^Program resumed/);
   });
 
+  test('reports success although the live event was lost', async () => {
+    const api = await resumeProgram();
+    jest.spyOn(api.socket, 'deliverEvent').mockImplementation(() => undefined);
+    api.updateThermostat(THERMOSTAT_ID, { configConfirmed: true });
+    await advanceTime(1000);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Program resumed/);
+  });
+
   test('names a thermostat that does not confirm', async () => {
     await resumeProgram();
     await advanceTime(15_000);

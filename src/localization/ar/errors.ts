@@ -13,7 +13,7 @@ export const errors: Catalog<'ar'>['errors'] = {
     conflict: 'غيّر شخص آخر هذا في الوقت نفسه. راجعه وحاول مجددًا.',
     payload_too_large: 'النص طويل جدًا. اختصره وحاول مجددًا.',
     validation_failed: 'إحدى القيم غير مسموح بها. راجعها وحاول مجددًا.',
-    rate_limited: 'محاولات كثيرة جدًا. انتظر بضع دقائق ثم حاول مجددًا.',
+    rate_limited: 'محاولات كثيرة جدًا. حاول مجددًا لاحقًا.',
     internal_error: 'حدث خطأ لدينا. حاول مجددًا بعد قليل.',
     service_unavailable: 'خدمة Tepore غير متاحة الآن. حاول مجددًا بعد قليل.',
     sign_in_code_invalid: 'الرمز غير صحيح. راجع أحدث رسالة أو اطلب رمزًا جديدًا.',
@@ -53,6 +53,7 @@ export const errors: Catalog<'ar'>['errors'] = {
     app_outdated: 'حدّث Tepore. هذا الإصدار أقدم من أن يعمل.',
     deadline_exceeded: 'وصل التغيير متأخرًا ولم يُطبَّق. حاول مرة أخرى.',
   },
+  rateLimitedFor: 'محاولات كثيرة جدًا. حاول مجددًا بعد {{duration}}.',
   input: {
     nameBlank: 'أدخل اسمًا.',
     nameTooLong: 'الحد الأقصى للاسم 24 حرفًا.',

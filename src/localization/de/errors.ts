@@ -15,7 +15,7 @@ export const errors: Catalog<'de'>['errors'] = {
     conflict: 'Jemand anderes hat das gleichzeitig geändert. Prüfe es und versuche es erneut.',
     payload_too_large: 'Das ist zu lang. Kürze es und versuche es erneut.',
     validation_failed: 'Ein Wert ist nicht zulässig. Prüfe ihn und versuche es erneut.',
-    rate_limited: 'Zu viele Versuche. Warte ein paar Minuten und versuche es dann erneut.',
+    rate_limited: 'Zu viele Versuche. Versuche es später erneut.',
     internal_error: 'Bei uns ist etwas schiefgelaufen. Versuche es gleich noch einmal.',
     service_unavailable: 'Tepore ist gerade nicht verfügbar. Versuche es gleich noch einmal.',
     sign_in_code_invalid:
@@ -61,6 +61,7 @@ export const errors: Catalog<'de'>['errors'] = {
     deadline_exceeded:
       'Die Änderung kam zu spät an und wurde nicht übernommen. Versuche es erneut.',
   },
+  rateLimitedFor: 'Zu viele Versuche. Versuche es in {{duration}} erneut.',
   input: {
     nameBlank: 'Gib einen Namen ein.',
     nameTooLong: 'Ein Name darf höchstens 24 Zeichen haben.',

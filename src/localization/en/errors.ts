@@ -12,7 +12,7 @@ export const errors = {
     conflict: 'Someone else changed this at the same time. Check it and try again.',
     payload_too_large: 'That is too long. Shorten it and try again.',
     validation_failed: 'One of the values is not allowed. Check it and try again.',
-    rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
+    rate_limited: 'Too many attempts. Try again later.',
     internal_error: 'Something went wrong on our side. Try again in a moment.',
     service_unavailable: 'Tepore is unavailable right now. Try again in a moment.',
 
@@ -56,6 +56,7 @@ export const errors = {
     app_outdated: 'Update Tepore. This version is too old to work.',
     deadline_exceeded: 'The change arrived too late and was not applied. Try again.',
   },
+  rateLimitedFor: 'Too many attempts. Try again in {{duration}}.',
   input: {
     nameBlank: 'Enter a name.',
     nameTooLong: 'A name can have up to 24 characters.',

@@ -14,7 +14,7 @@ export const errors: Catalog<'es'>['errors'] = {
     conflict: 'Otra persona lo ha cambiado a la vez. Revísalo y vuelve a intentarlo.',
     payload_too_large: 'Es demasiado largo. Acórtalo y vuelve a intentarlo.',
     validation_failed: 'Uno de los valores no es válido. Revísalo y vuelve a intentarlo.',
-    rate_limited: 'Demasiados intentos. Espera unos minutos y prueba de nuevo.',
+    rate_limited: 'Demasiados intentos. Prueba de nuevo más tarde.',
     internal_error: 'Hemos tenido un problema. Vuelve a intentarlo en un momento.',
     service_unavailable: 'Tepore no está disponible ahora. Vuelve a intentarlo en un momento.',
     sign_in_code_invalid: 'El código no es correcto. Mira el último correo o pide uno nuevo.',
@@ -56,6 +56,7 @@ export const errors: Catalog<'es'>['errors'] = {
     app_outdated: 'Actualiza Tepore. Esta versión es demasiado antigua.',
     deadline_exceeded: 'El cambio llegó demasiado tarde y no se aplicó. Inténtalo de nuevo.',
   },
+  rateLimitedFor: 'Demasiados intentos. Prueba de nuevo dentro de {{duration}}.',
   input: {
     nameBlank: 'Escribe un nombre.',
     nameTooLong: 'El nombre puede tener hasta 24 caracteres.',

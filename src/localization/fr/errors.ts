@@ -13,7 +13,7 @@ export const errors: Catalog<'fr'>['errors'] = {
     conflict: 'Quelqu’un a fait une modification en même temps. Vérifiez et réessayez.',
     payload_too_large: 'Ce texte est trop long. Raccourcissez-le et réessayez.',
     validation_failed: 'Une des valeurs n’est pas autorisée. Vérifiez-la et réessayez.',
-    rate_limited: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
+    rate_limited: 'Trop de tentatives. Réessayez plus tard.',
     internal_error: 'Un problème est survenu de notre côté. Réessayez dans un instant.',
     service_unavailable: 'Tepore est indisponible pour le moment. Réessayez dans un instant.',
     sign_in_code_invalid:
@@ -58,6 +58,7 @@ export const errors: Catalog<'fr'>['errors'] = {
     app_outdated: 'Mettez à jour Tepore. Cette version est trop ancienne.',
     deadline_exceeded: 'La modification est arrivée trop tard et n’a pas été appliquée. Réessayez.',
   },
+  rateLimitedFor: 'Trop de tentatives. Réessayez dans {{duration}}.',
   input: {
     nameBlank: 'Saisissez un nom.',
     nameTooLong: 'Un nom compte 24 caractères au plus.',

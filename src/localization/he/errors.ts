@@ -13,7 +13,7 @@ export const errors: Catalog<'he'>['errors'] = {
     conflict: 'מישהו אחר ביצע שינוי באותו זמן. יש לבדוק ולנסות שוב.',
     payload_too_large: 'הטקסט ארוך מדי. יש לקצר ולנסות שוב.',
     validation_failed: 'אחד הערכים אינו תקין. יש לבדוק ולנסות שוב.',
-    rate_limited: 'יותר מדי ניסיונות. יש להמתין כמה דקות ולנסות שוב.',
+    rate_limited: 'יותר מדי ניסיונות. יש לנסות שוב מאוחר יותר.',
     internal_error: 'משהו השתבש אצלנו. אפשר לנסות שוב בעוד רגע.',
     service_unavailable: 'שירות Tepore לא זמין כרגע. אפשר לנסות שוב בעוד רגע.',
     sign_in_code_invalid: 'הקוד שגוי. יש לבדוק את האימייל האחרון או לבקש קוד חדש.',
@@ -53,6 +53,7 @@ export const errors: Catalog<'he'>['errors'] = {
     app_outdated: 'יש לעדכן את Tepore. הגרסה הזו ישנה מדי.',
     deadline_exceeded: 'השינוי הגיע מאוחר מדי ולא הוחל. יש לנסות שוב.',
   },
+  rateLimitedFor: 'יותר מדי ניסיונות. יש לנסות שוב בעוד {{duration}}.',
   input: {
     nameBlank: 'יש להזין שם.',
     nameTooLong: 'שם יכול להכיל עד 24 תווים.',

@@ -13,7 +13,7 @@ export const errors: Catalog<'it'>['errors'] = {
     conflict: 'Qualcun altro ha fatto una modifica nello stesso momento. Controlla e riprova.',
     payload_too_large: 'È troppo lungo. Accorcialo e riprova.',
     validation_failed: 'Uno dei valori non è consentito. Controllalo e riprova.',
-    rate_limited: 'Troppi tentativi. Attendi qualche minuto e riprova.',
+    rate_limited: 'Troppi tentativi. Riprova più tardi.',
     internal_error: 'Abbiamo avuto un problema. Riprova tra poco.',
     service_unavailable: 'Tepore non è disponibile al momento. Riprova tra poco.',
     sign_in_code_invalid:
@@ -56,6 +56,7 @@ export const errors: Catalog<'it'>['errors'] = {
     app_outdated: 'Aggiorna Tepore. Questa versione è troppo vecchia per funzionare.',
     deadline_exceeded: 'La modifica è arrivata troppo tardi e non è stata applicata. Riprova.',
   },
+  rateLimitedFor: 'Troppi tentativi. Riprova tra {{duration}}.',
   input: {
     nameBlank: 'Inserisci un nome.',
     nameTooLong: 'Il nome può avere al massimo 24 caratteri.',

@@ -13,7 +13,7 @@ export const errors: Catalog<'zh'>['errors'] = {
     conflict: '有人同时做了更改。请检查后重试。',
     payload_too_large: '内容过长，请缩短后重试。',
     validation_failed: '有一项数值无效，请检查后重试。',
-    rate_limited: '尝试次数过多，请几分钟后重试。',
+    rate_limited: '尝试次数过多，请稍后重试。',
     internal_error: '我们的服务出了点问题，请稍后重试。',
     service_unavailable: 'Tepore 暂时不可用，请稍后重试。',
     sign_in_code_invalid: '验证码不正确。请查看最新邮件，或重新发送。',
@@ -52,6 +52,7 @@ export const errors: Catalog<'zh'>['errors'] = {
     app_outdated: '请更新 Tepore。此版本过旧，无法使用。',
     deadline_exceeded: '更改送达过晚，未被应用。请重试。',
   },
+  rateLimitedFor: '尝试次数过多，请在 {{duration}}后重试。',
   input: {
     nameBlank: '请输入名称。',
     nameTooLong: '名称最多 24 个字符。',
