@@ -81,7 +81,7 @@ def publish_if_conversion_changed(thermostat: Thermostat, since: datetime, now: 
     """Send a device that holds one interval at a time the one that has become due."""
     config, version = get_published_config(thermostat), thermostat.protocol_version
     if convert_for_device(config, version, since) != convert_for_device(config, version, now):
-        publish_new_version(thermostat, now)
+        publish_unconfirmed_version(thermostat, now)
 
 
 def publish_unconfirmed_version(thermostat: Thermostat, now: datetime) -> None:

@@ -90,6 +90,18 @@ def test_permanent_manual_returns_after_a_setback(old_thermostat, clock, permane
     assert list_setpoints(old_thermostat, clock, "16:59", "17:00") == expected
 
 
+def test_config_is_unconfirmed_until_the_device_has_the_next_interval(old_thermostat, clock):
+    old_thermostat.apply_command("mode", mode="permManual", setpointC=21)
+    old_thermostat.apply_command("setback")
+    clock.move_to(parse_time("17:00"))
+    old_thermostat.device.send_report()
+
+    run_service(emit_timed_changes)
+
+    state = old_thermostat.get_state()
+    assert (state["online"], state["configConfirmed"]) == (True, False)
+
+
 def test_dial_turn_in_a_holiday_holds_for_two_hours(old_thermostat, clock):
     start_at = clock.now.isoformat()
     old_thermostat.apply_command("holiday", startAt=start_at, endAt=EVENING, action="antifreeze")
