@@ -38,13 +38,16 @@ class StackOptions:
     api_worker_count: int = 1
     consumer_count: int = 1
     """The number of consumers of each kind."""
+    checkout: Path | None = None
+    """Another checkout with a `server/.venv`, whose processes run instead of this one's."""
     logs_to_console: bool = False
     """With False, each process writes to `<state_directory>/<process name>.log`."""
 
 
-def read_compose_command(service_name: str) -> list[str]:
-    compose = yaml.safe_load((DEPLOY_DIRECTORY / "compose.yaml").read_text())
-    return shlex.split(compose["services"][service_name]["command"])
+def read_compose_commands(checkout: Path) -> dict[str, list[str]]:
+    services = yaml.safe_load((checkout / "deploy" / "compose.yaml").read_text())["services"]
+    commands = {name: service.get("command") for name, service in services.items()}
+    return {name: shlex.split(text) for name, text in commands.items() if isinstance(text, str)}
 
 
 class ServerStack:
@@ -57,10 +60,16 @@ class ServerStack:
         self.api_url = f"http://{LOOPBACK_HOST}:{options.api_port}"
         self.simulator_url = f"http://{LOOPBACK_HOST}:{options.simulator_port}"
         self._options = options
+        self._directory = options.checkout / "server" if options.checkout else SERVER_DIRECTORY
+        self._python = str(
+            self._directory / ".venv/bin/python" if options.checkout else sys.executable
+        )
+        self._compose_commands = read_compose_commands(self._directory.parent)
         self._smtp_port = find_free_port()
         self._services_by_consumer = {
             f"{service_name}-{number}": service_name
-            for service_name in ("ack-consumer", "telemetry-consumer", "inventory-consumer")
+            for service_name in self._compose_commands
+            if service_name.endswith("-consumer")
             for number in range(1, options.consumer_count + 1)
         }
         self.settings = {
@@ -86,7 +95,7 @@ class ServerStack:
         check_reachable("Redis", "REDIS_URL", self.addresses.redis_url, default_port=6379)
         check_reachable("Mosquitto", "MQTT_URL", self.addresses.mqtt_url, default_port=1883)
         create_database_if_missing(self.addresses.database_url)
-        self.run_module(read_compose_command("migrate"))
+        self.run_module(self._compose_commands["migrate"])
         self._start_processes()
         wait_until(lambda: all(map(is_port_open, ports)), f"ports {ports} are open")
         requests.get(f"{self.api_url}/health", timeout=90).raise_for_status()
@@ -96,9 +105,12 @@ class ServerStack:
 
     def run_module(self, arguments: Sequence[str]) -> None:
         """Run `python -m <arguments>` to completion with the stack's settings."""
+        self.run_python(["-m", *arguments])
+
+    def run_python(self, arguments: Sequence[str]) -> None:
         subprocess.run(
-            [sys.executable, "-m", *arguments],
-            cwd=SERVER_DIRECTORY,
+            [self._python, *arguments],
+            cwd=self._directory,
             env=os.environ | self.settings,
             check=True,
         )
@@ -107,8 +119,8 @@ class ServerStack:
         """Return an unstarted `python -m <arguments>` with the stack's settings."""
         log_path = self.state_directory / f"{name}.log"
         return ChildProcess(
-            command=[sys.executable, "-m", *arguments],
-            working_directory=SERVER_DIRECTORY,
+            command=[self._python, "-m", *arguments],
+            working_directory=self._directory,
             environment=os.environ | self.settings,
             log_path=None if self._options.logs_to_console else log_path,
         )
@@ -130,15 +142,18 @@ class ServerStack:
         options = self._options
         return {
             "api": [
-                *read_compose_command("api"),
+                *self._compose_commands["api"],
                 f"--bind={options.api_host}:{options.api_port}",
                 f"--workers={options.api_worker_count}",
                 *(["dev.app:create_dev_app()"] if options.allows_browser_preview else []),
             ],
-            "worker": read_compose_command("worker"),
-            "beat": read_compose_command("beat"),
+            "worker": self._compose_commands["worker"],
+            "beat": self._compose_commands["beat"],
             **{
-                name: [*read_compose_command(service), f"--ready-file={self._get_ready_path(name)}"]
+                name: [
+                    *self._compose_commands[service],
+                    f"--ready-file={self._get_ready_path(name)}",
+                ]
                 for name, service in self._services_by_consumer.items()
             },
             "smtp-sink": [
