@@ -17,7 +17,7 @@ from tepore.domain.thermostat_config import ThermostatConfig, apply_changes
 from tepore.domain.thermostat_status import get_thermostat_status
 from tepore.schemas.command_requests import CommandRequestSchema
 from tepore.schemas.thermostats import ThermostatSchema
-from tepore.services.thermostats.thermostat_state import PREVIEWED_REQUESTS
+from tepore.services.thermostats.room_status import PREVIEWED_REQUESTS
 
 # Monday, 17:30 in Rome. The setup commands are sent an hour earlier, in the previous band.
 NOW = datetime(2027, 1, 11, 16, 30, tzinfo=UTC)

@@ -24,7 +24,6 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 def create_app(config_overrides: Mapping[str, Any] | None = None) -> Flask:
     app = Flask("tepore", static_folder=None)
     app.config.update(load_config(config_overrides or {}))
-    app.json.sort_keys = False  # type: ignore[attr-defined]  # It is a DefaultJSONProvider.
     logging.config.dictConfig(build_log_config(app.config["LOG_LEVEL"]))
     register_request_log(app)
 

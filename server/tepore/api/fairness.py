@@ -2,7 +2,17 @@
 
 import time
 from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from threading import Semaphore
 from typing import TypeVar
+from uuid import UUID
+from weakref import WeakValueDictionary
+
+from tepore.api.access import get_request_time
+from tepore.clock import get_current_time
+from tepore.errors import ErrorCode, RequestError
+from tepore.extensions import db
 
 ItemT = TypeVar("ItemT")
 
@@ -11,6 +21,26 @@ FIRST_TIME_SLICE_SECONDS = 0.02
 TIME_SLICE_SECONDS = 0.001
 # Above zero, because gevent polls no socket during sleep(0).
 PAUSE_SECONDS = 0.0001
+USER_LOCK_TIMEOUT_SECONDS = 5
+
+_locks_by_user: WeakValueDictionary[UUID, Semaphore] = WeakValueDictionary()
+
+
+@contextmanager
+def lock_user_reads(user_id: UUID) -> Iterator[datetime]:
+    """Run one of a user's reads at a time in this worker, and yield the time at which it starts."""
+    lock = _locks_by_user.setdefault(user_id, Semaphore())
+    has_waited = not lock.acquire(blocking=False)
+    if has_waited:
+        # A waiting request must not hold one of the pool's connections.
+        db.session.close()
+        if not lock.acquire(timeout=USER_LOCK_TIMEOUT_SECONDS):
+            message = f"User {user_id} has other reads in progress."
+            raise RequestError(ErrorCode.SERVICE_UNAVAILABLE, message)
+    try:
+        yield get_current_time() if has_waited else get_request_time()
+    finally:
+        lock.release()
 
 
 def share_worker(items: Iterable[ItemT]) -> Iterator[ItemT]:

@@ -4,20 +4,22 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
+from flask import Response
+
 from tepore.api.access import (
     get_current_session,
-    get_request_time,
     load_member_home,
     load_owned_home,
 )
 from tepore.api.blueprint import ApiBlueprint
-from tepore.api.fairness import share_worker
+from tepore.api.fairness import lock_user_reads, share_worker
 from tepore.schemas.homes import (
     CreateHomeRequestSchema,
     HomeListSchema,
     HomeSchema,
     RoomOrderRequestSchema,
     UpdateHomeRequestSchema,
+    encode_home_list,
 )
 from tepore.services.homes import homes
 from tepore.services.homes.home_state import (
@@ -31,14 +33,13 @@ blueprint = ApiBlueprint("homes", __name__)
 
 
 @blueprint.declare_route("GET", "/homes", response=HomeListSchema, autocommit=True)
-def list_homes() -> dict[str, object]:
+def list_homes() -> Response:
     """Get the caller's homes and all their thermostats."""
-    user_id, now = get_current_session().user_id, get_request_time()
-    return {
-        "as_of": now,
-        "homes": list_user_home_states(user_id, now),
-        "thermostats": share_worker(iterate_thermostat_states(user_id, now)),
-    }
+    user_id = get_current_session().user_id
+    with lock_user_reads(user_id) as now:
+        states = list_user_home_states(user_id, now)
+        body = encode_home_list(now, states, share_worker(iterate_thermostat_states(user_id, now)))
+    return Response(body, mimetype="application/json")
 
 
 @blueprint.declare_route(

@@ -1,3 +1,4 @@
+from collections.abc import Hashable
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -22,7 +23,7 @@ from tepore.domain.overrides import (
     is_holiday_paused,
     list_override_boundaries,
 )
-from tepore.domain.program import BandPeriod
+from tepore.domain.program import BAND_STEP_MINUTES, BandPeriod
 from tepore.domain.proposals import (
     BoostProposal,
     SetbackProposal,
@@ -128,6 +129,15 @@ def find_next_status_change(config: ThermostatConfig, now: datetime) -> datetime
         get_day_end(today, config.time_zone),
         *list_override_boundaries(config, now),
     )
+
+
+def identify_status_interval(config: ThermostatConfig, now: datetime) -> Hashable:
+    """Return a value that two instants share only if config has the same status at both.
+
+    Between two changes, the rules read the time only in quarter hours, on which bands start.
+    """
+    quarter_hour, remainder = divmod(now.timestamp(), BAND_STEP_MINUTES * 60)
+    return find_next_status_change(config, now), quarter_hour, remainder == 0
 
 
 def _describe_manual(

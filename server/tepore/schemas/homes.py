@@ -1,3 +1,6 @@
+import json
+from collections.abc import Iterable
+from datetime import datetime
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
@@ -58,6 +61,20 @@ class HomeListSchema(ExtensibleSchema):
     as_of = Instant(required=True)
     homes = fields.List(fields.Nested(HomeSchema), required=True)
     thermostats = fields.List(fields.Nested(ThermostatSchema), required=True)
+
+
+_home_list_schema = HomeListSchema()
+_thermostat_schema = ThermostatSchema()
+_encode_json = json.JSONEncoder(separators=(",", ":")).encode
+
+
+def encode_home_list(
+    as_of: datetime, homes: Iterable[object], thermostats: Iterable[object]
+) -> str:
+    """Encode a HomeListSchema one thermostat at a time, so that no single step takes long."""
+    head = _encode_json(_home_list_schema.dump({"as_of": as_of, "homes": homes}))
+    items = ",".join(_encode_json(_thermostat_schema.dump(state)) for state in thermostats)
+    return f'{head.removesuffix("}")},"thermostats":[{items}]}}'
 
 
 class CreateHomeRequestSchema(BaseSchema):

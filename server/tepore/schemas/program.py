@@ -1,5 +1,7 @@
+import json
 import re
 from datetime import time
+from functools import lru_cache
 from itertools import pairwise
 from typing import Any
 
@@ -15,6 +17,7 @@ from tepore.domain.program import (
     Program,
 )
 from tepore.domain.starting_weeks import RoomKind
+from tepore.limits import MAX_THERMOSTATS_PER_HOME
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.fields import BoundedList, CachedNested, Setpoint, StrictInteger
 
@@ -115,6 +118,26 @@ class ProgramSchema(ExtensibleSchema, ProgramFieldsSchema):
     @post_load
     def build_result(self, data: dict[str, Any], **kwargs: Any) -> Program:
         return build_program(data)
+
+
+class CachedProgram(fields.Nested):
+    """Validates each distinct program once, since nearly every config repeats the last one's."""
+
+    def __init__(self) -> None:
+        super().__init__(ProgramSchema)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Program:
+        try:
+            return _load_program(json.dumps(value))
+        except RecursionError as error:
+            raise ValidationError("Is nested too deeply.") from error
+
+
+# A bridge runs one program for each room of a home.
+@lru_cache(maxsize=2 * MAX_THERMOSTATS_PER_HOME)
+def _load_program(text: str) -> Program:
+    program: Program = ProgramSchema().load(json.loads(text))
+    return program
 
 
 class StartingWeekSchema(ExtensibleSchema, ProgramFieldsSchema):

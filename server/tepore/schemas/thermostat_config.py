@@ -27,7 +27,7 @@ from tepore.schemas.fields import (
     TimeZone,
 )
 from tepore.schemas.holiday import HolidayFieldsSchema
-from tepore.schemas.program import ProgramSchema, Weekday
+from tepore.schemas.program import CachedProgram, Weekday
 from tepore.schemas.settings import OptionalFieldsSchema
 
 
@@ -94,7 +94,7 @@ class ConfigFieldsSchema(OptionalFieldsSchema):
     extension = fields.Nested(BandExtensionSchema, allow_none=True)
     holiday = fields.Nested(StoredHolidaySchema, allow_none=True)
     geo_away_since = Instant(allow_none=True)
-    program = fields.Nested(ProgramSchema)
+    program = CachedProgram()
     heat_now_at = Instant(allow_none=True)
     reset_at = Instant(allow_none=True)
 

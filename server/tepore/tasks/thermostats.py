@@ -9,6 +9,7 @@ from tepore.tasks.schedule import Schedule
 
 SCHEDULE: Schedule = {
     expire_pending_commands: timedelta(seconds=1),
-    emit_timed_changes: timedelta(seconds=1),
+    # Each run that starts while others are busy takes a share of a band change.
+    emit_timed_changes: timedelta(seconds=0.25),
     emit_offline_thermostats: timedelta(seconds=2),
 }

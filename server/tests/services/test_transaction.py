@@ -2,7 +2,7 @@ from sqlalchemy import text
 
 from tepore.clock import get_current_time
 from tepore.extensions import db
-from tepore.services.transaction import commit, run_after_commit
+from tepore.services.transaction import commit, run_after_commit, use_autocommit
 
 
 def test_callback_waits_for_the_commit(app):
@@ -45,3 +45,12 @@ def test_failing_callback_is_logged_and_the_next_one_runs(app, clock, caplog):
 
     assert times == [clock.now]
     assert "division by zero" in caplog.text
+
+
+def test_autocommit_ends_with_the_next_commit(app):
+    use_autocommit()
+    assert db.session.connection().connection.autocommit
+
+    commit()
+
+    assert not db.session.connection().connection.autocommit

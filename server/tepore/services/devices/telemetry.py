@@ -4,11 +4,11 @@ import logging
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
-from functools import partial
+from functools import cache, partial
 from uuid import UUID
 
 from sqlalchemy import or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 
 from tepore.domain.device_health import SensorFault
 from tepore.domain.effective_setpoint import get_effective_setpoint
@@ -119,8 +119,13 @@ def _store_latest_reports(reports_by_device: Mapping[UUID, Sequence[TelemetryRep
         _build_telemetry_row(device_id, reports_by_device[device_id][-1])
         for device_id in sorted(reports_by_device)
     ]
+    db.session.execute(_build_upsert(), rows)
+
+
+@cache
+def _build_upsert() -> Insert:
     statement = insert(DeviceTelemetry).execution_options(render_nulls=True)
-    upsert = statement.on_conflict_do_update(
+    return statement.on_conflict_do_update(
         index_elements=[DeviceTelemetry.device_id],
         set_={column.name: column for column in statement.excluded if not column.primary_key},
         where=or_(
@@ -128,7 +133,6 @@ def _store_latest_reports(reports_by_device: Mapping[UUID, Sequence[TelemetryRep
             statement.excluded.last_seen > DeviceTelemetry.last_seen + MAX_REORDERING_DELAY,
         ),
     )
-    db.session.execute(upsert, rows)
 
 
 def _build_telemetry_row(device_id: UUID, report: TelemetryReport) -> dict[str, object]:

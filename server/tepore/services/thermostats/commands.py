@@ -25,7 +25,7 @@ from tepore.services.thermostats.config_sync import (
     publish_current_version,
 )
 from tepore.services.thermostats.loading import BY_ID_QUERY, build_lock_query, take_locks
-from tepore.services.thermostats.room_decisions import decide_room_changes
+from tepore.services.thermostats.room_decisions import decide_room_changes, describe_room
 from tepore.services.thermostats.thermostat_state import (
     ThermostatNotFoundError,
     ThermostatState,
@@ -131,7 +131,7 @@ def _add_command(
 ) -> CommandLog:
     telemetry = thermostat.telemetry
     config = get_published_config(thermostat)
-    changes = decide_room_changes(thermostat, config, submission.request, now)
+    changes = decide_room_changes(describe_room(thermostat, now), config, submission.request, now)
     command = CommandLog(
         thermostat_id=thermostat.id,
         id=submission.id,

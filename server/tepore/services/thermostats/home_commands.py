@@ -26,7 +26,7 @@ from tepore.services.thermostats.commands import (
 )
 from tepore.services.thermostats.config_sync import get_published_config
 from tepore.services.thermostats.loading import build_lock_query, load_thermostats, take_locks
-from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
+from tepore.services.thermostats.room_decisions import RoomPreview, describe_room, preview_request
 from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
 from tepore.services.transaction import commit
 
@@ -81,7 +81,12 @@ def preview_home_command(home_id: UUID, submission: CommandSubmission) -> list[R
     thermostats = load_thermostats(Thermostat.home_id == home_id)
     room_ids = _choose_room_ids(thermostats, submission, now)
     return [
-        preview_request(thermostat, get_published_config(thermostat), submission.request, now)
+        preview_request(
+            describe_room(thermostat, now),
+            get_published_config(thermostat),
+            submission.request,
+            now,
+        )
         for thermostat in thermostats
         if thermostat.id in room_ids
     ]

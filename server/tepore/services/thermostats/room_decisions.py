@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from tepore.domain.commands import decide_changes
@@ -21,28 +22,47 @@ class RoomPreview(ChangePreview):
     refusal: ErrorCode | None
 
 
+class Room(NamedTuple):
+    """What a decision depends on besides the config and the time."""
+
+    thermostat_id: UUID
+    is_online: bool
+    protocol_version: int
+    setpoint_range: SetpointRange
+
+
+def describe_room(thermostat: Thermostat, now: datetime) -> Room:
+    telemetry = thermostat.telemetry
+    return Room(
+        thermostat.id,
+        telemetry.is_online(now),
+        thermostat.protocol_version,
+        telemetry.setpoint_range,
+    )
+
+
 def decide_room_changes(
-    thermostat: Thermostat, config: ThermostatConfig, request: CommandRequest, now: datetime
+    room: Room, config: ThermostatConfig, request: CommandRequest, now: datetime
 ) -> ConfigChanges:
     """Return the changes that request makes to config, or raise RuleViolationError."""
-    if not thermostat.telemetry.is_online(now):
+    if not room.is_online:
         raise RuleViolationError(RuleCode.THERMOSTAT_OFFLINE, "Thermostat offline.")
     changes = decide_changes(config, request, now)
-    require_supported_request(request, thermostat.protocol_version)
-    require_supported_fields(changes, thermostat.protocol_version)
-    _validate_chosen_setpoint(request, thermostat.telemetry.setpoint_range)
+    require_supported_request(request, room.protocol_version)
+    require_supported_fields(changes, room.protocol_version)
+    _validate_chosen_setpoint(request, room.setpoint_range)
     return changes
 
 
 def preview_request(
-    thermostat: Thermostat, config: ThermostatConfig, request: CommandRequest, now: datetime
+    room: Room, config: ThermostatConfig, request: CommandRequest, now: datetime
 ) -> RoomPreview:
     try:
-        changes, refusal = decide_room_changes(thermostat, config, request, now), None
+        changes, refusal = decide_room_changes(room, config, request, now), None
     except RuleViolationError as error:
         changes, refusal = ConfigChanges(), ErrorCode(error.code)
-    preview = preview_changes(config, request, changes, now, thermostat.telemetry.setpoint_range)
-    return RoomPreview(**vars(preview), thermostat_id=thermostat.id, refusal=refusal)
+    preview = preview_changes(config, request, changes, now, room.setpoint_range)
+    return RoomPreview(**vars(preview), thermostat_id=room.thermostat_id, refusal=refusal)
 
 
 def _validate_chosen_setpoint(request: CommandRequest, setpoint_range: SetpointRange) -> None:

@@ -13,11 +13,9 @@ from tepore.domain.command_enums import CommandStatus
 from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.program import DayProgram
 from tepore.domain.protocol import PROTOCOL_VERSION
-from tepore.domain.requests import BoostRequest, CommandRequest, FrostOnlyRequest, SetbackRequest
 from tepore.domain.room_states import WarmUp, WindowPause, is_pause_in_force
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_config import ThermostatConfig
-from tepore.domain.thermostat_status import ThermostatStatus, get_thermostat_status
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
 from tepore.models import CommandLog, Membership, RecorderState, Thermostat, UserSession
@@ -27,7 +25,8 @@ from tepore.schemas.live_events import EventName
 from tepore.services.homes.home_state import USER_HOME_IDS
 from tepore.services.live_events import LiveEvent, emit_to_sessions, select_recipient_ids
 from tepore.services.thermostats.loading import HAS_GIVEN_ID, THERMOSTATS_QUERY
-from tepore.services.thermostats.room_decisions import RoomPreview, preview_request
+from tepore.services.thermostats.room_decisions import describe_room
+from tepore.services.thermostats.room_status import RoomStatus, get_room_status
 from tepore.services.transaction import use_autocommit
 
 HAS_CONNECTED_PHONE = exists().where(
@@ -35,12 +34,6 @@ HAS_CONNECTED_PHONE = exists().where(
     UserSession.user_id == Membership.user_id,
     UserSession.live_socket_id.is_not(None),
 )
-
-PREVIEWED_REQUESTS: dict[str, CommandRequest] = {
-    "setback": SetbackRequest(),
-    "boost": BoostRequest(),
-    "frost_only": FrostOnlyRequest(),
-}
 
 OLDEST_PENDING_COMMAND_TIME = (
     select(func.min(CommandLog.sent_at))
@@ -62,7 +55,7 @@ ROW_GROUP_SIZE = 10
 
 
 @dataclass(frozen=True, kw_only=True)
-class ThermostatState(ThermostatStatus):
+class ThermostatState(RoomStatus):
     id: UUID
     as_of: datetime
     home_id: UUID
@@ -85,7 +78,6 @@ class ThermostatState(ThermostatStatus):
     window_pause: WindowPause | None
     alerts: Sequence[Alert]
     config: ThermostatConfig
-    previews: Mapping[str, RoomPreview]
     scenario_count: int
     days: Sequence[DayProgram]
 
@@ -104,14 +96,18 @@ class ThermostatNotFoundError(RequestError):
 def iterate_thermostat_states(user_id: UUID, now: datetime) -> Iterator[ThermostatState]:
     """Read the thermostats of a user's homes, oldest first, and build each state on demand."""
     rows = db.session.execute(USER_STATES_QUERY, {"user_id": user_id}).yield_per(ROW_GROUP_SIZE)
-    return (_build_state(*row, now) for row in rows)
+    return (
+        _build_state(thermostat, alerts, pending_since, now)
+        for thermostat, alerts, pending_since in rows
+    )
 
 
 def get_thermostat_state(thermostat_id: UUID, now: datetime) -> ThermostatState:
     row = db.session.execute(STATE_QUERY, {"thermostat_id": thermostat_id}).one_or_none()
     if row is None:
         raise ThermostatNotFoundError(thermostat_id)
-    return _build_state(*row, now)
+    thermostat, alerts, pending_since = row
+    return _build_state(thermostat, alerts, pending_since, now)
 
 
 def emit_thermostats_changed(
@@ -140,8 +136,8 @@ def _emit_states(
         return
     use_autocommit()
     rows = db.session.execute(query, {"thermostat_ids": list(thermostat_ids)})
-    for *state_columns, session_ids in rows.all():
-        state = _build_state(*state_columns)
+    for thermostat, alerts, pending_since, now, session_ids in rows.all():
+        state = _build_state(thermostat, alerts, pending_since, now)
         payload = {"thermostat": state, "settled_commands": settled_by_thermostat.get(state.id, [])}
         emit_to_sessions(session_ids, LiveEvent(EventName.THERMOSTAT_CHANGED, payload))
 
@@ -152,17 +148,17 @@ def _build_state(
     has_overdue_command = pending_since is not None and is_past_deadline(pending_since, now)
     config, telemetry = thermostat.config, thermostat.telemetry
     raw_c = telemetry.measured_raw_c
-    is_online = telemetry.is_online(now)
-    pause = telemetry.window_pause if is_online else None
+    room = describe_room(thermostat, now)
+    pause = telemetry.window_pause if room.is_online else None
     return ThermostatState(
-        **vars(get_thermostat_status(config, now, telemetry.setpoint_range)),
+        **vars(get_room_status(room, config, now)),
         id=thermostat.id,
         as_of=now,
         home_id=thermostat.home_id,
         serial=thermostat.device.serial,
         name=thermostat.name,
         created_at=thermostat.created_at,
-        online=is_online,
+        online=room.is_online,
         last_seen=telemetry.last_seen,
         firmware_version=telemetry.firmware_version,
         protocol_version=telemetry.protocol_version,
@@ -176,14 +172,10 @@ def _build_state(
         sensor_fault=telemetry.sensor_fault
         or (SensorFault.NO_READING if raw_c is None and alert_state.sensor_fault_since else None),
         battery=telemetry.battery,
-        warm_up=telemetry.warm_up if is_online else None,
+        warm_up=telemetry.warm_up if room.is_online else None,
         window_pause=pause if pause and is_pause_in_force(pause, config, now) else None,
         alerts=list_alerts(alert_state),
         config=config,
-        previews={
-            name: preview_request(thermostat, config, request, now)
-            for name, request in PREVIEWED_REQUESTS.items()
-        },
         scenario_count=config.program.scenario_count,
         days=config.program.days,
     )

@@ -4,10 +4,11 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, func, select
 
-from tepore.clock import get_current_time
+from tepore.clock import DATABASE_TIME
 from tepore.domain.thermostat_status import find_next_status_change
+from tepore.extensions import db
 from tepore.models import Thermostat
 from tepore.services.history.activity import TimedChange, record_holiday_transitions
 from tepore.services.thermostats.config_sync import publish_if_conversion_changed
@@ -17,10 +18,12 @@ from tepore.services.thermostats.thermostat_state import (
     HAS_CONNECTED_PHONE,
     emit_thermostats_changed,
 )
-from tepore.services.transaction import commit, run_after_commit
+from tepore.services.transaction import commit, run_after_commit, use_autocommit
 
 # Small, because a command for one of a batch's thermostats waits for the batch's commit.
-TIMED_CHANGE_BATCH_SIZE = 200
+TIMED_CHANGE_BATCH_SIZE = 100
+
+EARLIEST_CHANGE_QUERY = select(func.min(Thermostat.next_change_at), DATABASE_TIME)
 
 
 def emit_timed_changes() -> None:
@@ -29,7 +32,12 @@ def emit_timed_changes() -> None:
     Thousands of programs share a band start, and only an open app waits for the event. Runs that
     overlap share the work, since each skips the rows that another has locked.
     """
-    is_due = Thermostat.next_change_at <= get_current_time()
+    use_autocommit()
+    earliest_change_at, now = db.session.execute(EARLIEST_CHANGE_QUERY).one()
+    commit()
+    if earliest_change_at is None or earliest_change_at > now:
+        return
+    is_due = Thermostat.next_change_at <= now
     while thermostat_ids := _advance_batch(is_due & HAS_CONNECTED_PHONE):
         run_after_commit(partial(emit_thermostats_changed, thermostat_ids))
         commit()
