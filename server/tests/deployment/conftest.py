@@ -1,7 +1,7 @@
 import pytest
 
 from tepore.services.devices.broker_credentials import export_broker_passwords
-from tests.deployment.production_broker import ProductionBroker
+from tests.deployment.production_broker import BrokerWithClients
 
 
 @pytest.fixture
@@ -22,7 +22,7 @@ def provision(run_devices_command):
 
 @pytest.fixture
 def stopped_broker(app, tmp_path, monkeypatch):
-    broker = ProductionBroker(tmp_path)
+    broker = BrokerWithClients(tmp_path)
     broker.password_path.parent.mkdir(parents=True)
     monkeypatch.setitem(app.config, "BROKER_PASSWORD_FILE", str(broker.password_path))
     yield broker

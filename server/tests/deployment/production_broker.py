@@ -1,22 +1,13 @@
-"""Mosquitto with the files of deploy/mosquitto, on free loopback ports."""
+"""Clients of the production broker."""
 
-import getpass
-import os
-import shutil
-from contextlib import contextmanager
 from queue import Queue
 
-import trustme
 from paho.mqtt.client import Client
 from paho.mqtt.enums import CallbackAPIVersion
 
-from dev.stack.addresses import LOOPBACK_HOST, find_free_port, is_port_open
-from dev.stack.child_process import ChildProcess
-from dev.stack.polling import wait_until
-from dev.stack.server_stack import DEPLOY_DIRECTORY
+from dev.stack.addresses import LOOPBACK_HOST
+from dev.stack.production_broker import SERVER_PASSWORD, ProductionBroker
 
-DOMAIN = "heat.example.com"
-SERVER_PASSWORD = "server-password"
 TIMEOUT_SECONDS = 30
 
 
@@ -47,75 +38,21 @@ class BrokerClient:
         return self._messages.get(timeout=TIMEOUT_SECONDS)
 
 
-class ProductionBroker:
-    """Started as the compose file starts it, with a certificate where the proxy would store it."""
-
+class BrokerWithClients(ProductionBroker):
     def __init__(self, directory):
-        self.device_port, self._server_port = find_free_port(), find_free_port()
-        self.input_directory = directory / "input"
-        self.password_path = self.input_directory / "passwords" / "device-passwords"
-        self._ca_file = str(directory / "ca.pem")
-        self._log_path = directory / "mosquitto.log"
-        working_directory = directory / "broker"
-        working_directory.mkdir()
-        script_path = self.input_directory / "mosquitto" / "start.sh"
-        self._process = ChildProcess(
-            ["sh", str(script_path), str(self.input_directory), getpass.getuser()],
-            working_directory,
-            os.environ | {"DOMAIN": DOMAIN, "MQTT_SERVER_PASSWORD": SERVER_PASSWORD},
-            log_path=self._log_path,
-        )
+        super().__init__(directory)
         self._clients = []
 
-    def start(self):
-        self._write_config()
-        self.issue_proxy_certificate()
-        self._process.start()
-        wait_until(lambda: is_port_open(self._server_port), "the broker listens")
-
     def stop(self):
-        self._process.kill()
+        super().stop()
         for client in self._clients:
             client.mqtt.loop_stop()
 
-    @contextmanager
-    def wait_for_reload(self):
-        def count_reloads():
-            return self._log_path.read_text().count("Reloading config")
-
-        previous_count = count_reloads()
-        yield
-        wait_until(lambda: count_reloads() > previous_count, "the broker reloads")
-
-    def issue_proxy_certificate(self):
-        directory = self.input_directory / "proxy" / "caddy" / "certificates" / "issuer" / DOMAIN
-        self.issue_certificate(directory / f"{DOMAIN}.crt", directory / f"{DOMAIN}.key")
-
-    def issue_certificate(self, certificate_path, private_key_path):
-        """Write a certificate of a new authority, the only one that later clients trust."""
-        certificate_path.parent.mkdir(parents=True, exist_ok=True)
-        authority = trustme.CA()
-        certificate = authority.issue_cert(LOOPBACK_HOST)
-        authority.cert_pem.write_to_path(self._ca_file)
-        certificate.private_key_pem.write_to_path(private_key_path)
-        certificate.cert_chain_pems[0].write_to_path(certificate_path)
-
     def connect_device(self, serial, password, client_id="", use_tls=True):
-        ca_file = self._ca_file if use_tls else None
+        ca_file = self.ca_file if use_tls else None
         self._clients.append(BrokerClient(self.device_port, serial, password, ca_file, client_id))
         return self._clients[-1]
 
     def connect_private_listener(self, username="server", password=SERVER_PASSWORD):
-        self._clients.append(BrokerClient(self._server_port, username, password))
+        self._clients.append(BrokerClient(self.server_port, username, password))
         return self._clients[-1]
-
-    def _write_config(self):
-        shutil.copytree(DEPLOY_DIRECTORY / "mosquitto", self.input_directory / "mosquitto")
-        config_path = self.input_directory / "mosquitto" / "mosquitto.conf"
-        config = (
-            config_path.read_text()
-            .replace("listener 8883", f"listener {self.device_port} {LOOPBACK_HOST}")
-            .replace("listener 1883", f"listener {self._server_port} {LOOPBACK_HOST}")
-        )
-        # Started as root, Mosquitto would switch to a user that cannot read the directory.
-        config_path.write_text(f"{config}user {getpass.getuser()}\n")
