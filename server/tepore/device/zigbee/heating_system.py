@@ -81,6 +81,9 @@ class HeatingSystem:
                 room.serial, self.network
             )
             drivers[room.serial].assign_devices(room)
+        # A removed room's runtime can still get a config before its connection has closed.
+        for serial in self.drivers.keys() - drivers.keys():
+            self.drivers[serial].assign_devices(RoomLayout(serial, valve_ids=()))
         self.drivers = drivers
 
     def _run_boiler(self, now: float) -> BoilerReport | None:

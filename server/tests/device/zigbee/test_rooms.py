@@ -10,7 +10,9 @@ from dev.zigbee.devices import (
 from tepore.domain.device_health import Battery
 from tepore.domain.setpoint_range import SetpointRange
 from tepore.schemas.bridge_messages import ChildLock, LayoutMessage, RoomLayout
+from tepore.schemas.device_messages import ConfigMessage
 from tests.device.zigbee.harness import SERIAL, BridgeHarness
+from tests.support.configs import build_config
 
 
 @pytest.fixture
@@ -107,6 +109,17 @@ def test_child_lock_is_written_once(bridge, valves):
     bridge.advance_time(minutes=3)
 
     assert valves[0].received_writes == [{"child_lock": "LOCK"}]
+
+
+def test_late_config_of_a_removed_room_moves_no_valve(bridge, valves):
+    runtime = bridge.runtimes[SERIAL]
+    bridge.send_layout(rooms=[])
+    bridge.advance_time(seconds=5)
+
+    runtime.handle_config(ConfigMessage(runtime.config_version + 1, build_config()), bridge.now)
+    bridge.advance_time(seconds=5)
+
+    assert list_setpoints(valves) == [17, 17]
 
 
 class TestWithSensor:
