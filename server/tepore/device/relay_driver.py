@@ -2,7 +2,7 @@ import logging
 import math
 import time
 from collections.abc import Callable
-from typing import Protocol
+from typing import Protocol, TypeVar
 
 from tepore.device.driver import DriverReading
 from tepore.device.duty_cycle import DutyCycleRecorder, DutyHistory
@@ -15,8 +15,12 @@ from tepore.domain.temperature import correct_temperature
 
 MIN_RELAY_SECONDS = 300
 FALLBACK_ON_SECONDS = 600
+# The last 24 h of a holiday, or with the power off, say nothing of the heat that a room now needs.
+MIN_COLD_ROOM_DUTY = 0.1
 # Several events can fall within one conversion of the sensor, which must count as one sample.
 MIN_SAMPLE_INTERVAL_SECONDS = 0.75
+
+ValueT = TypeVar("ValueT")
 
 logger = logging.getLogger(__name__)
 
@@ -49,6 +53,7 @@ class RelayDriver:
         self._get_monotonic_time = get_monotonic_time
         self._duty_cycle = DutyCycleRecorder(store)
         self._sensor = SensorMonitor()
+        self._failing_reads: set[Callable[[], object]] = set()
         self._is_closed = False
         # The setpoint in uncorrected degrees: None before the first one, and -inf while off.
         self._raw_setpoint_c: float | None = None
@@ -57,8 +62,8 @@ class RelayDriver:
         self._switched_at = now if self._duty_cycle.is_restored else -math.inf
         hardware.set_relay(False)
         # Two samples, since the first has none to be compared with.
-        self._sensor.record_sample(self._read_temperature(), now)
-        self._sensor.record_sample(self._read_temperature(), now)
+        self._sensor.record_sample(self._read_input(self._hardware.read_temperature), now)
+        self._sensor.record_sample(self._read_input(self._hardware.read_temperature), now)
 
     def get_setpoint_range(self, offset_c: float) -> SetpointRange:
         return FULL_SETPOINT_RANGE
@@ -83,22 +88,25 @@ class RelayDriver:
             self._sensor.get_reading(),
             self._is_closed,
             sensor_fault=self._sensor.get_fault(now),
-            battery=build_battery(self._hardware.read_battery_percent(), None),
-            is_contact_open=self._hardware.read_window_contact(),
+            battery=build_battery(self._read_input(self._hardware.read_battery_percent), None),
+            is_contact_open=self._read_input(self._hardware.read_window_contact),
         )
 
     def _decide_relay(self, setpoint_c: float | None, offset_c: float, now: float) -> bool:
         if setpoint_c is not None and self._sensor.get_fault(now):
-            return self._decide_fallback(now - self._switched_at)
+            return self._decide_fallback(setpoint_c - offset_c, now - self._switched_at)
         raw_c = self._sensor.get_recent_reading(now)
         measured_c = None if raw_c is None else correct_temperature(raw_c, offset_c)
         return decide_heating(measured_c, setpoint_c, self._is_closed)
 
-    def _decide_fallback(self, seconds_since_switch: float) -> bool:
+    def _decide_fallback(self, raw_setpoint_c: float, seconds_since_switch: float) -> bool:
         """Alternate FALLBACK_ON_SECONDS of heat with the rest that gives the fallback duty."""
         if self._is_closed:
             return seconds_since_switch < FALLBACK_ON_SECONDS
         duty = self._duty_cycle.get_fallback_duty()
+        last_reading_c = self._sensor.get_last_reading()
+        if last_reading_c is None or last_reading_c < raw_setpoint_c:
+            duty = max(duty, MIN_COLD_ROOM_DUTY)
         return duty > 0 and seconds_since_switch >= FALLBACK_ON_SECONDS * (1 - duty) / duty
 
     def _sample_sensor(self) -> float:
@@ -107,15 +115,18 @@ class RelayDriver:
         if now - self._sampled_at >= MIN_SAMPLE_INTERVAL_SECONDS:
             if self._raw_setpoint_c is not None and self._sensor.get_reading() is not None:
                 self._duty_cycle.record_interval(now - self._sampled_at, self._is_closed)
-            self._sensor.record_sample(self._read_temperature(), now)
+            self._sensor.record_sample(self._read_input(self._hardware.read_temperature), now)
             self._sampled_at = now
         return now
 
-    def _read_temperature(self) -> float | None:
+    def _read_input(self, read: Callable[[], ValueT]) -> ValueT | None:
+        """Return None if read raises: ending the cycle would leave the relay as it is."""
         try:
-            return self._hardware.read_temperature()
+            value = read()
         except Exception:
-            # An exception that ended the cycle would leave the relay as it is.
-            if self._sensor.get_reading() is not None:
-                logger.exception("read_temperature failed.")
+            if read not in self._failing_reads:
+                logger.exception("A hardware input could not be read.")
+            self._failing_reads.add(read)
             return None
+        self._failing_reads.discard(read)
+        return value

@@ -24,6 +24,8 @@ from tepore.schemas.device_messages import (
 
 TELEMETRY_INTERVAL = timedelta(seconds=60)
 CHECKPOINT_INTERVAL_SECONDS = 600
+# A turn of this age is over. A larger age may come from a clock that was decades ahead.
+MAX_TURN_AGE = timedelta(days=1)
 
 OutgoingMessage = AckMessage | TelemetryMessage
 
@@ -54,7 +56,8 @@ class ThermostatRuntime:
         self._room = RoomController(warm_ups, get_monotonic_time())
         self.decision = RoomDecision(setpoint_c=None)
         self._has_input_since_start = False
-        self._turn_monotonic_time: float | None = None
+        self._is_turn_restored = True
+        self._turn_monotonic_time = get_monotonic_time() - _get_stored_turn_age(self._state)
         self._last_checkpoint: tuple[EffectiveSetpoint, float] | None = None
         self._last_report: tuple[TelemetryMessage, datetime] | None = None
 
@@ -84,7 +87,8 @@ class ThermostatRuntime:
             logger.warning("Discarded a config at %s: its applyBy is %s.", now, message.apply_by)
             return []
         self._store_config(message)
-        self._has_input_since_start = True
+        # A config with no deadline carries no new command, and may have been retained for hours.
+        self._has_input_since_start |= message.apply_by is not None
         return [AckMessage(message.config_version), *self.run_cycle(system_time)]
 
     def turn_dial(
@@ -94,6 +98,7 @@ class ThermostatRuntime:
         now = self._update_time(system_time).time
         if self._state is None or not self._state.config.powered:
             return []
+        self._is_turn_restored = False
         self._turn_monotonic_time = self._get_monotonic_time()
         self._has_input_since_start = True
         earliest_time = self._clock.get_stored_time(self._turn_monotonic_time).earliest_time
@@ -152,9 +157,10 @@ class ThermostatRuntime:
         """Read the clocks, and date the dial turn again if the device's time has been stepped."""
         moment = self._clock.update_time(system_time, self._get_monotonic_time())
         if self._state and (turn := self._state.dial_turn):
-            turned_at = min(turn.at, moment.time)
-            if self._turn_monotonic_time is not None:
-                turned_at = moment.convert_to_time(self._turn_monotonic_time)
+            turned_at = moment.convert_to_time(self._turn_monotonic_time)
+            if self._is_turn_restored:
+                # The turn is older by the length of the power cut, which is unknown.
+                turned_at = min(turned_at, turn.at)
             if abs(turned_at - turn.at) > CLOCK_TOLERANCE:
                 self._state = replace(self._state, dial_turn=replace(turn, at=turned_at))
                 self._last_checkpoint = None
@@ -223,3 +229,11 @@ class ThermostatRuntime:
         last_telemetry, reported_at = self._last_report
         # abs() keeps the reports going after the clock is stepped back.
         return telemetry != last_telemetry or abs(now - reported_at) >= TELEMETRY_INTERVAL
+
+
+def _get_stored_turn_age(state: DeviceState | None) -> float:
+    """Return the seconds from the dial turn to the last checkpoint."""
+    if state is None or state.dial_turn is None:
+        return 0
+    age = state.stored_time.device_time - state.dial_turn.at
+    return min(max(age, timedelta()), MAX_TURN_AGE).total_seconds()

@@ -27,6 +27,10 @@ class SensorMonitor:
         """Return the last sample if it was plausible."""
         return self._filter.accepted_c if self._missing_since is None else None
 
+    def get_last_reading(self) -> float | None:
+        """Return the last plausible sample, however old it is."""
+        return self._filter.accepted_c
+
     def get_recent_reading(self, now: float) -> float | None:
         """Return the reading to regulate on, which outlasts a glitch."""
         is_recent = self._missing_since is None or now - self._missing_since < GLITCH_SECONDS

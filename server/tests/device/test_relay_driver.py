@@ -43,6 +43,17 @@ def test_sensor_that_raises_is_a_failed_sensor():
     assert not thermostat.is_heating
 
 
+@pytest.mark.parametrize("method_name", ["read_battery_percent", "read_window_contact"])
+def test_other_input_that_raises_does_not_stop_the_regulation(method_name):
+    thermostat = start_thermostat(18)
+    thermostat.room.set_temperature(22)
+
+    with patch.object(thermostat.hardware, method_name, side_effect=OSError("bus error")):
+        thermostat.advance_time(minutes=5)
+
+    assert not thermostat.is_heating
+
+
 @pytest.mark.parametrize(("temperature_c", "glitch_c"), [(20, 0), (18, 40), (18, -127)])
 def test_glitch_moves_no_relay(temperature_c, glitch_c):
     thermostat = start_thermostat(temperature_c)
@@ -86,6 +97,20 @@ def test_fallback_repeats_the_duty_cycle_from_before_a_restart():
     assert fmean(thermostat.advance_time(step_seconds=60, days=1)) == pytest.approx(
         3 / 24, abs=0.01
     )
+
+
+@pytest.mark.parametrize(("temperature_c", "expected_duty"), [(12, 0.1), (26, 0)])
+def test_fallback_after_a_day_without_heat_warms_only_a_cold_room(temperature_c, expected_duty):
+    thermostat = WallThermostat(temperature_c)
+    thermostat.send_setpoint(7)
+    thermostat.advance_time(step_seconds=600, hours=25)
+    thermostat.hardware.sensor_failure = SensorFailure.SILENT
+    thermostat.advance_time(minutes=10)
+
+    thermostat.send_setpoint(20)
+
+    relay_states = thermostat.advance_time(step_seconds=120, hours=10)
+    assert fmean(relay_states) == pytest.approx(expected_duty, abs=0.01)
 
 
 def test_fallback_gives_no_heat_while_the_power_is_off():

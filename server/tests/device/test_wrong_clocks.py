@@ -43,6 +43,19 @@ def test_temporary_manual_resumes_when_the_server_shows_that_it_has_not_ended(th
     assert thermostat.get_outcome() == ("tempManual", 22)
 
 
+@pytest.mark.parametrize(
+    ("apply_by", "expected"), [(None, ("auto", 18)), (parse_time("18:00"), ("tempManual", 7))]
+)
+def test_only_a_new_command_brings_temporary_manual_back_in_1970(thermostat, apply_by, expected):
+    send_temporary_manual(thermostat, 7)
+    message = ConfigMessage(9, thermostat.store.state.config, apply_by)
+    thermostat.restart_runtime(system_time=EPOCH, hours=6)
+
+    thermostat.runtime.handle_config(message, thermostat.system_time)
+
+    assert thermostat.get_outcome() == expected
+
+
 def test_dial_works_while_the_clock_is_in_1970(thermostat):
     thermostat.restart_runtime(system_time=EPOCH)
 
@@ -113,6 +126,18 @@ def test_turn_made_a_year_ahead_lasts_two_hours_once_the_clock_is_right(thermost
     thermostat.advance_time(step_seconds=60, minutes=119)
     assert thermostat.get_outcome() == ("tempManual", 22)
     thermostat.advance_time(minutes=2)
+    assert thermostat.get_outcome() == ("auto", 18)
+
+
+@pytest.mark.parametrize("error", [timedelta(hours=5), YEAR])
+def test_turn_that_ended_on_a_wrong_clock_does_not_return_after_a_restart(thermostat, error):
+    thermostat.clock_error = error
+    thermostat.turn_dial(7)
+    thermostat.advance_time(step_seconds=300, hours=3)
+
+    thermostat.restart_runtime()
+    thermostat.send_server_time()
+
     assert thermostat.get_outcome() == ("auto", 18)
 
 

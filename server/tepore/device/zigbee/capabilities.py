@@ -83,6 +83,9 @@ class ValveCapabilities:
     mode_aliases: Mapping[tuple[str, str], PropertyValues] = field(default_factory=dict)
     """What a published property and value mean, where that differs from what is written."""
     position_property: str | None = None
+    min_limit_property: str | None = None
+    max_limit_property: str | None = None
+    """Limits that a user has set on the valve, to which it clamps a written setpoint."""
     child_lock: Flag | None = None
     window_flag: Flag | None = None
     """On while the valve has detected an open window."""

@@ -46,6 +46,8 @@ class Valve(Device):
         self._rounded_setpoint: tuple[float, float] | None = None
         self._is_running: bool | None = None
         self._position_percent: float | None = None
+        self._min_limit_c: float | None = None
+        self._max_limit_c: float | None = None
 
     def hold_setpoint(self, setpoint_c: float | None, offset_c: float, now: float) -> None:
         if not self.is_available:
@@ -82,6 +84,7 @@ class Valve(Device):
     def handle_state(self, state: State, now: float, is_replay: bool = False) -> None:
         super().handle_state(state, now, is_replay)
         self._read_measurements(state, now)
+        self._read_limits(state)
         self._read_child_lock(state)
         if self.own_override.handle_state(state, now):
             self._turns.ignore_changes(until=now + SIDE_EFFECT_WINDOW_SECONDS)
@@ -110,7 +113,7 @@ class Valve(Device):
         changed_at, self._changed_at = self._changed_at, None
         target = self._writes.target
         setpoint_c = self._turns.detect_turn(self._writes.reported, target, changed_at)
-        if setpoint_c is None:
+        if setpoint_c is None or self._is_clamped_target(setpoint_c):
             return None
         target_c = self._get_target_setpoint() or self.capabilities.valve_range.min_c
         return None if self.own_override.claim_setpoint(setpoint_c, target_c, now) else setpoint_c
@@ -153,6 +156,17 @@ class Valve(Device):
             self._is_running = state[name] == "heat"
         if (position := read_number(state, self.capabilities.position_property)) is not None:
             self._position_percent = position
+
+    def _read_limits(self, state: State) -> None:
+        capabilities = self.capabilities
+        self._min_limit_c = read_number(state, capabilities.min_limit_property) or self._min_limit_c
+        self._max_limit_c = read_number(state, capabilities.max_limit_property) or self._max_limit_c
+
+    def _is_clamped_target(self, setpoint_c: float) -> bool:
+        target_c = self._get_target_setpoint()
+        if target_c is None:
+            return False
+        return setpoint_c == (self._min_limit_c if target_c < setpoint_c else self._max_limit_c)
 
     def _read_child_lock(self, state: State) -> None:
         child_lock = self.capabilities.child_lock

@@ -10,6 +10,20 @@ from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 
 SETPOINT_NAMES = ("occupied_heating_setpoint", "current_heating_setpoint")
 POSITION_NAMES = ("pi_heating_demand", "position", "valve_opening")
+MIN_LIMIT_NAMES = (
+    "min_heat_setpoint",
+    "min_heat_setpoint_limit",
+    "min_temperature",
+    "min_temperature_limit",
+)
+MAX_LIMIT_NAMES = (
+    "max_heat_setpoint",
+    "max_heat_setpoint_limit",
+    "max_temperature",
+    "max_temperature_limit",
+    "upper_temp",
+    "upper_temperature_limit",
+)
 WINDOW_STATE_NAMES = (
     "window",
     "window_open",
@@ -40,6 +54,8 @@ def derive_valve_capabilities(
     running_state = find_feature(climate.features, ["running_state"], Access.PUBLISHED)
     percentages = [feature for feature in features if feature.unit == "%"]
     position = find_feature(percentages, POSITION_NAMES, Access.PUBLISHED)
+    min_limit = find_feature(features, MIN_LIMIT_NAMES, Access.PUBLISHED)
+    max_limit = find_feature(features, MAX_LIMIT_NAMES, Access.PUBLISHED)
     manual_modes, off_modes = choose_modes(features)
     read_features = (setpoint, temperature, running_state, position)
     used_properties = {*manual_modes, *(feature.property for feature in read_features if feature)}
@@ -54,6 +70,8 @@ def derive_valve_capabilities(
         manual_modes=manual_modes,
         off_modes=off_modes,
         position_property=position.property if position else None,
+        min_limit_property=min_limit.property if min_limit else None,
+        max_limit_property=max_limit.property if max_limit else None,
         child_lock=_find_child_lock(features),
         window_flag=window_flag,
         window_detection_flag=None

@@ -12,6 +12,8 @@ from tepore.schemas.device_messages import DeviceFault, TelemetryMessage
 
 # Longer than any queueing delay, which looks the same as a device clock that is behind.
 MAX_CLOCK_LAG = timedelta(minutes=5)
+# A drifting clock is corrected from here, before it shortens the deadline of each command to zero.
+MAX_UNCORRECTED_LEAD = timedelta(seconds=5)
 # Versions follow the server's clock, so none that it issued can be this far ahead of it.
 MAX_VERSION_LEAD = timedelta(days=3650)
 
@@ -24,10 +26,13 @@ class TelemetryReport:
     sample_filter: SampleFilter = field(default_factory=SampleFilter)
 
     @property
+    def clock_error(self) -> timedelta:
+        return (self.message.sent_at or self.received_at) - self.received_at
+
+    @property
     def is_clock_correct(self) -> bool:
         # A device that is ahead by COMMAND_TIMEOUT discards every command as expired.
-        clock_error = (self.message.sent_at or self.received_at) - self.received_at
-        return -MAX_CLOCK_LAG <= clock_error < COMMAND_TIMEOUT
+        return -MAX_CLOCK_LAG <= self.clock_error < COMMAND_TIMEOUT
 
     @property
     def sent_at(self) -> datetime:
@@ -44,7 +49,8 @@ class TelemetryReport:
 
     @property
     def needs_time(self) -> bool:
-        return not self.is_first_protocol and (self.message.needs_time or not self.is_clock_correct)
+        has_drifted = not -MAX_CLOCK_LAG <= self.clock_error < MAX_UNCORRECTED_LEAD
+        return not self.is_first_protocol and (self.message.needs_time or has_drifted)
 
     @property
     def dial_turn(self) -> DialTurn | None:
