@@ -130,3 +130,13 @@ def test_device_that_boots_late_is_sent_the_time(thermostat, clock, is_paired):
     [telemetry] = device.runtime.handle_config(device.inbox.pop(), stopped_at)
 
     assert telemetry.sent_at == clock.now
+
+
+@pytest.mark.parametrize(("lead_seconds", "expected_count"), [(4, 0), (5, 1)])
+def test_clock_that_drifts_ahead_is_sent_the_time(thermostat, clock, lead_seconds, expected_count):
+    sent_at = clock.now + timedelta(seconds=lead_seconds)
+    message = replace(thermostat.device.build_report().message, sent_at=sent_at, needs_time=False)
+
+    thermostat.device.send_messages([message])
+
+    assert len([item for item in thermostat.device.inbox if item.time_reply]) == expected_count
