@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import type { Band } from '@/api/generated';
 import type { Program, ScenarioCount } from '@/api/programSchema';
-import { BAND_STEP_MINUTES, MINUTES_PER_DAY, serializeTimeOfDay } from '@/utils/bandTimes';
+import { LIMITS } from '@/api/limits';
+import { MINUTES_PER_DAY, serializeTimeOfDay } from '@/utils/bandTimes';
 
 type SetpointsByStart = Record<string, number>;
 
@@ -22,8 +23,8 @@ export function buildProgram(setpointsByStart: SetpointsByStart) {
 function createBandsArbitrary(bandCount: number): fc.Arbitrary<Band[]> {
   const setpointC = fc.integer({ min: 10, max: 70 }).map((halfDegrees) => halfDegrees / 2);
   const start = fc
-    .integer({ min: 1, max: MINUTES_PER_DAY / BAND_STEP_MINUTES - 1 })
-    .map((stepCount) => serializeTimeOfDay(stepCount * BAND_STEP_MINUTES));
+    .integer({ min: 1, max: MINUTES_PER_DAY / LIMITS.bandStepMinutes - 1 })
+    .map((stepCount) => serializeTimeOfDay(stepCount * LIMITS.bandStepMinutes));
   const laterBands = fc.uniqueArray(fc.record({ start, setpointC }), {
     minLength: bandCount - 1,
     maxLength: bandCount - 1,

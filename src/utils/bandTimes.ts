@@ -4,7 +4,6 @@ import type { Band } from '@/api/generated';
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-export const BAND_STEP_MINUTES = 15;
 const END_OF_DAY = '24:00';
 
 /** Converts a band's "HH:MM" start to minutes since midnight. */

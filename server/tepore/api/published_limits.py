@@ -11,6 +11,7 @@ from tepore.domain.override_changes import (
     MAX_OVERRIDE_LEAD_TIME,
 )
 from tepore.domain.pairing_code import PAIRING_CODE_LENGTH
+from tepore.domain.program import BAND_STEP_MINUTES
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, RELEASED_VALVE_SETPOINT_C
 from tepore.limits import MAX_CONTACTS_PER_ROOM, MAX_VALVES_PER_ROOM
 from tepore.models.command_log import COMMAND_TIMEOUT
@@ -28,6 +29,7 @@ PUBLISHED_LIMITS = {
     "defaultAntifreezeC": DEFAULT_ANTIFREEZE_C,
     "maxAntifreezeC": MAX_ANTIFREEZE_C,
     "frostOnlySetpointC": FROST_ONLY_SETPOINT_C,
+    "bandStepMinutes": BAND_STEP_MINUTES,
     "defaultManualMinutes": DEFAULT_MANUAL_DURATION // timedelta(minutes=1),
     "extensionStepMinutes": EXTENSION_STEP_MINUTES,
     "maxExtensionMinutes": MAX_EXTENSION_MINUTES,

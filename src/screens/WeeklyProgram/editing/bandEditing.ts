@@ -1,10 +1,6 @@
 import type { Band } from '@/api/generated';
-import {
-  BAND_STEP_MINUTES,
-  getBoundaryMinute,
-  MINUTES_PER_DAY,
-  serializeTimeOfDay,
-} from '@/utils/bandTimes';
+import { LIMITS } from '@/api/limits';
+import { getBoundaryMinute, MINUTES_PER_DAY, serializeTimeOfDay } from '@/utils/bandTimes';
 
 export interface BoundaryLimits {
   earliestMinute: number;
@@ -19,8 +15,8 @@ export function isBoundaryMovable(bands: Band[], boundaryIndex: number): boolean
 /** Returns the range of a movable boundary that leaves both adjacent bands at least one step. */
 export function getBoundaryLimits(bands: Band[], boundaryIndex: number): BoundaryLimits {
   return {
-    earliestMinute: getBoundaryMinute(bands, boundaryIndex - 1) + BAND_STEP_MINUTES,
-    latestMinute: getBoundaryMinute(bands, boundaryIndex + 1) - BAND_STEP_MINUTES,
+    earliestMinute: getBoundaryMinute(bands, boundaryIndex - 1) + LIMITS.bandStepMinutes,
+    latestMinute: getBoundaryMinute(bands, boundaryIndex + 1) - LIMITS.bandStepMinutes,
   };
 }
 
@@ -35,7 +31,7 @@ export function getBandLimits(bands: Band[], bandIndex: number): BoundaryLimits 
 
 export function snapBoundaryMinute(minuteOfDay: number, limits: BoundaryLimits): number {
   'worklet';
-  const roundedMinute = Math.round(minuteOfDay / BAND_STEP_MINUTES) * BAND_STEP_MINUTES;
+  const roundedMinute = Math.round(minuteOfDay / LIMITS.bandStepMinutes) * LIMITS.bandStepMinutes;
   return Math.min(Math.max(roundedMinute, limits.earliestMinute), limits.latestMinute);
 }
 
