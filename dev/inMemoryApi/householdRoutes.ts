@@ -21,6 +21,11 @@ function takeReceivedInvite(api: InMemoryApi, inviteId: string): Api.ReceivedInv
 
 /** The account, a home's settings, its members, invites and notices. */
 export const householdRoutes: Route[] = [
+  defineRoute<Api.SaveRoomOrderData, Api.Home>(
+    'put',
+    '/homes/{homeId}/room-order',
+    ({ path, body }, api) => api.updateHome(path.homeId, { roomOrder: body.thermostatIds }),
+  ),
   defineRoute<Api.UpdateAccountData, Api.Account>('patch', '/account', ({ body }, api) => {
     const notifications = { ...api.account.notifications, ...body.notifications };
     api.account = { ...api.account, ...body, notifications };

@@ -16,18 +16,33 @@ test('holiday @main', async ({ stack, user, openPhone, t }) => {
   await captureScreen(page, 'holiday-end-picker');
   await pressButton(t('common.done'));
 
-  await page.getByRole('switch', { name: t('holiday.everyRoom') }).click();
   await pressButton(t('common.save'));
-  await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'holiday-room-results');
-  await pressButton(t('common.done'));
-
-  await page.reload();
+  await page.getByText(t('holiday.saved')).click();
   await page.getByText(t('holiday.summary.active'), { exact: true }).waitFor();
   await captureScreen(page, 'holiday');
 
   await pressButton(t('holiday.cancel'));
   await captureScreen(page, 'holiday-cancel-confirmation');
+});
+
+test('holiday for the home @main', async ({ user, openPhone, t }) => {
+  const home = await user.createHome();
+  await user.pairThermostats(home);
+  const page = await openPhone(user);
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).last().click();
+
+  await pressButton(t('actions.names.holiday'));
+  await page.getByText(t('holiday.summary.unplannedTitle')).waitFor();
+  await captureScreen(page, 'holiday-home');
+
+  await pressButton(t('common.save'));
+  await page.getByText(t('holiday.saved')).click();
+  await page.getByRole('button', { name: t('holiday.starts') }).click();
+  await pressButton('Next day');
+  await pressButton(t('common.done'));
+  await pressButton(t('common.save'));
+  await captureScreen(page, 'holiday-replace-confirmation');
 });
 
 test('holiday with the heating off, in another time zone', async ({ user, openPhone, t }) => {

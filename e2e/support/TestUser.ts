@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { Account, Command, Home, Thermostat } from '@/api/generated';
+import type { Account, Command, Home, HomeCommandResult, Thermostat } from '@/api/generated';
 
 import { requestJson } from './requestJson';
 import type { ServerStack } from './ServerStack';
@@ -87,8 +87,33 @@ export class TestUser {
     await (kind === 'program'
       ? this.callApi('PUT', `${path}/program`, { id, ...payload })
       : this.callApi('POST', `${path}/commands`, { id, kind, payload }));
+    await this.waitForAck(thermostat.id, id);
+  }
+
+  /** Sends one command for the named rooms, or for all, and waits until each has acknowledged it. */
+  async runHomeCommand(
+    home: Home,
+    kind: Command['kind'],
+    payload: object = {},
+    thermostatIds?: string[],
+  ) {
+    const id = randomUUID();
+    const { results } = await this.callApi<HomeCommandResult>(
+      'POST',
+      `/homes/${home.id}/commands`,
+      { id, kind, payload, thermostatIds },
+    );
+    await Promise.all(
+      results
+        .filter(({ command }) => command)
+        .map(({ thermostatId }) => this.waitForAck(thermostatId, id)),
+    );
+  }
+
+  private async waitForAck(thermostatId: string, commandId: string) {
+    const path = `/thermostats/${thermostatId}/commands/${commandId}`;
     const getStatus = async () =>
-      (await this.callApi<{ command: Command }>('GET', `${path}/commands/${id}`)).command.status;
+      (await this.callApi<{ command: Command }>('GET', path)).command.status;
     await expect.poll(getStatus).toBe('acked');
   }
 

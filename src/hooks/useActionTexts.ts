@@ -51,13 +51,13 @@ export function useActionTexts({ id: homeId, timeZone }: Home) {
     return holidayAction ? t('actions.antifreezeAt', { temperature }) : temperature;
   }
 
-  /** "Antifreeze 7° · All rooms" */
-  function formatDetails(action: Action): string {
+  /** "Antifreeze 7° · All rooms". `roomSummary` replaces the names of some of the rooms. */
+  function formatDetails(action: Action, roomSummary?: string): string {
     const actionRooms = listRoomsWithAction(rooms, action.id);
     const roomNames =
       rooms.length > 1 && actionRooms.length === rooms.length
         ? t('actions.rooms.all')
-        : format.formatList(actionRooms.map(({ name }) => name));
+        : (roomSummary ?? format.formatList(actionRooms.map(({ name }) => name)));
     return [formatSetpoint(action, actionRooms), roomNames].filter(Boolean).join(' · ');
   }
 

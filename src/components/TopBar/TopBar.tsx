@@ -11,6 +11,7 @@ import { styles } from './TopBar.styles';
 
 /** A longer title gets a smaller font, which keeps it on one line on most phones. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 20;
+const MAX_FULL_SIZE_LARGE_TITLE_LENGTH = 15;
 
 interface TopBarProps {
   title: string;
@@ -24,6 +25,7 @@ interface TopBarProps {
 export function TopBar({ title, subtitle, large, trailing, onBack = navigateBack }: TopBarProps) {
   const t = useTranslation();
   const compactVariant = title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'bodyLarge' : 'section';
+  const largeVariant = title.length > MAX_FULL_SIZE_LARGE_TITLE_LENGTH ? 'section' : 'title';
   const align = large ? 'start' : 'center';
   return (
     <View style={styles.bar}>
@@ -33,7 +35,7 @@ export function TopBar({ title, subtitle, large, trailing, onBack = navigateBack
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant={large ? 'title' : compactVariant}
+          variant={large ? largeVariant : compactVariant}
           align={align}
           maxFontSizeMultiplier={1.3}
         >

@@ -40,7 +40,6 @@ export const holiday: Catalog<'ar'>['holiday'] = {
   lowestSetpoint: 'أدنى درجة يدعمها منظم الحرارة',
   noFrostProtection: 'عند إيقاف التدفئة لا توجد حماية من التجمد، وقد تتجمد الأنابيب.',
   everyRoom: 'تطبيق على كل الغرف',
-  replacesHolidays: 'تحل محل العطلة المحددة في {{names}}.',
   unchanged: 'هذه العطلة محفوظة بالفعل.',
   offTitle: 'إيقاف التدفئة؟',
   confirmOff: 'حفظ دون حماية من التجمد',
@@ -49,24 +48,14 @@ export const holiday: Catalog<'ar'>['holiday'] = {
   cancelMessage: 'ستعمل التدفئة في {{names}} كالمعتاد.',
   confirmCancel: 'نعم، ألغِها',
   keep: 'إبقاء العطلة',
-  results: {
-    title: 'نتيجة كل غرفة',
-    waiting: 'بانتظار منظم الحرارة…',
-    holiday: {
-      succeeded: 'حُفظت العطلة',
-      failed: 'لم تتأكد العطلة في {{names}}.',
-    },
-    cancelHoliday: {
-      succeeded: 'أُلغيت العطلة',
-      failed: 'لم يتأكد الإلغاء في {{names}}.',
-    },
-    retry: {
-      zero: 'إعادة المحاولة',
-      one: 'إعادة المحاولة لغرفة واحدة',
-      two: 'إعادة المحاولة لغرفتين',
-      few: 'إعادة المحاولة لـ {{count}} غرف',
-      many: 'إعادة المحاولة لـ {{count}} غرفة',
-      other: 'إعادة المحاولة لـ {{count}} غرفة',
-    },
+  saved: 'تم حفظ العطلة',
+  keepsHoliday: 'تحتفظ بعطلتها',
+  replacesHoliday: 'تحل محل عطلتها',
+  replace: {
+    title: 'هل تريد استبدال العطلة؟',
+    message: 'سيحل هذا محل «{{holiday}}» في {{names}}.',
+    resumesHeating: 'تعود التدفئة في {{names}} الآن، حتى تبدأ العطلة الجديدة.',
+    confirm: 'استبدال العطلة',
   },
+  offMessage: 'لن تكون هناك حماية من التجمد في {{names}}، وقد تتجمد الأنابيب.',
 };

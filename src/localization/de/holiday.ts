@@ -35,7 +35,6 @@ export const holiday: Catalog<'de'>['holiday'] = {
   noFrostProtection:
     'Bei ausgeschalteter Heizung gibt es keinen Frostschutz, und Rohre können einfrieren.',
   everyRoom: 'Für alle Räume',
-  replacesHolidays: 'Ersetzt den Urlaub für {{names}}.',
   unchanged: 'Dieser Urlaub ist bereits gespeichert.',
   offTitle: 'Heizung ausschalten?',
   confirmOff: 'Ohne Frostschutz speichern',
@@ -44,20 +43,14 @@ export const holiday: Catalog<'de'>['holiday'] = {
   cancelMessage: 'Die Heizung für {{names}} läuft dann wie ohne Urlaub.',
   confirmCancel: 'Ja, aufheben',
   keep: 'Urlaub behalten',
-  results: {
-    title: 'Ergebnis je Raum',
-    waiting: 'Warten auf das Thermostat…',
-    holiday: {
-      succeeded: 'Urlaub gespeichert',
-      failed: 'Der Urlaub wurde für {{names}} nicht bestätigt.',
-    },
-    cancelHoliday: {
-      succeeded: 'Urlaub aufgehoben',
-      failed: 'Die Aufhebung wurde für {{names}} nicht bestätigt.',
-    },
-    retry: {
-      one: 'Für {{count}} Raum wiederholen',
-      other: 'Für {{count}} Räume wiederholen',
-    },
+  saved: 'Urlaub gespeichert',
+  keepsHoliday: 'Behält seinen Urlaub',
+  replacesHoliday: 'Ersetzt seinen Urlaub',
+  replace: {
+    title: 'Urlaub ersetzen?',
+    message: 'Das ersetzt „{{holiday}}“ in {{names}}.',
+    resumesHeating: 'Die Heizung in {{names}} geht jetzt wieder an, bis der neue Urlaub beginnt.',
+    confirm: 'Urlaub ersetzen',
   },
+  offMessage: 'In {{names}} gibt es dann keinen Frostschutz, und Rohre können einfrieren.',
 };

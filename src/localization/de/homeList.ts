@@ -16,8 +16,43 @@ export const homeList: Catalog<'de'>['homeList'] = {
     noFrostProtection: 'kein Frostschutz',
     until: 'bis {{time}}',
     untilChanged: 'bis du es änderst',
-    untilReturn: 'bis jemand da ist',
     lastSeen: 'zuletzt {{time}}',
-    holidayScheduled: 'Urlaub ab {{time}}',
+  },
+  summary: {
+    heating: {
+      one: '{{count}} Raum heizt',
+      other: '{{count}} Räume heizen',
+    },
+    turnedDown: {
+      one: '{{count}} Raum abgesenkt',
+      other: '{{count}} Räume abgesenkt',
+    },
+    roomCount: {
+      one: '{{count}} Raum',
+      other: '{{count}} Räume',
+    },
+    idle: 'Es wird nicht geheizt',
+    offline: 'Kein Raum ist online',
+    range: 'Innen {{minimum}} bis {{maximum}}',
+    end: {
+      setback: 'Bin zurück',
+      boost: 'Beenden',
+      holiday: 'Urlaub beenden',
+      holidayPause: 'Pause beenden',
+    },
+  },
+  plan: {
+    title: 'Planen',
+    message: 'Einmalige Änderungen. Das Wochenprogramm bleibt, wie es ist.',
+  },
+  otherHome: {
+    show: 'Anzeigen',
+    frostMessage: 'Nahe am Gefrierpunkt: {{names}}.',
+  },
+  order: {
+    title: 'Räume sortieren',
+    message: 'Alle Mitglieder sehen diese Reihenfolge.',
+    moveUp: '{{name}} nach oben',
+    moveDown: '{{name}} nach unten',
   },
 };

@@ -25,7 +25,6 @@ export const holiday = {
   lowestSetpoint: 'The lowest this thermostat can hold',
   noFrostProtection: 'With the heating off there is no frost protection, and pipes can freeze.',
   everyRoom: 'Apply to every room',
-  replacesHolidays: 'Replaces the holiday set for {{names}}.',
   unchanged: 'This holiday is already saved.',
   offTitle: 'Turn the heating off?',
   confirmOff: 'Save without frost protection',
@@ -34,17 +33,14 @@ export const holiday = {
   cancelMessage: 'The heating in {{names}} will run as usual.',
   confirmCancel: 'Yes, cancel it',
   keep: 'Keep holiday',
-  results: {
-    title: 'Result for each room',
-    waiting: 'Waiting for the thermostat…',
-    holiday: {
-      succeeded: 'Holiday saved',
-      failed: 'The holiday was not confirmed for {{names}}.',
-    },
-    cancelHoliday: {
-      succeeded: 'Holiday cancelled',
-      failed: 'The cancellation was not confirmed for {{names}}.',
-    },
-    retry: { one: 'Retry {{count}} room', other: 'Retry {{count}} rooms' },
+  saved: 'Holiday saved',
+  keepsHoliday: 'Keeps its holiday',
+  replacesHoliday: 'Replaces its holiday',
+  replace: {
+    title: 'Replace the holiday?',
+    message: 'This replaces “{{holiday}}” in {{names}}.',
+    resumesHeating: 'The heating in {{names}} comes back on now, until the new holiday starts.',
+    confirm: 'Replace holiday',
   },
+  offMessage: 'There will be no frost protection in {{names}}, and pipes can freeze.',
 } as const;

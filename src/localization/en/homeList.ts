@@ -13,8 +13,43 @@ export const homeList = {
     noFrostProtection: 'no frost protection',
     until: 'until {{time}}',
     untilChanged: 'until you change it',
-    untilReturn: 'until someone is home',
     lastSeen: 'seen {{time}}',
-    holidayScheduled: 'Holiday starts {{time}}',
+  },
+  summary: {
+    heating: {
+      one: '{{count}} room heating',
+      other: '{{count}} rooms heating',
+    },
+    turnedDown: {
+      one: '{{count}} room turned down',
+      other: '{{count}} rooms turned down',
+    },
+    roomCount: {
+      one: '{{count}} room',
+      other: '{{count}} rooms',
+    },
+    idle: 'Nothing is heating',
+    offline: 'No room is online',
+    range: '{{minimum}} to {{maximum}} inside',
+    end: {
+      setback: 'I’m back',
+      boost: 'Stop',
+      holiday: 'End holiday',
+      holidayPause: 'End pause',
+    },
+  },
+  plan: {
+    title: 'Plan',
+    message: 'One-off changes. The weekly program stays as it is.',
+  },
+  otherHome: {
+    show: 'Show',
+    frostMessage: 'Near freezing in {{names}}.',
+  },
+  order: {
+    title: 'Reorder rooms',
+    message: 'Every member sees this order.',
+    moveUp: 'Move {{name}} up',
+    moveDown: 'Move {{name}} down',
   },
 } as const;

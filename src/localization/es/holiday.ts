@@ -34,7 +34,6 @@ export const holiday: Catalog<'es'>['holiday'] = {
   noFrostProtection:
     'Con la calefacción apagada no hay protección antihielo y las tuberías pueden congelarse.',
   everyRoom: 'En todas las habitaciones',
-  replacesHolidays: 'Sustituye las vacaciones de {{names}}.',
   unchanged: 'Estas vacaciones ya están guardadas.',
   offTitle: '¿Apagar la calefacción?',
   confirmOff: 'Guardar sin antihielo',
@@ -43,20 +42,15 @@ export const holiday: Catalog<'es'>['holiday'] = {
   cancelMessage: 'La calefacción de {{names}} funcionará como de costumbre.',
   confirmCancel: 'Sí, cancelarlas',
   keep: 'Mantener vacaciones',
-  results: {
-    title: 'Resultado por habitación',
-    waiting: 'Esperando al termostato…',
-    holiday: {
-      succeeded: 'Vacaciones guardadas',
-      failed: 'No se han confirmado las vacaciones en {{names}}.',
-    },
-    cancelHoliday: {
-      succeeded: 'Vacaciones canceladas',
-      failed: 'No se ha confirmado la cancelación en {{names}}.',
-    },
-    retry: {
-      one: 'Repetir en {{count}} habitación',
-      other: 'Repetir en {{count}} habitaciones',
-    },
+  saved: 'Vacaciones guardadas',
+  keepsHoliday: 'Mantiene sus vacaciones',
+  replacesHoliday: 'Sustituye sus vacaciones',
+  replace: {
+    title: '¿Sustituir las vacaciones?',
+    message: 'Esto sustituye «{{holiday}}» en {{names}}.',
+    resumesHeating:
+      'La calefacción de {{names}} se enciende ahora, hasta que empiecen las nuevas vacaciones.',
+    confirm: 'Sustituir vacaciones',
   },
+  offMessage: 'No habrá protección antihielo en {{names}} y las tuberías pueden congelarse.',
 };

@@ -16,8 +16,43 @@ export const homeList: Catalog<'es'>['homeList'] = {
     noFrostProtection: 'sin antihielo',
     until: 'hasta las {{time}}',
     untilChanged: 'hasta que lo cambies',
-    untilReturn: 'hasta que vuelva alguien',
     lastSeen: 'visto {{time}}',
-    holidayScheduled: 'Vacaciones desde el {{time}}',
+  },
+  summary: {
+    heating: {
+      one: '{{count}} habitación calentando',
+      other: '{{count}} habitaciones calentando',
+    },
+    turnedDown: {
+      one: '{{count}} habitación más baja',
+      other: '{{count}} habitaciones más bajas',
+    },
+    roomCount: {
+      one: '{{count}} habitación',
+      other: '{{count}} habitaciones',
+    },
+    idle: 'Nada está calentando',
+    offline: 'Ninguna habitación en línea',
+    range: 'De {{minimum}} a {{maximum}} dentro',
+    end: {
+      setback: 'Ya he vuelto',
+      boost: 'Parar',
+      holiday: 'Terminar',
+      holidayPause: 'Terminar pausa',
+    },
+  },
+  plan: {
+    title: 'Planificar',
+    message: 'Cambios puntuales. El programa semanal no cambia.',
+  },
+  otherHome: {
+    show: 'Ver',
+    frostMessage: 'Cerca de la congelación en {{names}}.',
+  },
+  order: {
+    title: 'Ordenar habitaciones',
+    message: 'Todos los miembros ven este orden.',
+    moveUp: 'Subir {{name}}',
+    moveDown: 'Bajar {{name}}',
   },
 };

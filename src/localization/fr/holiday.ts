@@ -33,7 +33,6 @@ export const holiday: Catalog<'fr'>['holiday'] = {
   lowestSetpoint: 'Le minimum de ce thermostat',
   noFrostProtection: 'Chauffage éteint, rien ne protège du gel et les canalisations peuvent geler.',
   everyRoom: 'Pour toutes les pièces',
-  replacesHolidays: 'Remplace les vacances prévues pour {{names}}.',
   unchanged: 'Ces vacances sont déjà enregistrées.',
   offTitle: 'Éteindre le chauffage ?',
   confirmOff: 'Enregistrer sans hors-gel',
@@ -42,20 +41,15 @@ export const holiday: Catalog<'fr'>['holiday'] = {
   cancelMessage: '{{names}} : le chauffage fonctionnera comme d’habitude.',
   confirmCancel: 'Oui, annuler',
   keep: 'Garder les vacances',
-  results: {
-    title: 'Résultat par pièce',
-    waiting: 'En attente du thermostat…',
-    holiday: {
-      succeeded: 'Vacances enregistrées',
-      failed: 'Les vacances n’ont pas été confirmées pour {{names}}.',
-    },
-    cancelHoliday: {
-      succeeded: 'Vacances annulées',
-      failed: 'L’annulation n’a pas été confirmée pour {{names}}.',
-    },
-    retry: {
-      one: 'Réessayer pour {{count}} pièce',
-      other: 'Réessayer pour {{count}} pièces',
-    },
+  saved: 'Vacances enregistrées',
+  keepsHoliday: 'Garde ses vacances',
+  replacesHoliday: 'Remplace ses vacances',
+  replace: {
+    title: 'Remplacer les vacances ?',
+    message: 'Cela remplace « {{holiday}} » : {{names}}.',
+    resumesHeating:
+      'Le chauffage reprend dès maintenant, jusqu’au début des nouvelles vacances : {{names}}.',
+    confirm: 'Remplacer les vacances',
   },
+  offMessage: 'Sans protection hors-gel, les tuyaux peuvent geler : {{names}}.',
 };

@@ -16,8 +16,43 @@ export const homeList: Catalog<'fr'>['homeList'] = {
     noFrostProtection: 'sans hors-gel',
     until: 'jusqu’à {{time}}',
     untilChanged: 'jusqu’à nouvel ordre',
-    untilReturn: 'jusqu’au premier retour',
     lastSeen: 'vu {{time}}',
-    holidayScheduled: 'Vacances dès le {{time}}',
+  },
+  summary: {
+    heating: {
+      one: '{{count}} pièce chauffe',
+      other: '{{count}} pièces chauffent',
+    },
+    turnedDown: {
+      one: '{{count}} pièce baissée',
+      other: '{{count}} pièces baissées',
+    },
+    roomCount: {
+      one: '{{count}} pièce',
+      other: '{{count}} pièces',
+    },
+    idle: 'Rien ne chauffe',
+    offline: 'Aucune pièce en ligne',
+    range: 'De {{minimum}} à {{maximum}} à l’intérieur',
+    end: {
+      setback: 'De retour',
+      boost: 'Arrêter',
+      holiday: 'Terminer',
+      holidayPause: 'Finir la pause',
+    },
+  },
+  plan: {
+    title: 'Planifier',
+    message: 'Changements ponctuels. Le programme hebdomadaire ne change pas.',
+  },
+  otherHome: {
+    show: 'Afficher',
+    frostMessage: 'Proche du gel : {{names}}.',
+  },
+  order: {
+    title: 'Réorganiser les pièces',
+    message: 'Tous les membres voient cet ordre.',
+    moveUp: 'Monter {{name}}',
+    moveDown: 'Descendre {{name}}',
   },
 };

@@ -34,7 +34,6 @@ export const holiday: Catalog<'he'>['holiday'] = {
   lowestSetpoint: 'המינימום של התרמוסטט הזה',
   noFrostProtection: 'כשהחימום כבוי אין הגנה מקיפאון, והצנרת עלולה לקפוא.',
   everyRoom: 'החלה על כל החדרים',
-  replacesHolidays: 'תחליף את החופשה שנקבעה עבור {{names}}.',
   unchanged: 'החופשה הזו כבר נשמרה.',
   offTitle: 'לכבות את החימום?',
   confirmOff: 'שמירה ללא הגנה מקיפאון',
@@ -43,21 +42,14 @@ export const holiday: Catalog<'he'>['holiday'] = {
   cancelMessage: 'החימום של {{names}} יפעל כרגיל.',
   confirmCancel: 'כן, לבטל',
   keep: 'השארת החופשה',
-  results: {
-    title: 'התוצאה בכל חדר',
-    waiting: 'בהמתנה לתרמוסטט…',
-    holiday: {
-      succeeded: 'החופשה נשמרה',
-      failed: 'החופשה לא אושרה עבור {{names}}.',
-    },
-    cancelHoliday: {
-      succeeded: 'החופשה בוטלה',
-      failed: 'הביטול לא אושר עבור {{names}}.',
-    },
-    retry: {
-      one: 'ניסיון חוזר בחדר אחד',
-      two: 'ניסיון חוזר בשני חדרים',
-      other: 'ניסיון חוזר ב־{{count}} חדרים',
-    },
+  saved: 'החופשה נשמרה',
+  keepsHoliday: 'החופשה הקיימת נשארת',
+  replacesHoliday: 'במקום החופשה הקיימת',
+  replace: {
+    title: 'להחליף את החופשה?',
+    message: 'הפעולה תחליף את „{{holiday}}” בחדרים: {{names}}.',
+    resumesHeating: 'החימום יחזור לפעול עכשיו, עד תחילת החופשה החדשה: {{names}}.',
+    confirm: 'החלפת החופשה',
   },
+  offMessage: 'לא תהיה הגנה מקיפאון, והצינורות עלולים לקפוא: {{names}}.',
 };

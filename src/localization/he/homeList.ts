@@ -15,8 +15,43 @@ export const homeList: Catalog<'he'>['homeList'] = {
     noFrostProtection: 'ללא הגנה מקיפאון',
     until: 'עד {{time}}',
     untilChanged: 'עד לשינוי הבא',
-    untilReturn: 'עד שמישהו יחזור',
     lastSeen: 'נראה {{time}}',
-    holidayScheduled: 'תחילת החופשה: {{time}}',
+  },
+  summary: {
+    heating: {
+      one: 'חדר אחד בחימום',
+      other: '{{count}} חדרים בחימום',
+    },
+    turnedDown: {
+      one: 'חדר אחד הונמך',
+      other: '{{count}} חדרים הונמכו',
+    },
+    roomCount: {
+      one: 'חדר אחד',
+      other: '{{count}} חדרים',
+    },
+    idle: 'אין חימום כעת',
+    offline: 'אף חדר לא מחובר',
+    range: '{{minimum}} עד {{maximum}} בפנים',
+    end: {
+      setback: 'חזרתי',
+      boost: 'עצירה',
+      holiday: 'סיום החופשה',
+      holidayPause: 'סיום ההשהיה',
+    },
+  },
+  plan: {
+    title: 'תכנון',
+    message: 'שינויים חד־פעמיים. התוכנית השבועית לא משתנה.',
+  },
+  otherHome: {
+    show: 'הצגה',
+    frostMessage: 'קרוב לקיפאון: {{names}}.',
+  },
+  order: {
+    title: 'סידור החדרים',
+    message: 'כל החברים רואים את הסדר הזה.',
+    moveUp: 'העברת {{name}} למעלה',
+    moveDown: 'העברת {{name}} למטה',
   },
 };

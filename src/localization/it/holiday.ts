@@ -33,7 +33,6 @@ export const holiday: Catalog<'it'>['holiday'] = {
   lowestSetpoint: 'Il minimo per questo termostato',
   noFrostProtection: 'A riscaldamento spento non c’è protezione antigelo e i tubi possono gelare.',
   everyRoom: 'Applica a tutte le stanze',
-  replacesHolidays: 'Sostituisce la vacanza impostata per {{names}}.',
   unchanged: 'Questa vacanza è già salvata.',
   offTitle: 'Spegnere il riscaldamento?',
   confirmOff: 'Salva senza antigelo',
@@ -42,20 +41,15 @@ export const holiday: Catalog<'it'>['holiday'] = {
   cancelMessage: '{{names}}: il riscaldamento tornerà a funzionare come al solito.',
   confirmCancel: 'Sì, annullala',
   keep: 'Mantieni vacanza',
-  results: {
-    title: 'Esito per stanza',
-    waiting: 'In attesa del termostato…',
-    holiday: {
-      succeeded: 'Vacanza salvata',
-      failed: 'Vacanza non confermata per {{names}}.',
-    },
-    cancelHoliday: {
-      succeeded: 'Vacanza annullata',
-      failed: 'Annullamento non confermato per {{names}}.',
-    },
-    retry: {
-      one: 'Riprova per {{count}} stanza',
-      other: 'Riprova per {{count}} stanze',
-    },
+  saved: 'Vacanza salvata',
+  keepsHoliday: 'Mantiene la sua vacanza',
+  replacesHoliday: 'Sostituisce la sua vacanza',
+  replace: {
+    title: 'Sostituire la vacanza?',
+    message: 'Sostituisce «{{holiday}}» in {{names}}.',
+    resumesHeating:
+      'Il riscaldamento in {{names}} si riaccende ora, fino all’inizio della nuova vacanza.',
+    confirm: 'Sostituisci la vacanza',
   },
+  offMessage: 'Non ci sarà protezione antigelo in {{names}} e i tubi possono gelare.',
 };

@@ -16,8 +16,43 @@ export const homeList: Catalog<'it'>['homeList'] = {
     noFrostProtection: 'senza antigelo',
     until: 'fino alle {{time}}',
     untilChanged: 'finché non la cambi',
-    untilReturn: 'fino al primo rientro',
     lastSeen: 'visto {{time}}',
-    holidayScheduled: 'Vacanza da {{time}}',
+  },
+  summary: {
+    heating: {
+      one: '{{count}} stanza si scalda',
+      other: '{{count}} stanze si scaldano',
+    },
+    turnedDown: {
+      one: '{{count}} stanza abbassata',
+      other: '{{count}} stanze abbassate',
+    },
+    roomCount: {
+      one: '{{count}} stanza',
+      other: '{{count}} stanze',
+    },
+    idle: 'Riscaldamento a riposo',
+    offline: 'Nessuna stanza è online',
+    range: 'Da {{minimum}} a {{maximum}} in casa',
+    end: {
+      setback: 'Sono a casa',
+      boost: 'Ferma',
+      holiday: 'Termina vacanza',
+      holidayPause: 'Termina pausa',
+    },
+  },
+  plan: {
+    title: 'Pianifica',
+    message: 'Modifiche una tantum. Il programma settimanale non cambia.',
+  },
+  otherHome: {
+    show: 'Mostra',
+    frostMessage: 'Quasi gelo in {{names}}.',
+  },
+  order: {
+    title: 'Riordina le stanze',
+    message: 'Tutti i membri vedono questo ordine.',
+    moveUp: 'Sposta {{name}} su',
+    moveDown: 'Sposta {{name}} giù',
   },
 };

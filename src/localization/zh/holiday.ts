@@ -30,7 +30,6 @@ export const holiday: Catalog<'zh'>['holiday'] = {
   lowestSetpoint: '此温控器可保持的最低温度',
   noFrostProtection: '关闭供暖后没有防冻保护，管道可能冻结。',
   everyRoom: '应用到所有房间',
-  replacesHolidays: '将替换{{names}}已设置的假期。',
   unchanged: '此假期已保存。',
   offTitle: '要关闭供暖吗？',
   confirmOff: '不防冻，仍然保存',
@@ -39,19 +38,14 @@ export const holiday: Catalog<'zh'>['holiday'] = {
   cancelMessage: '{{names}}将恢复平时的供暖。',
   confirmCancel: '确认取消',
   keep: '保留假期',
-  results: {
-    title: '各房间的结果',
-    waiting: '正在等待温控器…',
-    holiday: {
-      succeeded: '假期已保存',
-      failed: '{{names}}的假期未获确认。',
-    },
-    cancelHoliday: {
-      succeeded: '假期已取消',
-      failed: '{{names}}的取消操作未获确认。',
-    },
-    retry: {
-      other: '重试 {{count}} 个房间',
-    },
+  saved: '假期已保存',
+  keepsHoliday: '保留原假期',
+  replacesHoliday: '替换原假期',
+  replace: {
+    title: '要替换假期吗？',
+    message: '这将替换{{names}}的“{{holiday}}”。',
+    resumesHeating: '{{names}}的供暖将立即恢复，直到新假期开始。',
+    confirm: '替换假期',
   },
+  offMessage: '{{names}}将没有防冻保护，水管可能冻结。',
 };

@@ -15,8 +15,40 @@ export const homeList: Catalog<'zh'>['homeList'] = {
     noFrostProtection: '无防冻保护',
     until: '至 {{time}}',
     untilChanged: '直到你更改',
-    untilReturn: '直到有人回家',
     lastSeen: '{{time}}在线',
-    holidayScheduled: '假期于 {{time}} 开始',
+  },
+  summary: {
+    heating: {
+      other: '{{count}} 个房间正在供暖',
+    },
+    turnedDown: {
+      other: '{{count}} 个房间已调低',
+    },
+    roomCount: {
+      other: '{{count}} 个房间',
+    },
+    idle: '当前未供暖',
+    offline: '没有房间在线',
+    range: '室内 {{minimum}} 至 {{maximum}}',
+    end: {
+      setback: '我回来了',
+      boost: '停止',
+      holiday: '结束假期',
+      holidayPause: '结束暂停',
+    },
+  },
+  plan: {
+    title: '计划',
+    message: '一次性更改，每周程序保持不变。',
+  },
+  otherHome: {
+    show: '查看',
+    frostMessage: '{{names}}接近冰点。',
+  },
+  order: {
+    title: '调整房间顺序',
+    message: '所有成员都会看到此顺序。',
+    moveUp: '上移{{name}}',
+    moveDown: '下移{{name}}',
   },
 };

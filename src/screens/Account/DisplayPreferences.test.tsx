@@ -15,7 +15,12 @@ const readStoredPreferences = async () =>
   JSON.parse(await AsyncStorage.getItem('tepore.preferences')).state;
 
 beforeEach(async () => {
-  setPreferences({ language: undefined, temperatureScale: undefined, hourCycle: undefined });
+  setPreferences({
+    language: undefined,
+    temperatureScale: undefined,
+    hourCycle: undefined,
+    showsSecondScale: true,
+  });
   await renderApp('/account');
 });
 
@@ -23,6 +28,12 @@ test('Fahrenheit changes the readings on the cards', async () => {
   await pressControl('radio', 'Fahrenheit');
   await pressControl('tab', 'Homes');
   expect(screen.getByText('66.9°')).toBeOnTheScreen();
+});
+
+test('the second scale can be switched off', async () => {
+  await pressControl('switch', 'Show the second scale');
+  await pressControl('tab', 'Homes');
+  expect(screen.queryByText(/66\.9/)).not.toBeOnTheScreen();
 });
 
 test("a choice is stored without the phone's own settings", async () => {

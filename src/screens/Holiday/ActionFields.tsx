@@ -14,13 +14,21 @@ import type { HolidayForm } from './useHolidayForm';
 
 interface ActionFieldsProps extends DisabledProps {
   form: HolidayForm;
-  setpointRange: SetpointRange;
 }
 
-export function ActionFields({ form, setpointRange, ...disabledProps }: ActionFieldsProps) {
+const FULL_RANGE: SetpointRange = {
+  minC: LIMITS.minSetpointC,
+  maxC: LIMITS.maxSetpointC,
+  stepC: LIMITS.setpointStepC,
+};
+
+export function ActionFields({ form, ...disabledProps }: ActionFieldsProps) {
   const t = useTranslation();
   const { formatCompactDegrees } = useFormatters();
   const { draft, setDraft } = form;
+  const [firstRoom, ...otherRooms] = form.rooms.filter(({ id }) => form.selectedIds.includes(id));
+  // With several rooms, each device fits the setpoint to its own range.
+  const setpointRange = firstRoom && otherRooms.length === 0 ? firstRoom.setpointRange : FULL_RANGE;
   const minC = fitSetpointToRange(LIMITS.minSetpointC, setpointRange);
   const maxC = fitSetpointToRange(LIMITS.maxAntifreezeC, setpointRange);
   const rangeCaption = t('holiday.antifreezeRange', {

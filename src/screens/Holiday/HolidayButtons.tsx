@@ -1,77 +1,69 @@
-import type { Thermostat } from '@/api/generated';
+import { useState } from 'react';
+
 import { ActionButton } from '@/components/ActionButton/ActionButton';
-import { CancelHolidaySheet } from '@/components/CancelHolidaySheet/CancelHolidaySheet';
+import { useActionSheets } from '@/components/ActionSheets/useActionSheets';
 import { ConfirmSheet } from '@/components/ConfirmSheet/ConfirmSheet';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
-import { getOpenHoliday } from '@/utils/getOpenHoliday';
 
-import { BatchResultSheet } from './BatchResultSheet';
-import type { HolidayCommand } from './useHolidayCommands';
 import type { HolidayForm } from './useHolidayForm';
+import { useSaveWarnings } from './useSaveWarnings';
 
 export function HolidayButtons({ form, ...disabledProps }: { form: HolidayForm } & DisabledProps) {
   const t = useTranslation();
-  const offSheet = useSheetState();
-  const cancelSheet = useSheetState();
-  const resultSheet = useSheetState();
-  const cancellableThermostats = form.targetThermostats.filter(getOpenHoliday);
-  const isUnchanged = form.savedHoliday && !form.hasChanges && !form.appliesToEveryRoom;
-  const saveError = form.periodError ?? (isUnchanged ? 'unchanged' : null);
+  const { openSheet, sheets } = useActionSheets(form.home);
+  const confirmSheet = useSheetState();
+  const warnings = useSaveWarnings(form);
+  // The sheet keeps its texts while it closes, although the save changes `warnings`.
+  const [shownWarnings, setShownWarnings] = useState(warnings);
+  const { savedAction } = form;
 
-  function sendCommand(command: HolidayCommand, thermostats: Thermostat[]) {
-    if (form.appliesToEveryRoom || thermostats.length > 1) resultSheet.open();
-    void form.sendBatch({ command, thermostats, outcomes: {} });
+  function findSaveError(): string | null {
+    if (form.periodError) return t(`holiday.${form.periodError}`);
+    if (form.targetRooms.length === 0) return t('actions.rooms.choose');
+    return form.savedHoliday && !form.hasChanges && !form.addsRooms ? t('holiday.unchanged') : null;
   }
 
-  function saveHoliday() {
-    offSheet.props.onClose();
-    sendCommand({ kind: 'holiday', payload: form.draft }, form.targetThermostats);
+  function saveHoliday(): void {
+    confirmSheet.props.onClose();
+    void form.saveHoliday();
   }
 
-  function cancelHoliday(thermostats: Thermostat[]) {
-    cancelSheet.props.onClose();
-    sendCommand({ kind: 'cancelHoliday', payload: {} }, thermostats);
+  function confirmSave(): void {
+    setShownWarnings(warnings);
+    confirmSheet.open();
   }
 
+  const saveError = findSaveError();
   return (
     <>
       <ActionButton
         label={t('common.save')}
-        loading={form.pendingKind === 'holiday'}
+        loading={form.isSaving}
         disabled={disabledProps.disabled || saveError !== null}
-        disabledReason={saveError ? t(`holiday.${saveError}`) : disabledProps.disabledReason}
-        onPress={form.draft.action === 'off' ? offSheet.open : saveHoliday}
+        disabledReason={
+          disabledProps.disabled ? disabledProps.disabledReason : (saveError ?? undefined)
+        }
+        onPress={warnings ? confirmSave : saveHoliday}
       />
-      {cancellableThermostats.length > 0 && (
+      {savedAction && (
         <ActionButton
           label={t('holiday.cancel')}
           variant="dangerText"
-          loading={form.pendingKind === 'cancelHoliday'}
-          onPress={cancelSheet.open}
+          onPress={() => openSheet('end', savedAction)}
           {...disabledProps}
         />
       )}
-      <ConfirmSheet
-        {...offSheet.props}
-        title={t('holiday.offTitle')}
-        message={t('holiday.noFrostProtection')}
-        confirmLabel={t('holiday.confirmOff')}
-        destructive
-        onConfirm={saveHoliday}
-      />
-      <CancelHolidaySheet
-        key={cancelSheet.key}
-        {...cancelSheet.props}
-        currentRoom={form.thermostat}
-        selectedRooms={cancellableThermostats}
-        preselectsOtherRooms={form.everyRoomChoice}
-        onConfirm={cancelHoliday}
-      />
-      {form.batch && (
-        <BatchResultSheet {...resultSheet.props} batch={form.batch} onRetry={form.sendBatch} />
+      {shownWarnings && (
+        <ConfirmSheet
+          {...confirmSheet.props}
+          {...shownWarnings}
+          destructive
+          onConfirm={saveHoliday}
+        />
       )}
+      {sheets}
     </>
   );
 }

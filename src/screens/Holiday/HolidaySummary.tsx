@@ -16,7 +16,8 @@ import { getOpenHoliday } from '@/utils/getOpenHoliday';
 import { styles } from './Holiday.styles';
 
 interface HolidaySummaryProps {
-  thermostat: Thermostat;
+  /** Undefined for a home with no holiday. */
+  thermostat: Thermostat | undefined;
   timeZone: string;
   now: number;
 }
@@ -37,7 +38,7 @@ function countCalendarDays(start: MomentInput, end: MomentInput, timeZone: strin
 export function HolidaySummary({ thermostat, timeZone, now }: HolidaySummaryProps) {
   const t = useTranslation();
   const format = useFormatters(timeZone);
-  const holiday = getOpenHoliday(thermostat);
+  const holiday = thermostat && getOpenHoliday(thermostat);
   const isActive = holiday?.status === 'active';
 
   function describeCountdown({ startAt, endAt }: Holiday) {
@@ -51,9 +52,10 @@ export function HolidaySummary({ thermostat, timeZone, now }: HolidaySummaryProp
     return t(isActive ? 'holiday.summary.timeLeft' : 'holiday.summary.startsInTime', { duration });
   }
 
-  function describeEnd(openHoliday: Holiday) {
+  function describeEnd(room: Thermostat, openHoliday: Holiday) {
+    if (!room.powered) return t('holiday.summary.poweredOff');
     return t('holiday.summary.resumes', {
-      mode: t(`thermostat.modes.${getModeAfterHoliday(thermostat, openHoliday)}`),
+      mode: t(`thermostat.modes.${getModeAfterHoliday(room, openHoliday)}`),
       day: format.formatDay(openHoliday.endAt, 'long'),
       time: format.formatClockTime(openHoliday.endAt),
     });
@@ -61,14 +63,18 @@ export function HolidaySummary({ thermostat, timeZone, now }: HolidaySummaryProp
 
   return (
     <GradientPanel
-      gradient={thermostat.online && thermostat.powered ? 'holiday' : 'flat'}
+      gradient={!thermostat || (thermostat.online && thermostat.powered) ? 'holiday' : 'flat'}
       style={styles.summary}
     >
       <View style={styles.summaryHeader}>
         <AppIcon icon={holiday ? actionIcons[holiday.action] : Plane} size={34} />
         {holiday && (
           <StatusBadge
-            label={t(isActive ? 'holiday.summary.active' : 'holiday.summary.scheduled')}
+            label={t(
+              holiday.paused
+                ? 'actions.names.holidayPause'
+                : `holiday.summary.${isActive ? 'active' : 'scheduled'}`,
+            )}
           />
         )}
       </View>
@@ -76,8 +82,9 @@ export function HolidaySummary({ thermostat, timeZone, now }: HolidaySummaryProp
         {holiday ? describeCountdown(holiday) : t('holiday.summary.unplannedTitle')}
       </AppText>
       <AppText variant="secondary">
-        {!holiday && t('holiday.summary.unplannedMessage')}
-        {holiday && (thermostat.powered ? describeEnd(holiday) : t('holiday.summary.poweredOff'))}
+        {thermostat && holiday
+          ? describeEnd(thermostat, holiday)
+          : t('holiday.summary.unplannedMessage')}
       </AppText>
     </GradientPanel>
   );

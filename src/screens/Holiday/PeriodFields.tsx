@@ -5,9 +5,9 @@ import type { DisabledProps } from '@/components/PressableSurface/PressableSurfa
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
+import { moveStart } from '@/utils/periods';
 
 import { styles } from './Holiday.styles';
-import { moveStart } from './holidayDraft';
 import type { HolidayForm } from './useHolidayForm';
 
 interface PeriodFieldsProps extends DisabledProps {

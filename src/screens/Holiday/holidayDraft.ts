@@ -27,21 +27,3 @@ export function createDraft(holiday: Holiday | null, now: number, timeZone: stri
         : LIMITS.defaultAntifreezeC,
   };
 }
-
-/** A `start` that reaches the end moves it by whole days, keeping its clock time in `timeZone`. */
-export function moveStart(draft: HolidayDraft, start: Date, timeZone: string): HolidayDraft {
-  const end = moment.tz(draft.endAt, timeZone);
-  if (end.isAfter(draft.startAt) && end.isSameOrBefore(start)) {
-    const dayCount = moment.tz(start, timeZone).diff(draft.startAt, 'days', true);
-    end.add(Math.ceil(dayCount), 'days');
-  }
-  return { ...draft, startAt: start.toISOString(), endAt: end.toISOString() };
-}
-
-export function findPeriodError(
-  { startAt, endAt }: HolidayDraft,
-  now: number,
-): 'endBeforeStart' | 'endInPast' | null {
-  if (Date.parse(endAt) <= Date.parse(startAt)) return 'endBeforeStart';
-  return Date.parse(endAt) <= now ? 'endInPast' : null;
-}

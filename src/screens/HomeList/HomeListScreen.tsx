@@ -26,24 +26,25 @@ export function HomeListScreen(): ReactElement {
   const hasThermostats = useSnapshotStore(({ thermostats }) =>
     thermostats.some(({ homeId }) => homeId === home?.id),
   );
+  const hasSeveralHomes = useSnapshotStore(({ homes }) => homes.length > 1);
   const pullToRefresh = usePullToRefresh();
 
   const header = (
     <>
       <TopBar
         large
-        title={t('homeList.title')}
+        title={home && !hasSeveralHomes ? home.name : t('homeList.title')}
         trailing={
           <>
             <InvitesButton />
+            {home && <HomeMenu key={home.id} home={home} />}
             <AddButton home={home} />
           </>
         }
       />
-      {home && (
+      {hasSeveralHomes && (
         <View style={styles.homeBar}>
           <HomePills />
-          <HomeMenu key={home.id} home={home} />
         </View>
       )}
     </>

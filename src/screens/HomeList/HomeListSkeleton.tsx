@@ -7,19 +7,17 @@ import { layoutSizes } from '@/styles/layoutSizes';
 
 import { styles } from './HomeListScreen.styles';
 
+const SUMMARY_HEIGHT = 160;
 const CARD_COUNT = 3;
 const CARD_HEIGHT = 126;
 
 export function HomeListSkeleton(): ReactElement {
   const t = useTranslation();
-  const { radius, touchTarget } = layoutSizes;
+  const { radius } = layoutSizes;
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-      <View style={styles.skeletonPills}>
-        <SkeletonBlock width={92} height={touchTarget} radius={radius.round} />
-        <SkeletonBlock width={112} height={touchTarget} radius={radius.round} />
-      </View>
+      <SkeletonBlock height={SUMMARY_HEIGHT} radius={radius.card} />
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <SkeletonBlock key={index} height={CARD_HEIGHT} radius={radius.card} />
       ))}

@@ -1,34 +1,43 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Home } from '@/api/generated';
 import { AlertBanners } from '@/components/AlertBanners/AlertBanners';
+import { BridgeAlert } from '@/components/BridgeAlert/BridgeAlert';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { PreheatOffer } from '@/components/PreheatOffer/PreheatOffer';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
+import { useTranslation } from '@/localization/useTranslation';
 
-import { BridgeNotices } from './BridgeNotices';
-import { GeoAwayBanner } from './GeoAwayBanner';
 import { styles } from './HomeListScreen.styles';
 import { MemberNotices } from './MemberNotices';
+import { OtherHomeFrostBanners } from './OtherHomeFrostBanners';
 import { RevokedLocationBanner } from './RevokedLocationBanner';
 
 export function HomeNotices({ home }: { home: Home }): ReactElement {
+  const t = useTranslation();
   const thermostats = useHomeThermostats(home.id);
 
   return (
     <View style={styles.notices}>
-      {/* An empty first child makes `gap` add a top margin only when a notice is shown. */}
-      <View />
       <ConnectionBanner />
-      <BridgeNotices home={home} />
+      <BridgeAlert
+        bridge={home.bridge}
+        action={{
+          label: t('devices.title'),
+          onPress: () => router.navigate(`/homes/${home.id}/devices`),
+        }}
+      />
       <AlertBanners thermostats={thermostats} />
-      <GeoAwayBanner home={home} />
+      <OtherHomeFrostBanners homeId={home.id} />
       <MemberNotices />
       <PreheatOffer thermostats={thermostats} />
       <RevokedLocationBanner />
       <TimeZoneNotice timeZone={home.timeZone} />
+      {/* An empty last child makes `gap` add a bottom margin only when a notice is shown. */}
+      <View />
     </View>
   );
 }

@@ -7,14 +7,15 @@ import { receivedInvitesQuery } from '@/api/inviteQueries';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { useTranslation } from '@/localization/useTranslation';
 
-export function InvitesButton(): ReactElement {
+export function InvitesButton(): ReactElement | null {
   const t = useTranslation();
   const count = useQuery(receivedInvitesQuery).data?.length ?? 0;
+  if (count === 0) return null;
 
   return (
     <IconButton
       icon={Inbox}
-      label={count > 0 ? t('invites.buttonLabel', { count }) : t('invites.title')}
+      label={t('invites.buttonLabel', { count })}
       badgeCount={count}
       onPress={() => router.navigate('/invites')}
     />

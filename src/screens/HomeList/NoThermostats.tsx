@@ -16,6 +16,7 @@ import { useSnapshotStore } from '@/store/useSnapshotStore';
 import { getAddBridgeRoute } from './getAddBridgeRoute';
 import { InviteOffer } from './InviteOffer';
 import { MemberNotices } from './MemberNotices';
+import { OtherHomeFrostBanners } from './OtherHomeFrostBanners';
 
 export function NoThermostats({ home }: { home: Home | undefined }): ReactElement {
   const t = useTranslation();
@@ -26,6 +27,7 @@ export function NoThermostats({ home }: { home: Home | undefined }): ReactElemen
   return (
     <>
       <ConnectionBanner />
+      <OtherHomeFrostBanners homeId={home?.id} />
       <MemberNotices />
       <InviteOffer />
       <EmptyState

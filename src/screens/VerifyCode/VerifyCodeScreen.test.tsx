@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 test('a complete code signs in without a button press', async () => {
   fireEvent.changeText(screen.getByLabelText('Sign-in code'), '123 456');
-  expect(await screen.findByRole('heading', { name: 'Homes' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Homes' })).toBeOnTheScreen();
   expect(await getServices().tokenStorage.readToken()).toBe(SESSION_TOKEN);
 });
 
@@ -46,7 +46,7 @@ test('the app reopens on the code screen, with its countdown', async () => {
 
   expect(screen.getByText('Send a new code in 20 s')).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('Sign-in code'), '123456');
-  expect(await screen.findByRole('heading', { name: 'Homes' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Homes' })).toBeOnTheScreen();
 });
 
 test('the app reopens on Sign-in once the code has expired', async () => {

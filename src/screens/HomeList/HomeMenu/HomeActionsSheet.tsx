@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Globe from 'lucide-react-native/icons/globe';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,13 +14,14 @@ import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
+import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import type { SheetProps } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { getMemberName } from '@/utils/members';
 import { getTimeZoneCity } from '@/utils/timeZones';
 
-export type HomeAction = 'rename' | 'timeZone' | 'transfer' | 'leave' | 'delete';
+export type HomeAction = 'rename' | 'roomOrder' | 'timeZone' | 'transfer' | 'leave' | 'delete';
 
 interface HomeActionsSheetProps extends SheetProps {
   home: Home;
@@ -34,6 +36,7 @@ export function HomeActionsSheet({
   const t = useTranslation();
   const isOwner = useIsOwner(home);
   const connectionBlock = useConnectionBlock();
+  const roomCount = useHomeThermostats(home.id).length;
   const owner = home.members.find(({ role }) => role === 'owner');
   const ownerNotice =
     owner && !isOwner ? t('homeMenu.ownedBy', { owner: getMemberName(owner) }) : undefined;
@@ -62,6 +65,13 @@ export function HomeActionsSheet({
         />
         {home.bridge && (
           <ListRow icon={Router} title={t('devices.title')} onPress={() => openScreen('devices')} />
+        )}
+        {roomCount > 1 && (
+          <ListRow
+            icon={ArrowUpDown}
+            title={t('homeList.order.title')}
+            {...getActionProps('roomOrder')}
+          />
         )}
         {isOwner && (
           <ListRow icon={Pencil} title={t('homeMenu.rename')} {...getActionProps('rename')} />

@@ -12,6 +12,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { HomeActionsSheet, type HomeAction } from './HomeActionsSheet';
 import { HomeRemovalSheet } from './HomeRemovalSheet';
 import { HomeTimeZoneSheet } from './HomeTimeZoneSheet';
+import { RoomOrderSheet } from './RoomOrderSheet';
 import { saveHome } from './saveHome';
 
 /** Key it by `home.id`, so that an open confirmation never carries over to another home. */
@@ -26,7 +27,6 @@ export function HomeMenu({ home }: { home: Home }): ReactElement {
   return (
     <>
       <IconButton
-        variant="plain"
         icon={Ellipsis}
         label={t('homeMenu.open', { home: home.name })}
         onPress={() => setOpenSheet('actions')}
@@ -40,6 +40,7 @@ export function HomeMenu({ home }: { home: Home }): ReactElement {
         schema={nameSchema}
         saveName={(name) => saveHome(home.id, { name })}
       />
+      <RoomOrderSheet {...getSheetProps('roomOrder')} home={home} />
       <HomeTimeZoneSheet {...getSheetProps('timeZone')} home={home} />
       <TransferHomeSheet {...getSheetProps('transfer')} home={home} />
       <HomeRemovalSheet {...getSheetProps('leave')} home={home} action="leave" />

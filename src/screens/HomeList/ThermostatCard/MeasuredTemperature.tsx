@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { usePreferenceStore } from '@/localization/usePreferenceStore';
 import { useTranslation } from '@/localization/useTranslation';
 import type { ColorName } from '@/styles/colors';
 
@@ -17,6 +18,7 @@ interface MeasuredTemperatureProps {
 export function MeasuredTemperature({ measuredC, color }: MeasuredTemperatureProps): ReactElement {
   const t = useTranslation();
   const format = useFormatters();
+  const showsSecondScale = usePreferenceStore((state) => state.showsSecondScale);
   // In a narrow window the second scale goes below the first, leaving space for the setpoint.
   const isInline = !useIsNarrowWindow();
 
@@ -33,9 +35,11 @@ export function MeasuredTemperature({ measuredC, color }: MeasuredTemperaturePro
       <AppText variant="reading" color={color}>
         {format.formatDegrees(measuredC)}
       </AppText>
-      <AppText variant="secondary" color={color}>
-        {format.formatAlternateDegrees(measuredC)}
-      </AppText>
+      {showsSecondScale && (
+        <AppText variant="secondary" color={color}>
+          {format.formatAlternateDegrees(measuredC)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { layoutSizes } from '@/styles/layoutSizes';
 const { gap, radius } = layoutSizes;
 
 export const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   panel: { gap: gap.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   header: { flexWrap: 'wrap', justifyContent: 'space-between' },

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Plane from 'lucide-react-native/icons/plane';
 import Power from 'lucide-react-native/icons/power';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -7,7 +6,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Formatters } from '@/hooks/useFormatters';
 import type { DisplayedThermostat } from '@/hooks/useThermostat';
 import type { Translate } from '@/localization/types';
+import { ACTION_ICONS, getActionName } from '@/utils/actionAppearance';
 import { isHeating, isResponding, MODE_ICONS } from '@/utils/thermostatAppearance';
+
+import { isRoomAdjustment } from '../HomeSummary/featuredAction';
 
 interface CardContext {
   thermostat: DisplayedThermostat;
@@ -16,7 +18,7 @@ interface CardContext {
   now: number;
 }
 
-interface IconLabel {
+export interface IconLabel {
   icon: LucideIcon;
   label: string;
 }
@@ -29,9 +31,18 @@ interface CardContent {
   accessibilityLabel: string;
 }
 
+export interface CardBodyProps {
+  thermostat: DisplayedThermostat;
+  content: CardContent;
+}
+
 function getBadge({ thermostat, t }: CardContext): IconLabel {
   if (!thermostat.online) return { icon: WifiOff, label: t('thermostat.offline') };
   if (!thermostat.powered) return { icon: Power, label: t('common.off') };
+  if (thermostat.activeAction && thermostat.activeAction.kind !== 'holidayPause') {
+    const name = getActionName(thermostat.activeAction);
+    return { icon: ACTION_ICONS[name], label: t(`actions.names.${name}`) };
+  }
   return { icon: MODE_ICONS[thermostat.mode], label: t(`thermostat.modes.${thermostat.mode}`) };
 }
 
@@ -41,7 +52,7 @@ function getSetpointText({ thermostat: { setpointC }, t, format }: CardContext):
 }
 
 function getCaption({ thermostat, t, format, now }: CardContext): string | null {
-  const { mode, nextChange } = thermostat;
+  const { mode, nextChange, activeAction } = thermostat;
   if (thermostat.isPending) return t('commands.sending');
   if (!thermostat.online) {
     return t('homeList.card.lastSeen', {
@@ -49,22 +60,19 @@ function getCaption({ thermostat, t, format, now }: CardContext): string | null 
     });
   }
   if (!thermostat.powered) return t('homeList.card.noFrostProtection');
-  if (mode === 'geoAway') return t('homeList.card.untilReturn');
+  // The summary, or the list below it, says when these end.
+  if (activeAction ? !isRoomAdjustment(activeAction) : mode === 'geoAway') return null;
   if (nextChange)
     return t('homeList.card.until', { time: format.formatNearbyTime(nextChange.at, now) });
   return mode === 'permManual' ? t('homeList.card.untilChanged') : null;
 }
 
-function listFootnotes({ thermostat, t, format }: CardContext): IconLabel[] {
-  const { fault, configConfirmed, holiday } = thermostat;
+function listFootnotes({ thermostat, t }: CardContext): IconLabel[] {
+  const { fault, configConfirmed } = thermostat;
   const footnotes: IconLabel[] = [];
   if (fault) footnotes.push({ icon: TriangleAlert, label: t(`thermostat.faults.${fault}`) });
   if (!configConfirmed)
     footnotes.push({ icon: TriangleAlert, label: t('thermostat.unconfirmed.title') });
-  if (holiday?.status === 'scheduled') {
-    const time = format.formatDateTime(holiday.startAt);
-    footnotes.push({ icon: Plane, label: t('homeList.card.holidayScheduled', { time }) });
-  }
   return footnotes;
 }
 

@@ -1,4 +1,4 @@
-import { findPeriodError, moveStart } from './holidayDraft';
+import { findPeriodError, moveStart } from './periods';
 
 const DRAFT = { startAt: '2027-01-10T08:00:00.000Z', endAt: '2027-01-12T08:00:00.000Z' };
 

@@ -1,0 +1,1 @@
+export { HomeHolidayScreen as default } from '@/screens/Holiday/HomeHolidayScreen';
