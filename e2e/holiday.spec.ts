@@ -26,7 +26,7 @@ test('acceptance 8: a holiday holds 7.0, and Cancel brings back the previous mod
 
   const setpoint = page.getByRole('slider').first();
   await expect(setpoint).toHaveAttribute('aria-valuetext', /^7\.0/);
-  await expect(page.getByText(/^Holiday until/).last()).toBeVisible();
+  await expect(page.getByText(/^7\.0° until/).last()).toBeVisible();
   expect(await device.getState()).toMatchObject({ mode: 'holiday', setpointC: 7 });
 
   await page.getByRole('button', { name: 'Cancel holiday' }).click();

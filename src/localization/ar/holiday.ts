@@ -39,7 +39,6 @@ export const holiday: Catalog<'ar'>['holiday'] = {
   antifreezeRange: 'من {{minimum}} إلى {{maximum}}',
   lowestSetpoint: 'أدنى درجة يدعمها منظم الحرارة',
   noFrostProtection: 'عند إيقاف التدفئة لا توجد حماية من التجمد، وقد تتجمد الأنابيب.',
-  everyRoom: 'تطبيق على كل الغرف',
   unchanged: 'هذه العطلة محفوظة بالفعل.',
   offTitle: 'إيقاف التدفئة؟',
   confirmOff: 'حفظ دون حماية من التجمد',

@@ -34,7 +34,6 @@ export const holiday: Catalog<'de'>['holiday'] = {
   lowestSetpoint: 'Der niedrigste Wert dieses Thermostats',
   noFrostProtection:
     'Bei ausgeschalteter Heizung gibt es keinen Frostschutz, und Rohre können einfrieren.',
-  everyRoom: 'Für alle Räume',
   unchanged: 'Dieser Urlaub ist bereits gespeichert.',
   offTitle: 'Heizung ausschalten?',
   confirmOff: 'Ohne Frostschutz speichern',

@@ -24,7 +24,6 @@ export const holiday = {
   antifreezeRange: '{{minimum}} to {{maximum}}',
   lowestSetpoint: 'The lowest this thermostat can hold',
   noFrostProtection: 'With the heating off there is no frost protection, and pipes can freeze.',
-  everyRoom: 'Apply to every room',
   unchanged: 'This holiday is already saved.',
   offTitle: 'Turn the heating off?',
   confirmOff: 'Save without frost protection',

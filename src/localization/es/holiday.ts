@@ -33,7 +33,6 @@ export const holiday: Catalog<'es'>['holiday'] = {
   lowestSetpoint: 'El mínimo de este termostato',
   noFrostProtection:
     'Con la calefacción apagada no hay protección antihielo y las tuberías pueden congelarse.',
-  everyRoom: 'En todas las habitaciones',
   unchanged: 'Estas vacaciones ya están guardadas.',
   offTitle: '¿Apagar la calefacción?',
   confirmOff: 'Guardar sin antihielo',

@@ -32,7 +32,6 @@ export const holiday: Catalog<'fr'>['holiday'] = {
   antifreezeRange: '{{minimum}} à {{maximum}}',
   lowestSetpoint: 'Le minimum de ce thermostat',
   noFrostProtection: 'Chauffage éteint, rien ne protège du gel et les canalisations peuvent geler.',
-  everyRoom: 'Pour toutes les pièces',
   unchanged: 'Ces vacances sont déjà enregistrées.',
   offTitle: 'Éteindre le chauffage ?',
   confirmOff: 'Enregistrer sans hors-gel',

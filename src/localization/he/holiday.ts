@@ -33,7 +33,6 @@ export const holiday: Catalog<'he'>['holiday'] = {
   antifreezeRange: '{{minimum}} עד {{maximum}}',
   lowestSetpoint: 'המינימום של התרמוסטט הזה',
   noFrostProtection: 'כשהחימום כבוי אין הגנה מקיפאון, והצנרת עלולה לקפוא.',
-  everyRoom: 'החלה על כל החדרים',
   unchanged: 'החופשה הזו כבר נשמרה.',
   offTitle: 'לכבות את החימום?',
   confirmOff: 'שמירה ללא הגנה מקיפאון',

@@ -32,7 +32,6 @@ export const holiday: Catalog<'it'>['holiday'] = {
   antifreezeRange: 'da {{minimum}} a {{maximum}}',
   lowestSetpoint: 'Il minimo per questo termostato',
   noFrostProtection: 'A riscaldamento spento non c’è protezione antigelo e i tubi possono gelare.',
-  everyRoom: 'Applica a tutte le stanze',
   unchanged: 'Questa vacanza è già salvata.',
   offTitle: 'Spegnere il riscaldamento?',
   confirmOff: 'Salva senza antigelo',

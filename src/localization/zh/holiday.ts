@@ -29,7 +29,6 @@ export const holiday: Catalog<'zh'>['holiday'] = {
   antifreezeRange: '{{minimum}} 至 {{maximum}}',
   lowestSetpoint: '此温控器可保持的最低温度',
   noFrostProtection: '关闭供暖后没有防冻保护，管道可能冻结。',
-  everyRoom: '应用到所有房间',
   unchanged: '此假期已保存。',
   offTitle: '要关闭供暖吗？',
   confirmOff: '不防冻，仍然保存',
