@@ -51,14 +51,23 @@ export function useActionTexts({ id: homeId, timeZone }: Home) {
     return holidayAction ? t('actions.antifreezeAt', { temperature }) : temperature;
   }
 
-  /** "Antifreeze 7° · All rooms". `roomSummary` replaces the names of some of the rooms. */
-  function formatDetails(action: Action, roomSummary?: string): string {
+  function formatRooms(actionRooms: Thermostat[]): string {
+    const formatNames = (items: Thermostat[]): string =>
+      format.formatList(items.map(({ name }) => name));
+    const otherRooms = rooms.filter((room) => !actionRooms.includes(room));
+    if (actionRooms.length === 1 || actionRooms.length <= otherRooms.length * 2)
+      return formatNames(actionRooms);
+    return otherRooms.length === 0
+      ? t('actions.rooms.all')
+      : t('actions.rooms.allBut', { names: formatNames(otherRooms) });
+  }
+
+  /** "Antifreeze 7° · All rooms" */
+  function formatDetails(action: Action): string {
     const actionRooms = listRoomsWithAction(rooms, action.id);
-    const roomNames =
-      rooms.length > 1 && actionRooms.length === rooms.length
-        ? t('actions.rooms.all')
-        : (roomSummary ?? format.formatList(actionRooms.map(({ name }) => name)));
-    return [formatSetpoint(action, actionRooms), roomNames].filter(Boolean).join(' · ');
+    return [formatSetpoint(action, actionRooms), formatRooms(actionRooms)]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   return { formatTitle, formatDetails };

@@ -5,6 +5,8 @@ import { PillButton } from '@/components/PillButton/PillButton';
 
 import { styles } from './ActionSheets.styles';
 
+const MAX_SINGLE_ROW_COUNT = 4;
+
 interface PresetPillsProps<Value> {
   label: string;
   presets: { value: Value; label: string; accessibilityLabel?: string }[];
@@ -21,13 +23,17 @@ export function PresetPills<Value extends string | number>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.pills}>
       {presets.map(({ value: presetValue, ...labels }) => (
-        <PillButton
+        <View
           key={presetValue}
-          grow
-          selected={presetValue === value}
-          onPress={() => onChange(presetValue)}
-          {...labels}
-        />
+          style={presets.length > MAX_SINGLE_ROW_COUNT ? styles.gridCell : styles.rowCell}
+        >
+          <PillButton
+            grow
+            selected={presetValue === value}
+            onPress={() => onChange(presetValue)}
+            {...labels}
+          />
+        </View>
       ))}
     </View>
   );

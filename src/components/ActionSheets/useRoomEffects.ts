@@ -51,7 +51,8 @@ export function useRoomEffects({ homeId, rooms, input, enabled }: RoomEffectOpti
     }
     if (setpointC === null) return t('homeList.card.heatingOff');
     const temperature = format.formatCompactDegrees(setpointC);
-    return t(`actions.effects.${endsBoost ? 'endsBoost' : effect}`, { temperature });
+    const effectText = t(`actions.effects.${effect}`, { temperature });
+    return endsBoost ? t('actions.effects.endsBoost', { effect: effectText }) : effectText;
   }
 
   return (room) => {

@@ -27,6 +27,7 @@ export const actions: Catalog<'ar'>['actions'] = {
   rooms: {
     title: 'الغرف',
     all: 'كل الغرف',
+    allBut: 'الكل عدا {{names}}',
     choose: 'اختر غرفة',
     expand: 'يعرض هذه الغرف واحدة تلو الأخرى',
   },
@@ -34,7 +35,7 @@ export const actions: Catalog<'ar'>['actions'] = {
     lowered: 'تنخفض إلى {{temperature}}',
     raised: 'ترتفع إلى {{temperature}}',
     unchanged: 'على {{temperature}} بالفعل · بلا تغيير',
-    endsBoost: 'ينتهي التعزيز · {{temperature}}',
+    endsBoost: 'ينتهي التعزيز · {{effect}}',
     runsWeekday: 'تتبع برنامج {{weekday}}',
     noChange: 'بلا تغيير',
     removed: 'ينتهي في هذه الغرفة',

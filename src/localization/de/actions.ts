@@ -27,6 +27,7 @@ export const actions: Catalog<'de'>['actions'] = {
   rooms: {
     title: 'Räume',
     all: 'Alle Räume',
+    allBut: 'Alle außer {{names}}',
     choose: 'Wähle einen Raum',
     expand: 'Zeigt diese Räume einzeln',
   },
@@ -34,7 +35,7 @@ export const actions: Catalog<'de'>['actions'] = {
     lowered: 'Runter auf {{temperature}}',
     raised: 'Hoch auf {{temperature}}',
     unchanged: 'Schon auf {{temperature}} · bleibt so',
-    endsBoost: 'Boost endet · {{temperature}}',
+    endsBoost: 'Boost endet · {{effect}}',
     runsWeekday: 'Folgt dem Programm für {{weekday}}',
     noChange: 'Keine Änderung',
     removed: 'Endet in diesem Raum',

@@ -27,10 +27,6 @@ export const homeList: Catalog<'de'>['homeList'] = {
       one: '{{count}} Raum abgesenkt',
       other: '{{count}} Räume abgesenkt',
     },
-    roomCount: {
-      one: '{{count}} Raum',
-      other: '{{count}} Räume',
-    },
     idle: 'Es wird nicht geheizt',
     offline: 'Kein Raum ist online',
     range: 'Innen {{minimum}} bis {{maximum}}',

@@ -25,6 +25,7 @@ export const actions = {
   rooms: {
     title: 'Rooms',
     all: 'All rooms',
+    allBut: 'All but {{names}}',
     choose: 'Choose a room',
     expand: 'Shows these rooms one by one',
   },
@@ -32,7 +33,7 @@ export const actions = {
     lowered: 'Down to {{temperature}}',
     raised: 'Up to {{temperature}}',
     unchanged: 'Already at {{temperature}} · stays there',
-    endsBoost: 'Boost ends · {{temperature}}',
+    endsBoost: 'Boost ends · {{effect}}',
     runsWeekday: 'Follows its {{weekday}} program',
     noChange: 'No change',
     removed: 'Ends in this room',

@@ -24,10 +24,6 @@ export const homeList = {
       one: '{{count}} room turned down',
       other: '{{count}} rooms turned down',
     },
-    roomCount: {
-      one: '{{count}} room',
-      other: '{{count}} rooms',
-    },
     idle: 'Nothing is heating',
     offline: 'No room is online',
     range: '{{minimum}} to {{maximum}} inside',

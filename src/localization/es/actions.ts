@@ -27,6 +27,7 @@ export const actions: Catalog<'es'>['actions'] = {
   rooms: {
     title: 'Habitaciones',
     all: 'Todas las habitaciones',
+    allBut: 'Todas menos {{names}}',
     choose: 'Elige una habitación',
     expand: 'Muestra estas habitaciones una a una',
   },
@@ -34,7 +35,7 @@ export const actions: Catalog<'es'>['actions'] = {
     lowered: 'Baja a {{temperature}}',
     raised: 'Sube a {{temperature}}',
     unchanged: 'Ya está a {{temperature}} · sigue igual',
-    endsBoost: 'Termina el calor extra · {{temperature}}',
+    endsBoost: 'Termina el calor extra · {{effect}}',
     runsWeekday: 'Sigue su programa del {{weekday}}',
     noChange: 'Sin cambios',
     removed: 'Termina en esta habitación',

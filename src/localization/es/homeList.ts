@@ -27,10 +27,6 @@ export const homeList: Catalog<'es'>['homeList'] = {
       one: '{{count}} habitación más baja',
       other: '{{count}} habitaciones más bajas',
     },
-    roomCount: {
-      one: '{{count}} habitación',
-      other: '{{count}} habitaciones',
-    },
     idle: 'Nada está calentando',
     offline: 'Ninguna habitación en línea',
     range: 'De {{minimum}} a {{maximum}} dentro',

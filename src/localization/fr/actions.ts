@@ -27,6 +27,7 @@ export const actions: Catalog<'fr'>['actions'] = {
   rooms: {
     title: 'Pièces',
     all: 'Toutes les pièces',
+    allBut: 'Toutes sauf {{names}}',
     choose: 'Choisissez une pièce',
     expand: 'Affiche ces pièces une par une',
   },
@@ -34,7 +35,7 @@ export const actions: Catalog<'fr'>['actions'] = {
     lowered: 'Baisse à {{temperature}}',
     raised: 'Monte à {{temperature}}',
     unchanged: 'Déjà à {{temperature}} · y reste',
-    endsBoost: 'Fin du boost · {{temperature}}',
+    endsBoost: 'Fin du boost · {{effect}}',
     runsWeekday: 'Suit son programme du {{weekday}}',
     noChange: 'Aucun changement',
     removed: 'S’arrête dans cette pièce',

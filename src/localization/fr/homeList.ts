@@ -27,10 +27,6 @@ export const homeList: Catalog<'fr'>['homeList'] = {
       one: '{{count}} pièce baissée',
       other: '{{count}} pièces baissées',
     },
-    roomCount: {
-      one: '{{count}} pièce',
-      other: '{{count}} pièces',
-    },
     idle: 'Rien ne chauffe',
     offline: 'Aucune pièce en ligne',
     range: 'De {{minimum}} à {{maximum}} à l’intérieur',

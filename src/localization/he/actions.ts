@@ -27,6 +27,7 @@ export const actions: Catalog<'he'>['actions'] = {
   rooms: {
     title: 'חדרים',
     all: 'כל החדרים',
+    allBut: 'כולם חוץ מ־{{names}}',
     choose: 'יש לבחור חדר',
     expand: 'הצגת החדרים בנפרד',
   },
@@ -34,7 +35,7 @@ export const actions: Catalog<'he'>['actions'] = {
     lowered: 'ירידה אל {{temperature}}',
     raised: 'עלייה אל {{temperature}}',
     unchanged: 'כבר {{temperature}} · ללא שינוי',
-    endsBoost: 'ההגברה תסתיים · {{temperature}}',
+    endsBoost: 'ההגברה תסתיים · {{effect}}',
     runsWeekday: 'לפי התוכנית של {{weekday}}',
     noChange: 'ללא שינוי',
     removed: 'יסתיים בחדר הזה',

@@ -26,10 +26,6 @@ export const homeList: Catalog<'he'>['homeList'] = {
       one: 'חדר אחד הונמך',
       other: '{{count}} חדרים הונמכו',
     },
-    roomCount: {
-      one: 'חדר אחד',
-      other: '{{count}} חדרים',
-    },
     idle: 'אין חימום כעת',
     offline: 'אף חדר לא מחובר',
     range: '{{minimum}} עד {{maximum}} בפנים',

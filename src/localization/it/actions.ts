@@ -27,6 +27,7 @@ export const actions: Catalog<'it'>['actions'] = {
   rooms: {
     title: 'Stanze',
     all: 'Tutte le stanze',
+    allBut: 'Tutte tranne {{names}}',
     choose: 'Scegli una stanza',
     expand: 'Mostra queste stanze una per una',
   },
@@ -34,7 +35,7 @@ export const actions: Catalog<'it'>['actions'] = {
     lowered: 'Scende a {{temperature}}',
     raised: 'Sale a {{temperature}}',
     unchanged: 'Già a {{temperature}} · resta così',
-    endsBoost: 'Il boost termina · {{temperature}}',
+    endsBoost: 'Il boost termina · {{effect}}',
     runsWeekday: 'Segue il programma di {{weekday}}',
     noChange: 'Nessuna modifica',
     removed: 'Termina in questa stanza',

@@ -27,10 +27,6 @@ export const homeList: Catalog<'it'>['homeList'] = {
       one: '{{count}} stanza abbassata',
       other: '{{count}} stanze abbassate',
     },
-    roomCount: {
-      one: '{{count}} stanza',
-      other: '{{count}} stanze',
-    },
     idle: 'Riscaldamento a riposo',
     offline: 'Nessuna stanza è online',
     range: 'Da {{minimum}} a {{maximum}} in casa',

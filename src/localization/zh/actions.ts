@@ -27,6 +27,7 @@ export const actions: Catalog<'zh'>['actions'] = {
   rooms: {
     title: '房间',
     all: '所有房间',
+    allBut: '除{{names}}外的所有房间',
     choose: '请选择房间',
     expand: '逐个显示这些房间',
   },
@@ -34,7 +35,7 @@ export const actions: Catalog<'zh'>['actions'] = {
     lowered: '降至 {{temperature}}',
     raised: '升至 {{temperature}}',
     unchanged: '已是 {{temperature}} · 保持不变',
-    endsBoost: '快速升温结束 · {{temperature}}',
+    endsBoost: '快速升温结束 · {{effect}}',
     runsWeekday: '按{{weekday}}的程序运行',
     noChange: '不变',
     removed: '在此房间结束',

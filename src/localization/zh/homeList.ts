@@ -24,9 +24,6 @@ export const homeList: Catalog<'zh'>['homeList'] = {
     turnedDown: {
       other: '{{count}} 个房间已调低',
     },
-    roomCount: {
-      other: '{{count}} 个房间',
-    },
     idle: '当前未供暖',
     offline: '没有房间在线',
     range: '室内 {{minimum}} 至 {{maximum}}',

@@ -15,11 +15,11 @@ export const styles = StyleSheet.create({
     gap: gap.sm,
     paddingHorizontal: 10,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: touchTarget, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, minHeight: touchTarget, gap: 2 },
   badge: { minHeight: touchTarget, justifyContent: 'center' },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: gap.sm },
   // The row wraps if the labels do not fit side by side.
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: 6, minWidth: 52, paddingHorizontal: 2 },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 1 },
   shortcutIcon: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -28,5 +28,5 @@ export const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.lightOverlay,
   },
-  shortcutLabel: { fontSize: 13 },
+  narrowShortcutIcon: { width: touchTarget, height: touchTarget },
 });

@@ -55,7 +55,7 @@ export function useSummaryContent(
       subtitle:
         kind === 'setback'
           ? t('homeList.summary.turnedDown', { count })
-          : actionTexts.formatDetails(action, t('homeList.summary.roomCount', { count })),
+          : actionTexts.formatDetails(action),
       endButton: {
         label: kind === 'frostOnly' ? resumeButton.label : t(`homeList.summary.end.${kind}`),
         // A holiday's dates are lost, and the home may be empty.
