@@ -114,6 +114,12 @@ test('devices and the boiler @main', async ({ stack, user, openPhone, t }) => {
   await page.goto('/');
   await page.getByText(t('devices.boiler.on')).waitFor();
   await captureScreen(page, 'home-list-boiler');
+
+  await house.setDeviceControls('boiler', { ignoresWrites: true });
+  await house.setControls({ speed: 30 });
+  await page.getByText(t('bridge.faults.boilerNotFollowing.title')).waitFor();
+  await house.setControls({ speed: 1 });
+  await captureScreen(page, 'home-list-boiler-fault');
   await house.setControls({ bridgeRunning: false });
 });
 
@@ -132,7 +138,7 @@ test('the devices of a room @main', async ({ stack, user, openPhone, t }) => {
   await house.setControls({ bridgeRunning: false });
 });
 
-test('a bridge with faults', async ({ stack, user, openPhone, t }) => {
+test('a bridge with faults @main', async ({ stack, user, openPhone, t }) => {
   const { house, home, devicesPath } = await createBridgedHome(stack, user);
   const member = await TestUser.create(stack);
   await user.addMember(home, member);
@@ -164,4 +170,29 @@ test('a bridge with faults', async ({ stack, user, openPhone, t }) => {
   await page.clock.setFixedTime(Date.now() + 11 * 60_000);
   await page.getByText(t('bridge.connect.expired')).waitFor();
   await captureScreen(page, 'bridge-code-expired');
+});
+
+test('devices without a working bridge @main', async ({ stack, user, openPhone, t }) => {
+  const home = await user.createHome();
+  const page = await openPhone(user);
+  const bridgeUrl = `${stack.apiUrl}/homes/${home.id}/bridge`;
+
+  await page.goto(`/homes/${home.id}/devices`);
+  await getButton(page, t('bridge.none.action')).waitFor();
+  await captureScreen(page, 'devices-no-bridge');
+
+  await getButton(page, t('bridge.none.action')).click();
+  await user.callApi('POST', '/bridges/connect', { code: await readBridgeCode(page) });
+  await page.getByText(t('bridge.connect.accepted')).waitFor();
+  await captureScreen(page, 'bridge-starting');
+
+  await page.route(bridgeUrl, () => {});
+  await page.goto(`/homes/${home.id}/devices`);
+  await page.getByText(home.name).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, 'devices-loading');
+
+  await page.route(bridgeUrl, (route) => route.abort());
+  await page.reload();
+  await page.getByText(t('bridge.loadFailed')).waitFor();
+  await captureScreen(page, 'devices-error');
 });

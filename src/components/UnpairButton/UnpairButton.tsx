@@ -1,8 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getBridgeQuery } from '@/api/bridgeQueries';
 import { unpairThermostat, type Thermostat } from '@/api/generated';
 import { LIMITS } from '@/api/limits';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
@@ -10,8 +8,8 @@ import { AppText } from '@/components/AppText/AppText';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useHome } from '@/hooks/useHome';
 import { useSheetState } from '@/hooks/useSheetState';
+import { useThermostatBridge } from '@/hooks/useThermostatBridge';
 import { useTranslation } from '@/localization/useTranslation';
 import { removeThermostat } from '@/store/useSnapshotStore';
 import { showToast } from '@/store/useToastStore';
@@ -24,17 +22,14 @@ interface UnpairButtonProps {
 
 /** Unpairs a wall thermostat, or removes a bridge's room, after saying what each will do. */
 export function UnpairButton({ thermostat, exitRoute = '/' }: UnpairButtonProps): ReactElement {
-  const { id, homeId, serial, name, online } = thermostat;
+  const { id, name, online } = thermostat;
   const t = useTranslation();
   const format = useFormatters();
   const connectionBlock = useConnectionBlock();
   const sheet = useSheetState();
-  const hasBridge = Boolean(useHome(homeId)?.bridge);
-  const { data } = useQuery({ ...getBridgeQuery(homeId), enabled: hasBridge });
-  const bridge = data?.bridge;
-  const isBridged = bridge?.rooms.some((room) => room.serial === serial) ?? false;
+  const bridge = useThermostatBridge(thermostat);
 
-  const texts = isBridged
+  const texts = bridge
     ? {
         action: t('rooms.remove.action'),
         title: t('rooms.remove.title', { name }),
@@ -65,7 +60,7 @@ export function UnpairButton({ thermostat, exitRoute = '/' }: UnpairButtonProps)
         label={texts.action}
         variant="dangerText"
         // Until the bridge has loaded, the confirmation could be the wrong one.
-        loading={hasBridge && !data && !connectionBlock.disabled}
+        loading={bridge === undefined && !connectionBlock.disabled}
         onPress={sheet.open}
         {...connectionBlock}
       />
@@ -77,7 +72,7 @@ export function UnpairButton({ thermostat, exitRoute = '/' }: UnpairButtonProps)
         destructive
         sendRequest={requestUnpairing}
       >
-        {isBridged && !bridge?.online && (
+        {bridge?.online === false && (
           <AppText color="warning">{t('bridge.remove.offline')}</AppText>
         )}
       </ConfirmRequestSheet>

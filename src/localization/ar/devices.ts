@@ -33,7 +33,6 @@ export const devices: Catalog<'ar'>['devices'] = {
     none: 'لا يوجد مُرحِّل للغلاية',
     noneHint: 'بوجوده يشغّل Tepore الغلاية عندما تحتاج غرفة إلى التدفئة.',
     relay: 'يتحكم بها {{name}}',
-    since: 'منذ {{time}}',
     forRooms: 'من أجل {{rooms}}، منذ {{time}}',
     startsSoon: 'ستعمل قريبًا من أجل {{rooms}}',
   },
@@ -41,7 +40,7 @@ export const devices: Catalog<'ar'>['devices'] = {
     title: 'مُرحِّل الغلاية',
     hint: 'اختر المُرحِّل الموصول بالغلاية.',
     noneFound: 'لا يوجد مُرحِّل. أقرن واحدًا في Zigbee2MQTT ليظهر هنا.',
-    confirmTitle: 'هل يتحكم {{name}} بالغلاية؟',
+    confirmTitle: 'هل يتحكم «{{name}}» بالغلاية؟',
     confirmMessage:
       'سيشغّله Tepore كلما احتاجت غرفة إلى التدفئة، حتى ليلًا وفي غياب الجميع، ويبقيه متوقفًا فيما عدا ذلك. تأكد من أنه لا يغذّي شيئًا آخر.',
     confirm: 'نعم، إنه للغلاية',

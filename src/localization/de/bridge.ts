@@ -19,7 +19,7 @@ export const bridge: Catalog<'de'>['bridge'] = {
     action: 'Bridge verbinden',
   },
   connect: {
-    commandTitle: 'Auf diesem Computer ausführen',
+    commandTitle: 'Auf dem Computer dort ausführen',
     share: 'Befehl teilen',
     shareFailed: 'Teilen ist nicht verfügbar. Tippe den Befehl ab.',
     waiting: 'Warte auf die Bridge…',

@@ -29,7 +29,6 @@ export const devices: Catalog<'de'>['devices'] = {
     none: 'Kein Kesselrelais',
     noneHint: 'Mit einem Relais startet Tepore den Kessel, wenn ein Raum Wärme braucht.',
     relay: 'Geschaltet von {{name}}',
-    since: 'Seit {{time}}',
     forRooms: 'Für {{rooms}}, seit {{time}}',
     startsSoon: 'Startet bald für {{rooms}}',
   },
@@ -37,7 +36,7 @@ export const devices: Catalog<'de'>['devices'] = {
     title: 'Kesselrelais',
     hint: 'Wähle das Relais, das mit dem Heizkessel verdrahtet ist.',
     noneFound: 'Kein Relais gefunden. Kopple eines in Zigbee2MQTT, dann erscheint es hier.',
-    confirmTitle: 'Schaltet {{name}} den Heizkessel?',
+    confirmTitle: 'Schaltet „{{name}}“ den Heizkessel?',
     confirmMessage:
       'Tepore schaltet es ein, sobald ein Raum Wärme braucht, auch nachts und wenn niemand da ist, und hält es sonst aus. Stelle sicher, dass es nichts anderes versorgt.',
     confirm: 'Ja, es schaltet den Kessel',

@@ -27,7 +27,6 @@ export const devices = {
     none: 'No boiler relay',
     noneHint: 'With one, Tepore starts the boiler when a room needs heat.',
     relay: 'Switched by {{name}}',
-    since: 'Since {{time}}',
     forRooms: 'For {{rooms}}, since {{time}}',
     startsSoon: 'Due to start for {{rooms}}',
   },
@@ -35,7 +34,7 @@ export const devices = {
     title: 'Boiler relay',
     hint: 'Choose the relay that is wired to the boiler.',
     noneFound: 'No relay has been found. Pair one in Zigbee2MQTT, and it appears here.',
-    confirmTitle: 'Does {{name}} switch the boiler?',
+    confirmTitle: 'Does “{{name}}” switch the boiler?',
     confirmMessage:
       'Tepore will switch it on whenever a room needs heat, also at night and with nobody home, and keep it off otherwise. Make sure that it powers nothing else.',
     confirm: 'Yes, it is the boiler’s',

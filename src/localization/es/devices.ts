@@ -29,7 +29,6 @@ export const devices: Catalog<'es'>['devices'] = {
     none: 'Sin relé de caldera',
     noneHint: 'Con uno, Tepore enciende la caldera cuando una habitación lo necesita.',
     relay: 'Controlada por {{name}}',
-    since: 'Desde las {{time}}',
     forRooms: 'Para {{rooms}}, desde las {{time}}',
     startsSoon: 'Se encenderá para {{rooms}}',
   },
@@ -37,7 +36,7 @@ export const devices: Catalog<'es'>['devices'] = {
     title: 'Relé de la caldera',
     hint: 'Elige el relé conectado a la caldera.',
     noneFound: 'No hay ningún relé. Vincula uno en Zigbee2MQTT y aparecerá aquí.',
-    confirmTitle: '¿{{name}} controla la caldera?',
+    confirmTitle: '¿«{{name}}» controla la caldera?',
     confirmMessage:
       'Tepore lo encenderá cuando una habitación necesite calor, también de noche o sin nadie en casa, y si no lo mantendrá apagado. Asegúrate de que no alimenta nada más.',
     confirm: 'Sí, es el de la caldera',

@@ -29,7 +29,6 @@ export const devices: Catalog<'fr'>['devices'] = {
     none: 'Aucun relais de chaudière',
     noneHint: 'Avec un relais, Tepore démarre la chaudière quand une pièce en a besoin.',
     relay: 'Commandée par {{name}}',
-    since: 'Depuis {{time}}',
     forRooms: 'Pour {{rooms}}, depuis {{time}}',
     startsSoon: 'Va démarrer pour {{rooms}}',
   },
@@ -37,7 +36,7 @@ export const devices: Catalog<'fr'>['devices'] = {
     title: 'Relais de la chaudière',
     hint: 'Choisissez le relais câblé à la chaudière.',
     noneFound: 'Aucun relais trouvé. Associez-en un dans Zigbee2MQTT : il apparaîtra ici.',
-    confirmTitle: '{{name}} commande-t-il la chaudière ?',
+    confirmTitle: '« {{name}} » commande-t-il la chaudière ?',
     confirmMessage:
       'Tepore l’allumera dès qu’une pièce a besoin de chaleur, même la nuit ou en votre absence, et le maintiendra éteint sinon. Vérifiez qu’il n’alimente rien d’autre.',
     confirm: 'Oui, c’est bien le sien',

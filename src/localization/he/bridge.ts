@@ -19,7 +19,7 @@ export const bridge: Catalog<'he'>['bridge'] = {
     action: 'חיבור גשר',
   },
   connect: {
-    commandTitle: 'להרצה במחשב הזה',
+    commandTitle: 'להרצה באותו מחשב',
     share: 'שיתוף הפקודה',
     shareFailed: 'השיתוף אינו זמין. אפשר להקליד את הפקודה.',
     waiting: 'בהמתנה לגשר…',

@@ -29,7 +29,6 @@ export const devices: Catalog<'he'>['devices'] = {
     none: 'אין ממסר לדוד ההסקה',
     noneHint: 'עם ממסר, Tepore מפעיל את הדוד כשחדר צריך חימום.',
     relay: 'מופעל על ידי {{name}}',
-    since: 'מאז {{time}}',
     forRooms: 'עבור {{rooms}}, מאז {{time}}',
     startsSoon: 'יופעל בקרוב עבור {{rooms}}',
   },
@@ -37,7 +36,7 @@ export const devices: Catalog<'he'>['devices'] = {
     title: 'ממסר דוד ההסקה',
     hint: 'יש לבחור את הממסר שמחובר לדוד ההסקה.',
     noneFound: 'לא נמצא ממסר. אחרי צימוד ב-Zigbee2MQTT הוא יופיע כאן.',
-    confirmTitle: 'האם {{name}} מפעיל את דוד ההסקה?',
+    confirmTitle: 'האם ״{{name}}״ מפעיל את דוד ההסקה?',
     confirmMessage:
       'הממסר יופעל בכל פעם שחדר צריך חימום, גם בלילה וכשאין איש בבית, ויישאר כבוי בשאר הזמן. יש לוודא שהוא לא מפעיל שום דבר אחר.',
     confirm: 'כן, הוא של הדוד',

@@ -29,7 +29,6 @@ export const devices: Catalog<'it'>['devices'] = {
     none: 'Nessun relè per la caldaia',
     noneHint: 'Con un relè, Tepore accende la caldaia quando una stanza lo richiede.',
     relay: 'Comandata da {{name}}',
-    since: 'Dalle {{time}}',
     forRooms: 'Per {{rooms}}, dalle {{time}}',
     startsSoon: 'Sta per accendersi per {{rooms}}',
   },
@@ -37,7 +36,7 @@ export const devices: Catalog<'it'>['devices'] = {
     title: 'Relè della caldaia',
     hint: 'Scegli il relè collegato alla caldaia.',
     noneFound: 'Nessun relè trovato. Abbinane uno in Zigbee2MQTT e comparirà qui.',
-    confirmTitle: '{{name}} comanda la caldaia?',
+    confirmTitle: '«{{name}}» comanda la caldaia?',
     confirmMessage:
       'Tepore lo accenderà quando una stanza lo richiede, anche di notte o a casa vuota, e altrimenti lo terrà spento. Assicurati che non alimenti altro.',
     confirm: 'Sì, è della caldaia',

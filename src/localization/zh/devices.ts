@@ -28,7 +28,6 @@ export const devices: Catalog<'zh'>['devices'] = {
     none: '未设置锅炉继电器',
     noneHint: '设置后，房间需要供暖时 Tepore 会启动锅炉。',
     relay: '由 {{name}} 控制',
-    since: '自 {{time}} 起',
     forRooms: '为{{rooms}}供暖，自 {{time}} 起',
     startsSoon: '即将为{{rooms}}启动',
   },
@@ -36,7 +35,7 @@ export const devices: Catalog<'zh'>['devices'] = {
     title: '锅炉继电器',
     hint: '请选择与锅炉相连的继电器。',
     noneFound: '未找到继电器。在 Zigbee2MQTT 中配对后，它会显示在这里。',
-    confirmTitle: '{{name}} 控制的是锅炉吗？',
+    confirmTitle: '“{{name}}”控制的是锅炉吗？',
     confirmMessage:
       '只要有房间需要供暖，Tepore 就会开启它，夜间或无人在家时也一样，其余时间保持关闭。请确认它没有为其他设备供电。',
     confirm: '是，它控制锅炉',

@@ -95,6 +95,16 @@ test('a bridge is connected only once it reports', async () => {
   expect(screen.getByText('It has found 2 valves.')).toBeOnTheScreen();
 });
 
+test('a used code whose bridge never reports can be replaced', async () => {
+  const api = await renderConnectScreen();
+  await reportBridge(api, { online: false, rooms: [] });
+
+  await pressControl('link', 'Get a new code');
+
+  expect(screen.getByText(COMMAND)).toBeOnTheScreen();
+  expect(countCodeRequests(api)).toBe(2);
+});
+
 test('the previous bridge does not count as the new connection', async () => {
   const api = await renderWithBridge(CONNECT_URL);
 

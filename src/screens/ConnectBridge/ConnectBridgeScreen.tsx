@@ -34,7 +34,7 @@ export function ConnectBridgeScreen(): ReactElement {
 
 function ConnectionSteps({ home, bridge }: { home: Home; bridge: Bridge | null }): ReactElement {
   const t = useTranslation();
-  const [initialConnectedAt] = useState(bridge?.connectedAt);
+  const [initialConnectedAt, setInitialConnectedAt] = useState(bridge?.connectedAt);
   const codeQuery = useQuery(getBridgeCodeQuery(home.id, initialConnectedAt));
   const isCodeUsed = bridge !== null && bridge.connectedAt !== initialConnectedAt;
   if (isCodeUsed && bridge.online) return <BridgeConnected home={home} bridge={bridge} />;
@@ -56,6 +56,11 @@ function ConnectionSteps({ home, bridge }: { home: Home; bridge: Bridge | null }
           <WaitingPanel
             title={t('bridge.connect.accepted')}
             message={t('bridge.connect.acceptedHint')}
+          />
+          {/* The command needs another code if it did not receive its credentials. */}
+          <TextLink
+            label={t('bridge.connect.newCode')}
+            onPress={() => setInitialConnectedAt(bridge.connectedAt)}
           />
         </>
       ) : (

@@ -23,7 +23,10 @@ export function InstallHelp(): ReactElement {
       <TextLink label={t('bridge.install.title')} onPress={sheet.open} />
       <BottomSheet {...sheet.props} title={t('bridge.install.title')}>
         <AppText color="textMuted">{t('bridge.install.before')}</AppText>
-        <CommandPanel lines={INSTALL_COMMANDS} sharedText={INSTALL_COMMANDS.join(' && ')} />
+        <CommandPanel
+          lines={INSTALL_COMMANDS.map((command) => `$ ${command}`)}
+          sharedText={INSTALL_COMMANDS.join(' && ')}
+        />
         <AppText color="textMuted">{t('bridge.install.after')}</AppText>
       </BottomSheet>
     </>

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { deleteAccount, type OwnedHomeDecision } from '@/api/generated';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { AppText } from '@/components/AppText/AppText';
+import { BridgeRemovalNote } from '@/components/BridgeRemovalNote/BridgeRemovalNote';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet/ConfirmRequestSheet';
+import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
+import { useOwnedHomes } from '@/hooks/useOwnedHomes';
 import { useSheetState } from '@/hooks/useSheetState';
 import { useTranslation } from '@/localization/useTranslation';
 import { endSessionAfter } from '@/session/signOut';
@@ -24,6 +27,9 @@ export function DeleteAccountButton({
   const t = useTranslation();
   const connectionBlock = useConnectionBlock();
   const confirmation = useSheetState();
+  const deletedHomes = useOwnedHomes().filter(
+    ({ id }) => !decisions.some(({ homeId, newOwnerId }) => homeId === id && newOwnerId),
+  );
   const disabledReason = hasUndecidedHomes
     ? t('errors.codes.owned_home_undecided')
     : connectionBlock.disabledReason;
@@ -54,7 +60,17 @@ export function DeleteAccountButton({
         message={t('account.deletion.confirmMessage', { email })}
         confirmLabel={t('account.deletion.confirm')}
         sendRequest={deleteAndSignOut}
-      />
+      >
+        {deletedHomes.map(
+          ({ id, name, bridge }) =>
+            bridge && (
+              <Fragment key={id}>
+                <SectionTitle title={name} />
+                <BridgeRemovalNote bridge={bridge} />
+              </Fragment>
+            ),
+        )}
+      </ConfirmRequestSheet>
     </>
   );
 }

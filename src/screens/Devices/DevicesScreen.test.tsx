@@ -42,6 +42,7 @@ test('an event older than the displayed state is ignored', async () => {
 test.each([
   [{ zigbeeConnected: false }, 'Zigbee2MQTT is not responding'],
   [{ boiler: buildBoiler({ running: false, following: false }) }, 'Check the boiler'],
+  [{ boiler: buildBoiler({ running: false, since: null }) }, 'Due to start for Living'],
   [{ layoutConfirmed: false }, 'It has not confirmed the last change yet'],
   [{ devices: [{ ...ROOM_VALVE, reachable: false }] }, 'Not responding in Living'],
   [{ devices: [{ ...FREE_VALVE, name: '<b>{{name}}</b>' }] }, '<b>{{name}}</b>'],

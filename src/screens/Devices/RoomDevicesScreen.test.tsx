@@ -50,6 +50,14 @@ test('removing a room says what its valves will do, and returns to Devices', asy
   expect(screen).toHavePathname(`/homes/${HOME_ID}/devices`);
 });
 
+test('a room’s settings lead to its devices', async () => {
+  await renderWithBridge(`/thermostats/${THERMOSTAT_ID}/settings`);
+
+  await pressControl('button', 'Devices');
+
+  expect(screen).toHavePathname(ROOM_URL);
+});
+
 test('a wall thermostat in a home with a bridge is still unpaired', async () => {
   await renderWithBridge(`/thermostats/${THERMOSTAT_ID}/settings`, { rooms: [] });
 

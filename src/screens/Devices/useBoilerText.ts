@@ -23,17 +23,15 @@ export function useBoilerText({ home, bridge }: LoadedBridge): { title: string; 
     return { title: t('devices.boiler.unknown'), message: relayMessage };
 
   const title = t(boiler.running ? 'devices.boiler.on' : 'devices.boiler.off');
-  if (boiler.since === null) return { title, message: relayMessage };
-
-  const time = format.formatNearbyTime(boiler.since, now);
-  const roomNames = thermostats
-    .filter(({ serial }) => boiler.roomSerials.includes(serial))
-    .map(({ name }) => name);
-  if (roomNames.length === 0) return { title, message: t('devices.boiler.since', { time }) };
-
-  const rooms = format.formatList(roomNames);
-  const message = boiler.running
-    ? t('devices.boiler.forRooms', { rooms, time })
-    : t('devices.boiler.startsSoon', { rooms });
-  return { title, message };
+  const callingThermostats = thermostats.filter(({ serial }) =>
+    boiler.roomSerials.includes(serial),
+  );
+  const rooms = format.formatList(callingThermostats.map(({ name }) => name));
+  if (rooms && boiler.running && boiler.since !== null) {
+    const time = format.formatNearbyTime(boiler.since, now);
+    return { title, message: t('devices.boiler.forRooms', { rooms, time }) };
+  }
+  if (rooms && !boiler.running && boiler.following)
+    return { title, message: t('devices.boiler.startsSoon', { rooms }) };
+  return { title, message: relayMessage };
 }

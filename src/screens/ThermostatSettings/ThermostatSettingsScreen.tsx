@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { ListRow } from '@/components/ListRow/ListRow';
 import { PoweredOffBanner } from '@/components/PoweredOffBanner/PoweredOffBanner';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
@@ -11,6 +13,7 @@ import { ThermostatScreenLayout } from '@/components/ThermostatScreenLayout/Ther
 import { UnpairButton } from '@/components/UnpairButton/UnpairButton';
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { useIsOwner } from '@/hooks/useIsOwner';
+import { useThermostatBridge } from '@/hooks/useThermostatBridge';
 import { useTranslation } from '@/localization/useTranslation';
 import { layoutSizes } from '@/styles/layoutSizes';
 import { isolateText } from '@/utils/bidirectionalText';
@@ -43,6 +46,7 @@ function SettingsSections({ thermostat, home }: LoadedThermostat) {
   const t = useTranslation();
   const isOwner = useIsOwner(home);
   const block = useControlBlock(thermostat);
+  const bridge = useThermostatBridge(thermostat);
   const disabledProps = { disabled: block !== null, disabledReason: block?.message };
 
   return (
@@ -55,6 +59,12 @@ function SettingsSections({ thermostat, home }: LoadedThermostat) {
       <EcoSection thermostat={thermostat} {...disabledProps} />
       <SectionTitle title={t('settings.device.title')} />
       <SurfacePanel>
+        {bridge && (
+          <ListRow
+            title={t('devices.title')}
+            onPress={() => router.navigate(`/homes/${home.id}/rooms/${thermostat.id}`)}
+          />
+        )}
         <ListRow title={t('settings.device.serial')} value={thermostat.serial} />
         <ListRow
           title={t('settings.device.firmware')}
