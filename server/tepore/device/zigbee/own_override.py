@@ -8,6 +8,11 @@ SUSPECTED_WINDOW_SECONDS = 30 * 60
 MAX_WINDOW_SETPOINT_C = 12
 
 
+def is_window_setpoint(setpoint_c: float, target_c: float) -> bool:
+    """Return whether a valve might fall from target_c to setpoint_c for an open window."""
+    return setpoint_c < target_c and setpoint_c <= MAX_WINDOW_SETPOINT_C
+
+
 class OwnOverride:
     """Tracks a setpoint that the valve has chosen by itself, for an open window or a boost."""
 
@@ -41,7 +46,7 @@ class OwnOverride:
         """Return whether the valve itself may have changed its setpoint from target_c to this."""
         detection = self._capabilities.window_detection_flag
         is_detecting = detection is not None and self._values.get(detection.property, False)
-        is_suspect = is_detecting and setpoint_c < target_c and setpoint_c <= MAX_WINDOW_SETPOINT_C
+        is_suspect = is_detecting and is_window_setpoint(setpoint_c, target_c)
         self._suspected_until = now + SUSPECTED_WINDOW_SECONDS if is_suspect else -math.inf
         return is_suspect or now < self._flagged_until
 

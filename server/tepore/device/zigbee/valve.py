@@ -1,14 +1,20 @@
 from tepore.device.zigbee.capabilities import PropertyValues, State, ValveCapabilities, read_number
 from tepore.device.zigbee.device import Device, RequestPublisher
 from tepore.device.zigbee.device_list import DeviceListing
-from tepore.device.zigbee.own_override import OwnOverride
+from tepore.device.zigbee.own_override import OwnOverride, is_window_setpoint
 from tepore.device.zigbee.thermometer import Thermometer
-from tepore.device.zigbee.turn_detector import SIDE_EFFECT_WINDOW_SECONDS, TurnDetector
+from tepore.device.zigbee.turn_detector import (
+    MIN_DIAL_SETPOINT_C,
+    SIDE_EFFECT_WINDOW_SECONDS,
+    TurnDetector,
+)
 from tepore.device.zigbee.write_tracker import WriteTracker
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, round_to_step
 
 # A valve publishes each step of a turn, and its stale setpoint just before a new one.
 DEBOUNCE_SECONDS = 2
+# A valve reports an open window separately from the low setpoint that it then takes.
+WINDOW_DEBOUNCE_SECONDS = 15
 MIN_RETRY_DELAY_SECONDS = 60
 FOLLOW_TIMEOUT_SECONDS = 600
 # After a battery change a valve calibrates its motor, and only then reports its defaults.
@@ -108,7 +114,7 @@ class Valve(Device):
 
     def take_turn(self, now: float) -> float | None:
         """Return, once, the valve setpoint that a person has finished choosing."""
-        if self._changed_at is None or now - self._changed_at < DEBOUNCE_SECONDS:
+        if self._changed_at is None or now - self._changed_at < self._get_debounce_seconds():
             return None
         changed_at, self._changed_at = self._changed_at, None
         target = self._writes.target
@@ -146,6 +152,14 @@ class Valve(Device):
         self._writes.skip_retry_delay()
         self._turns.record_outage()
         super()._resume_contact()
+
+    def _get_debounce_seconds(self) -> float:
+        reported_c = read_number(self._writes.reported, self.capabilities.setpoint_property)
+        target_c = self._get_target_setpoint()
+        if self.capabilities.window_flag is None or reported_c is None or target_c is None:
+            return DEBOUNCE_SECONDS
+        is_suspect = reported_c >= MIN_DIAL_SETPOINT_C and is_window_setpoint(reported_c, target_c)
+        return WINDOW_DEBOUNCE_SECONDS if is_suspect else DEBOUNCE_SECONDS
 
     def _get_target_setpoint(self) -> float | None:
         return read_number(self._writes.target, self.capabilities.setpoint_property)
