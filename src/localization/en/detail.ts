@@ -70,5 +70,5 @@ export const detail = {
     history: 'History',
     settings: 'Settings',
   },
-  needsUpdate: 'This thermostat needs an update to boost or to pause a holiday.',
+  needsUpdate: 'The device needs an update to boost or pause a holiday.',
 } as const;

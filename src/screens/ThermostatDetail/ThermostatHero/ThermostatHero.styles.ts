@@ -18,5 +18,6 @@ export const styles = StyleSheet.create({
     marginStart: 'auto',
     marginEnd: layoutSizes.gap.sm,
   },
+  readoutWithoutDial: { paddingTop: layoutSizes.gap.xs, paddingBottom: layoutSizes.gap.md },
   readout: { alignItems: 'center' },
 });

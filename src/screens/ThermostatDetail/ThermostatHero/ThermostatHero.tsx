@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { submitSetpoint } from '@/commands/submitCommand';
 import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
@@ -60,7 +61,9 @@ export function ThermostatHero({ thermostat }: { thermostat: DisplayedThermostat
           />
         </SetpointDial>
       ) : (
-        <HeroReadout label={t('detail.hero.inside')} temperatureC={measuredC} />
+        <View style={styles.readoutWithoutDial}>
+          <HeroReadout label={t('detail.hero.inside')} temperatureC={measuredC} />
+        </View>
       )}
       <TemperatureStepper
         {...setpointRange}
