@@ -32,7 +32,7 @@ export const devices: Catalog<'ar'>['devices'] = {
     unknown: 'حالة الغلاية غير معروفة',
     none: 'لا يوجد مُرحِّل للغلاية',
     noneHint: 'بوجوده يشغّل Tepore الغلاية عندما تحتاج غرفة إلى التدفئة.',
-    relay: 'يتحكم بها {{name}}',
+    relay: 'يتحكم بها «{{name}}»',
     forRooms: 'من أجل {{rooms}}، منذ {{time}}',
     startsSoon: 'ستعمل قريبًا من أجل {{rooms}}',
   },

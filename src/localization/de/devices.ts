@@ -28,7 +28,7 @@ export const devices: Catalog<'de'>['devices'] = {
     unknown: 'Kein Status vom Heizkessel',
     none: 'Kein Kesselrelais',
     noneHint: 'Mit einem Relais startet Tepore den Kessel, wenn ein Raum Wärme braucht.',
-    relay: 'Geschaltet von {{name}}',
+    relay: 'Geschaltet von „{{name}}“',
     forRooms: 'Für {{rooms}}, seit {{time}}',
     startsSoon: 'Startet bald für {{rooms}}',
   },

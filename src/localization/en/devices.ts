@@ -26,7 +26,7 @@ export const devices = {
     unknown: 'No news from the boiler',
     none: 'No boiler relay',
     noneHint: 'With one, Tepore starts the boiler when a room needs heat.',
-    relay: 'Switched by {{name}}',
+    relay: 'Switched by “{{name}}”',
     forRooms: 'For {{rooms}}, since {{time}}',
     startsSoon: 'Due to start for {{rooms}}',
   },

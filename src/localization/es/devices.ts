@@ -28,7 +28,7 @@ export const devices: Catalog<'es'>['devices'] = {
     unknown: 'Sin datos de la caldera',
     none: 'Sin relé de caldera',
     noneHint: 'Con uno, Tepore enciende la caldera cuando una habitación lo necesita.',
-    relay: 'Controlada por {{name}}',
+    relay: 'Controlada por «{{name}}»',
     forRooms: 'Para {{rooms}}, desde las {{time}}',
     startsSoon: 'Se encenderá para {{rooms}}',
   },

@@ -28,7 +28,7 @@ export const devices: Catalog<'fr'>['devices'] = {
     unknown: 'État de la chaudière inconnu',
     none: 'Aucun relais de chaudière',
     noneHint: 'Avec un relais, Tepore démarre la chaudière quand une pièce en a besoin.',
-    relay: 'Commandée par {{name}}',
+    relay: 'Commandée par « {{name}} »',
     forRooms: 'Pour {{rooms}}, depuis {{time}}',
     startsSoon: 'Va démarrer pour {{rooms}}',
   },

@@ -28,7 +28,7 @@ export const devices: Catalog<'he'>['devices'] = {
     unknown: 'מצב דוד ההסקה לא ידוע',
     none: 'אין ממסר לדוד ההסקה',
     noneHint: 'עם ממסר, Tepore מפעיל את הדוד כשחדר צריך חימום.',
-    relay: 'מופעל על ידי {{name}}',
+    relay: 'מופעל על ידי ״{{name}}״',
     forRooms: 'עבור {{rooms}}, מאז {{time}}',
     startsSoon: 'יופעל בקרוב עבור {{rooms}}',
   },

@@ -28,7 +28,7 @@ export const devices: Catalog<'it'>['devices'] = {
     unknown: 'Nessun dato dalla caldaia',
     none: 'Nessun relè per la caldaia',
     noneHint: 'Con un relè, Tepore accende la caldaia quando una stanza lo richiede.',
-    relay: 'Comandata da {{name}}',
+    relay: 'Comandata da «{{name}}»',
     forRooms: 'Per {{rooms}}, dalle {{time}}',
     startsSoon: 'Sta per accendersi per {{rooms}}',
   },

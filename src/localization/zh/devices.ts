@@ -27,7 +27,7 @@ export const devices: Catalog<'zh'>['devices'] = {
     unknown: '锅炉状态未知',
     none: '未设置锅炉继电器',
     noneHint: '设置后，房间需要供暖时 Tepore 会启动锅炉。',
-    relay: '由 {{name}} 控制',
+    relay: '由“{{name}}”控制',
     forRooms: '为{{rooms}}供暖，自 {{time}} 起',
     startsSoon: '即将为{{rooms}}启动',
   },

@@ -73,7 +73,7 @@ export function HomeSummary({ home }: { home: Home }): ReactElement {
             </View>
           )}
           {endButton && <ActionButton variant="light" compact {...endButton} />}
-          {!endButton && isBoilerRunning(home.bridge) && (
+          {isBoilerRunning(home.bridge) && (
             <PressableSurface
               onPress={() => router.navigate(`/homes/${home.id}/devices`)}
               style={styles.badge}
