@@ -4,12 +4,13 @@
 the wait for a server process that has stalled.
 """
 
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from typing import Any
 
 import psycopg
 from psycopg.abc import RV, PQGen
-from sqlalchemy import Dialect, Engine, event
+from sqlalchemy import Connection, Dialect, Engine, event
 
 
 class BoundedConnection(psycopg.Connection[Any]):
@@ -29,6 +30,18 @@ class BoundedConnection(psycopg.Connection[Any]):
         # A lost connection has rolled back too. Raising would fail a request that has succeeded.
         with suppress(psycopg.OperationalError):
             super().rollback()
+
+
+@contextmanager
+def scale_reply_timeout(connection: Connection, factor: float) -> Iterator[None]:
+    """Allow the block's statements `factor` times as long, for work that grows with the rows."""
+    bounded: Any = connection.connection.driver_connection
+    timeout_seconds = bounded.reply_timeout_seconds
+    bounded.reply_timeout_seconds = timeout_seconds and timeout_seconds * factor
+    try:
+        yield
+    finally:
+        bounded.reply_timeout_seconds = timeout_seconds
 
 
 def set_reply_timeout(engine: Engine, timeout_seconds: float | None) -> None:

@@ -12,7 +12,7 @@ from dev.stack.addresses import LOOPBACK_HOST, find_free_port, is_port_open
 from dev.stack.child_process import ChildProcess
 from dev.stack.polling import wait_until
 from tepore.config import REDIS_TIMEOUT_OPTIONS
-from tepore.database_timeout import set_reply_timeout
+from tepore.database_timeout import scale_reply_timeout, set_reply_timeout
 from tepore.extensions import db, limiter
 from tepore.gateways.live_event_bus import LiveEventBus
 from tepore.tasks import create_celery
@@ -108,6 +108,15 @@ def bounded_engine(app):
 def test_statement_without_a_reply_times_out(bounded_engine):
     with bounded_engine.connect() as connection, pytest.raises(OperationalError, match="timeout"):
         connection.execute(text("SELECT pg_sleep(1)"))
+
+
+def test_scaled_timeout_applies_only_inside_its_block(bounded_engine):
+    with bounded_engine.connect() as connection:
+        with scale_reply_timeout(connection, 20):
+            connection.execute(text("SELECT pg_sleep(0.7)"))
+
+        with pytest.raises(OperationalError, match="timeout"):
+            connection.execute(text("SELECT pg_sleep(1)"))
 
 
 def test_pool_replaces_a_connection_that_timed_out(bounded_engine):

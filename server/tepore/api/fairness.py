@@ -19,8 +19,8 @@ ItemT = TypeVar("ItemT")
 # An ordinary home is served within the first time slice, and never pauses.
 FIRST_TIME_SLICE_SECONDS = 0.02
 TIME_SLICE_SECONDS = 0.001
-# Above zero, because gevent polls no socket during sleep(0).
-PAUSE_SECONDS = 0.0001
+# Over before gevent polls its sockets, so that it polls without waiting. sleep(0) would not poll.
+PAUSE_SECONDS = 1e-6
 USER_LOCK_TIMEOUT_SECONDS = 5
 
 _locks_by_user: WeakValueDictionary[UUID, Semaphore] = WeakValueDictionary()

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tepore.models.base import Base, UuidPrimaryKey
 from tepore.models.device_telemetry import OFFLINE_TIMEOUT
-from tepore.models.schema_type import SchemaType
+from tepore.models.schema_type import CachedSchemaType, SchemaType
 from tepore.schemas.bridge_messages import (
     NO_LAYOUT_VERSION,
     BoilerReport,
@@ -32,13 +32,13 @@ class Bridge(Base):
     broker_password_hash: Mapped[str] = mapped_column(deferred=True)
     connected_at: Mapped[datetime]
     layout: Mapped[LayoutMessage] = mapped_column(
-        SchemaType(StoredLayoutSchema), deferred_group="details"
+        CachedSchemaType(StoredLayoutSchema), deferred_group="details"
     )
 
     # None until the first report with the current password.
     last_seen: Mapped[datetime | None]
     inventory: Mapped[InventoryMessage] = mapped_column(
-        SchemaType(StoredInventorySchema), default=EMPTY_INVENTORY, deferred_group="details"
+        CachedSchemaType(StoredInventorySchema), default=EMPTY_INVENTORY, deferred_group="details"
     )
     # A copy of the inventory's, which the Home list reads without the device list.
     boiler: Mapped[BoilerReport | None] = mapped_column(SchemaType(BoilerReportSchema))

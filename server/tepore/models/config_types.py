@@ -6,22 +6,15 @@ from datetime import time
 from functools import cache, lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Dialect, Text, TypeDecorator, cast, type_coerce
+from sqlalchemy import ColumnElement, Dialect, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
 
 from tepore.domain.program import Band, DayProgram, Program
 from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig
+from tepore.models.schema_type import select_as_text
 from tepore.schemas.thermostat_config import dump_changes, dump_config, load_changes, load_config
 
 CONFIG_CACHE_SIZE = 4096
-
-
-class ConfigTextType(TypeDecorator[ThermostatConfig]):
-    impl = Text
-    cache_ok = True
-
-    def process_result_value(self, value: Any, dialect: Dialect) -> ThermostatConfig | None:
-        return None if value is None else _read_config(value)
 
 
 class ConfigType(TypeDecorator[ThermostatConfig]):
@@ -32,8 +25,7 @@ class ConfigType(TypeDecorator[ThermostatConfig]):
         return None if value is None else dump_config(value)
 
     def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
-        """Select the JSON's text, by which a config that was read before is found in the cache."""
-        return type_coerce(cast(column, Text), ConfigTextType)
+        return select_as_text(column, _read_config)
 
 
 class ConfigChangesType(TypeDecorator[ConfigChanges]):

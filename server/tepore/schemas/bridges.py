@@ -10,7 +10,7 @@ from tepore.domain.program import DEFAULT_PROGRAM
 from tepore.limits import MAX_CONTACTS_PER_ROOM, MAX_VALVES_PER_ROOM
 from tepore.schemas.base import BaseSchema, ExtensibleSchema
 from tepore.schemas.bridge_messages import ChildLock, ZigbeeDeviceFieldsSchema, ZigbeeId
-from tepore.schemas.fields import BoundedList, Instant, StrictBoolean
+from tepore.schemas.fields import BoundedList, CachedNested, Instant, StrictBoolean
 from tepore.schemas.program import ProgramSchema
 from tepore.schemas.text_fields import Name
 
@@ -62,7 +62,7 @@ class BridgeSchema(BridgeSummarySchema):
     last_seen = Instant(required=True, allow_none=True, attribute="row.last_seen")
     zigbee_connected = fields.Boolean(required=True, attribute="row.inventory.zigbee_connected")
     devices = fields.List(
-        fields.Nested(ZigbeeDeviceSchema), required=True, attribute="row.inventory.devices"
+        CachedNested(ZigbeeDeviceSchema), required=True, attribute="row.inventory.devices"
     )
     layout_confirmed = fields.Boolean(required=True, attribute="row.is_layout_confirmed")
     rooms = fields.List(

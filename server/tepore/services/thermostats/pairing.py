@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, exists, func, select
 
 from tepore.clock import get_current_time
+from tepore.database_timeout import scale_reply_timeout
 from tepore.domain.thermostat_config import (
     ConfigChanges,
     ThermostatConfig,
@@ -36,6 +37,9 @@ from tepore.services.thermostats.thermostat_state import (
     get_thermostat_state,
 )
 from tepore.services.transaction import commit, run_after_commit
+
+# Deleting a thermostat cascades to about 30,000 rows of history.
+ROOMS_PER_TIMEOUT = 10
 
 
 def find_owned_thermostat(user_id: UUID, pairing_code: str) -> ThermostatState | None:
@@ -152,7 +156,8 @@ def _unpair_thermostats(home: Home, *criteria: ColumnElement[bool]) -> None:
         advance_config_version(device, telemetry.config_version, now)
         publish_after_commit(device, device.unpaired_config)
         db.session.delete(thermostat)
-    db.session.flush()
+    with scale_reply_timeout(db.session.connection(), 1 + len(thermostats) // ROOMS_PER_TIMEOUT):
+        db.session.flush()
     remove_rooms(home.id, serials_by_id.values())
     run_after_commit(partial(_emit_thermostats_removed, home.id, list(serials_by_id)))
 
