@@ -8,6 +8,7 @@ from flask import render_template
 from flask.cli import AppGroup
 
 from tepore.models import Device
+from tepore.services.bridges.connection import revoke_bridge
 from tepore.services.devices import broker_credentials, provisioning, release
 
 command_group = AppGroup("devices", help="Provision, revoke and release devices.")
@@ -34,8 +35,9 @@ def reset_password(serial: str) -> None:
 @command_group.command("revoke")
 @click.argument("serial")
 def revoke_device(serial: str) -> None:
-    """Delete a device's broker password. Its home keeps the thermostat and its history."""
-    broker_credentials.revoke_broker_password(_load_device(serial))
+    """End the broker access of a device, or of a bridge and its rooms. No history is lost."""
+    if not revoke_bridge(serial):
+        broker_credentials.revoke_broker_password(_load_device(serial))
     click.echo(f"Revoked {serial}.")
 
 

@@ -58,3 +58,13 @@ def test_removed_room_is_disconnected(connect_as, room, owner, reload_passwords)
     reload_passwords()
 
     assert wait_until(lambda: not client.mqtt.is_connected(), "the room is disconnected", 30)
+
+
+def test_revoked_bridge_and_its_room_are_refused(
+    home_bridge, connect_as, room, run_devices_command, reload_passwords
+):
+    run_devices_command("revoke", home_bridge.serial)
+    reload_passwords()
+
+    assert not connect_as(home_bridge.serial).is_accepted
+    assert not connect_as(room["serial"]).is_accepted

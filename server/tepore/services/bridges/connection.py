@@ -17,7 +17,12 @@ from tepore.extensions import db
 from tepore.models import Bridge, BridgeCode, Device, Home, Thermostat
 from tepore.schemas.bridge_connection import BridgeCredentials, ProvisionedValve
 from tepore.schemas.bridge_messages import LayoutMessage, RoomLayout
-from tepore.services.bridges.layouts import detach_bridge, lock_home_bridge, store_layout
+from tepore.services.bridges.layouts import (
+    detach_bridge,
+    lock_bridges,
+    lock_home_bridge,
+    store_layout,
+)
 from tepore.services.devices.broker_credentials import (
     generate_broker_password,
     hash_broker_password,
@@ -65,17 +70,11 @@ def connect_bridge(
         serial=f"TB-{secrets.token_hex(6).upper()}", home_id=home.id, layout=LayoutMessage()
     )
     rooms = [*bridge.layout.rooms, *_list_adopted_rooms(home, bridge.layout, valves)]
-    password = generate_broker_password()
-    bridge.broker_password_hash = hash_broker_password(password)
+    room_serials = [room.serial for room in rooms]
+    password = _replace_password(bridge, room_serials)
     bridge.connected_at = get_current_time()
     bridge.last_seen = None
     db.session.add(bridge)
-    room_serials = [room.serial for room in rooms]
-    db.session.execute(
-        update(Device)
-        .where(Device.serial.in_(room_serials))
-        .values(broker_password_hash=bridge.broker_password_hash)
-    )
     store_layout(bridge, replace(bridge.layout, rooms=rooms))
     run_after_commit(partial(emit_home_changed, home.id))
     credentials = BridgeCredentials(
@@ -96,6 +95,27 @@ def remove_bridge(home: Home) -> None:
         unpair_devices(home, [room.serial for room in bridge.layout.rooms])
         detach_bridge(home.id)
     commit()
+
+
+def revoke_bridge(serial: str) -> bool:
+    """End a bridge's broker access until it is connected again. Return whether it exists."""
+    bridges = lock_bridges(Bridge.serial == serial)
+    for bridge in bridges:
+        # Nobody learns the new password.
+        _replace_password(bridge, [room.serial for room in bridge.layout.rooms])
+    commit()
+    return bool(bridges)
+
+
+def _replace_password(bridge: Bridge, room_serials: Sequence[str]) -> str:
+    password = generate_broker_password()
+    bridge.broker_password_hash = hash_broker_password(password)
+    db.session.execute(
+        update(Device)
+        .where(Device.serial.in_(room_serials))
+        .values(broker_password_hash=bridge.broker_password_hash)
+    )
+    return password
 
 
 def _hash_code(code: str) -> str:
