@@ -15,7 +15,7 @@ from tepore.device.state_store import StateStore
 from tepore.schemas.base import convert_to_camel_case
 from tepore.schemas.device_messages import NO_CONFIG_VERSION, AckMessage
 
-FIRMWARE_VERSION = "1.0.0-simulator"
+FIRMWARE_VERSION = "1.1.0-simulator"
 
 
 class Controls(TypedDict, total=False):
