@@ -6,7 +6,6 @@ import type { Home } from '@/api/generated';
 import { AlertBanners } from '@/components/AlertBanners/AlertBanners';
 import { BridgeAlert } from '@/components/BridgeAlert/BridgeAlert';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
-import { PreheatOffer } from '@/components/PreheatOffer/PreheatOffer';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
 import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 import { useTranslation } from '@/localization/useTranslation';
@@ -14,6 +13,7 @@ import { useTranslation } from '@/localization/useTranslation';
 import { styles } from './HomeListScreen.styles';
 import { MemberNotices } from './MemberNotices';
 import { OtherHomeFrostBanners } from './OtherHomeFrostBanners';
+import { PreheatOffer } from './PreheatOffer/PreheatOffer';
 import { RevokedLocationBanner } from './RevokedLocationBanner';
 
 export function HomeNotices({ home }: { home: Home }): ReactElement {

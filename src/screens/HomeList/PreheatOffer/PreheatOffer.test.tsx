@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { offerPreheat } from '@/store/usePreheatOfferStore';
 
-import { buildThermostat, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/userActions';
+import { buildThermostat, THERMOSTAT_ID } from '../../../../dev/inMemoryApi/fixtures';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressControl } from '../../../../dev/testing/userActions';
 
 test.each([
   ['Turn on preheat', [{ kind: 'preheat', payload: { preheatEnabled: true } }]],
