@@ -39,6 +39,16 @@ test('home list with long names and unusual states @main', async ({ stack, user,
   await user.runCommand(cellar.thermostat, 'power', { powered: false });
 
   const page = await openPhone(user);
-  await page.getByText('Wohnzimmer').waitFor();
+  await page.getByRole('button', { name: /^Wohnzimmer/ }).waitFor();
   await captureScreen(page, 'home-list-unusual-states');
+});
+
+test('home list with a frost risk in another home @main', async ({ user, openPhone, t }) => {
+  await user.pairThermostat(await user.createHome());
+  const lakeHouse = await user.createHome({ name: 'Lake house' });
+  await user.pairThermostat(lakeHouse, 'Cellar', { rawTemperatureC: 4.2 });
+
+  const page = await openPhone(user);
+  await page.getByText(t('alerts.frostRisk.title', { name: lakeHouse.name })).waitFor();
+  await captureScreen(page, 'home-list-other-home-frost');
 });

@@ -20,7 +20,7 @@ export const SIX_BAND_PROGRAM = buildProgram({
 });
 
 export async function openDetail(page: Page, thermostatName = 'Living') {
-  await page.getByRole('button', { name: thermostatName }).click();
+  await page.getByRole('button', { name: new RegExp(`^${thermostatName}`) }).click();
   return page;
 }
 
