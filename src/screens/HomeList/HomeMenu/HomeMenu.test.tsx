@@ -27,7 +27,7 @@ test('renames the home', async () => {
 
   await renameHome(' Casa 🔥 ');
 
-  expect(screen.getByRole('radio', { name: 'Casa 🔥' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Casa 🔥' })).toBeOnTheScreen();
 });
 
 test('refuses a blank name before sending it', async () => {
