@@ -48,6 +48,7 @@ export const room: Catalog<'ar'>['room'] = {
     accept: 'تشغيل',
   },
   preheating: 'تدفئة مسبقة',
+  preheatingFor: 'تدفئة مسبقة لموعد {{time}}',
   warmBy: '{{temperature}} بحلول {{time}}',
   startedEarly: 'بدأت قبل الموعد بـ {{duration}}',
   expected: '{{temperature}} نحو {{time}}',

@@ -49,6 +49,7 @@ export const room: Catalog<'de'>['room'] = {
     accept: 'Vorheizen einschalten',
   },
   preheating: 'Heizt vor',
+  preheatingFor: 'Heizt vor für {{time}}',
   warmBy: '{{temperature}} bis {{time}}',
   startedEarly: '{{duration}} früher gestartet',
   expected: '{{temperature}} gegen {{time}}',

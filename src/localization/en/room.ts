@@ -47,6 +47,7 @@ export const room = {
     accept: 'Turn on preheat',
   },
   preheating: 'Preheating',
+  preheatingFor: 'Preheating for {{time}}',
   warmBy: '{{temperature}} by {{time}}',
   startedEarly: 'Started {{duration}} early',
   expected: '{{temperature}} at about {{time}}',

@@ -49,6 +49,7 @@ export const room: Catalog<'es'>['room'] = {
     accept: 'Activar',
   },
   preheating: 'Precalentando',
+  preheatingFor: 'Precalentando para las {{time}}',
   warmBy: '{{temperature}} para las {{time}}',
   startedEarly: 'Empezó {{duration}} antes',
   expected: '{{temperature}} hacia las {{time}}',

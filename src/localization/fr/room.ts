@@ -50,6 +50,7 @@ export const room: Catalog<'fr'>['room'] = {
     accept: 'Activer',
   },
   preheating: 'Préchauffage',
+  preheatingFor: 'Préchauffage pour {{time}}',
   warmBy: '{{temperature}} pour {{time}}',
   startedEarly: 'Démarré {{duration}} en avance',
   expected: '{{temperature}} vers {{time}}',

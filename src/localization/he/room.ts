@@ -47,6 +47,7 @@ export const room: Catalog<'he'>['room'] = {
     accept: 'הפעלה',
   },
   preheating: 'חימום מקדים',
+  preheatingFor: 'חימום מקדים ל־{{time}}',
   warmBy: '{{temperature}} עד {{time}}',
   startedEarly: 'התחיל {{duration}} מראש',
   expected: '{{temperature}} בערך ב־{{time}}',

@@ -50,6 +50,7 @@ export const room: Catalog<'it'>['room'] = {
     accept: 'Attiva',
   },
   preheating: 'Preriscalda',
+  preheatingFor: 'Preriscalda per le {{time}}',
   warmBy: '{{temperature}} entro le {{time}}',
   startedEarly: 'Avviato {{duration}} prima',
   expected: '{{temperature}} verso le {{time}}',

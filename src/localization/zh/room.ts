@@ -46,6 +46,7 @@ export const room: Catalog<'zh'>['room'] = {
     accept: '开启预热',
   },
   preheating: '预热中',
+  preheatingFor: '预热中，{{time}} 前变暖',
   warmBy: '{{time}} 前达到 {{temperature}}',
   startedEarly: '提前 {{duration}} 开始',
   expected: '约 {{time}} 达到 {{temperature}}',

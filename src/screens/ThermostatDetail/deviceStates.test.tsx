@@ -68,3 +68,24 @@ test('a step during a preheat starts from its target', async () => {
   await advanceTime(600);
   expect(api.commands).toMatchObject([{ kind: 'setpoint', payload: { setpointC: 20.5 } }]);
 });
+
+test.each<[Partial<Thermostat>, string]>([
+  [{ warmUp: PREHEAT }, 'Set to 20.0°, Preheating for 17:00'],
+  [{ windowPause: PAUSE }, 'Set to 5.0°, Window open'],
+  [{ battery: { levelPercent: 9, isLow: true, deviceName: null } }, 'Battery 9%'],
+  [{ sensorFault: 'roomSensorSilent' }, 'Sensor silent'],
+])('the card describes %j', async (fields, expectedText) => {
+  await renderApp('/', { thermostats: [buildThermostat(fields)] });
+
+  expect(screen.getByRole('button', { name: /^Living,/ })).toHaveAccessibleName(expectedText, {
+    exact: false,
+  });
+});
+
+test('the card has its own Heat now', async () => {
+  const api = await renderApp('/', { thermostats: [buildThermostat({ windowPause: PAUSE })] });
+
+  await pressControl('button', 'Heat now in Living');
+
+  expect(api.commands).toMatchObject([{ kind: 'heatNow' }]);
+});

@@ -14,7 +14,7 @@ import { MeasuredTemperature } from './MeasuredTemperature';
 import { OnlineDot } from './OnlineDot';
 import { styles } from './ThermostatCard.styles';
 
-export function RoomCard({ thermostat, content }: CardBodyProps): ReactElement {
+export function RoomCard({ thermostat, content, children }: CardBodyProps): ReactElement {
   const color = thermostat.online ? 'text' : 'textMuted';
 
   return (
@@ -56,6 +56,7 @@ export function RoomCard({ thermostat, content }: CardBodyProps): ReactElement {
           </AppText>
         </View>
       ))}
+      {children}
     </GradientPanel>
   );
 }

@@ -8,6 +8,7 @@ import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 import type { ColorName } from '@/styles/colors';
+import { getHeldSetpoint } from '@/utils/deviceStates';
 import { isHeating, isResponding } from '@/utils/thermostatAppearance';
 
 import type { CardBodyProps, IconLabel } from './cardContent';
@@ -25,10 +26,11 @@ function TileLabel({ icon, label, color }: IconLabel & { color: ColorName }): Re
   );
 }
 
-export function RoomTile({ thermostat, content }: CardBodyProps): ReactElement {
+export function RoomTile({ thermostat, content, children }: CardBodyProps): ReactElement {
   const t = useTranslation();
   const format = useFormatters();
-  const { name, measuredC, setpointC, isPending } = thermostat;
+  const { name, measuredC, isPending } = thermostat;
+  const setpointC = getHeldSetpoint(thermostat);
   const hasGradient = isHeating(thermostat) && isResponding(thermostat);
   const color = thermostat.online ? 'text' : 'textMuted';
   const detailColor = hasGradient ? 'text' : 'textMuted';
@@ -64,6 +66,7 @@ export function RoomTile({ thermostat, content }: CardBodyProps): ReactElement {
       {content.footnotes.map((footnote) => (
         <TileLabel key={footnote.label} {...footnote} color={hasGradient ? 'text' : 'warning'} />
       ))}
+      {children}
     </GradientPanel>
   );
 }

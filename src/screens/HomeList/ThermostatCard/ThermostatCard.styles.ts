@@ -7,6 +7,20 @@ const { gap, radius } = layoutSizes;
 
 export const styles = StyleSheet.create({
   card: { flexGrow: 1 },
+  cardAction: {
+    position: 'absolute',
+    start: gap.lg,
+    end: gap.lg,
+    bottom: gap.lg,
+    paddingTop: gap.xs,
+  },
+  tileAction: {
+    position: 'absolute',
+    start: gap.md,
+    end: gap.md,
+    bottom: gap.md,
+    paddingTop: gap.xs,
+  },
   panel: { gap: gap.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   header: { flexWrap: 'wrap', justifyContent: 'space-between' },
