@@ -46,7 +46,7 @@ export const room: Catalog<'de'>['room'] = {
     title: '{{name}} pünktlich warm haben?',
     message:
       'Vorheizen beginnt früher, damit der Raum zu Beginn einer Phase warm ist. Du kannst das in den Einstellungen ändern.',
-    accept: 'Vorheizen einschalten',
+    accept: 'Einschalten',
   },
   preheating: 'Heizt vor',
   preheatingFor: 'Heizt vor für {{time}}',

@@ -1,3 +1,4 @@
+import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 
 import type { Thermostat } from '@/api/generated';
@@ -64,6 +65,8 @@ export function FeatureSection({
         />
         {differingRoomIds.length > 0 && !updateNotice && (
           <ListRow
+            icon={House}
+            showChevron={false}
             title={t(`room.settings.${isEnabled ? 'allOn' : 'allOff'}`)}
             value={isCopying ? t('commands.sending') : undefined}
             onPress={copyToAllRooms}
