@@ -67,7 +67,11 @@ def _load_secret_key() -> str:
 
 def _connect_thermostats(stack: ServerStack) -> None:
     for serial, pairing_code in PAIRING_CODES_BY_SERIAL.items():
-        body = {"serial": serial, "pairingCode": pairing_code.replace("-", "")}
+        body = {
+            "serial": serial,
+            "pairingCode": pairing_code.replace("-", ""),
+            "fastRadiator": True,
+        }
         requests.post(f"{stack.simulator_url}/devices", json=body, timeout=30).raise_for_status()
         click.secho(f"Pairing code of {serial}: {pairing_code}", bold=True)
 

@@ -19,6 +19,7 @@ class ControlsSchema(BaseSchema):
     online = StrictBoolean()
     raw_temperature_c = SensorTemperature()
     hold_temperature = StrictBoolean()
+    fast_radiator = StrictBoolean()
     outdoor_c = SensorTemperature()
     window_open = StrictBoolean()
     has_window_contact = StrictBoolean()

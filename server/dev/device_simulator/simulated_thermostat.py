@@ -6,6 +6,7 @@ from typing import Any, TypedDict
 
 from dev.device_simulator.hardware import SensorFailure, SimulatedHardware
 from dev.device_simulator.memory_store import MemoryStateStore
+from dev.room_model import RoomParameters
 from tepore.device.broker_address import BrokerAddress
 from tepore.device.connected_thermostat import CYCLE_INTERVAL_SECONDS, ConnectedThermostat
 from tepore.device.duty_cycle import DutyHistory
@@ -16,6 +17,8 @@ from tepore.schemas.base import convert_to_camel_case
 from tepore.schemas.device_messages import NO_CONFIG_VERSION, AckMessage
 
 FIRMWARE_VERSION = "1.1.0-simulator"
+# Gains 0.1 °C in about a minute. Speeding up time instead would look like an open window.
+FAST_ROOM = RoomParameters(radiator_lag_min=0.5, heating_rate_c_per_h=12)
 
 
 class Controls(TypedDict, total=False):
@@ -24,6 +27,7 @@ class Controls(TypedDict, total=False):
     online: bool
     raw_temperature_c: float
     hold_temperature: bool
+    fast_radiator: bool
     outdoor_c: float
     window_open: bool
     has_window_contact: bool
@@ -39,6 +43,7 @@ DEFAULT_CONTROLS = Controls(
     drop_acks=False,
     ack_delay_seconds=0,
     hold_temperature=False,
+    fast_radiator=False,
     outdoor_c=5,
     window_open=False,
     has_window_contact=False,
@@ -135,6 +140,7 @@ class SimulatedThermostat(ConnectedThermostat):
         hardware, room = self._hardware, self._hardware.room
         if "raw_temperature_c" in changes:
             room.set_temperature(changes["raw_temperature_c"])
+        room.parameters = FAST_ROOM if self._controls["fast_radiator"] else RoomParameters()
         room.outdoor_c = self._controls["outdoor_c"]
         room.is_window_open = self._controls["window_open"]
         hardware.has_window_contact = self._controls["has_window_contact"]
