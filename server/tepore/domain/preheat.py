@@ -24,19 +24,22 @@ class PreheatTarget:
     earliest_start: datetime = field(compare=False)
 
 
+def can_preheat(config: ThermostatConfig, now: datetime) -> bool:
+    """A holiday outranks a manual mode and geo-away, so neither prevents a preheat for its end."""
+    is_program_suspended = is_manual_in_force(config, now) or _is_geo_away(config, now)
+    return config.preheat_enabled and (is_holiday_active(config, now) or not is_program_suspended)
+
+
 def list_preheat_targets(
     config: ThermostatConfig, now: datetime, horizon: timedelta, setpoint_range: SetpointRange
 ) -> list[PreheatTarget]:
     """List the rises of the setpoint for which preheating may start within horizon of now."""
-    if not config.preheat_enabled or is_manual_in_force(config, now):
+    if not can_preheat(config, now):
         return []
     # A boost starts when it was asked to.
     overrides = tuple(item for item in config.overrides if item.kind != OverrideKind.BOOST)
     config = replace(config, overrides=overrides)
-    is_on_holiday = is_holiday_active(config, now)
-    if _is_geo_away(config, now) and not is_on_holiday:
-        return []
-    max_lead = MAX_LEAD_AFTER_HOLIDAY if is_on_holiday else MAX_LEAD
+    max_lead = MAX_LEAD_AFTER_HOLIDAY if is_holiday_active(config, now) else MAX_LEAD
     latest_time = now + horizon + max_lead
     highest_c = get_effective_setpoint(config, now, setpoint_range).setpoint_c or 0
     targets = []

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 
+from tepore.domain.preheat import can_preheat
 from tepore.domain.thermostat_config import ThermostatConfig
 
 WINDOW_SETPOINT_C = 5.0
@@ -43,3 +44,8 @@ class WarmUp:
 def is_pause_in_force(pause: WindowPause, config: ThermostatConfig, now: datetime) -> bool:
     is_ended_by_user = config.heat_now_at is not None and config.heat_now_at >= pause.since
     return config.window_pause_enabled and not is_ended_by_user and now < pause.until
+
+
+def is_warm_up_in_force(warm_up: WarmUp, config: ThermostatConfig, now: datetime) -> bool:
+    """Return False for a preheat that config has ended, which the device reports after its ack."""
+    return warm_up.due_at is None or can_preheat(config, now)

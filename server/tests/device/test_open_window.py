@@ -83,6 +83,15 @@ def test_heat_now_ends_this_pause_and_not_the_next(thermostat):
     assert not thermostat.is_heating
 
 
+def test_heat_now_holds_when_a_valve_then_detects_the_same_window(thermostat):
+    lower_temperature(thermostat, 0.4, minutes=3)
+    assert get_source(thermostat) == "temperature"
+    thermostat.send_setpoint(20, window_pause_enabled=True, heat_now_at=thermostat.now)
+
+    with report_values(thermostat, is_window_detected=True):
+        assert all(thermostat.advance_time(minutes=5))
+
+
 def test_window_changes_nothing_while_the_pause_is_off(thermostat):
     thermostat.send_setpoint(20)
 
@@ -115,6 +124,17 @@ def test_wide_open_window_is_detected_within_five_minutes_and_pauses_for_fifteen
 
     assert relay_states.index(False) * 20 <= 5 * 60
     assert relay_states.count(False) * 20 == 15 * 60
+
+
+@pytest.mark.parametrize(("setpoint_c", "expected_source"), [(20, "temperature"), (12, None)])
+def test_smaller_fall_pauses_only_a_room_that_is_being_heated(
+    thermostat, setpoint_c, expected_source
+):
+    thermostat.send_setpoint(setpoint_c, window_pause_enabled=True)
+
+    lower_temperature(thermostat, 0.2, minutes=4)
+
+    assert get_source(thermostat) == expected_source
 
 
 @pytest.mark.parametrize(("degrees_per_minute", "minutes"), [(0.11, 30), (1.1, 1)])

@@ -40,6 +40,14 @@ def test_end_of_a_holiday_is_a_target_while_everyone_is_still_away():
     assert list_targets(config, "12:00") == [(20, parse_time("18:00"))]
 
 
+def test_end_of_a_holiday_is_a_target_in_a_room_that_returns_to_permanent_manual():
+    config = build_config(
+        preheat_enabled=True, holiday=build_holiday(), mode="permManual", manual_setpoint_c=21
+    )
+
+    assert list_targets(config, "12:00") == [(21, parse_time("18:00"))]
+
+
 def test_end_of_a_setback_is_a_target_and_a_band_within_it_is_not():
     request = SetbackRequest(end_at=parse_time("18:30"), setpoint_c=15)
 

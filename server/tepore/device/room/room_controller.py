@@ -1,6 +1,5 @@
 """Preheat and the open-window pause, for every kind of driver."""
 
-import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -16,8 +15,6 @@ from tepore.domain.room_states import WINDOW_SETPOINT_C, WarmUp, WindowPause, is
 from tepore.domain.setpoint_range import SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
 
-# A valve's own sensor falls for this long after its radiator was last heated.
-RADIATOR_COOLING_SECONDS = 45 * 60
 MAX_ON_TIME_DELAY = timedelta(minutes=15)
 ESTIMATE_STEP_SECONDS = 300
 PLAN_INTERVAL = timedelta(minutes=10)
@@ -44,13 +41,12 @@ class Plan:
 
 class RoomController:
     def __init__(self, records: list[WarmUpRecord], monotonic_time: float) -> None:
-        self._trend = TemperatureTrend(is_measured_at_radiator=False)
+        self._trend = TemperatureTrend()
         self._window = WindowMonitor()
         self._tracker = WarmUpTracker(records, monotonic_time)
         self._plan: Plan | None = None
         self._preheat_target: PreheatTarget | None = None
         self._preheat_since = monotonic_time
-        self._last_heating_at = -math.inf
 
     @property
     def warm_up_records(self) -> list[WarmUpRecord]:
@@ -90,18 +86,10 @@ class RoomController:
 
     def _record_reading(self, reading: DriverReading, offset_c: float, now: float) -> Sample | None:
         """Return the recent mean of the corrected temperature."""
-        if reading.heating_active is not False:
-            self._last_heating_at = now
-        is_radiator_steady = (
-            reading.heating_active or now - self._last_heating_at >= RADIATOR_COOLING_SECONDS
-        )
-        if reading.is_measured_at_radiator != self._trend.is_measured_at_radiator:
-            self._trend = TemperatureTrend(reading.is_measured_at_radiator)
+        self._trend.select_sensor(reading.is_measured_at_radiator)
         self._trend.fit_to_room(self._tracker.model.minutes_per_degree)
         raw_c = reading.measured_raw_c
-        self._trend.record_reading(
-            raw_c, is_radiator_steady or not reading.is_measured_at_radiator, now
-        )
+        self._trend.record_reading(raw_c, reading.heating_active, now)
         measured_c = None if raw_c is None else raw_c + offset_c
         self._window.record_reading(reading, measured_c, self._trend.is_falling_fast, now)
         mean = self._trend.mean

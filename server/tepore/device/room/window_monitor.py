@@ -44,7 +44,9 @@ class WindowMonitor:
             self.episode = None
         source = next((source for source, is_open in signals.items() if is_open), None)
         if source and self._starts_episode(source, now):
-            self.episode = WindowEpisode(source, now, now + MAX_PAUSE_SECONDS[source])
+            # A valve confirms the running episode's window, which Heat now may have ended.
+            since = self.episode.since if self.episode and source == WindowSource.VALVE else now
+            self.episode = WindowEpisode(source, since, since + MAX_PAUSE_SECONDS[source])
         if source or self.episode:
             self.last_open_at = now
         if self.episode and measured_c is not None and measured_c <= MIN_PAUSED_TEMPERATURE_C:

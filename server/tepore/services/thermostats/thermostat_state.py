@@ -13,7 +13,7 @@ from tepore.domain.command_enums import CommandStatus
 from tepore.domain.device_health import Battery, SensorFault
 from tepore.domain.program import DayProgram
 from tepore.domain.protocol import PROTOCOL_VERSION
-from tepore.domain.room_states import WarmUp, WindowPause, is_pause_in_force
+from tepore.domain.room_states import WarmUp, WindowPause, is_pause_in_force, is_warm_up_in_force
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.errors import ErrorCode, RequestError
@@ -150,6 +150,7 @@ def _build_state(
     raw_c = telemetry.measured_raw_c
     room = describe_room(thermostat, now)
     pause = telemetry.window_pause if room.is_online else None
+    warm_up = telemetry.warm_up if room.is_online else None
     return ThermostatState(
         **vars(get_room_status(room, config, now)),
         id=thermostat.id,
@@ -172,7 +173,7 @@ def _build_state(
         sensor_fault=telemetry.sensor_fault
         or (SensorFault.NO_READING if raw_c is None and alert_state.sensor_fault_since else None),
         battery=telemetry.battery,
-        warm_up=telemetry.warm_up if room.is_online else None,
+        warm_up=warm_up if warm_up and is_warm_up_in_force(warm_up, config, now) else None,
         window_pause=pause if pause and is_pause_in_force(pause, config, now) else None,
         alerts=list_alerts(alert_state),
         config=config,

@@ -123,3 +123,16 @@ def test_unpairing_tells_the_device_to_forget_its_room(thermostat, clock):
     thermostat.client.delete(thermostat.url)
 
     assert thermostat.device.inbox[-1].config.reset_at != paired_config.reset_at
+
+
+def test_step_ends_the_preheat_before_the_next_report(thermostat, clock):
+    clock.advance_time(hours=4, minutes=55)
+    thermostat.device.send_report(measured_raw_c=17)
+    thermostat.apply_command("preheat", preheatEnabled=True)
+    assert thermostat.get_state()["warmUp"]["setpointC"] == 20
+
+    thermostat.send_command("setpoint", setpointC=20.5)
+    ack, report = thermostat.device.receive_configs()
+    thermostat.device.send_messages([ack])
+
+    assert (thermostat.get_state()["warmUp"], report.warm_up) == (None, None)
