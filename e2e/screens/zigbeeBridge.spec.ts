@@ -123,7 +123,7 @@ test('devices and the boiler @main', async ({ stack, user, openPhone, t }) => {
   await house.setControls({ bridgeRunning: false });
 });
 
-test('the devices of a room @main', async ({ stack, user, openPhone, t }) => {
+test('the devices of a room', async ({ stack, user, openPhone, t }) => {
   const { house, home, living } = await createBridgedHome(stack, user);
   await house.setDeviceControls('living/sofa', { asleep: true });
   const page = await openPhone(user);
@@ -138,7 +138,7 @@ test('the devices of a room @main', async ({ stack, user, openPhone, t }) => {
   await house.setControls({ bridgeRunning: false });
 });
 
-test('a bridge with faults @main', async ({ stack, user, openPhone, t }) => {
+test('a bridge with faults', async ({ stack, user, openPhone, t }) => {
   const { house, home, devicesPath } = await createBridgedHome(stack, user);
   const member = await TestUser.create(stack);
   await user.addMember(home, member);
@@ -172,7 +172,7 @@ test('a bridge with faults @main', async ({ stack, user, openPhone, t }) => {
   await captureScreen(page, 'bridge-code-expired');
 });
 
-test('devices without a working bridge @main', async ({ stack, user, openPhone, t }) => {
+test('devices without a working bridge', async ({ stack, user, openPhone, t }) => {
   const home = await user.createHome();
   const page = await openPhone(user);
   const bridgeUrl = `${stack.apiUrl}/homes/${home.id}/bridge`;
