@@ -45,7 +45,7 @@ export function ThermostatScreenLayout({
       }
     >
       <ConnectionBanner />
-      {isConnected && !thermostat.online && <OfflineBanner lastSeen={thermostat.lastSeen} />}
+      {isConnected && !thermostat.online && <OfflineBanner thermostat={thermostat} />}
       {hero}
       {!thermostat.configConfirmed && <UnconfirmedBanner />}
       {children}

@@ -40,7 +40,7 @@ export const account: Catalog<'ar'>['account'] = {
     transferTo: 'نقل الملكية إلى {{member}}',
     transferEffect: 'تحتفظ التدفئة ببرامجها وسجلها.',
     deleteHome: 'حذفه لدى الجميع',
-    deleteEffect: 'يُلغى اقتران منظمات الحرارة فيه وتتبع البرنامج الافتراضي متى كانت متصلة.',
+    deleteEffect: 'تُحذف غرفه، وتتبع منظمات الحرارة الجدارية البرنامج الافتراضي متى كانت متصلة.',
     deletedHomes: 'تُحذف مع حسابك',
     joinedHomes: 'منازل ستنسحب منها',
     leaveEffect: 'يبقى لدى الأعضاء الآخرين.',

@@ -43,7 +43,7 @@ export const account: Catalog<'de'>['account'] = {
     transferEffect: 'Programme und Verlauf bleiben erhalten.',
     deleteHome: 'Für alle löschen',
     deleteEffect:
-      'Die Thermostate werden entkoppelt und folgen dem Standardprogramm, sobald sie verbunden sind.',
+      'Die Räume werden gelöscht. Wandthermostate folgen dem Standardprogramm, sobald sie verbunden sind.',
     deletedHomes: 'Wird mit deinem Konto gelöscht',
     joinedHomes: 'Hier trittst du aus',
     leaveEffect: 'Die anderen Mitglieder behalten es.',

@@ -26,7 +26,7 @@ export const homeMenu: Catalog<'de'>['homeMenu'] = {
     action: 'Zuhause löschen',
     title: '„{{home}}“ löschen?',
     message:
-      'Alle Mitglieder verlieren dieses Zuhause. Die Thermostate werden entkoppelt, verlieren Programme und Verlauf und folgen dem Standardprogramm. Das lässt sich nicht rückgängig machen.',
+      'Alle Mitglieder verlieren dieses Zuhause. Alle Räume verlieren Programm und Verlauf. Wandthermostate werden entkoppelt und folgen dem Standardprogramm. Das lässt sich nicht rückgängig machen.',
     done: '„{{home}}“ wurde gelöscht.',
     offlineNote:
       'Ein Thermostat, das offline ist, behält seine Einstellungen, bis es wieder verbunden ist.',

@@ -11,7 +11,7 @@ export const notices: Catalog<'de'>['notices'] = {
   messages: {
     membershipRemoved: 'Die Thermostate werden nicht mehr mit dir geteilt.',
     homeDeleted:
-      'Die Thermostate wurden entkoppelt und folgen dem Standardprogramm, sobald sie verbunden sind.',
+      'Die Wandthermostate wurden entkoppelt und folgen dem Standardprogramm, sobald sie verbunden sind.',
     ownershipReceived:
       'Du kannst Personen einladen, Thermostate koppeln und den Standort festlegen.',
     participationEnded:

@@ -40,7 +40,7 @@ export const account = {
     transferEffect: 'Programs and history are kept.',
     deleteHome: 'Delete it for everyone',
     deleteEffect:
-      'Its thermostats are unpaired and will follow the default program, an offline one once it reconnects.',
+      'Its rooms are deleted. Wall thermostats will follow the default program, an offline one once it reconnects.',
     deletedHomes: 'Deleted with your account',
     joinedHomes: 'Homes you will leave',
     leaveEffect: 'The other members keep it.',

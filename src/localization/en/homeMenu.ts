@@ -19,7 +19,7 @@ export const homeMenu = {
     action: 'Delete home',
     title: 'Delete {{home}}?',
     message:
-      'Every member loses this home. Its thermostats are unpaired, lose their programs and history, and will follow the default program. This cannot be undone.',
+      'Every member loses this home. Every room loses its program and history. Wall thermostats are unpaired and will follow the default program. This cannot be undone.',
     done: '{{home}} was deleted.',
     offlineNote: 'An offline thermostat keeps its present settings until it reconnects.',
   },

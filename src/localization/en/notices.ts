@@ -9,7 +9,7 @@ export const notices = {
   messages: {
     membershipRemoved: 'The owner no longer shares its thermostats with you.',
     homeDeleted:
-      'The owner deleted it. Its thermostats follow the default program, an offline one once it reconnects.',
+      'The owner deleted it. Its wall thermostats follow the default program, an offline one once it reconnects.',
     ownershipReceived: 'You can invite people, pair thermostats and set its location.',
     participationEnded:
       'A phone stopped participating ({{member}}). The program runs until the next time everyone leaves.',

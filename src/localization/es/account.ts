@@ -43,7 +43,7 @@ export const account: Catalog<'es'>['account'] = {
     transferEffect: 'Se conservan los programas y el historial.',
     deleteHome: 'Eliminarla para todos',
     deleteEffect:
-      'Sus termostatos se desvinculan y seguirán el programa predeterminado en cuanto tengan conexión.',
+      'Sus habitaciones se eliminan. Los termostatos de pared seguirán el programa predeterminado en cuanto tengan conexión.',
     deletedHomes: 'Se eliminan con tu cuenta',
     joinedHomes: 'Casas que abandonarás',
     leaveEffect: 'Los demás miembros la conservan.',

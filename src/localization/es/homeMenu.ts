@@ -26,7 +26,7 @@ export const homeMenu: Catalog<'es'>['homeMenu'] = {
     action: 'Eliminar casa',
     title: '¿Eliminar «{{home}}»?',
     message:
-      'Todos los miembros pierden esta casa. Sus termostatos se desvinculan, pierden sus programas y su historial, y seguirán el programa predeterminado. No se puede deshacer.',
+      'Todos los miembros pierden esta casa. Cada habitación pierde su programa y su historial. Los termostatos de pared se desvinculan y seguirán el programa predeterminado. No se puede deshacer.',
     done: 'Se ha eliminado «{{home}}».',
     offlineNote: 'Un termostato sin conexión conserva sus ajustes hasta que se reconecte.',
   },

@@ -11,7 +11,7 @@ export const notices: Catalog<'es'>['notices'] = {
   messages: {
     membershipRemoved: 'El propietario ya no comparte sus termostatos contigo.',
     homeDeleted:
-      'El propietario la eliminó. Sus termostatos siguen el programa predeterminado en cuanto tienen conexión.',
+      'El propietario la eliminó. Sus termostatos de pared siguen el programa predeterminado en cuanto tienen conexión.',
     ownershipReceived: 'Puedes invitar a personas, vincular termostatos y fijar su ubicación.',
     participationEnded:
       'Un teléfono ha dejado de participar ({{member}}). El programa sigue hasta que todos vuelvan a salir.',

@@ -43,7 +43,7 @@ export const account: Catalog<'fr'>['account'] = {
     transferEffect: 'Les programmes et l’historique sont conservés.',
     deleteHome: 'Le supprimer pour tous',
     deleteEffect:
-      'Ses thermostats sont dissociés et suivront le programme par défaut dès qu’ils seront connectés.',
+      'Ses pièces sont supprimées. Les thermostats muraux suivront le programme par défaut dès qu’ils seront connectés.',
     deletedHomes: 'Supprimés avec votre compte',
     joinedHomes: 'Domiciles que vous quitterez',
     leaveEffect: 'Les autres membres le conservent.',

@@ -25,7 +25,7 @@ export const homeMenu: Catalog<'fr'>['homeMenu'] = {
     action: 'Supprimer le domicile',
     title: 'Supprimer « {{home}} » ?',
     message:
-      'Tous les membres perdent ce domicile. Ses thermostats sont dissociés, perdent leurs programmes et leur historique, et suivront le programme par défaut. Cette action est irréversible.',
+      'Tous les membres perdent ce domicile. Chaque pièce perd son programme et son historique. Les thermostats muraux sont dissociés et suivront le programme par défaut. Cette action est irréversible.',
     done: 'Domicile « {{home}} » supprimé.',
     offlineNote: 'Un thermostat hors ligne garde ses réglages jusqu’à sa reconnexion.',
   },

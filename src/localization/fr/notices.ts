@@ -11,7 +11,7 @@ export const notices: Catalog<'fr'>['notices'] = {
   messages: {
     membershipRemoved: 'Le propriétaire ne partage plus ses thermostats avec vous.',
     homeDeleted:
-      'Le propriétaire l’a supprimé. Ses thermostats suivent le programme par défaut dès qu’ils sont connectés.',
+      'Le propriétaire l’a supprimé. Ses thermostats muraux suivent le programme par défaut dès qu’ils sont connectés.',
     ownershipReceived:
       'Vous pouvez inviter des personnes, associer des thermostats et définir son emplacement.',
     participationEnded:

@@ -40,7 +40,7 @@ export const account: Catalog<'he'>['account'] = {
     transferTo: 'העברה אל {{member}}',
     transferEffect: 'התוכניות וההיסטוריה יישמרו.',
     deleteHome: 'מחיקה אצל כולם',
-    deleteEffect: 'צימוד התרמוסטטים יבוטל והם יפעלו לפי תוכנית ברירת המחדל ברגע שיהיו מחוברים.',
+    deleteEffect: 'החדרים יימחקו. תרמוסטטי הקיר יפעלו לפי תוכנית ברירת המחדל ברגע שיהיו מחוברים.',
     deletedHomes: 'יימחקו עם החשבון',
     joinedHomes: 'בתים שהחברות בהם תסתיים',
     leaveEffect: 'הבית יישאר אצל שאר החברים.',

@@ -43,7 +43,7 @@ export const account: Catalog<'it'>['account'] = {
     transferEffect: 'Programmi e storico vengono conservati.',
     deleteHome: 'Eliminala per tutti',
     deleteEffect:
-      'I termostati vengono dissociati e seguiranno il programma predefinito appena sono connessi.',
+      'Le stanze vengono eliminate. I termostati a parete seguiranno il programma predefinito appena sono connessi.',
     deletedHomes: 'Eliminate con l’account',
     joinedHomes: 'Case che abbandonerai',
     leaveEffect: 'Resta agli altri membri.',

@@ -26,7 +26,7 @@ export const homeMenu: Catalog<'it'>['homeMenu'] = {
     action: 'Elimina casa',
     title: 'Eliminare «{{home}}»?',
     message:
-      'Tutti i membri perdono questa casa. I termostati vengono dissociati, perdono programmi e storico e seguiranno il programma predefinito. L’operazione è irreversibile.',
+      'Tutti i membri perdono questa casa. Ogni stanza perde programma e storico. I termostati a parete vengono dissociati e seguiranno il programma predefinito. L’operazione è irreversibile.',
     done: 'Hai eliminato «{{home}}».',
     offlineNote: 'Un termostato offline mantiene le sue impostazioni finché non si ricollega.',
   },

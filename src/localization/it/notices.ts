@@ -11,7 +11,7 @@ export const notices: Catalog<'it'>['notices'] = {
   messages: {
     membershipRemoved: 'Il proprietario non condivide più i termostati con te.',
     homeDeleted:
-      'L’ha eliminata il proprietario. I termostati seguono il programma predefinito appena sono connessi.',
+      'L’ha eliminata il proprietario. I termostati a parete seguono il programma predefinito appena sono connessi.',
     ownershipReceived: 'Puoi invitare persone, abbinare termostati e impostarne la posizione.',
     participationEnded:
       'Un telefono non partecipa più ({{member}}). Il programma continua finché non escono di nuovo tutti.',

@@ -40,7 +40,7 @@ export const account: Catalog<'zh'>['account'] = {
     transferTo: '转让给 {{member}}',
     transferEffect: '供暖程序和历史记录都会保留。',
     deleteHome: '为所有人删除',
-    deleteEffect: '其中的温控器将解除配对，并在联网后按默认程序运行。',
+    deleteEffect: '其中的房间将被删除。壁挂温控器将在联网后按默认程序运行。',
     deletedHomes: '随账户一并删除',
     joinedHomes: '你将退出的家庭',
     leaveEffect: '其他成员可继续使用。',

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildBoiler } from '../../../dev/inMemoryApi/bridgeFixtures';
 import { buildHome, buildId, buildMember, HOME_ID } from '../../../dev/inMemoryApi/fixtures';
 import { JOINED_HOME, OTHER_MEMBER, SHARED_HOME } from '../../../dev/inMemoryApi/householdFixtures';
 import { defineFailingRoute } from '../../../dev/inMemoryApi/route';
@@ -28,6 +29,15 @@ test.each([
 
   expect(screen.getByText(sectionTitle)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeEnabled();
+});
+
+test('warns that the boiler of a deleted home is switched off', async () => {
+  const home = buildHome({ bridge: { online: true, boiler: buildBoiler() } });
+  await renderApp('/delete-account', { homes: [home] });
+
+  await pressControl('button', 'Delete account');
+
+  expect(screen.getByText(/^The boiler’s relay is switched off/)).toBeOnTheScreen();
 });
 
 test('a shared home needs a decision', async () => {

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { ROOM_VALVE } from '../../../dev/inMemoryApi/bridgeFixtures';
-import { HOME_ID, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
+import { buildThermostat, HOME_ID, THERMOSTAT_ID } from '../../../dev/inMemoryApi/fixtures';
 import { JOINED_HOME } from '../../../dev/inMemoryApi/householdFixtures';
 import { defineFailingRoute } from '../../../dev/inMemoryApi/route';
 import { thermostatSettingsRoutes } from '../../../dev/inMemoryApi/thermostatSettingsRoutes';
@@ -64,4 +64,13 @@ test('a wall thermostat in a home with a bridge is still unpaired', async () => 
   await pressControl('button', 'Unpair thermostat');
 
   expect(screen.getByText(/will follow the default program/)).toBeOnTheScreen();
+});
+
+test('an offline room points to its bridge, and not to Wi-Fi', async () => {
+  const thermostats = [buildThermostat({ online: false })];
+
+  await renderWithBridge(`/thermostats/${THERMOSTAT_ID}`, { online: false }, { thermostats });
+
+  expect(screen.getByText('The bridge is offline')).toBeOnTheScreen();
+  expect(screen.queryByText(/Wi-Fi/)).toBeNull();
 });
