@@ -62,6 +62,10 @@ test('history while loading, failing, empty and expired', async ({ stack, user, 
   await page.reload();
   await captureLoaded(page, 'history-just-paired');
 
+  await user.runCommand(thermostat, 'boost', {});
+  await page.getByRole('group', { name: t('history.activity.outcomes.applied') }).waitFor();
+  await captureLoaded(page, 'history-boost');
+
   await device.setControls({ dropAcks: true });
   await user.callApi('POST', `/thermostats/${thermostat.id}/commands`, {
     id: crypto.randomUUID(),

@@ -27,6 +27,6 @@ export const ACTION_ICONS: Record<ActionName, LucideIcon> = {
 };
 
 /** Returns the key of the action's icon, and of its text in `actions.names`. */
-export function getActionName({ kind, reason }: Action): ActionName {
+export function getActionName({ kind, reason }: Pick<Action, 'kind' | 'reason'>): ActionName {
   return reason ?? (kind === 'setback' ? 'out' : kind);
 }

@@ -50,7 +50,7 @@ class Action:
 
 def list_actions(config: ThermostatConfig, now: datetime) -> list[Action]:
     """List the actions that have not ended, by their start."""
-    actions = [_describe_override(item, now) for item in config.overrides if item.end_at > now]
+    actions = [describe_override(item, now) for item in config.overrides if item.end_at > now]
     if holiday := find_open_holiday(config, now):
         actions.append(
             Action(
@@ -75,6 +75,10 @@ def find_action(actions: Sequence[Action], *action_ids: UUID | None) -> Action |
     return next((actions_by_id[key] for key in action_ids if key in actions_by_id), None)
 
 
+def has_action(config: ThermostatConfig, action_ids: Sequence[UUID], now: datetime) -> bool:
+    return find_action(list_actions(config, now), *action_ids) is not None
+
+
 def find_active_action(config: ThermostatConfig, now: datetime) -> Action | None:
     """Return the running action of the highest priority. A day program is never that."""
     boost, setback = find_boost(config, now), find_setback(config, now)
@@ -89,7 +93,7 @@ def find_active_action(config: ThermostatConfig, now: datetime) -> Action | None
     )
 
 
-def _describe_override(override: Override, now: datetime) -> Action:
+def describe_override(override: Override, now: datetime) -> Action:
     values: dict[str, Any] = vars(override) | {"kind": ActionKind(override.kind)}
     return Action(**values, status=_get_status(override.start_at, now))
 

@@ -6,6 +6,7 @@ from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
+from tepore.domain.actions import Action, ActionKind, describe_override
 from tepore.domain.effective_setpoint import Mode, get_effective_setpoint
 from tepore.domain.override_changes import decide_arrival_changes
 from tepore.domain.overrides import is_holiday_active
@@ -21,6 +22,7 @@ class EventKind(StrEnum):
     ARRIVAL = "arrival"
     RENAMED = "renamed"
     WINDOW_OPENED = "windowOpened"
+    OVERRIDE_STARTED = "overrideStarted"
 
 
 class ActivityOutcome(StrEnum):
@@ -66,6 +68,25 @@ def list_holiday_transitions(
         for kind, instant in boundaries
         if since <= instant <= now
     ]
+
+
+def list_started_overrides(
+    config: ThermostatConfig, since: datetime, now: datetime
+) -> list[Action]:
+    """List the overrides whose start lies between since and now, both included."""
+    return [
+        describe_override(override, now)
+        for override in config.overrides
+        if since <= override.start_at <= now
+    ]
+
+
+def decide_start_outcome(
+    config: ThermostatConfig, action: Action, now: datetime
+) -> ActivityOutcome:
+    """Only a boost has an effect during a holiday that is not paused."""
+    has_priority = action.kind == ActionKind.BOOST or not is_holiday_active(config, now)
+    return _get_outcome(config.powered and has_priority)
 
 
 def decide_home_event_outcome(

@@ -1,8 +1,18 @@
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, literal_column, text
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    Text,
+    literal_column,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -49,6 +59,8 @@ class CommandLog(Base):
     config_version: Mapped[int] = mapped_column(BigInteger)
     status: Mapped[CommandStatus]
     sent_at: Mapped[datetime]
+    # The NotificationEvent values that its acknowledgement raised.
+    notified_events: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
 
     @property
     def deadline(self) -> datetime:
@@ -64,3 +76,9 @@ class CommandLog(Base):
 
 # A literal, because a prepared statement cannot match a bound parameter to a partial index.
 IS_PENDING = CommandLog.status == literal_column("'pending'")
+
+
+def match_action_saves(action_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Match the commands that created or edited one of the actions."""
+    saved_id: ColumnElement[str] = CommandLog.payload["actionId"].as_string()
+    return saved_id.in_([str(action_id) for action_id in action_ids])

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from tepore.extensions import db
 from tepore.models import Notification
 from tepore.services.thermostats.command_settlement import expire_pending_commands
+from tepore.services.thermostats.timed_changes import emit_timed_changes
 from tests.support.configs import parse_time
 from tests.support.devices import run_service
 
@@ -125,6 +126,30 @@ def test_cancellation_includes_a_room_that_is_still_confirming(house, clock):
     assert house.list_setpoints() == [18, 18, 18]
 
 
+def test_another_member_edits_rooms_that_are_still_confirming(house, member):
+    body = house.build_body("setback", **OUT)
+    house.send_body(body)
+    house.rooms[0].device.exchange_messages()
+
+    edit = house.build_body("setback", actionId=body["id"], setpointC=13)
+    member.post(f"{house.url}/commands", json=edit)
+    house.exchange_messages()
+
+    assert house.list_setpoints() == [13, 13, 13]
+
+
+def test_failed_cancellation_leaves_the_action_in_that_room(house, clock):
+    action_id = house.apply_command("setback", **OUT)
+    house.send_command("endAction", actionIds=[action_id])
+    house.rooms[0].device.exchange_messages()
+
+    clock.advance_time(seconds=15)
+    run_service(expire_pending_commands)
+    house.exchange_messages()
+
+    assert house.list_setpoints() == [18, 16, 16]
+
+
 def test_retry_joins_the_action(house, clock):
     body = house.build_body("setback", **OUT)
     house.send_body(body)
@@ -141,6 +166,32 @@ def test_retry_of_a_cancelled_action_is_refused(house):
     house.apply_command("endAction", actionIds=[action_id])
 
     response = house.send_command("setback", house.rooms[2:], actionId=action_id, **OUT)
+
+    assert (response.status_code, response.json["code"]) == (409, "action_ended")
+
+
+def test_retry_of_a_cancelled_action_is_refused_on_the_route_of_one_room(house):
+    action_id = house.apply_command("setback", house.rooms[:2], **OUT)
+    house.apply_command("endAction", actionIds=[action_id])
+
+    response = house.rooms[2].send_command("setback", actionId=action_id, **OUT)
+
+    assert (response.status_code, response.json["code"]) == (409, "action_ended")
+
+
+def test_room_joins_a_running_action_on_its_own_route(house):
+    action_id = house.apply_command("setback", house.rooms[:2], **OUT)
+
+    house.rooms[2].apply_command("setback", actionId=action_id, **OUT)
+
+    assert list_action_ids(house) == [[action_id]] * 3
+
+
+def test_retry_of_a_holiday_that_was_cancelled_without_its_id_is_refused(house):
+    holiday_id = house.apply_command("holiday", house.rooms[:2], **HOLIDAY)
+    house.apply_command("cancelHoliday")
+
+    response = house.send_command("holiday", house.rooms[2:], actionId=holiday_id, **HOLIDAY)
 
     assert (response.status_code, response.json["code"]) == (409, "action_ended")
 
@@ -240,6 +291,33 @@ def test_activity_has_the_interval_of_each_kind_of_override(thermostat, kind, pa
     assert (details["startAt"], details["endAt"]) == (action["startAt"], action["endAt"])
 
 
+def list_override_starts(room, clock, clock_time, day=0):
+    clock.move_to(parse_time(clock_time, day))
+    run_service(emit_timed_changes)
+    query = "startDate=2027-01-11&endDate=2027-01-12&kinds=overrideStarted"
+    return room.client.get(f"{room.url}/activity?{query}").json["entries"]
+
+
+def test_activity_shows_the_start_of_each_planned_override_with_its_author(thermostat, clock):
+    thermostat.apply_command("dayProgram", date="2027-01-12", weekday=6)
+    thermostat.apply_command("boost", startAt=format_time("00:00", 1), minutes=60)
+
+    entries = list_override_starts(thermostat, clock, "00:00", 1)
+
+    assert {(entry["details"]["actionKind"], entry["author"]["email"]) for entry in entries} == {
+        ("dayProgram", "owner@example.com"),
+        ("boost", "owner@example.com"),
+    }
+
+
+def test_override_that_started_at_once_has_no_second_entry(thermostat, clock):
+    clock.move_to(parse_time("17:00"))
+    thermostat.device.send_report()
+    thermostat.apply_command("setback", **OUT)
+
+    assert list_override_starts(thermostat, clock, "17:01") == []
+
+
 @pytest.mark.parametrize(
     ("kind", "payload", "expected_events"),
     [
@@ -260,6 +338,27 @@ def test_other_members_are_notified_once(house, member, kind, payload, expected_
     house.apply_command(kind, **payload)
 
     assert db.session.scalars(select(Notification.event)).all() == expected_events
+
+
+def test_room_that_confirms_later_repeats_no_notification(house, member):
+    member.put("/account/push-token", json={"token": uuid4().hex, "platform": "ios"})
+    house.send_command("power", powered=False)
+    house.rooms[0].device.exchange_messages()
+    first_ids = db.session.scalars(select(Notification.id)).all()
+
+    house.exchange_messages()
+
+    assert len(first_ids) == 1
+    assert db.session.scalars(select(Notification.id)).all() == first_ids
+
+
+def test_room_that_confirms_later_notifies_if_no_earlier_room_did(house, member):
+    member.put("/account/push-token", json={"token": uuid4().hex, "platform": "ios"})
+    house.apply_command("holiday", house.rooms[2:], **HOLIDAY)
+
+    house.apply_command("cancelHoliday")
+
+    assert db.session.scalars(select(Notification.event)).all() == ["holidayCancelled"]
 
 
 def test_member_orders_the_rooms_for_everyone(house, member):

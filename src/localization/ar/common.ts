@@ -16,7 +16,6 @@ export const common: Catalog<'ar'>['common'] = {
   today: 'اليوم',
   tomorrow: 'غدًا',
   tryAgain: 'حاول مجددًا',
-  yesterday: 'أمس',
   you: 'أنت',
   increase: 'زيادة {{label}}',
   decrease: 'خفض {{label}}',

@@ -16,7 +16,6 @@ export const common: Catalog<'de'>['common'] = {
   today: 'Heute',
   tomorrow: 'Morgen',
   tryAgain: 'Erneut versuchen',
-  yesterday: 'Gestern',
   you: 'Du',
   increase: '{{label}} erhöhen',
   decrease: '{{label}} verringern',

@@ -14,7 +14,6 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   tryAgain: 'Try again',
-  yesterday: 'Yesterday',
   you: 'You',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',

@@ -16,7 +16,6 @@ export const common: Catalog<'es'>['common'] = {
   today: 'Hoy',
   tomorrow: 'Mañana',
   tryAgain: 'Reintentar',
-  yesterday: 'Ayer',
   you: 'Tú',
   increase: 'Aumentar {{label}}',
   decrease: 'Reducir {{label}}',

@@ -16,7 +16,6 @@ export const common: Catalog<'fr'>['common'] = {
   today: 'Aujourd’hui',
   tomorrow: 'Demain',
   tryAgain: 'Réessayer',
-  yesterday: 'Hier',
   you: 'Vous',
   increase: 'Augmenter : {{label}}',
   decrease: 'Diminuer : {{label}}',

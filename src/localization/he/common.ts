@@ -16,7 +16,6 @@ export const common: Catalog<'he'>['common'] = {
   today: 'היום',
   tomorrow: 'מחר',
   tryAgain: 'לנסות שוב',
-  yesterday: 'אתמול',
   you: 'אני',
   increase: 'הגדלה: {{label}}',
   decrease: 'הקטנה: {{label}}',

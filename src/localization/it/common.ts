@@ -16,7 +16,6 @@ export const common: Catalog<'it'>['common'] = {
   today: 'Oggi',
   tomorrow: 'Domani',
   tryAgain: 'Riprova',
-  yesterday: 'Ieri',
   you: 'Tu',
   increase: 'Aumenta {{label}}',
   decrease: 'Riduci {{label}}',

@@ -16,7 +16,6 @@ export const common: Catalog<'zh'>['common'] = {
   today: '今天',
   tomorrow: '明天',
   tryAgain: '重试',
-  yesterday: '昨天',
   you: '你',
   increase: '调高{{label}}',
   decrease: '调低{{label}}',

@@ -3,7 +3,6 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from functools import partial
-from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, any_, bindparam, select
@@ -11,14 +10,13 @@ from sqlalchemy import ARRAY, Text, any_, bindparam, select
 from tepore.clock import get_current_time
 from tepore.domain.change_events import list_change_events
 from tepore.domain.command_enums import CommandStatus
-from tepore.domain.notification_event import NotificationEvent
 from tepore.domain.thermostat_config import apply_changes
 from tepore.models import CommandLog, Device, Thermostat
 from tepore.models.command_log import COMMAND_TIMEOUT
-from tepore.services.notifications.outbox import notify_home
 from tepore.services.thermostats.config_sync import publish_unconfirmed_version
 from tepore.services.thermostats.loading import build_lock_query, lock_and_reload, lock_thermostats
 from tepore.services.thermostats.manual_changes import store_dial_turns, store_manual_change
+from tepore.services.thermostats.member_notifications import MemberNotification, notify_members
 from tepore.services.thermostats.thermostat_state import SettledCommand, emit_thermostats_changed
 from tepore.services.transaction import commit, run_after_commit
 
@@ -32,27 +30,19 @@ ACK_LOCK_QUERY = build_lock_query(
 )
 
 
-class MemberNotification(NamedTuple):
-    home_id: UUID
-    event: NotificationEvent
-    actor_id: UUID | None
-
-
 def acknowledge_configs(versions_by_serial: Mapping[str, int]) -> None:
     """Store and acknowledge each device's pending commands up to the version that it applied."""
     thermostats, now = lock_and_reload(ACK_LOCK_QUERY, serials=list(versions_by_serial))
     fail_overdue_commands(thermostats, now)
     settled_by_thermostat = {}
-    notifications: set[MemberNotification] = set()
+    notifications: dict[MemberNotification, CommandLog] = {}
     for thermostat in thermostats:
         commands = _list_applied_commands(thermostat, versions_by_serial[thermostat.device.serial])
         if commands:
             notifications |= _store_commands(thermostat, commands, now)
             settled = _settle_commands(thermostat, commands, CommandStatus.ACKED)
             settled_by_thermostat[thermostat.id] = settled
-    # Sorted, so that two consumers lock the outbox rows that they share in the same order.
-    for notification in sorted(notifications, key=str):
-        notify_home(*notification)
+    notify_members(notifications)
     changed_ids = {*settled_by_thermostat, *store_dial_turns(thermostats, now)}
     run_after_commit(partial(emit_thermostats_changed, changed_ids, settled_by_thermostat))
     commit()
@@ -101,13 +91,14 @@ def _list_applied_commands(thermostat: Thermostat, acked_version: int) -> list[C
 
 def _store_commands(
     thermostat: Thermostat, commands: Sequence[CommandLog], now: datetime
-) -> set[MemberNotification]:
-    notifications: set[MemberNotification] = set()
+) -> dict[MemberNotification, CommandLog]:
+    notifications: dict[MemberNotification, CommandLog] = {}
     config = thermostat.config
     for command in commands:
         before, config = config, apply_changes(config, command.changes)
         for event in list_change_events(before, config, now):
-            notifications.add(MemberNotification(thermostat.home_id, event, command.user_id))
+            key = MemberNotification(thermostat.home_id, event, command.user_id, command.id)
+            notifications[key] = command
     store_manual_change(thermostat, config, now)
     return notifications
 

@@ -24,7 +24,17 @@ from tepore.services.thermostats.config_sync import (
     get_published_config,
     publish_current_version,
 )
-from tepore.services.thermostats.loading import BY_ID_QUERY, build_lock_query, take_locks
+from tepore.services.thermostats.ended_actions import (
+    ActionEndedError,
+    get_edited_action_id,
+    has_action_ended,
+)
+from tepore.services.thermostats.loading import (
+    BY_ID_QUERY,
+    build_lock_query,
+    load_thermostats,
+    take_locks,
+)
 from tepore.services.thermostats.room_decisions import decide_room_changes, describe_room
 from tepore.services.thermostats.thermostat_state import (
     ThermostatNotFoundError,
@@ -75,6 +85,8 @@ def submit_command(
     require_before_deadline(deadline, now)
     ((thermostat, logged_command),) = load_command_targets(locked_ids, submission.id).items()
     fail_overdue_commands([thermostat], now)
+    if logged_command is None:
+        _reject_ended_action(thermostat, submission, now)
     state = submit_room_command(thermostat, logged_command, user_id, submission, now)
     commit()
     return state
@@ -124,6 +136,17 @@ def get_command_result(thermostat_id: UUID, command_id: UUID) -> CommandResult:
         raise RequestError(ErrorCode.NOT_FOUND, f"Command {command_id} not found.")
     thermostat_state = get_thermostat_state(thermostat_id, now)
     return CommandResult(_build_command_state(command, now), thermostat_state)
+
+
+def _reject_ended_action(
+    thermostat: Thermostat, submission: CommandSubmission, now: datetime
+) -> None:
+    if action_id := get_edited_action_id(submission):
+        other_rooms = load_thermostats(
+            (Thermostat.home_id == thermostat.home_id) & (Thermostat.id != thermostat.id)
+        )
+        if has_action_ended([thermostat, *other_rooms], action_id, now):
+            raise ActionEndedError
 
 
 def _add_command(

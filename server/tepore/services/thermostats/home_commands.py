@@ -1,21 +1,18 @@
 """One command for several rooms of a home. Each room then confirms or fails by itself."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam
 
 from tepore.clock import get_current_time
-from tepore.domain.actions import find_action, list_actions
-from tepore.domain.command_enums import CommandKind
+from tepore.domain.actions import has_action
 from tepore.domain.errors import InvalidFieldError, RuleViolationError
-from tepore.domain.requests import ActionRequest, EndActionRequest
-from tepore.domain.thermostat_config import ThermostatConfig
-from tepore.errors import ErrorCode, RequestError, convert_rule_violation
-from tepore.extensions import db
-from tepore.models import CommandLog, Thermostat
+from tepore.domain.requests import EndActionRequest
+from tepore.errors import RequestError, convert_rule_violation
+from tepore.models import Thermostat
 from tepore.schemas.command_requests import CommandSubmission
 from tepore.services.thermostats.command_settlement import fail_overdue_commands
 from tepore.services.thermostats.commands import (
@@ -25,13 +22,16 @@ from tepore.services.thermostats.commands import (
     submit_room_command,
 )
 from tepore.services.thermostats.config_sync import get_published_config
+from tepore.services.thermostats.ended_actions import (
+    ActionEndedError,
+    get_edited_action_id,
+    has_action_ended,
+    list_room_ids_with_action,
+)
 from tepore.services.thermostats.loading import build_lock_query, load_thermostats, take_locks
 from tepore.services.thermostats.room_decisions import RoomPreview, describe_room, preview_request
 from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
 from tepore.services.transaction import commit
-
-# How long after an action was ended a retry of it is recognized. It bounds the search of the log.
-ENDED_ACTION_SEARCH_DURATION = timedelta(days=31)
 
 HOME_LOCK_QUERY = build_lock_query(Thermostat.home_id == bindparam("home_id"))
 
@@ -57,7 +57,7 @@ def submit_home_command(
     room_ids = _choose_room_ids(thermostats, submission, now)
     if _is_edit_of_ended_action(thermostats, submission, now):
         if not logged_commands:
-            raise RequestError(ErrorCode.ACTION_ENDED, "The action with this actionId has ended.")
+            raise ActionEndedError
         room_ids = []
     results = []
     for room_id in dict.fromkeys([*room_ids, *logged_commands]):
@@ -104,44 +104,20 @@ def _choose_room_ids(
         return [
             room.id
             for room in thermostats
-            if _has_action(room.config, action_ids, now)
-            or _has_action(get_published_config(room), action_ids, now)
+            if has_action(room.config, action_ids, now)
+            or has_action(get_published_config(room), action_ids, now)
         ]
-    if action_id := _get_edited_action_id(submission):
-        return _list_room_ids_with_action(thermostats, action_id, now)
+    if action_id := get_edited_action_id(submission):
+        return list_room_ids_with_action(thermostats, action_id, now)
     return [room.id for room in thermostats]
 
 
 def _is_edit_of_ended_action(
     thermostats: Sequence[Thermostat], submission: CommandSubmission, now: datetime
 ) -> bool:
-    """An action that no room has can still be retried in named rooms, unless someone ended it."""
-    action_id = _get_edited_action_id(submission)
-    if action_id is None or _list_room_ids_with_action(thermostats, action_id, now):
+    action_id = get_edited_action_id(submission)
+    if action_id is None:
         return False
-    was_ended = exists().where(
-        CommandLog.thermostat_id.in_([room.id for room in thermostats]),
-        CommandLog.sent_at > now - ENDED_ACTION_SEARCH_DURATION,
-        CommandLog.kind == CommandKind.END_ACTION,
-        CommandLog.payload.contains({"actionIds": [str(action_id)]}),
-    )
-    return submission.thermostat_ids is None or db.session.scalars(select(was_ended)).one()
-
-
-def _get_edited_action_id(submission: CommandSubmission) -> UUID | None:
-    request = submission.request
-    if isinstance(request, ActionRequest) and request.action_id != submission.id:
-        return request.action_id
-    return None
-
-
-def _list_room_ids_with_action(
-    thermostats: Sequence[Thermostat], action_id: UUID, now: datetime
-) -> list[UUID]:
-    return [
-        room.id for room in thermostats if _has_action(get_published_config(room), [action_id], now)
-    ]
-
-
-def _has_action(config: ThermostatConfig, action_ids: Collection[UUID], now: datetime) -> bool:
-    return find_action(list_actions(config, now), *action_ids) is not None
+    if submission.thermostat_ids is None:
+        return not list_room_ids_with_action(thermostats, action_id, now)
+    return has_action_ended(thermostats, action_id, now)

@@ -10,7 +10,11 @@ from tepore.clock import DATABASE_TIME
 from tepore.domain.thermostat_status import find_next_status_change
 from tepore.extensions import db
 from tepore.models import Thermostat
-from tepore.services.history.activity import TimedChange, record_holiday_transitions
+from tepore.services.history.activity import (
+    TimedChange,
+    record_holiday_transitions,
+    record_override_starts,
+)
 from tepore.services.thermostats.config_sync import publish_if_conversion_changed
 from tepore.services.thermostats.loading import lock_thermostats
 from tepore.services.thermostats.manual_changes import propagate_geo_away_end
@@ -50,6 +54,7 @@ def _advance_batch(criterion: ColumnElement[bool]) -> list[UUID]:
     thermostats, now = lock_thermostats(criterion, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True)
     changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
     record_holiday_transitions(changes, now)
+    record_override_starts(changes, now)
     for thermostat in thermostats:
         publish_if_conversion_changed(
             thermostat, thermostat.next_change_at - timedelta.resolution, now

@@ -2,24 +2,20 @@ import Flame from 'lucide-react-native/icons/flame';
 import Wind from 'lucide-react-native/icons/wind';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { LucideIcon } from 'lucide-react-native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import CircleGauge from 'lucide-react-native/icons/circle-gauge';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import DoorOpen from 'lucide-react-native/icons/door-open';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
-import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Power from 'lucide-react-native/icons/power';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Snowflake from 'lucide-react-native/icons/snowflake';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Zap from 'lucide-react-native/icons/zap';
 
 import type { ActivityEntry } from '@/api/generated';
+import { ACTION_ICONS, getActionName } from '@/utils/actionAppearance';
 import { MODE_ICONS } from '@/utils/thermostatAppearance';
 
 const kindIcons: Record<Exclude<ActivityEntry['kind'], 'mode'>, LucideIcon> = {
@@ -31,12 +27,13 @@ const kindIcons: Record<Exclude<ActivityEntry['kind'], 'mode'>, LucideIcon> = {
   offset: SlidersHorizontal,
   eco: MODE_ICONS.geoAway,
   program: MODE_ICONS.auto,
-  setback: DoorOpen,
-  boost: Zap,
-  holidayPause: Pause,
-  dayProgram: CalendarPlus,
-  frostOnly: Snowflake,
+  setback: ACTION_ICONS.out,
+  boost: ACTION_ICONS.boost,
+  holidayPause: ACTION_ICONS.holidayPause,
+  dayProgram: ACTION_ICONS.dayProgram,
+  frostOnly: ACTION_ICONS.frostOnly,
   endAction: Undo2,
+  overrideStarted: ACTION_ICONS.dayProgram,
   dialTurned: CircleGauge,
   holidayStarted: MODE_ICONS.holiday,
   holidayEnded: MODE_ICONS.holiday,
@@ -58,5 +55,8 @@ export const outcomeIcons = {
 } as const;
 
 export function getActivityIcon({ kind, details }: ActivityEntry): LucideIcon {
+  const { actionKind, reason = null } = details;
+  if (actionKind && kind !== 'endAction')
+    return ACTION_ICONS[getActionName({ kind: actionKind, reason })];
   return kind === 'mode' ? MODE_ICONS[details.mode ?? 'auto'] : kindIcons[kind];
 }

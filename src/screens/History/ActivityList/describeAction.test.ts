@@ -12,6 +12,7 @@ test.each([
   ['setback', OUT, 'Out: 16.0° until 23:00'],
   ['setback', HOME_LATE, 'Home late: 16.0° from 17:00 until 23:00'],
   ['dayProgram', DAY_PROGRAM, '12 Jan runs as Sunday'],
+  ['overrideStarted', DAY_PROGRAM, '12 Jan runs as Sunday'],
   ['frostOnly', {}, 'Frost only'],
   ['endAction', OUT, 'Ended: Out'],
   ['endAction', HOME_LATE, 'Cancelled: Home late'],

@@ -63,6 +63,8 @@ export function describeChange(entry: ActivityEntry, format: Formatters, t: Tran
     case 'frostOnly':
     case 'endAction':
       return describeAction(entry, format, t);
+    case 'overrideStarted':
+      return t('history.activity.actions.started', { change: describeAction(entry, format, t) });
     case 'renamed':
       return t('history.activity.changes.renamed', {
         name: details.name ?? '',
@@ -92,7 +94,7 @@ function describeHoliday(
 function describeModeChange(entry: ActivityEntry, format: Formatters, t: Translate): string {
   const { mode = 'auto', manualReason, manualUntil, setpointC } = entry.details;
   const change = manualReason
-    ? t(`history.activity.actions.${manualReason}`)
+    ? t(`actions.names.${manualReason}`)
     : t(`history.activity.changes.${mode}`);
   if (typeof setpointC !== 'number') return change;
   const temperature = format.formatDegrees(setpointC);

@@ -10,6 +10,7 @@ import { ChartFrame } from '../ChartFrame/ChartFrame';
 import { usePlotWidth } from '../chartLayout';
 import { ChartPlot } from '../ChartPlot/ChartPlot';
 import type { ReadoutItem } from '../ChartReadout/ChartReadout';
+import type { PeriodHistory } from '../historyQueries';
 import { useMeasurementFormatters } from '../useMeasurementFormatters';
 import { buildTemperatureAxis, getAxisFraction } from '../valueAxis';
 import { PLOT_HEIGHT, styles } from './DayChart.styles';
@@ -21,11 +22,17 @@ import {
   listHourMarks,
   type DaySample,
 } from './daySeries';
+import { OverrideMarkers } from './OverrideMarkers';
 
 const AXIS_INTERVAL_COUNT = 4;
 const SLOTS_PER_HALF_HOUR = 6;
 
-export function DayChart({ history, timeZone }: { history: History; timeZone: string }) {
+interface DayChartProps extends PeriodHistory {
+  thermostatId: string;
+  timeZone: string;
+}
+
+export function DayChart({ thermostatId, period, history, timeZone }: DayChartProps) {
   const t = useTranslation();
   const format = useFormatters(timeZone);
   const plotWidth = usePlotWidth();
@@ -48,12 +55,15 @@ export function DayChart({ history, timeZone }: { history: History; timeZone: st
         selection={{ index, title: zone ? `${clockTime} ${zone}` : clockTime, items }}
         onSelect={setTouchedIndex}
       >
-        <ChartPlot labels={axis.labels} height={PLOT_HEIGHT}>
-          <DayLines slots={slots} axis={axis} />
-          {dotFraction !== null && (
-            <View style={[styles.dot, { left: dotX, top: (1 - dotFraction) * PLOT_HEIGHT }]} />
-          )}
-        </ChartPlot>
+        <View>
+          <ChartPlot labels={axis.labels} height={PLOT_HEIGHT}>
+            <DayLines slots={slots} axis={axis} />
+            {dotFraction !== null && (
+              <View style={[styles.dot, { left: dotX, top: (1 - dotFraction) * PLOT_HEIGHT }]} />
+            )}
+          </ChartPlot>
+          <OverrideMarkers thermostatId={thermostatId} period={period} history={history} />
+        </View>
       </ChartFrame>
       {history.segments.length > 1 && (
         <AppText variant="caption" color="textMuted" align="center">

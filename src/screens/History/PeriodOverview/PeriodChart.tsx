@@ -9,17 +9,18 @@ import { SummaryChart } from '../SummaryChart/SummaryChart';
 import type { PeriodSelection } from '../useHistoryPeriod';
 
 interface PeriodChartProps extends PeriodHistory {
+  thermostatId: string;
   timeZone: string;
   onOpenPeriod: PeriodSelection['openPeriod'];
 }
 
-export function PeriodChart({ period, history, timeZone, onOpenPeriod }: PeriodChartProps) {
+export function PeriodChart({ period, history, onOpenPeriod, ...dayProps }: PeriodChartProps) {
   const t = useTranslation();
   // A new key resets the touched position.
   const key = `${period.unit}:${period.startDate}`;
 
   if (period.unit === 'day' && history.segments.length > 0) {
-    return <DayChart key={key} history={history} timeZone={timeZone} />;
+    return <DayChart key={key} period={period} history={history} {...dayProps} />;
   }
   const hasTotals = history.summaries.length > 0;
   if (hasTotals && period.unit !== 'day') {

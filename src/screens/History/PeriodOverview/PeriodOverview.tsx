@@ -49,7 +49,12 @@ export function PeriodOverview({ thermostatId, timeZone, selection }: PeriodOver
           style={[styles.chart, isPlaceholderData && styles.stale]}
         >
           {data ? (
-            <PeriodChart {...data} timeZone={timeZone} onOpenPeriod={selection.openPeriod} />
+            <PeriodChart
+              {...data}
+              thermostatId={thermostatId}
+              timeZone={timeZone}
+              onOpenPeriod={selection.openPeriod}
+            />
           ) : (
             <QueryError title={t('history.loadFailed')} query={query} />
           )}
