@@ -11,6 +11,7 @@ function getScreenPaths({ id, homeId }: Thermostat) {
     detail: `/thermostats/${id}`,
     program: `/thermostats/${id}/program`,
     holiday: `/thermostats/${id}/holiday`,
+    'home-holiday': `/homes/${homeId}/holiday`,
     history: `/thermostats/${id}/history`,
     settings: `/thermostats/${id}/settings`,
     geolocation: '/geolocation',

@@ -4,6 +4,7 @@ import { DiscardChangesGuard } from '@/components/DiscardChangesGuard/DiscardCha
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 
 import { ActionFields } from './ActionFields';
+import { heatsDuringHoliday } from './holidayDraft';
 import { HolidayRooms } from './HolidayRooms';
 import { HolidaySummary } from './HolidaySummary';
 import { PeriodFields } from './PeriodFields';
@@ -14,12 +15,17 @@ export function HolidayFields({
   ...disabledProps
 }: { form: HolidayForm } & DisabledProps): ReactElement {
   const { timeZone } = form.home;
+  const hasHeatingAction = form.rooms.some(({ actions }) =>
+    actions.some((action) => heatsDuringHoliday(action, form.draft)),
+  );
   return (
     <>
       <HolidaySummary thermostat={form.sourceRoom} timeZone={timeZone} now={form.now} />
       <PeriodFields form={form} timeZone={timeZone} {...disabledProps} />
       <ActionFields form={form} {...disabledProps} />
-      {form.rooms.length > 1 && <HolidayRooms form={form} {...disabledProps} />}
+      {(form.rooms.length > 1 || hasHeatingAction) && (
+        <HolidayRooms form={form} {...disabledProps} />
+      )}
       <DiscardChangesGuard hasChanges={form.hasChanges && !form.isSaving} />
     </>
   );

@@ -8,11 +8,13 @@ import {
 } from '@/components/RoomPicker/describeRoom';
 import { RoomPicker } from '@/components/RoomPicker/RoomPicker';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
+import { useActionTexts } from '@/hooks/useActionTexts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
 import { getOpenHoliday } from '@/utils/getOpenHoliday';
 import { fitSetpointToRange } from '@/utils/setpointRange';
 
+import { heatsDuringHoliday } from './holidayDraft';
 import type { HolidayForm } from './useHolidayForm';
 
 export function HolidayRooms({
@@ -21,6 +23,7 @@ export function HolidayRooms({
 }: { form: HolidayForm } & DisabledProps): ReactElement {
   const t = useTranslation();
   const { formatCompactDegrees } = useFormatters();
+  const { formatTitle } = useActionTexts(form.home);
   const { draft, selectedIds, savedHoliday } = form;
 
   function describeRoom(room: Thermostat): RoomDescription {
@@ -37,9 +40,12 @@ export function HolidayRooms({
         ? t('homeList.card.heatingOff')
         : t('actions.antifreezeAt', { temperature });
     const replacesHoliday = holiday !== null && holiday.id !== savedHoliday?.id;
-    return {
-      text: replacesHoliday ? `${setpointText} · ${t('holiday.replacesHoliday')}` : setpointText,
-    };
+    const texts = [
+      setpointText,
+      ...(replacesHoliday ? [t('holiday.replacesHoliday')] : []),
+      ...room.actions.filter((action) => heatsDuringHoliday(action, draft)).map(formatTitle),
+    ];
+    return { text: texts.join(' · ') };
   }
 
   return (

@@ -54,6 +54,15 @@ const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 const listCommandTargets = (api) => api.commands.map(({ thermostatId }) => thermostatId);
 
 describe('saving', () => {
+  test('a room names the boost that goes on heating during the holiday', async () => {
+    const interval = { startAt: '2027-01-11T08:00:00Z', endAt: '2027-01-14T17:00:00Z' };
+    const actions = [buildAction({ kind: 'boost', reason: 'keepWarm', ...interval })];
+
+    await renderHoliday({ actions });
+
+    expect(screen.getByText(/^Antifreeze 7° · Keep warm until/)).toBeOnTheScreen();
+  });
+
   test("the default is Antifreeze 7 from now until 18:00 in a week, in the home's zone", async () => {
     const api = await renderHoliday({}, { homes: [buildHome({ timeZone: 'America/Denver' })] });
     expect(screen.getByText(/Times are in Denver time/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import type { Holiday, HolidayPayload } from '@/api/generated';
+import type { Action, Holiday, HolidayPayload } from '@/api/generated';
 import { LIMITS } from '@/api/limits';
 
 export type HolidayDraft = Required<Omit<HolidayPayload, 'actionId'>>;
@@ -26,4 +26,13 @@ export function createDraft(holiday: Holiday | null, now: number, timeZone: stri
         ? holiday.antifreezeC
         : LIMITS.defaultAntifreezeC,
   };
+}
+
+/** A boost and a pause outrank a holiday, and saving one keeps those that overlap it. */
+export function heatsDuringHoliday({ kind, startAt, endAt }: Action, draft: HolidayDraft): boolean {
+  return (
+    (kind === 'boost' || kind === 'holidayPause') &&
+    moment(startAt).isBefore(draft.endAt) &&
+    moment(endAt).isAfter(draft.startAt)
+  );
 }

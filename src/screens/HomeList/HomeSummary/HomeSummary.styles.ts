@@ -15,7 +15,8 @@ export const styles = StyleSheet.create({
     gap: gap.sm,
     paddingHorizontal: 10,
   },
-  texts: { flexGrow: 1, flexShrink: 1, minHeight: touchTarget, gap: 2 },
+  // With a fixed basis, a long list of rooms wraps beside the button and does not push it below.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: touchTarget, gap: 2 },
   badge: { minHeight: touchTarget, justifyContent: 'center' },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: gap.sm },
   // The row wraps if the labels do not fit side by side.
