@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { Avatar } from '@/components/Avatar/Avatar';
+import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState/EmptyState';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { PrivacyPolicyLink } from '@/components/PrivacyPolicyLink/PrivacyPolicyLink';
@@ -17,6 +18,7 @@ export function PermissionExplainer({ onClose }: { onClose: () => void }) {
   const t = useTranslation();
   return (
     <ScreenLayout isTab>
+      <ConnectionBanner />
       <EmptyState icon={MapPin} title={t('geolocation.explainer.title')}>
         <SurfacePanel>
           <ListRow
