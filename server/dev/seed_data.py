@@ -13,6 +13,7 @@ from dev.demo.room_simulation import RoomSimulation
 from dev.device_simulator.simulated_thermostat import FIRMWARE_VERSION
 from tepore.app import create_app
 from tepore.clock import get_current_time
+from tepore.device.relay_driver import MIN_RELAY_SECONDS
 from tepore.domain.history import Reading
 from tepore.domain.history_periods import get_day_start
 from tepore.domain.local_time import get_local_date
@@ -136,6 +137,11 @@ def _connect_devices(simulator_url: str) -> None:
         if measured_raw_c is not None:
             body["rawTemperatureC"] = measured_raw_c
         requests.post(f"{simulator_url}/devices", json=body, timeout=30).raise_for_status()
+        # A device that was already running would take the step in temperature for an open window.
+        device_url = f"{simulator_url}/devices/{serial}"
+        requests.post(f"{device_url}/restart", timeout=30).raise_for_status()
+        skip_body = {"skipSeconds": MIN_RELAY_SECONDS}
+        requests.patch(device_url, json=skip_body, timeout=30).raise_for_status()
 
 
 if __name__ == "__main__":
