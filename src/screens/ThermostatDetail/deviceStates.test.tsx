@@ -44,6 +44,12 @@ test.each<[Partial<Thermostat>, (string | RegExp)[]]>([
   for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+test('a pause names no following setpoint if a preheat may resume', async () => {
+  await renderDetail({ windowPause: PAUSE, preheatEnabled: true });
+
+  expect(screen.queryByText(/^Then /)).toBeNull();
+});
+
 test('Heat now ends the pause at once', async () => {
   const api = await renderDetail({ windowPause: PAUSE });
 

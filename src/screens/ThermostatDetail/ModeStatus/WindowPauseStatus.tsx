@@ -17,7 +17,9 @@ export function WindowPauseStatus({
   const t = useTranslation();
   const format = useFormatters(home.timeZone);
   const controls = useCommandControls(thermostat);
-  const { id, setpointC } = thermostat;
+  const { id, setpointC, preheatEnabled, nextChange } = thermostat;
+  // The device reports no preheat during a pause, so the setpoint that follows is unknown.
+  const mayPreheat = preheatEnabled && (nextChange?.setpointC ?? 0) > (setpointC ?? 0);
 
   return (
     <StatusPanel
@@ -28,6 +30,7 @@ export function WindowPauseStatus({
       }
       details={[
         setpointC !== null &&
+          !mayPreheat &&
           t('detail.status.thenSetpoint', { temperature: format.formatDegrees(setpointC) }),
       ]}
       action={{ ...controls, label: t('room.heatNow'), onPress: () => submitHeatNow(id) }}
