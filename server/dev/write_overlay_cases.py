@@ -16,7 +16,7 @@ from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE
 from tepore.domain.thermostat_config import ThermostatConfig, apply_changes
 from tepore.domain.thermostat_status import get_thermostat_status
 from tepore.schemas.command_requests import CommandRequestSchema
-from tepore.schemas.thermostats import ThermostatSchema
+from tepore.schemas.thermostats import RoomStatusSchema, ThermostatDetailsSchema
 from tepore.services.thermostats.room_status import PREVIEWED_REQUESTS
 
 # Monday, 17:30 in Rome. The setup commands are sent an hour earlier, in the previous band.
@@ -79,7 +79,8 @@ def _load_request(command: Command, index: int) -> CommandRequest:
 def _dump_state(config: ThermostatConfig) -> dict[str, Any]:
     """Dump the fields that the rules decide, but for the long one that no overlay reads or sets."""
     status = get_thermostat_status(config, NOW)
-    state = ThermostatSchema().dump({**vars(status), "config": config, "as_of": NOW})
+    values = {**vars(status), "config": config, "as_of": NOW}
+    state = ThermostatDetailsSchema().dump(values) | RoomStatusSchema().dump(values)
     return {key: value for key, value in state.items() if key != "displayedBands"}
 
 

@@ -16,8 +16,8 @@ from tepore.extensions import db
 
 ItemT = TypeVar("ItemT")
 
-# An ordinary home is served within the first time slice, and never pauses.
-FIRST_TIME_SLICE_SECONDS = 0.02
+# Enough for an ordinary home whose statuses are cached.
+FIRST_TIME_SLICE_SECONDS = 0.005
 TIME_SLICE_SECONDS = 0.001
 # Over before gevent polls its sockets, so that it polls without waiting. sleep(0) would not poll.
 PAUSE_SECONDS = 1e-6

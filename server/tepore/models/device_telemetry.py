@@ -58,7 +58,7 @@ class DeviceTelemetry(Base):
     warm_up: Mapped[WarmUp | None] = mapped_column(SchemaType(WarmUpSchema))
     window_pause: Mapped[WindowPause | None] = mapped_column(SchemaType(WindowPauseSchema))
     has_window_contact: Mapped[bool] = mapped_column(server_default=false())
-    sample_filter: Mapped[SampleFilter] = composite(SampleFilter)
+    sample_filter: Mapped[SampleFilter] = composite(SampleFilter, deferred=True)
 
     @property
     def setpoint_range(self) -> SetpointRange:

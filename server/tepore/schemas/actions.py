@@ -6,7 +6,7 @@ from tepore.domain.previews import SetpointEffect
 from tepore.domain.thermostat_config import OverrideReason
 from tepore.errors import ErrorCode
 from tepore.schemas.base import ExtensibleSchema
-from tepore.schemas.fields import CachedNested, Instant, Setpoint
+from tepore.schemas.fields import Instant, Setpoint
 from tepore.schemas.program import Weekday
 
 
@@ -36,6 +36,6 @@ class RoomPreviewSchema(ExtensibleSchema):
 class DefaultPreviewsSchema(ExtensibleSchema):
     """What each action would do if it started now, with the room's default values."""
 
-    setback = CachedNested(RoomPreviewSchema, required=True)
-    boost = CachedNested(RoomPreviewSchema, required=True)
-    frost_only = CachedNested(RoomPreviewSchema, required=True)
+    setback = fields.Nested(RoomPreviewSchema, required=True)
+    boost = fields.Nested(RoomPreviewSchema, required=True)
+    frost_only = fields.Nested(RoomPreviewSchema, required=True)

@@ -1,8 +1,12 @@
 from collections.abc import Iterator
+from functools import cache
+from operator import attrgetter
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, fields, missing, post_dump
+from marshmallow import EXCLUDE, Schema, fields, post_dump
 from marshmallow.exceptions import SCHEMA
+
+_create_getter = cache(attrgetter)
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -26,9 +30,12 @@ class BaseSchema(Schema):
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
 
     def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        """Read a plain attribute directly, since a thermostat's state has over 150 of them."""
-        if not isinstance(obj, dict) and (value := getattr(obj, attr, missing)) is not missing:
-            return value
+        """Read an attribute, or a dotted path of them, without first trying it as a key."""
+        try:
+            if not isinstance(obj, dict):
+                return _create_getter(attr)(obj)
+        except AttributeError:
+            pass
         return super().get_attribute(obj, attr, default)
 
 

@@ -121,7 +121,10 @@ class TimeZone(fields.String):
 
 
 class CachedNested(fields.Nested):
-    """Dumps each distinct immutable value once. The result is a shallow copy of that dump."""
+    """Dumps each distinct immutable value once. The result is a shallow copy of that dump.
+
+    Several values make a tuple, which Socket.IO does not search for bytes as it does a list.
+    """
 
     def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:  # type: ignore[override]
         if value is None:

@@ -70,11 +70,14 @@ _encode_json = json.JSONEncoder(separators=(",", ":")).encode
 
 def encode_home_list(
     as_of: datetime, homes: Iterable[object], thermostats: Iterable[object]
-) -> str:
+) -> bytes:
     """Encode a HomeListSchema one thermostat at a time, so that no single step takes long."""
     head = _encode_json(_home_list_schema.dump({"as_of": as_of, "homes": homes}))
-    items = ",".join(_encode_json(_thermostat_schema.dump(state)) for state in thermostats)
-    return f'{head.removesuffix("}")},"thermostats":[{items}]}}'
+    chunks = [head.removesuffix("}").encode(), b',"thermostats":[']
+    for index, state in enumerate(thermostats):
+        chunks += [b"," if index else b"", _encode_json(_thermostat_schema.dump(state)).encode()]
+    # Joined once, because no other request runs during a copy of up to 10 MB.
+    return b"".join([*chunks, b"]}"])
 
 
 class CreateHomeRequestSchema(BaseSchema):

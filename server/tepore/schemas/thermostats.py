@@ -1,4 +1,5 @@
 from typing import Any
+from weakref import WeakKeyDictionary
 
 from marshmallow import fields, validate
 
@@ -48,7 +49,7 @@ class DisplayedBandSchema(BandPeriodSchema):
     phase = fields.Enum(BandPhase, by_value=True, required=True)
 
 
-class ThermostatSchema(SettingsSchema):
+class ThermostatDetailsSchema(SettingsSchema):
     id = fields.UUID(required=True)
     as_of = Instant(required=True)
     home_id = fields.UUID(required=True)
@@ -81,6 +82,13 @@ class ThermostatSchema(SettingsSchema):
     )
     alerts = fields.Nested(AlertSchema, many=True, required=True)
 
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        if field_name in SETTING_FIELDS:
+            field_obj.attribute = f"config.{field_name}"
+
+
+class RoomStatusSchema(ExtensibleSchema):
     scenario_count = fields.Integer(required=True, validate=validate.OneOf(SCENARIO_COUNTS))
     days = CachedNested(DayProgramSchema, many=True, required=True)
 
@@ -102,7 +110,7 @@ class ThermostatSchema(SettingsSchema):
     displayed_bands = CachedNested(
         DisplayedBandSchema, many=True, required=True, metadata={"default": []}
     )
-    next_change = CachedNested(NextChangeSchema, required=True, allow_none=True)
+    next_change = fields.Nested(NextChangeSchema, required=True, allow_none=True)
     extension_minutes_left = fields.Integer(required=True)
     latest_manual_until = Instant(required=True)
     leaving_early = CachedNested(SetbackProposalSchema, required=True, allow_none=True)
@@ -114,7 +122,16 @@ class ThermostatSchema(SettingsSchema):
         DefaultPreviewsSchema, required=True, allow_none=True, metadata={"default": None}
     )
 
-    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
-        super().on_bind_field(field_name, field_obj)
-        if field_name in SETTING_FIELDS:
-            field_obj.attribute = f"config.{field_name}"
+
+_details_schema = ThermostatDetailsSchema()
+_status_schema = RoomStatusSchema()
+# An entry lives as long as the cache of statuses holds its key.
+_dumps_by_status: WeakKeyDictionary[object, dict[str, Any]] = WeakKeyDictionary()
+
+
+class ThermostatSchema(RoomStatusSchema, ThermostatDetailsSchema):
+    def dump(self, obj: Any, *, many: bool | None = None) -> dict[str, Any]:
+        """Dump one ThermostatState. Its `status`, which no reading changes, is dumped once."""
+        if obj.status not in _dumps_by_status:
+            _dumps_by_status[obj.status] = _status_schema.dump(obj.status)
+        return {**_details_schema.dump(obj), **_dumps_by_status[obj.status]}

@@ -1,10 +1,11 @@
 """What the heating rules derive from a room's config. A new reading changes none of it."""
 
-from collections.abc import Hashable, Mapping
+from collections.abc import Hashable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import lru_cache
 
+from tepore.domain.program import DayProgram
 from tepore.domain.requests import BoostRequest, CommandRequest, FrostOnlyRequest, SetbackRequest
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.domain.thermostat_status import (
@@ -26,7 +27,13 @@ PREVIEWED_REQUESTS: dict[str, CommandRequest] = {
 
 @dataclass(frozen=True, kw_only=True)
 class RoomStatus(ThermostatStatus):
+    scenario_count: int
+    days: Sequence[DayProgram]
     previews: Mapping[str, RoomPreview]
+
+    # By identity, as the key of its own dump.
+    __eq__ = object.__eq__
+    __hash__ = object.__hash__
 
 
 @dataclass(frozen=True)
@@ -48,7 +55,7 @@ def compute_room_status(room: Room, config: ThermostatConfig, now: datetime) -> 
         for name, request in PREVIEWED_REQUESTS.items()
     }
     status = get_thermostat_status(config, now, room.setpoint_range)
-    return RoomStatus(**vars(status), previews=previews)
+    return RoomStatus(**vars(status), **vars(config.program), previews=previews)
 
 
 @lru_cache(maxsize=STATUS_CACHE_SIZE)

@@ -11,9 +11,9 @@ from tepore.clock import TRANSACTION_TIME
 from tepore.domain.alerts import Alert, AlertState, list_alerts
 from tepore.domain.command_enums import CommandStatus
 from tepore.domain.device_health import Battery, SensorFault
-from tepore.domain.program import DayProgram
 from tepore.domain.protocol import PROTOCOL_VERSION
 from tepore.domain.room_states import WarmUp, WindowPause, is_pause_in_force, is_warm_up_in_force
+from tepore.domain.setpoint_range import SetpointRange
 from tepore.domain.temperature import correct_temperature
 from tepore.domain.thermostat_config import ThermostatConfig
 from tepore.errors import ErrorCode, RequestError
@@ -55,7 +55,7 @@ ROW_GROUP_SIZE = 10
 
 
 @dataclass(frozen=True, kw_only=True)
-class ThermostatState(RoomStatus):
+class ThermostatState:
     id: UUID
     as_of: datetime
     home_id: UUID
@@ -70,6 +70,7 @@ class ThermostatState(RoomStatus):
     measured_raw_c: float | None
     measured_c: float | None
     heating_active: bool | None
+    setpoint_range: SetpointRange
     config_confirmed: bool
     fault: DeviceFault | None
     sensor_fault: SensorFault | None
@@ -78,8 +79,7 @@ class ThermostatState(RoomStatus):
     window_pause: WindowPause | None
     alerts: Sequence[Alert]
     config: ThermostatConfig
-    scenario_count: int
-    days: Sequence[DayProgram]
+    status: RoomStatus
 
 
 @dataclass(frozen=True)
@@ -152,7 +152,6 @@ def _build_state(
     pause = telemetry.window_pause if room.is_online else None
     warm_up = telemetry.warm_up if room.is_online else None
     return ThermostatState(
-        **vars(get_room_status(room, config, now)),
         id=thermostat.id,
         as_of=now,
         home_id=thermostat.home_id,
@@ -167,6 +166,7 @@ def _build_state(
         measured_raw_c=raw_c,
         measured_c=None if raw_c is None else correct_temperature(raw_c, config.offset_c),
         heating_active=telemetry.heating_active,
+        setpoint_range=room.setpoint_range,
         config_confirmed=thermostat.has_reported_config(now) and not has_overdue_command,
         fault=telemetry.fault,
         # A device of the first protocol version reports no sensor fault of its own.
@@ -177,6 +177,5 @@ def _build_state(
         window_pause=pause if pause and is_pause_in_force(pause, config, now) else None,
         alerts=list_alerts(alert_state),
         config=config,
-        scenario_count=config.program.scenario_count,
-        days=config.program.days,
+        status=get_room_status(room, config, now),
     )

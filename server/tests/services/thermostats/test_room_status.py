@@ -26,4 +26,5 @@ def test_cached_status_equals_a_computed_one_in_any_order_of_reads(scenario, min
             config = apply_request(config, BoostRequest(minutes=7), start)
 
     for now in (start + timedelta(minutes=minute) for minute in minutes):
-        assert get_room_status(room, config, now) == compute_room_status(room, config, now)
+        expected_status = compute_room_status(room, config, now)
+        assert vars(get_room_status(room, config, now)) == vars(expected_status)
