@@ -39,7 +39,7 @@ export const errors: Catalog<'de'>['errors'] = {
       'Dieses Thermostat ist bereits gekoppelt. Gehört es zu keinem Zuhause von dir, muss sein Eigentümer es zuerst entkoppeln.',
     device_offline:
       'Dieses Thermostat ist offline. Prüfe Stromversorgung und WLAN und versuche es erneut.',
-    thermostat_offline: 'Thermostat offline. Prüfe Stromversorgung und WLAN.',
+    thermostat_offline: 'Thermostat offline. Prüfe Stromversorgung und Verbindung.',
     command_id_conflict: 'Die Änderung wurde nicht gesendet. Nimm sie noch einmal vor.',
     thermostat_limit_reached: 'Dieses Zuhause kann keine weiteren Thermostate haben.',
     powered_off: 'Dieses Thermostat ist aus. Schalte es zuerst ein.',

@@ -35,7 +35,7 @@ export const errors = {
     already_claimed:
       'This thermostat is already paired. If it is not in one of your homes, its owner must unpair it first.',
     device_offline: 'This thermostat is offline. Check its power and Wi-Fi, then try again.',
-    thermostat_offline: 'Thermostat offline. Check its power and Wi-Fi.',
+    thermostat_offline: 'Thermostat offline. Check its power and connection.',
     command_id_conflict: 'This change could not be sent. Make it again.',
     thermostat_limit_reached: 'This home cannot have any more thermostats.',
     powered_off: 'This thermostat is off. Turn it on first.',

@@ -35,7 +35,7 @@ export const errors: Catalog<'es'>['errors'] = {
       'Este termostato ya está vinculado. Si no está en una de tus casas, su propietario debe desvincularlo primero.',
     device_offline:
       'Este termostato está sin conexión. Revisa la alimentación y el wifi, y vuelve a intentarlo.',
-    thermostat_offline: 'Termostato sin conexión. Revisa la alimentación y el wifi.',
+    thermostat_offline: 'Termostato sin conexión. Revisa la alimentación y la red.',
     command_id_conflict: 'No se ha podido enviar el cambio. Hazlo de nuevo.',
     thermostat_limit_reached: 'Esta casa no admite más termostatos.',
     powered_off: 'Este termostato está apagado. Enciéndelo primero.',

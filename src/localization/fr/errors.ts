@@ -37,7 +37,7 @@ export const errors: Catalog<'fr'>['errors'] = {
       'Ce thermostat est déjà associé. S’il n’est dans aucun de vos domiciles, son propriétaire doit d’abord le dissocier.',
     device_offline:
       'Ce thermostat est hors ligne. Vérifiez son alimentation et le Wi-Fi, puis réessayez.',
-    thermostat_offline: 'Thermostat hors ligne. Vérifiez son alimentation et le Wi-Fi.',
+    thermostat_offline: 'Thermostat hors ligne. Vérifiez son alimentation et sa connexion.',
     command_id_conflict: 'Cette modification n’a pas pu être envoyée. Refaites-la.',
     thermostat_limit_reached: 'Ce domicile a atteint sa limite de thermostats.',
     powered_off: 'Ce thermostat est éteint. Allumez-le d’abord.',

@@ -33,7 +33,7 @@ export const errors: Catalog<'he'>['errors'] = {
     already_claimed:
       'התרמוסטט הזה כבר מצומד. אם הוא לא באחד הבתים שלך, על הבעלים לבטל קודם את הצימוד.',
     device_offline: 'התרמוסטט הזה מנותק. יש לבדוק את החשמל ואת ה־Wi-Fi ולנסות שוב.',
-    thermostat_offline: 'התרמוסטט מנותק. כדאי לבדוק את החשמל ואת ה־Wi-Fi.',
+    thermostat_offline: 'התרמוסטט מנותק. כדאי לבדוק את החשמל ואת החיבור.',
     command_id_conflict: 'השינוי לא נשלח. יש לבצע אותו שוב.',
     thermostat_limit_reached: 'אי אפשר להוסיף עוד תרמוסטטים לבית הזה.',
     powered_off: 'התרמוסטט הזה כבוי. קודם יש להפעיל אותו.',

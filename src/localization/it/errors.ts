@@ -35,7 +35,7 @@ export const errors: Catalog<'it'>['errors'] = {
     already_claimed:
       'Questo termostato è già abbinato. Se non è in una delle tue case, il proprietario deve prima dissociarlo.',
     device_offline: 'Questo termostato è offline. Controlla alimentazione e Wi-Fi, poi riprova.',
-    thermostat_offline: 'Termostato offline. Controlla alimentazione e Wi-Fi.',
+    thermostat_offline: 'Termostato offline. Controlla alimentazione e connessione.',
     command_id_conflict: 'Impossibile inviare la modifica. Ripetila.',
     thermostat_limit_reached: 'Questa casa non può avere altri termostati.',
     powered_off: 'Questo termostato è spento. Prima accendilo.',

@@ -32,7 +32,7 @@ export const errors: Catalog<'zh'>['errors'] = {
     code_unknown: '没有与此配对码对应的温控器。请核对标签后重试。',
     already_claimed: '此温控器已配对。如果它不在你的家庭中，需由其所有者先解除配对。',
     device_offline: '此温控器已离线。请检查电源和 Wi-Fi 后重试。',
-    thermostat_offline: '温控器已离线。请检查电源和 Wi-Fi。',
+    thermostat_offline: '温控器已离线。请检查电源和网络连接。',
     command_id_conflict: '更改未能发送，请重新操作。',
     thermostat_limit_reached: '此家庭的温控器数量已达上限。',
     powered_off: '此温控器已关闭，请先开启。',
