@@ -83,7 +83,7 @@ test.describe('with an owner and a member signed in', () => {
     await ownerPhone.getByRole('textbox', { name: 'Home name' }).fill('<b>Den</b> 🔥');
     await pressButton(ownerPhone, 'Save');
 
-    await expect(memberPhone.getByRole('radio', { name: '<b>Den</b> 🔥' })).toBeVisible();
+    await expect(memberPhone.getByRole('heading', { name: '<b>Den</b> 🔥' })).toBeVisible();
   });
 
   test('a removed member loses the home at once, and is told', async () => {

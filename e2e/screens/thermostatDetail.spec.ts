@@ -110,7 +110,7 @@ test('thermostat detail during a command', async ({ user, openPhone, t }) => {
   await swipeFinger(page, knob, { x: 80, y: 0 }, () => captureScreen(page, 'detail-dragging'));
   await captureScreen(page, 'detail-pending');
 
-  await page.getByText(t('thermostat.unconfirmed.title')).waitFor();
+  await page.getByRole('status').getByText(t('thermostat.unconfirmed.title')).waitFor();
   await captureScreen(page, 'detail-failed-unconfirmed');
 
   await page.route(/\/homes$/, (route) => route.abort());
