@@ -15,7 +15,7 @@ from tepore.services.accounts import account
 blueprint = ApiBlueprint("account", __name__)
 
 
-@blueprint.declare_route("GET", "/account", response=AccountSchema)
+@blueprint.declare_route("GET", "/account", response=AccountSchema, autocommit=True)
 def get_account() -> User:
     """Get the caller's account."""
     return get_current_user()

@@ -64,7 +64,9 @@ def connect_bridge(body: dict[str, Any]) -> BridgeCredentials:
     return connection.connect_bridge(body["code"], body["valves"], broker_url)
 
 
-@blueprint.declare_route("GET", "/homes/<uuid:home_id>/bridge", response=HomeBridgeSchema)
+@blueprint.declare_route(
+    "GET", "/homes/<uuid:home_id>/bridge", response=HomeBridgeSchema, autocommit=True
+)
 def get_bridge(home_id: UUID) -> HomeBridgeState:
     """Read the home's bridge with its devices and rooms. `bridge` is null if it has none."""
     return get_home_bridge_state(load_member_home(home_id).id)

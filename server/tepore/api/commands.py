@@ -87,6 +87,7 @@ def send_home_command(home_id: UUID, body: CommandSubmission) -> dict[str, objec
     "/homes/<uuid:home_id>/command-previews",
     body=HomeCommandRequestSchema,
     response=HomeCommandPreviewSchema,
+    autocommit=True,
 )
 def preview_home_command(home_id: UUID, body: CommandSubmission) -> dict[str, object]:
     """Get what a command would do to each room, without sending it."""

@@ -12,13 +12,17 @@ from tepore.services.history.views import History, read_history
 blueprint = ApiBlueprint("history", __name__, url_prefix="/thermostats/<uuid:thermostat_id>")
 
 
-@blueprint.declare_route("GET", "/history", query=HistoryQuerySchema, response=HistorySchema)
+@blueprint.declare_route(
+    "GET", "/history", query=HistoryQuerySchema, response=HistorySchema, autocommit=True
+)
 def get_history(thermostat_id: UUID, query: dict[str, Any]) -> History:
     """Read temperatures and heating time for a range of dates in the home's time zone."""
     return read_history(load_member_thermostat(thermostat_id), query["dates"], query["resolution"])
 
 
-@blueprint.declare_route("GET", "/activity", query=ActivityQuerySchema, response=ActivityPageSchema)
+@blueprint.declare_route(
+    "GET", "/activity", query=ActivityQuerySchema, response=ActivityPageSchema, autocommit=True
+)
 def list_activity(thermostat_id: UUID, query: dict[str, Any]) -> ActivityPage:
     """List who or what changed the heating in a range of dates, newest first."""
     thermostat = load_member_thermostat(thermostat_id)

@@ -22,7 +22,9 @@ from tepore.services.homes.home_state import HomeState, get_home_state
 blueprint = ApiBlueprint("invites", __name__)
 
 
-@blueprint.declare_route("GET", "/homes/<uuid:home_id>/invites", response=InviteSchema(many=True))
+@blueprint.declare_route(
+    "GET", "/homes/<uuid:home_id>/invites", response=InviteSchema(many=True), autocommit=True
+)
 def list_home_invites(home_id: UUID) -> list[invites.InviteState]:
     """List a home's pending, expired and declined invites. Owner only."""
     return invites.list_home_invites(load_owned_home(home_id).id)
@@ -47,7 +49,9 @@ def revoke_invite(home_id: UUID, invite_id: UUID) -> None:
     invites.revoke_invite(lock_sent_invite(home_id, invite_id))
 
 
-@blueprint.declare_route("GET", "/invites", response=ReceivedInviteSchema(many=True))
+@blueprint.declare_route(
+    "GET", "/invites", response=ReceivedInviteSchema(many=True), autocommit=True
+)
 def list_received_invites() -> Sequence[Invite]:
     """List the pending invites to the caller's address."""
     return invites.list_received_invites(get_current_user().email)

@@ -12,7 +12,7 @@ from tepore.services.notifications import notices
 blueprint = ApiBlueprint("notices", __name__)
 
 
-@blueprint.declare_route("GET", "/notices", response=NoticeSchema(many=True))
+@blueprint.declare_route("GET", "/notices", response=NoticeSchema(many=True), autocommit=True)
 def list_notices() -> Sequence[Notice]:
     """List the notices that the caller has not dismissed, newest first."""
     return notices.list_notices(get_current_session().user_id)

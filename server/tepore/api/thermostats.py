@@ -57,7 +57,7 @@ def unpair_thermostat(thermostat_id: UUID) -> None:
     pairing.unpair_thermostat(home, thermostat_id)
 
 
-@blueprint.declare_route("GET", "/starting-weeks", response=StartingWeekListSchema)
+@blueprint.declare_route("GET", "/starting-weeks", response=StartingWeekListSchema, autocommit=True)
 def list_starting_weeks() -> dict[str, object]:
     """Get a program for each kind of room, to offer after pairing."""
     return {"weeks": [{"room_kind": kind, **vars(week)} for kind, week in STARTING_WEEKS.items()]}

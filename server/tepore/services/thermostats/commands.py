@@ -135,7 +135,10 @@ def get_command_result(thermostat_id: UUID, command_id: UUID) -> CommandResult:
     if command is None:
         raise RequestError(ErrorCode.NOT_FOUND, f"Command {command_id} not found.")
     thermostat_state = get_thermostat_state(thermostat_id, now)
-    return CommandResult(_build_command_state(command, now), thermostat_state)
+    result = CommandResult(_build_command_state(command, now), thermostat_state)
+    # The ROLLBACK at the request's end would drop the connection's prepared statements.
+    commit()
+    return result
 
 
 def _reject_ended_action(
