@@ -29,6 +29,8 @@ MAILED_EVENTS = {
     NotificationEvent.BOILER_NOT_FOLLOWING,
     NotificationEvent.OFFLINE,
     NotificationEvent.FROST_RISK,
+    NotificationEvent.NOT_WARMING,
+    NotificationEvent.WINDOW_OPEN,
     NotificationEvent.SENSOR_FAULT,
     NotificationEvent.LOW_BATTERY,
     NotificationEvent.GEO_AWAY_REMINDER,
