@@ -6,7 +6,7 @@ import type { HomeList } from '@/api/generated';
 import { backdateDepartures } from '../support/backdateDepartures';
 import { buildHoliday } from '../support/buildHoliday';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { simulateDeviceFault } from '../support/simulateDeviceFault';
 import {
   captureSheet,
