@@ -34,8 +34,8 @@ export class ServerStack {
   }
 
   /** Waits for a message to `recipient`, then removes it from the sink and returns it. */
-  async takeMail(recipient: string): Promise<Mail> {
-    const path = join(this.description.mailDirectory, `${encodeURIComponent(recipient)}.json`);
+  async takeMail(recipient: string, suffix = '.json'): Promise<Mail> {
+    const path = join(this.description.mailDirectory, encodeURIComponent(recipient) + suffix);
     await expect
       .poll(() => existsSync(path), { message: `mail to ${recipient}`, intervals: [50] })
       .toBe(true);
@@ -45,7 +45,7 @@ export class ServerStack {
   }
 
   async takeSignInCode(recipient: string): Promise<string> {
-    return (await this.takeMail(recipient)).signInCode ?? this.takeSignInCode(recipient);
+    return String((await this.takeMail(recipient, '.code.json')).signInCode);
   }
 
   /** Provisions and connects an unpaired thermostat, and waits for its first report. */

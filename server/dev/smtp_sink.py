@@ -1,6 +1,7 @@
 """An SMTP server that delivers nothing: it prints each sign-in code and stores each message.
 
-The latest message to a recipient is stored as JSON in `<mail_directory>/<recipient>.json`.
+The latest message to a recipient is stored as JSON in `<mail_directory>/<recipient>.json`, and
+the latest sign-in mail in `<recipient>.code.json`.
 """
 
 import json
@@ -23,6 +24,11 @@ def get_message_path(mail_directory: Path, recipient: str) -> Path:
     return mail_directory / f"{quote(recipient, safe='')}.json"
 
 
+def get_code_path(mail_directory: Path, recipient: str) -> Path:
+    """Sign-in mail has a file of its own, so that an alert cannot replace an unread code."""
+    return get_message_path(mail_directory, recipient).with_suffix(".code.json")
+
+
 class StoringHandler:
     def __init__(self, mail_directory: Path) -> None:
         self._mail_directory = mail_directory
@@ -40,7 +46,8 @@ class StoringHandler:
         return "250 OK"
 
     def _store_message(self, recipient: str, content: dict[str, str | None]) -> None:
-        path = get_message_path(self._mail_directory, recipient)
+        get_path = get_code_path if content["signInCode"] else get_message_path
+        path = get_path(self._mail_directory, recipient)
         temporary_path = path.with_suffix(".tmp")
         temporary_path.write_text(json.dumps(content))
         temporary_path.replace(path)
