@@ -15,7 +15,7 @@ from tepore.cli import register_commands
 from tepore.config import load_config
 from tepore.database_ping import ping_idle_connections
 from tepore.database_timeout import set_reply_timeout
-from tepore.extensions import db, jwt, limiter, mail, migrate
+from tepore.extensions import db, limiter, mail, migrate
 from tepore.log_config import build_log_config
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -32,7 +32,6 @@ def create_app(config_overrides: Mapping[str, Any] | None = None) -> Flask:
         set_reply_timeout(db.engine, app.config["DATABASE_REPLY_TIMEOUT_SECONDS"])
         ping_idle_connections(db.engine)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    jwt.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)
 

@@ -46,6 +46,7 @@ DEFAULT_SETTINGS: dict[str, str | None] = {
 # RFC 7518, section 3.2: an HS256 key is at least as long as the hash.
 MIN_SECRET_KEY_LENGTH = 32
 DEFAULT_SMTP_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
+DATABASE_POOL_SIZE = 15
 # A request can wait for all three in turn, and their sum is below the app's request timeout.
 DATABASE_POOL_TIMEOUT_SECONDS = 5
 DATABASE_CONNECT_TIMEOUT_SECONDS = 3
@@ -117,6 +118,9 @@ def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             # Reuses the connection that has the most recently prepared statements.
             "pool_use_lifo": True,
+            # An overflow connection would be opened, and its statements prepared, for one request.
+            "pool_size": DATABASE_POOL_SIZE,
+            "max_overflow": 0,
             "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
             # Keeps addresses, tokens and coordinates out of logged exceptions.
             "hide_parameters": True,
@@ -126,11 +130,7 @@ def _build_extension_config(settings: Mapping[str, Any]) -> dict[str, Any]:
             },
         },
         "DATABASE_REPLY_TIMEOUT_SECONDS": DATABASE_REPLY_TIMEOUT_SECONDS,
-        "JWT_SECRET_KEY": Key.load(settings["SECRET_KEY"], "HS256"),
-        # A token names a session row, which holds the expiry and can be revoked.
-        "JWT_ACCESS_TOKEN_EXPIRES": False,
-        # Accepts a token that was just issued by an API host whose clock runs ahead.
-        "JWT_DECODE_LEEWAY": 60,
+        "TOKEN_KEY": Key.load(settings["SECRET_KEY"], "HS256"),
         "RATELIMIT_STORAGE_URI": settings["REDIS_URL"],
         "RATELIMIT_STORAGE_OPTIONS": {
             "key_prefix": f"{settings['REDIS_KEY_PREFIX']}:limits",

@@ -1,6 +1,5 @@
 """Flask extensions, bound to the application by `create_app`."""
 
-from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_mail import Mail
@@ -11,7 +10,6 @@ from flask_sqlalchemy import SQLAlchemy
 from tepore.models.base import Base
 
 db = SQLAlchemy(metadata=Base.metadata)
-jwt = JWTManager()
 limiter = Limiter(get_remote_address)
 mail = Mail()
 migrate = Migrate()

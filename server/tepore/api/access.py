@@ -1,16 +1,14 @@
 """The caller's identity, and loaders that fetch a row only if the caller may use it."""
 
-from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-import flask_jwt_extended
+from flask import g, request
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from tepore.errors import ErrorCode, RequestError
-from tepore.extensions import db, jwt
-from tepore.models import Home, Invite, Membership, Thermostat, User, UserSession
+from tepore.extensions import db
+from tepore.models import Home, Invite, Membership, Thermostat, User
 from tepore.services.accounts.sessions import ResumedSession, resume_session
 from tepore.services.locks import lock_home, lock_user
 from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
@@ -20,24 +18,29 @@ HOME_QUERY = (
 )
 
 
-@jwt.user_lookup_loader
-def _load_token_session(_header: dict[str, Any], claims: dict[str, Any]) -> ResumedSession | None:
-    return resume_session(UUID(claims["sub"]))
+class InvalidTokenError(RequestError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or revoked.")
 
 
-def get_current_session() -> UserSession:
-    session: ResumedSession = flask_jwt_extended.get_current_user()
-    return session.row
+def authenticate_request() -> None:
+    authorization = request.authorization
+    token = authorization.token if authorization and authorization.type == "bearer" else None
+    g.session = resume_session(token)
+    if g.session is None:
+        raise InvalidTokenError
 
 
-def get_request_time() -> datetime:
-    """Return the database's time of the session check, which precedes every read of the view."""
-    session: ResumedSession = flask_jwt_extended.get_current_user()
-    return session.resumed_at
+def get_current_session() -> ResumedSession:
+    session: ResumedSession = g.session
+    return session
 
 
-def get_current_user() -> User:
-    return get_current_session().user
+def load_current_user() -> User:
+    user = db.session.get(User, get_current_session().user_id)
+    if user is None:
+        raise InvalidTokenError
+    return user
 
 
 def load_member_home(home_id: UUID, *, lock: bool = False) -> Home:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from tepore.api.access import get_current_session, get_current_user
+from tepore.api.access import get_current_session, load_current_user
 from tepore.api.blueprint import ApiBlueprint
 from tepore.models import User
 from tepore.schemas.account import (
@@ -18,7 +18,7 @@ blueprint = ApiBlueprint("account", __name__)
 @blueprint.declare_route("GET", "/account", response=AccountSchema, autocommit=True)
 def get_account() -> User:
     """Get the caller's account."""
-    return get_current_user()
+    return load_current_user()
 
 
 @blueprint.declare_route(

@@ -2,14 +2,13 @@
 
 from typing import Any
 
-from flask_jwt_extended import create_access_token
-
 from tepore.api.access import get_current_session
 from tepore.api.blueprint import ApiBlueprint
 from tepore.api.rate_limits import get_client_key, limit_sign_in_per_client
 from tepore.schemas.auth import SessionSchema, SignInCodeRequestSchema, VerifyCodeRequestSchema
 from tepore.services.accounts import sign_in
 from tepore.services.accounts.sign_out import end_sessions
+from tepore.services.accounts.tokens import create_token
 
 blueprint = ApiBlueprint("auth", __name__)
 
@@ -28,7 +27,7 @@ def request_sign_in_code(body: dict[str, Any]) -> None:
 def verify_sign_in_code(body: dict[str, Any]) -> dict[str, object]:
     """Exchange a one-time code for a session token."""
     session = sign_in.verify_code(body["email"], body["code"], body["language"], get_client_key())
-    token = create_access_token(str(session.id))
+    token = create_token(session.id)
     return {"token": token, "session_id": session.id, "account": session.user}
 
 

@@ -6,12 +6,13 @@ from http import HTTPStatus
 from typing import Any, Literal, NoReturn, TypeVar
 
 from flask import Request
-from flask_jwt_extended import jwt_required
+from flask_limiter import RouteLimit
 from flask_smorest import Blueprint
 from marshmallow import RAISE, Schema, ValidationError
 from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import RequestEntityTooLarge
 
+from tepore.api.access import authenticate_request
 from tepore.api.rate_limits import limit_requests_per_user
 from tepore.errors import ErrorCode, RequestError
 from tepore.limits import MAX_BODY_BYTES
@@ -38,10 +39,10 @@ class RequestParser(FlaskParser):
         raise ValidationError(messages) from error
 
 
-def _run_in_autocommit(handler: Callable[..., object]) -> Callable[..., object]:
+def _run_after(step: Callable[[], None], handler: Callable[..., object]) -> Callable[..., object]:
     @wraps(handler)
     def run_handler(**arguments: object) -> object:
-        use_autocommit()
+        step()
         return handler(**arguments)
 
     return run_handler
@@ -61,9 +62,10 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]  # flask-smorest has no typ
         status: HTTPStatus | None = None,
         public: bool = False,
         autocommit: bool = False,
+        rate_limit: RouteLimit = limit_requests_per_user,
         openapi: dict[str, Any] | None = None,
     ) -> Callable[[View], View]:
-        """Declare a route, which requires a session unless it is `public`.
+        """Declare a route. Unless `public`, it needs a session and counts against `rate_limit`.
 
         The view receives the path parameters, `body` and `query` as keyword arguments, and its
         result is dumped with `response`. `status` defaults to 200, or to 204 without `response`.
@@ -82,9 +84,9 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]  # flask-smorest has no typ
             if public:
                 handler = self.doc(security=[])(handler)
             else:
-                handler = jwt_required()(limit_requests_per_user(handler))
+                handler = _run_after(authenticate_request, rate_limit(handler))
             if autocommit:
-                handler = _run_in_autocommit(handler)
+                handler = _run_after(use_autocommit, handler)
             handler = self.doc(operationId=convert_to_camel_case(view.__name__), **openapi or {})(
                 handler
             )

@@ -34,9 +34,9 @@ blueprint = ApiBlueprint("commands", __name__)
     body=CommandRequestSchema,
     response=CommandSchema,
     status=HTTPStatus.ACCEPTED,
+    rate_limit=limit_commands_per_user,
     openapi=DEADLINE_OPENAPI,
 )
-@limit_commands_per_user
 def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     """Send a command, which stays pending for up to 15 s. Repeating its id is safe."""
     return submit_command(thermostat_id, get_current_session().user_id, body, read_deadline())
@@ -48,9 +48,9 @@ def send_command(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     body=ProgramRequestSchema,
     response=CommandSchema,
     status=HTTPStatus.ACCEPTED,
+    rate_limit=limit_commands_per_user,
     openapi=DEADLINE_OPENAPI,
 )
-@limit_commands_per_user
 def save_program(thermostat_id: UUID, body: CommandSubmission) -> CommandState:
     """Replace the weekly program, as a command of kind `program`."""
     return submit_command(thermostat_id, get_current_session().user_id, body, read_deadline())
@@ -72,9 +72,9 @@ def get_command(thermostat_id: UUID, command_id: UUID) -> CommandResult:
     body=HomeCommandRequestSchema,
     response=HomeCommandResultSchema,
     status=HTTPStatus.ACCEPTED,
+    rate_limit=limit_commands_per_user,
     openapi=DEADLINE_OPENAPI,
 )
-@limit_commands_per_user
 def send_home_command(home_id: UUID, body: CommandSubmission) -> dict[str, object]:
     """Send one command to several rooms, with a result for each. Repeating its id is safe."""
     home = load_member_home(home_id)

@@ -13,7 +13,7 @@ from werkzeug.exceptions import HTTPException, MethodNotAllowed, TooManyRequests
 
 from tepore.domain.errors import RuleViolationError
 from tepore.errors import ErrorCode, RequestError, convert_rule_violation
-from tepore.extensions import jwt, limiter
+from tepore.extensions import limiter
 from tepore.schemas.base import flatten_messages
 from tepore.services.accounts.code_limits import CodeLimitError
 
@@ -41,9 +41,6 @@ def register_error_handlers(app: Flask) -> None:
         app.register_error_handler(conflict_type, _handle_concurrent_change)
     for outage_type in (OperationalError, PoolTimeoutError):
         app.register_error_handler(outage_type, _handle_database_outage)
-    jwt.unauthorized_loader(_handle_refused_token)
-    jwt.invalid_token_loader(_handle_refused_token)
-    jwt.user_lookup_error_loader(_handle_refused_token)
 
 
 def _build_reply(
@@ -51,6 +48,8 @@ def _build_reply(
 ) -> Response:
     reply = jsonify(code=code, message=message, **({"details": details} if details else {}))
     reply.status_code = code.status
+    if code == ErrorCode.UNAUTHORIZED:
+        reply.headers["WWW-Authenticate"] = "Bearer"
     return reply
 
 
@@ -81,12 +80,6 @@ def _handle_http_exception(error: HTTPException) -> Response:
         reply.allow.update(error.valid_methods or ())
     if isinstance(error, TooManyRequests) and limiter.current_limit:
         reply.headers["Retry-After"] = math.ceil(limiter.current_limit.reset_at - time.time())
-    return reply
-
-
-def _handle_refused_token(*_token_details: object) -> Response:
-    reply = _build_reply(ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or revoked.")
-    reply.headers["WWW-Authenticate"] = "Bearer"
     return reply
 
 

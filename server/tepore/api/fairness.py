@@ -9,7 +9,7 @@ from typing import TypeVar
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-from tepore.api.access import get_request_time
+from tepore.api.access import get_current_session
 from tepore.clock import get_current_time
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
@@ -38,7 +38,7 @@ def lock_user_reads(user_id: UUID) -> Iterator[datetime]:
             message = f"User {user_id} has other reads in progress."
             raise RequestError(ErrorCode.SERVICE_UNAVAILABLE, message)
     try:
-        yield get_current_time() if has_waited else get_request_time()
+        yield get_current_time() if has_waited else get_current_session().resumed_at
     finally:
         lock.release()
 

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from tepore.api.access import (
-    get_current_user,
+    load_current_user,
     load_owned_home,
     lock_received_invite,
     lock_sent_invite,
@@ -54,14 +54,14 @@ def revoke_invite(home_id: UUID, invite_id: UUID) -> None:
 )
 def list_received_invites() -> Sequence[Invite]:
     """List the pending invites to the caller's address."""
-    return invites.list_received_invites(get_current_user().email)
+    return invites.list_received_invites(load_current_user().email)
 
 
 @blueprint.declare_route("POST", "/invites/<uuid:invite_id>/accept", response=HomeSchema)
 def accept_invite(invite_id: UUID) -> HomeState:
     """Join the home of a pending invite."""
     invite = lock_received_invite(invite_id)
-    invites.accept_invite(invite, get_current_user())
+    invites.accept_invite(invite, load_current_user())
     return get_home_state(invite.home_id)
 
 

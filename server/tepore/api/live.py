@@ -1,14 +1,12 @@
 """The Socket.IO channel at `/live`. It only sends; `services.live_events` picks the recipients."""
 
 from contextlib import suppress
-from uuid import UUID
+from typing import Any
 
+import orjson
 from flask import Flask, request
 from flask import session as socket_state
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import join_room
-from jwt import PyJWTError
 from socketio.exceptions import ConnectionRefusedError
 from socketio.packet import Packet
 from sqlalchemy import update
@@ -29,6 +27,16 @@ class TextPacket(Packet):  # type: ignore[misc]  # python-socketio has no type a
     uses_binary_events = False
 
 
+class PacketJson:
+    """orjson, in the shape of the `json` module that Socket.IO expects."""
+
+    loads = staticmethod(orjson.loads)
+
+    @staticmethod
+    def dumps(value: object, **_options: Any) -> str:
+        return orjson.dumps(value).decode()
+
+
 def register_live_channel(app: Flask) -> None:
     queue_url = app.config["SOCKETIO_MESSAGE_QUEUE"]
     socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
@@ -39,6 +47,7 @@ def register_live_channel(app: Flask) -> None:
         transports=["websocket"],
         async_handlers=False,
         serializer=TextPacket,
+        json=PacketJson,
         max_http_buffer_size=MAX_BODY_BYTES,
         client_manager=queue_url and LiveEventBus(queue_url, app.config["SOCKETIO_CHANNEL"]),
         cors_allowed_origins=app.config["SOCKETIO_ALLOWED_ORIGINS"],
@@ -49,11 +58,13 @@ def register_live_channel(app: Flask) -> None:
 
 def _accept_connection(auth: object = None) -> None:
     try:
-        session = _authenticate_socket(auth)
+        session = resume_session(auth.get("token") if isinstance(auth, dict) else None)
         if session is None:
             raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
         socket_state["session_id"] = session.id
-        session.live_socket_id = _get_socket_id()
+        db.session.execute(
+            update(UserSession).filter_by(id=session.id).values(live_socket_id=_get_socket_id())
+        )
         commit()
     except SQLAlchemyError as error:
         # Any other exception sends no answer, and the phone would wait instead of retrying.
@@ -74,15 +85,3 @@ def _record_disconnection(_reason: str) -> None:
 
 def _get_socket_id() -> str:
     return str(request.sid)  # type: ignore[attr-defined]  # Flask-SocketIO adds the attribute.
-
-
-def _authenticate_socket(auth: object) -> UserSession | None:
-    token = auth.get("token") if isinstance(auth, dict) else None
-    if not isinstance(token, str) or not token.isascii():
-        return None
-    try:
-        claims = decode_token(token)
-    except (PyJWTError, JWTExtendedException):
-        return None
-    resumed = resume_session(UUID(claims["sub"]))
-    return resumed.row if resumed else None

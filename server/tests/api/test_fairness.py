@@ -9,7 +9,7 @@ from tests.support.clients import get_error, run_concurrently
 @pytest.fixture
 def owner_read_in_progress(owner, clock, monkeypatch):
     monkeypatch.setattr(fairness, "USER_LOCK_TIMEOUT_SECONDS", 0.01)
-    monkeypatch.setattr(fairness, "get_request_time", lambda: clock.now)
+    monkeypatch.setattr(fairness, "get_current_session", lambda: Mock(resumed_at=clock.now))
     with fairness.lock_user_reads(owner.user_id):
         yield
 

@@ -83,6 +83,13 @@ def test_commands_are_rate_limited(thermostat, allow_one_request):
     assert thermostat.send_command("setpoint", setpointC=22).status_code == 429
 
 
+def test_user_who_is_over_the_request_limit_can_still_send_a_command(thermostat, allow_one_request):
+    allow_one_request("RATE_LIMIT_REQUESTS_PER_USER")
+    thermostat.get_state()
+
+    assert thermostat.send_command("setpoint", setpointC=21).status_code == 202
+
+
 def test_refusal_says_when_to_retry(owner, allow_one_request):
     allow_one_request("RATE_LIMIT_REQUESTS_PER_USER")
     owner.get("/account")

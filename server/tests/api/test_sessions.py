@@ -1,3 +1,6 @@
+from datetime import UTC, datetime
+
+import jwt
 import pytest
 
 from tepore.domain.geo_away import Presence
@@ -28,6 +31,29 @@ def test_token_with_the_signature_of_another_is_unauthorized(anonymous, owner, s
     response = anonymous.get("/account", headers={"Authorization": f"Bearer {token}"})
 
     assert response.status_code == 401
+
+
+def test_unsigned_token_is_unauthorized(anonymous, owner):
+    token = jwt.encode({"sub": str(owner.session_id)}, None, algorithm="none")
+
+    response = anonymous.get("/account", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == 401
+
+
+def test_token_of_release_1_0_0_is_accepted(app, anonymous, owner):
+    claims = {"sub": str(owner.session_id), "type": "access", "fresh": False, "jti": "a"}
+    issued_at = datetime.now(UTC)
+    key = jwt.Key.load(app.config["SECRET_KEY"], "HS256")
+    token = jwt.encode(claims | {"iat": issued_at, "nbf": issued_at}, key)
+
+    response = anonymous.get("/account", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == 200
+
+
+def test_refusal_names_the_authentication_scheme(anonymous):
+    assert anonymous.get("/account").headers["WWW-Authenticate"] == "Bearer"
 
 
 @pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 200), (0, 401)])

@@ -3,9 +3,9 @@ from threading import Barrier
 
 from flask import current_app
 from flask.testing import FlaskClient
-from flask_jwt_extended import create_access_token
 
 from tepore.extensions import db, socketio
+from tepore.services.accounts.tokens import create_token
 
 
 class ApiClient(FlaskClient):
@@ -23,7 +23,7 @@ class SignedInClient(ApiClient):
         self.session_id = session.id
         self.user_id = session.user_id
         self.email = session.user.email
-        self.token = create_access_token(str(session.id))
+        self.token = create_token(session.id)
         self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {self.token}"
 
     def connect_live(self):

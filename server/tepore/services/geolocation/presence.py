@@ -9,7 +9,8 @@ from tepore.domain.geo_away import Presence
 from tepore.domain.notices import NoticeKind
 from tepore.domain.override_changes import decide_arrival_changes
 from tepore.errors import ErrorCode, RequestError
-from tepore.models import Home, Membership, UserSession
+from tepore.models import Home, Membership
+from tepore.services.accounts.sessions import ResumedSession
 from tepore.services.geolocation.geo_away import apply_due_transition, suspend_geo_away
 from tepore.services.history.activity import record_home_activity
 from tepore.services.live_events import emit_home_changed
@@ -17,7 +18,7 @@ from tepore.services.thermostats.config_sync import change_home_configs
 from tepore.services.transaction import commit, run_after_commit
 
 
-def set_participation(home: Home, session: UserSession, participating: bool) -> None:
+def set_participation(home: Home, session: ResumedSession, participating: bool) -> None:
     """Turning it on takes over from the user's other phone; turning it off leaves that one on."""
     membership = _get_membership(home, session)
     if participating != (membership.geo_session_id == session.id):
@@ -34,7 +35,7 @@ def end_participation(home: Home, membership: Membership) -> None:
         suspend_geo_away(home, membership.user_id, NoticeKind.PARTICIPATION_ENDED)
 
 
-def report_presence(home: Home, session: UserSession, presence: Presence) -> None:
+def report_presence(home: Home, session: ResumedSession, presence: Presence) -> None:
     membership = _get_membership(home, session)
     if membership.geo_session_id != session.id:
         raise RequestError(
@@ -56,7 +57,7 @@ def reset_presence(home: Home) -> None:
     home.geo_away_resumed_at = resumed_at
 
 
-def _get_membership(home: Home, session: UserSession) -> Membership:
+def _get_membership(home: Home, session: ResumedSession) -> Membership:
     return next(member for member in home.memberships if member.user_id == session.user_id)
 
 
