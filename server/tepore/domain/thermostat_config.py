@@ -1,4 +1,4 @@
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from enum import StrEnum
 from typing import Any, TypedDict
@@ -141,4 +141,5 @@ def apply_changes(config: ThermostatConfig, changes: ConfigChanges) -> Thermosta
         overrides_by_id = {override.id: override for override in config.overrides}
         overrides = filter(None, (overrides_by_id | override_changes).values())
         values["overrides"] = tuple(sorted(overrides, key=lambda item: (item.start_at, item.id)))
-    return replace(config, **values)
+    # Twice as fast as dataclasses.replace, and one thermostat status calls this five times.
+    return type(config)(**vars(config) | values)

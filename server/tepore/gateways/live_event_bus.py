@@ -1,10 +1,10 @@
 """Carries Socket.IO's events between the server's processes, over Redis pub/sub."""
 
-import json
 import time
 from collections.abc import Iterator
 from typing import Any
 
+import orjson
 import redis
 from socketio import PubSubManager
 
@@ -32,7 +32,7 @@ class LiveEventBus(PubSubManager):  # type: ignore[misc]  # python-socketio has 
         if not self._monitor.is_available():
             return
         try:
-            self._client.publish(self.channel, json.dumps(data))
+            self._client.publish(self.channel, orjson.dumps(data))
         except redis.RedisError as error:
             self._monitor.report_failure(error)
 

@@ -1,16 +1,15 @@
 """JSONB columns that are read and written as domain values."""
 
-import json
-from dataclasses import replace
 from datetime import time
 from functools import cache, lru_cache
 from typing import Any
 
+import orjson
 from sqlalchemy import ColumnElement, Dialect, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
 
 from tepore.domain.program import Band, DayProgram, Program
-from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig
+from tepore.domain.thermostat_config import ConfigChanges, ThermostatConfig, apply_changes
 from tepore.models.schema_type import select_as_text
 from tepore.schemas.thermostat_config import dump_changes, dump_config, load_changes, load_config
 
@@ -42,10 +41,12 @@ class ConfigChangesType(TypeDecorator[ConfigChanges]):
 @lru_cache(maxsize=CONFIG_CACHE_SIZE)
 def _read_config(text: str) -> ThermostatConfig:
     """Read a stored config. Validating its program again would cost 20 times all the rest."""
-    data = json.loads(text)
-    config = load_config({key: value for key, value in data.items() if key != "program"})
-    days = tuple(map(_read_day, data["program"]["days"]))
-    return replace(config, program=Program(data["program"]["scenarioCount"], days))
+    data = orjson.loads(text)
+    program = data.pop("program")
+    # A field that can be null is None by default.
+    config = load_config({key: value for key, value in data.items() if value is not None})
+    days = tuple(map(_read_day, program["days"]))
+    return apply_changes(config, {"program": Program(program["scenarioCount"], days)})
 
 
 def _read_day(data: dict[str, Any]) -> DayProgram:

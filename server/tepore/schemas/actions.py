@@ -5,12 +5,12 @@ from tepore.domain.holiday import HolidayAction
 from tepore.domain.previews import SetpointEffect
 from tepore.domain.thermostat_config import OverrideReason
 from tepore.errors import ErrorCode
-from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.base import RecordSchema
 from tepore.schemas.fields import Instant, Setpoint
 from tepore.schemas.program import Weekday
 
 
-class ActionSchema(ExtensibleSchema):
+class ActionSchema(RecordSchema):
     id = fields.UUID(required=True)
     kind = fields.Enum(ActionKind, by_value=True, required=True)
     status = fields.Enum(ActionStatus, by_value=True, required=True)
@@ -23,7 +23,7 @@ class ActionSchema(ExtensibleSchema):
     holiday_action = fields.Enum(HolidayAction, by_value=True, required=True, allow_none=True)
 
 
-class RoomPreviewSchema(ExtensibleSchema):
+class RoomPreviewSchema(RecordSchema):
     refusal = fields.Enum(ErrorCode, by_value=True, required=True, allow_none=True)
     effect = fields.Enum(SetpointEffect, by_value=True, required=True)
     previous_setpoint_c = Setpoint(required=True, allow_none=True)
@@ -33,7 +33,7 @@ class RoomPreviewSchema(ExtensibleSchema):
     resumes_heating = fields.Boolean(required=True)
 
 
-class DefaultPreviewsSchema(ExtensibleSchema):
+class DefaultPreviewsSchema(RecordSchema):
     """What each action would do if it started now, with the room's default values."""
 
     setback = fields.Nested(RoomPreviewSchema, required=True)

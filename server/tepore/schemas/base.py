@@ -1,10 +1,13 @@
-from collections.abc import Iterator
-from functools import cache
+from collections.abc import Callable, Iterator
+from functools import cache, cached_property
 from operator import attrgetter
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, fields, post_dump
 from marshmallow.exceptions import SCHEMA
+
+# Their values need no formatting.
+JSON_FIELDS = (fields.Boolean, fields.Float, fields.Integer, fields.String)
 
 _create_getter = cache(attrgetter)
 
@@ -44,6 +47,37 @@ class ExtensibleSchema(BaseSchema):
 
     class Meta:
         unknown = EXCLUDE
+
+
+class RecordSchema(ExtensibleSchema):
+    """Dumps what its base class would, in fewer calls, for the parts of a thermostat's state.
+
+    It needs two or more fields. An object other than a dict must have an attribute of the right
+    type for each of them, and runs no `pre_dump` or `post_dump` hook.
+    """
+
+    @cached_property
+    def _read_values(self) -> Callable[[object], tuple[Any, ...]]:
+        return attrgetter(*(field.attribute or name for name, field in self.dump_fields.items()))
+
+    @cached_property
+    def _keys(self) -> list[str | None]:
+        return [field.data_key for field in self.dump_fields.values()]
+
+    @cached_property
+    def _formatted_fields(self) -> list[fields.Field[Any]]:
+        return [field for field in self.dump_fields.values() if not isinstance(field, JSON_FIELDS)]
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        if self.many if many is None else many:
+            return [self.dump(item, many=False) for item in obj]
+        if isinstance(obj, dict):
+            return super().dump(obj, many=False)
+        data = dict(zip(self._keys, self._read_values(obj), strict=True))
+        for field in self._formatted_fields:
+            if (value := data[field.data_key]) is not None:
+                data[field.data_key] = field._serialize(value, field.name, obj)
+        return data
 
 
 class SparseSchema(ExtensibleSchema):

@@ -2,13 +2,13 @@ from marshmallow import fields
 
 from tepore.domain.command_enums import CommandKind, CommandStatus
 from tepore.schemas.actions import RoomPreviewSchema
-from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.base import ExtensibleSchema, RecordSchema
 from tepore.schemas.errors import ErrorReplySchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.thermostats import ThermostatSchema
 
 
-class SettledCommandSchema(ExtensibleSchema):
+class SettledCommandSchema(RecordSchema):
     id = fields.UUID(required=True)
     status = fields.Enum(CommandStatus, by_value=True, required=True)
 

@@ -15,7 +15,7 @@ from tepore.domain.protocol import FIRST_PROTOCOL_VERSION
 from tepore.domain.room_states import WarmUp, WindowPause
 from tepore.domain.setpoint_range import FULL_SETPOINT_RANGE, SetpointRange
 from tepore.domain.thermostat_config import ThermostatConfig
-from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.base import ExtensibleSchema, RecordSchema
 from tepore.schemas.device_health import BatterySchema
 from tepore.schemas.fields import (
     Instant,
@@ -114,7 +114,7 @@ class TimeReplySchema(ExtensibleSchema):
         return TimeReply(**data)
 
 
-class SetpointRangeSchema(ExtensibleSchema):
+class SetpointRangeSchema(RecordSchema):
     min_c = Setpoint(required=True)
     max_c = Setpoint(required=True)
     step_c = Setpoint(minimum=FULL_SETPOINT_RANGE.step_c, maximum=5, required=True)

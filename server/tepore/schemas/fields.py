@@ -121,16 +121,13 @@ class TimeZone(fields.String):
 
 
 class CachedNested(fields.Nested):
-    """Dumps each distinct immutable value once. The result is a shallow copy of that dump.
-
-    Several values make a tuple, which Socket.IO does not search for bytes as it does a list.
-    """
+    """Dumps each distinct immutable value once. The result is a shallow copy of that dump."""
 
     def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:  # type: ignore[override]
         if value is None:
             return None
         if self.many:
-            return tuple([dump_cached(self.schema, item).copy() for item in value])
+            return [dump_cached(self.schema, item).copy() for item in value]
         return dump_cached(self.schema, value).copy()
 
 

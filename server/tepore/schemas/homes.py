@@ -1,14 +1,14 @@
-import json
 from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
 
+import orjson
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from tepore.domain.geo_away import Presence
 from tepore.domain.sharing import Role
 from tepore.limits import MAX_THERMOSTATS_PER_HOME
-from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.base import BaseSchema, ExtensibleSchema, RecordSchema
 from tepore.schemas.bridges import BridgeSummarySchema
 from tepore.schemas.fields import (
     BoundedList,
@@ -25,7 +25,7 @@ MIN_RADIUS_M = 200
 MAX_RADIUS_M = 5000
 
 
-class MemberSchema(ExtensibleSchema):
+class MemberSchema(RecordSchema):
     user_id = fields.UUID(required=True)
     email = fields.String(required=True, attribute="user.email")
     display_name = fields.String(required=True, attribute="user.display_name")
@@ -37,7 +37,7 @@ class MemberSchema(ExtensibleSchema):
     presence_reported_at = Instant(required=True, allow_none=True)
 
 
-class HomeSchema(ExtensibleSchema):
+class HomeSchema(RecordSchema):
     id = fields.UUID(required=True, attribute="home.id")
     as_of = Instant(required=True)
     name = fields.String(required=True, attribute="home.name")
@@ -65,17 +65,16 @@ class HomeListSchema(ExtensibleSchema):
 
 _home_list_schema = HomeListSchema()
 _thermostat_schema = ThermostatSchema()
-_encode_json = json.JSONEncoder(separators=(",", ":")).encode
 
 
 def encode_home_list(
     as_of: datetime, homes: Iterable[object], thermostats: Iterable[object]
 ) -> bytes:
     """Encode a HomeListSchema one thermostat at a time, so that no single step takes long."""
-    head = _encode_json(_home_list_schema.dump({"as_of": as_of, "homes": homes}))
-    chunks = [head.removesuffix("}").encode(), b',"thermostats":[']
+    head = orjson.dumps(_home_list_schema.dump({"as_of": as_of, "homes": homes}))
+    chunks = [head.removesuffix(b"}"), b',"thermostats":[']
     for index, state in enumerate(thermostats):
-        chunks += [b"," if index else b"", _encode_json(_thermostat_schema.dump(state)).encode()]
+        chunks += [b"," if index else b"", orjson.dumps(_thermostat_schema.dump(state))]
     # Joined once, because no other request runs during a copy of up to 10 MB.
     return b"".join([*chunks, b"]}"])
 

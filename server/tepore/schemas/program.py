@@ -18,7 +18,7 @@ from tepore.domain.program import (
 )
 from tepore.domain.starting_weeks import RoomKind
 from tepore.limits import MAX_THERMOSTATS_PER_HOME
-from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.base import BaseSchema, ExtensibleSchema, RecordSchema
 from tepore.schemas.fields import BoundedList, CachedNested, Setpoint, StrictInteger
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
@@ -55,7 +55,7 @@ class BandSchema(ExtensibleSchema):
         return Band(**data)
 
 
-class DayProgramSchema(ExtensibleSchema):
+class DayProgramSchema(RecordSchema):
     weekday = Weekday(required=True)
     bands = BoundedList(CachedNested(BandSchema), max(SCENARIO_COUNTS), required=True)
 
@@ -88,7 +88,7 @@ class ProgramFieldsSchema(BaseSchema):
 
     scenario_count = StrictInteger(required=True, validate=validate.OneOf(SCENARIO_COUNTS))
     days = BoundedList(
-        fields.Nested(DayProgramSchema), len(WEEKDAYS), surplus_count=len(WEEKDAYS), required=True
+        CachedNested(DayProgramSchema), len(WEEKDAYS), surplus_count=len(WEEKDAYS), required=True
     )
 
     @validates_schema

@@ -18,7 +18,7 @@ from tepore.domain.thermostat_config import (
     ThermostatConfig,
 )
 from tepore.domain.version_1_config import convert_version_1_setback
-from tepore.schemas.base import ExtensibleSchema, SparseSchema
+from tepore.schemas.base import ExtensibleSchema, RecordSchema, SparseSchema
 from tepore.schemas.fields import (
     Instant,
     Setpoint,
@@ -31,7 +31,7 @@ from tepore.schemas.program import CachedProgram, Weekday
 from tepore.schemas.settings import OptionalFieldsSchema
 
 
-class BandPeriodSchema(ExtensibleSchema):
+class BandPeriodSchema(RecordSchema):
     index = StrictInteger(required=True)
     setpoint_c = Setpoint(required=True)
     starts_at = Instant(required=True)

@@ -10,7 +10,7 @@ from tepore.domain.program import SCENARIO_COUNTS
 from tepore.domain.thermostat_config import ManualReason, StoredMode
 from tepore.schemas.actions import ActionSchema, DefaultPreviewsSchema
 from tepore.schemas.alerts import AlertSchema
-from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.base import BaseSchema, RecordSchema
 from tepore.schemas.device_health import BatterySchema
 from tepore.schemas.device_messages import DeviceFault, SetpointRangeSchema
 from tepore.schemas.fields import CachedNested, Instant, Setpoint
@@ -26,20 +26,20 @@ class RenameRequestSchema(BaseSchema):
     name = Name(required=True)
 
 
-class NextChangeSchema(ExtensibleSchema):
+class NextChangeSchema(RecordSchema):
     at = Instant(required=True)
     mode = fields.Enum(Mode, by_value=True, required=True)
     setpoint_c = Setpoint(required=True, allow_none=True)
 
 
-class SetbackProposalSchema(ExtensibleSchema):
+class SetbackProposalSchema(RecordSchema):
     setpoint_c = Setpoint(required=True)
     max_setpoint_c = Setpoint(required=True)
     manual_from = Instant(required=True, allow_none=True)
     manual_until = Instant(required=True)
 
 
-class BoostProposalSchema(ExtensibleSchema):
+class BoostProposalSchema(RecordSchema):
     setpoint_c = Setpoint(required=True)
     minutes = fields.Integer(required=True)
     keep_warm_setpoint_c = Setpoint(required=True)
@@ -49,7 +49,7 @@ class DisplayedBandSchema(BandPeriodSchema):
     phase = fields.Enum(BandPhase, by_value=True, required=True)
 
 
-class ThermostatDetailsSchema(SettingsSchema):
+class ThermostatDetailsSchema(RecordSchema, SettingsSchema):
     id = fields.UUID(required=True)
     as_of = Instant(required=True)
     home_id = fields.UUID(required=True)
@@ -65,7 +65,7 @@ class ThermostatDetailsSchema(SettingsSchema):
     measured_raw_c = fields.Float(required=True, allow_none=True)
     measured_c = fields.Float(required=True, allow_none=True)
     heating_active = fields.Boolean(required=True, allow_none=True)
-    setpoint_range = CachedNested(SetpointRangeSchema, required=True)
+    setpoint_range = fields.Nested(SetpointRangeSchema, required=True)
     config_confirmed = fields.Boolean(required=True)
     fault = fields.Enum(DeviceFault, by_value=True, required=True, allow_none=True)
     sensor_fault = fields.Enum(
@@ -88,7 +88,7 @@ class ThermostatDetailsSchema(SettingsSchema):
             field_obj.attribute = f"config.{field_name}"
 
 
-class RoomStatusSchema(ExtensibleSchema):
+class RoomStatusSchema(RecordSchema):
     scenario_count = fields.Integer(required=True, validate=validate.OneOf(SCENARIO_COUNTS))
     days = CachedNested(DayProgramSchema, many=True, required=True)
 
@@ -105,17 +105,17 @@ class RoomStatusSchema(ExtensibleSchema):
     )
     extend_until = Instant(required=True, allow_none=True)
     holiday = fields.Nested(HolidaySchema, required=True, allow_none=True)
-    current_band = CachedNested(BandPeriodSchema, required=True)
-    today_bands = CachedNested(BandPeriodSchema, many=True, required=True)
-    displayed_bands = CachedNested(
+    current_band = fields.Nested(BandPeriodSchema, required=True)
+    today_bands = fields.Nested(BandPeriodSchema, many=True, required=True)
+    displayed_bands = fields.Nested(
         DisplayedBandSchema, many=True, required=True, metadata={"default": []}
     )
     next_change = fields.Nested(NextChangeSchema, required=True, allow_none=True)
     extension_minutes_left = fields.Integer(required=True)
     latest_manual_until = Instant(required=True)
-    leaving_early = CachedNested(SetbackProposalSchema, required=True, allow_none=True)
-    home_late = CachedNested(SetbackProposalSchema, required=True, allow_none=True)
-    boost = CachedNested(
+    leaving_early = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
+    home_late = fields.Nested(SetbackProposalSchema, required=True, allow_none=True)
+    boost = fields.Nested(
         BoostProposalSchema, required=True, allow_none=True, metadata={"default": None}
     )
     previews = fields.Nested(

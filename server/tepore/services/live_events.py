@@ -8,6 +8,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
+import orjson
 from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, func, select
 
 from tepore.clock import DATABASE_TIME, get_current_time
@@ -39,7 +40,8 @@ def emit_to_sessions(session_ids: Collection[UUID], event: LiveEvent) -> None:
     # Socket.IO reads an empty list of rooms as a broadcast to everyone.
     if session_ids:
         rooms = [str(session_id) for session_id in session_ids]
-        payload = EVENT_SCHEMAS[event.name].dump(event.payload)
+        # Already encoded, because Socket.IO searches each value of any other payload for bytes.
+        payload = orjson.Fragment(orjson.dumps(EVENT_SCHEMAS[event.name].dump(event.payload)))
         socketio.emit(event.name.value, payload, to=rooms)  # type: ignore[arg-type]  # The stubs lack lists.
 
 
