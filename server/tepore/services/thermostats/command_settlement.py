@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, select
+from sqlalchemy import select
 
 from tepore.clock import get_current_time
 from tepore.domain.change_events import list_change_events
@@ -14,7 +14,12 @@ from tepore.domain.thermostat_config import apply_changes
 from tepore.models import CommandLog, Device, Thermostat
 from tepore.models.command_log import COMMAND_TIMEOUT
 from tepore.services.thermostats.config_sync import publish_unconfirmed_version
-from tepore.services.thermostats.loading import build_lock_query, lock_and_reload, lock_thermostats
+from tepore.services.thermostats.loading import (
+    build_lock_query,
+    lock_and_reload,
+    lock_thermostats,
+    match_any,
+)
 from tepore.services.thermostats.manual_changes import store_dial_turns, store_manual_change
 from tepore.services.thermostats.member_notifications import MemberNotification, notify_members
 from tepore.services.thermostats.thermostat_state import SettledCommand, emit_thermostats_changed
@@ -23,9 +28,7 @@ from tepore.services.transaction import commit, run_after_commit
 EXPIRY_BATCH_SIZE = 100
 
 ACK_LOCK_QUERY = build_lock_query(
-    Thermostat.device_id.in_(
-        select(Device.id).where(Device.serial == any_(bindparam("serials", type_=ARRAY(Text))))
-    ),
+    Thermostat.device_id.in_(select(Device.id).where(match_any(Device.serial, "serials"))),
     Thermostat.pending_commands.any(),
 )
 

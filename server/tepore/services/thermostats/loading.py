@@ -5,17 +5,37 @@ A statement on a command's path is built once, because building it costs more th
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    any_,
+    bindparam,
+    cast,
+    select,
+)
+from sqlalchemy.orm import InstrumentedAttribute, contains_eager, joinedload
 
 from tepore.clock import DATABASE_TIME, get_current_time
 from tepore.extensions import db
 from tepore.models import Thermostat
 
-# Unlike IN, an array keeps the statement's text, and so its plan, the same for any number of ids.
-HAS_GIVEN_ID = Thermostat.id == any_(bindparam("thermostat_ids", type_=ARRAY(Uuid)))
+
+def match_any(column: InstrumentedAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Match `column` against a list parameter, with one prepared plan for lists of any length.
+
+    IN would change the statement's text. Without the subquery, PostgreSQL would see the list's
+    length and plan each execution again, which takes three times as long as running it.
+    """
+    array_type = ARRAY(column.type)
+    values = select(bindparam(parameter_name, type_=array_type)).scalar_subquery()
+    return column == any_(cast(values, array_type))
+
+
+HAS_GIVEN_ID = match_any(Thermostat.id, "thermostat_ids")
 
 THERMOSTATS_QUERY = (
     select(Thermostat)

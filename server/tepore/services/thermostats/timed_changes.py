@@ -1,10 +1,10 @@
 """Sends phones the states that change with time alone: a band, an override or a holiday."""
 
-from datetime import timedelta
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 from functools import partial
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import bindparam, func, select
 
 from tepore.clock import DATABASE_TIME
 from tepore.domain.thermostat_status import find_next_status_change
@@ -16,11 +16,16 @@ from tepore.services.history.activity import (
     record_override_starts,
 )
 from tepore.services.thermostats.config_sync import publish_if_conversion_changed
-from tepore.services.thermostats.loading import lock_thermostats
+from tepore.services.thermostats.loading import (
+    HAS_GIVEN_ID,
+    build_lock_query,
+    lock_and_reload,
+    lock_thermostats,
+)
 from tepore.services.thermostats.manual_changes import propagate_geo_away_end
 from tepore.services.thermostats.thermostat_state import (
     HAS_CONNECTED_PHONE,
-    emit_thermostats_changed,
+    emit_watched_thermostats,
 )
 from tepore.services.transaction import commit, run_after_commit, use_autocommit
 
@@ -28,6 +33,15 @@ from tepore.services.transaction import commit, run_after_commit, use_autocommit
 TIMED_CHANGE_BATCH_SIZE = 100
 
 EARLIEST_CHANGE_QUERY = select(func.min(Thermostat.next_change_at), DATABASE_TIME)
+WATCHED_IDS_QUERY = (
+    select(Thermostat.id)
+    .where(Thermostat.next_change_at <= bindparam("now"), HAS_CONNECTED_PHONE)
+    .order_by(Thermostat.home_id)
+)
+# Comparing with the clock keeps PostgreSQL from searching all due rows instead of the given ids.
+WATCHED_LOCK_QUERY = build_lock_query(
+    HAS_GIVEN_ID, Thermostat.next_change_at <= DATABASE_TIME, skip_locked=True
+)
 
 
 def emit_timed_changes() -> None:
@@ -41,17 +55,20 @@ def emit_timed_changes() -> None:
     commit()
     if earliest_change_at is None or earliest_change_at > now:
         return
+    # Listed once, because finding them takes as long as advancing a batch.
+    watched_ids = db.session.scalars(WATCHED_IDS_QUERY, {"now": now}).all()
+    for start_index in range(0, len(watched_ids), TIMED_CHANGE_BATCH_SIZE):
+        batch_ids = watched_ids[start_index : start_index + TIMED_CHANGE_BATCH_SIZE]
+        _advance_batch(*lock_and_reload(WATCHED_LOCK_QUERY, thermostat_ids=batch_ids))
+    if len(watched_ids) > TIMED_CHANGE_BATCH_SIZE:
+        # Other runs may still be emitting, and need the CPU. A later run advances the rest.
+        return
     is_due = Thermostat.next_change_at <= now
-    while thermostat_ids := _advance_batch(is_due & HAS_CONNECTED_PHONE):
-        run_after_commit(partial(emit_thermostats_changed, thermostat_ids))
-        commit()
-    _advance_batch(is_due & ~HAS_CONNECTED_PHONE)
-    commit()
+    _advance_batch(*lock_thermostats(is_due, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True))
 
 
-def _advance_batch(criterion: ColumnElement[bool]) -> list[UUID]:
-    """Lock a batch, record the changes that fell due, and schedule the next ones."""
-    thermostats, now = lock_thermostats(criterion, limit=TIMED_CHANGE_BATCH_SIZE, skip_locked=True)
+def _advance_batch(thermostats: Sequence[Thermostat], now: datetime) -> None:
+    """Record the changes that fell due on locked thermostats, schedule the next ones, and emit."""
     changes = [TimedChange(row.id, row.config, row.next_change_at) for row in thermostats]
     record_holiday_transitions(changes, now)
     record_override_starts(changes, now)
@@ -61,4 +78,5 @@ def _advance_batch(criterion: ColumnElement[bool]) -> list[UUID]:
         )
         thermostat.next_change_at = find_next_status_change(thermostat.config, now)
         propagate_geo_away_end(thermostat, now)
-    return [thermostat.id for thermostat in thermostats]
+    run_after_commit(partial(emit_watched_thermostats, [row.id for row in thermostats]))
+    commit()

@@ -54,6 +54,26 @@ def test_overlapping_scans_emit_each_thermostat_once(pair_thermostat, member, cl
     assert sorted(emitted_ids) == sorted(thermostat_ids)
 
 
+def test_other_homes_wait_for_a_later_scan_while_many_are_watched(
+    pair_thermostat, member, stranger, clock, monkeypatch
+):
+    monkeypatch.setattr(timed_changes, "TIMED_CHANGE_BATCH_SIZE", 1)
+    for _ in range(2):
+        pair_thermostat()
+    other_home = stranger.post("/homes", json={"name": "Flat", "timeZone": "Europe/Rome"}).json
+    pair_thermostat(home_id=other_home["id"], client=stranger)
+    member.connect_live()
+    clock.advance_time(hours=5)
+
+    due_counts = []
+    for _ in range(2):
+        run_service(emit_timed_changes)
+        is_due = Thermostat.next_change_at <= clock.now
+        due_counts.append(db.session.scalar(select(func.count()).where(is_due)))
+
+    assert due_counts == [1, 0]
+
+
 def test_homes_with_no_connected_phone_take_one_batch_a_scan(pair_thermostat, clock, monkeypatch):
     monkeypatch.setattr(timed_changes, "TIMED_CHANGE_BATCH_SIZE", 2)
     for _ in range(3):
