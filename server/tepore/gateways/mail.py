@@ -3,6 +3,7 @@
 import smtplib
 import socket
 import ssl
+from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import suppress
 from contextvars import copy_context
@@ -79,18 +80,23 @@ def send_mail(
     language: Language,
     *,
     link: str | None = None,
+    more_highlights: Sequence[str] = (),
     **parameters: object,
 ) -> None:
     """Send the message `message_name` of the mail catalog, as plain text and as HTML.
 
     With `link`, the message has a button, and needs the texts `link_label` and `link_help`.
+    `more_highlights` are listed below the highlight, and counted in the subject.
     """
     texts = translate_message("mail", message_name, language, **parameters)
+    if more_highlights:
+        texts["subject"] += f" (+{len(more_highlights)})"
+    values = {"link": link, "more_highlights": more_highlights, **texts}
     message = Message(
         subject=texts["subject"],
         recipients=[recipient],
-        body=render_template("mail.txt", link=link, **texts),
-        html=render_template("mail.html", language=language, link=link, **texts),
+        body=render_template("mail.txt", **values),
+        html=render_template("mail.html", language=language, **values),
     )
     try:
         VerifiedConnection(current_app.extensions["mail"]).send_with_timeout(message)

@@ -20,6 +20,9 @@
       <p style="margin-top: 0; font-size: 20px; font-weight: bold; color: #a79bff">Tepore</p>
       <p>{{ introduction }}</p>
       <p style="margin: 16px 0; font-size: 32px; font-weight: bold; line-height: 1.25"><bdi>{{ highlight }}</bdi></p>
+      {% for text in more_highlights %}
+      <p style="margin: 4px 0; font-weight: bold"><bdi>{{ text }}</bdi></p>
+      {% endfor %}
       <p>{{ instructions }}</p>
       {% if link %}
       <a

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import Select, delete, or_, select
 
 from tepore.clock import get_current_time
 from tepore.domain.notification_event import MAILED_EVENTS, NotificationEvent
@@ -28,11 +28,15 @@ MAX_RUN_DURATION = timedelta(seconds=5)
 
 @dataclass(frozen=True)
 class MailDelivery:
-    mail_id: UUID
-    is_last_attempt: bool
+    """One e-mail, for the alerts of one kind that are due for a member of a home."""
+
+    mail_ids: list[UUID]
+    # Those whose last attempt this is.
+    expired_mail_ids: list[UUID]
     recipient: str
     language: Language
-    push_texts: dict[str, str]
+    titles: list[str]
+    body: str
 
 
 def cancel_alert_mail(user_id: UUID, collapse_key: str, event: NotificationEvent) -> None:
@@ -46,19 +50,53 @@ def cancel_alert_mail(user_id: UUID, collapse_key: str, event: NotificationEvent
 def send_due_alert_mail() -> None:
     deadline = get_current_time() + MAX_RUN_DURATION
     while (now := get_current_time()) < deadline and (delivery := _claim_delivery(now)):
+        finished_ids = delivery.mail_ids
         try:
             _send_alert(delivery)
         except MailDeliveryError as error:
-            if not isinstance(error, RecipientRefusedError) and not delivery.is_last_attempt:
-                logger.warning("Alert mail %s postponed: %s", delivery.mail_id, error)
-                continue
-            logger.error("Alert mail %s dropped: %s", delivery.mail_id, error)
-        db.session.execute(delete(AlertMail).filter_by(id=delivery.mail_id))
+            if not isinstance(error, RecipientRefusedError):
+                finished_ids = delivery.expired_mail_ids
+            if finished_ids:
+                logger.error("Alert mail %s dropped: %s", finished_ids[0], error)
+            else:
+                logger.warning("Alert mail %s postponed: %s", delivery.mail_ids[0], error)
+        db.session.execute(delete(AlertMail).where(AlertMail.id.in_(finished_ids)))
         commit()
 
 
 def _claim_delivery(now: datetime) -> MailDelivery | None:
     """Schedule the retry first, so that no lock is held while sending and a crash loses nothing."""
+    due_query = _build_due_query(now)
+    first = db.session.scalar(due_query.order_by(AlertMail.next_attempt_at).limit(1))
+    if first is None:
+        return None
+    rows = db.session.execute(
+        due_query.filter_by(user_id=first.user_id, home_id=first.home_id, event=first.event)
+        .outerjoin(Thermostat, Thermostat.id == AlertMail.thermostat_id)
+        .add_columns(Thermostat.name)
+        .order_by(Thermostat.created_at)
+    ).all()
+    user, home = db.session.get_one(User, first.user_id), db.session.get_one(Home, first.home_id)
+    texts = [
+        translate_message("push", first.event, user.language, home=home.name, thermostat=name)
+        for _, name in rows
+    ]
+    mails = [mail for mail, _ in rows]
+    for mail in mails:
+        mail.next_attempt_at = now + RETRY_DELAY
+    delivery = MailDelivery(
+        mail_ids=[mail.id for mail in mails],
+        expired_mail_ids=[mail.id for mail in mails if now - mail.created_at >= MAX_AGE],
+        recipient=user.email,
+        language=user.language,
+        titles=[text["title"] for text in texts],
+        body=texts[0]["body"],
+    )
+    commit()
+    return delivery
+
+
+def _build_due_query(now: datetime) -> Select[AlertMail]:
     has_unsent_push = (
         select(Notification.id)
         .join(UserSession)
@@ -68,36 +106,23 @@ def _claim_delivery(now: datetime) -> MailDelivery | None:
         )
         .exists()
     )
-    row = db.session.execute(
-        select(AlertMail, User.email, User.language, Home.name, Thermostat.name)
-        .join_from(AlertMail, User, User.id == AlertMail.user_id)
-        .join(Home, Home.id == AlertMail.home_id)
-        .outerjoin(Thermostat, Thermostat.id == AlertMail.thermostat_id)
+    return (
+        select(AlertMail)
         .where(
             AlertMail.next_attempt_at <= now,
             or_(~has_unsent_push, AlertMail.created_at <= now - PUSH_TIMEOUT),
         )
-        .order_by(AlertMail.next_attempt_at)
-        .limit(1)
         .with_for_update(of=AlertMail, skip_locked=True)
-    ).one_or_none()
-    if row is None:
-        return None
-    mail, email, language, home_name, thermostat_name = row
-    mail.next_attempt_at = now + RETRY_DELAY
-    delivery = MailDelivery(
-        mail_id=mail.id,
-        is_last_attempt=now - mail.created_at >= MAX_AGE,
-        recipient=email,
-        language=language,
-        push_texts=translate_message(
-            "push", mail.event, language, home=home_name, thermostat=thermostat_name
-        ),
     )
-    commit()
-    return delivery
 
 
 def _send_alert(delivery: MailDelivery) -> None:
-    title, body = delivery.push_texts["title"], delivery.push_texts["body"]
-    send_mail(delivery.recipient, "alert", delivery.language, title=title, body=body)
+    title, *other_titles = delivery.titles
+    send_mail(
+        delivery.recipient,
+        "alert",
+        delivery.language,
+        more_highlights=other_titles,
+        title=title,
+        body=delivery.body,
+    )

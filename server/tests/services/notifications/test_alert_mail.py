@@ -125,6 +125,35 @@ def test_mail_is_in_the_language_of_its_recipient(owner, notify, run_tasks, sent
     assert sent_mail[0].subject == "Living è offline"
 
 
+def test_rooms_with_the_same_alert_share_one_mail(house, run_tasks, sent_mail):
+    notify_thermostats([room.id for room in house.rooms], NotificationEvent.OFFLINE)
+
+    run_tasks()
+
+    (message,) = sent_mail
+    assert message.subject == "Living is offline (+2)"
+    assert "Living is offline\nKitchen is offline\nBedroom is offline\n" in message.body
+
+
+def test_different_alerts_have_a_mail_each(owner, notify, run_tasks):
+    notify(NotificationEvent.FROST_RISK)
+    notify(NotificationEvent.LOW_BATTERY)
+
+    assert run_tasks() == [owner.email] * 2
+
+
+def test_failure_drops_only_the_rooms_whose_alert_is_a_day_old(house, run_tasks, clock):
+    for room, age_hours in zip(house.rooms, [24, 0], strict=False):
+        notify_thermostats([room.id], NotificationEvent.FROST_RISK)
+        db.session.commit()
+        clock.advance_time(hours=age_hours)
+
+    with fail_sending(MailDeliveryError):
+        run_tasks()
+
+    assert count_unsent_mail() == 1
+
+
 def test_back_online_cancels_an_unsent_offline_mail(owner, notify, run_tasks):
     owner.patch("/account", json={"notifications": {"backOnline": False}})
     notify(NotificationEvent.OFFLINE)
