@@ -8,7 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
-from tepore.models import Home, Invite, Membership, Thermostat, User
+from tepore.models import Home, Invite, Membership, Thermostat, User, UserSession
 from tepore.services.accounts.sessions import ResumedSession, resume_session
 from tepore.services.locks import lock_home, lock_user
 from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
@@ -24,9 +24,9 @@ class InvalidTokenError(RequestError):
 
 
 def authenticate_request() -> None:
-    authorization = request.authorization
-    token = authorization.token if authorization and authorization.type == "bearer" else None
-    g.session = resume_session(token)
+    # Not request.authorization, which raises for some malformed values.
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    g.session = resume_session(token.strip()) if scheme.lower() == "bearer" else None
     if g.session is None:
         raise InvalidTokenError
 
@@ -34,6 +34,13 @@ def authenticate_request() -> None:
 def get_current_session() -> ResumedSession:
     session: ResumedSession = g.session
     return session
+
+
+def load_session_row() -> UserSession:
+    row = db.session.get(UserSession, get_current_session().id)
+    if row is None:
+        raise InvalidTokenError
+    return row
 
 
 def load_current_user() -> User:

@@ -2,6 +2,7 @@
 
 from contextlib import suppress
 from typing import Any
+from uuid import UUID
 
 import orjson
 from flask import Flask, request
@@ -59,17 +60,20 @@ def register_live_channel(app: Flask) -> None:
 def _accept_connection(auth: object = None) -> None:
     try:
         session = resume_session(auth.get("token") if isinstance(auth, dict) else None)
-        if session is None:
+        if session is None or not _store_socket_id(session.id):
             raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
         socket_state["session_id"] = session.id
-        db.session.execute(
-            update(UserSession).filter_by(id=session.id).values(live_socket_id=_get_socket_id())
-        )
         commit()
     except SQLAlchemyError as error:
         # Any other exception sends no answer, and the phone would wait instead of retrying.
         raise ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from error
     join_room(str(socket_state["session_id"]))
+
+
+def _store_socket_id(session_id: UUID) -> bool:
+    """Return False if the session has been revoked since it was checked."""
+    statement = update(UserSession).filter_by(id=session_id).values(live_socket_id=_get_socket_id())
+    return db.session.scalar(statement.returning(UserSession.id)) is not None
 
 
 def _record_disconnection(_reason: str) -> None:

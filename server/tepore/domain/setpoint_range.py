@@ -4,7 +4,7 @@ from functools import lru_cache
 
 
 # One thermostat status rounds the same few setpoints about 40 times.
-@lru_cache(maxsize=256)
+@lru_cache(maxsize=256, typed=True)
 def round_to_step(value: float, step: float) -> float:
     """Round to the nearest multiple of step, with ties upward and no binary residue."""
     step_count = math.floor(round(value / step, 6) + 0.5)

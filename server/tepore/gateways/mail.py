@@ -86,11 +86,9 @@ def send_mail(
     """Send the message `message_name` of the mail catalog, as plain text and as HTML.
 
     With `link`, the message has a button, and needs the texts `link_label` and `link_help`.
-    `more_highlights` are listed below the highlight, and counted in the subject.
+    `more_highlights` are listed below the highlight.
     """
     texts = translate_message("mail", message_name, language, **parameters)
-    if more_highlights:
-        texts["subject"] += f" (+{len(more_highlights)})"
     values = {"link": link, "more_highlights": more_highlights, **texts}
     message = Message(
         subject=texts["subject"],

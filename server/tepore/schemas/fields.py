@@ -121,7 +121,7 @@ class TimeZone(fields.String):
 
 
 class CachedNested(fields.Nested):
-    """Dumps each distinct immutable value once. The result is a shallow copy of that dump."""
+    """Dumps each distinct immutable value once. Results share their nested values: edit none."""
 
     def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:  # type: ignore[override]
         if value is None:

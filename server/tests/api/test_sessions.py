@@ -17,7 +17,7 @@ def participant(home, member, clock):
 
 
 @pytest.mark.parametrize(
-    "header", ["", "Bearer", "Bearer a.b.c", "Bearer é", "Basic dXNlcg==", ","]
+    "header", ["", "Bearer", "Bearer a.b.c", "Bearer é", "Basic dXNlcg==", "Basic é", ","]
 )
 def test_malformed_authorization_is_unauthorized(anonymous, header):
     response = anonymous.get("/account", headers={"Authorization": header})

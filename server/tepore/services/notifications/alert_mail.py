@@ -56,10 +56,13 @@ def send_due_alert_mail() -> None:
         except MailDeliveryError as error:
             if not isinstance(error, RecipientRefusedError):
                 finished_ids = delivery.expired_mail_ids
-            if finished_ids:
-                logger.error("Alert mail %s dropped: %s", finished_ids[0], error)
-            else:
-                logger.warning("Alert mail %s postponed: %s", delivery.mail_ids[0], error)
+            logger.log(
+                logging.ERROR if finished_ids else logging.WARNING,
+                "Alert mail failed, with %d alerts dropped and %d postponed: %s",
+                len(finished_ids),
+                len(delivery.mail_ids) - len(finished_ids),
+                error,
+            )
         db.session.execute(delete(AlertMail).where(AlertMail.id.in_(finished_ids)))
         commit()
 
@@ -120,9 +123,10 @@ def _send_alert(delivery: MailDelivery) -> None:
     title, *other_titles = delivery.titles
     send_mail(
         delivery.recipient,
-        "alert",
+        "alerts" if other_titles else "alert",
         delivery.language,
         more_highlights=other_titles,
         title=title,
+        count=len(other_titles),
         body=delivery.body,
     )
