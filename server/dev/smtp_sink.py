@@ -58,7 +58,8 @@ class StoringHandler:
 @click.option("--mail-directory", type=click.Path(file_okay=False, path_type=Path), required=True)
 def run_sink(port: int, mail_directory: Path) -> None:
     mail_directory.mkdir(parents=True, exist_ok=True)
-    Controller(StoringHandler(mail_directory), hostname=LOOPBACK_HOST, port=port).start()
+    handler = StoringHandler(mail_directory)
+    Controller(handler, hostname=LOOPBACK_HOST, port=port, ready_timeout=30).start()
     signal.pause()
 
 

@@ -1,11 +1,20 @@
 """Addresses of the PostgreSQL, Redis and Mosquitto servers that a local stack uses."""
 
 import os
+import random
 import socket
+from contextlib import suppress
 from dataclasses import dataclass
 from urllib.parse import urlsplit
 
 LOOPBACK_HOST = "127.0.0.1"
+# Below the ports that the system assigns, so that no connection takes one before its server starts.
+FIRST_PORT, LAST_PORT = 10_000, 32_000
+
+# Each process starts elsewhere, and has at least 2,000 ports.
+_candidate_ports = iter(
+    range(random.SystemRandom().randrange(FIRST_PORT, LAST_PORT - 2000), LAST_PORT)
+)
 
 
 class ServiceUnavailableError(Exception):
@@ -46,6 +55,8 @@ def is_port_open(port: int, host: str = LOOPBACK_HOST) -> bool:
 
 
 def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
-        port: int = listener.getsockname()[1]
-        return port
+    """Return a port that is not in use, and that this process has not returned before."""
+    for port in _candidate_ports:
+        with suppress(OSError), socket.create_server((LOOPBACK_HOST, port)):
+            return port
+    raise ServiceUnavailableError(f"No port from {FIRST_PORT} to {LAST_PORT} is free.")

@@ -9,6 +9,8 @@ from pathlib import Path
 
 import psutil
 
+from dev.stack.polling import wait_until
+
 STOP_TIMEOUT_SECONDS = 5
 
 
@@ -43,6 +45,9 @@ class ChildProcess:
     def kill(self) -> None:
         """Send SIGKILL to the whole process tree, as a crash of its machine would."""
         _kill_processes(self.list_process_tree())
+        # Reaps it. PostgreSQL does not start while the process in its lock file exists.
+        if self._process:
+            self._process.wait()
 
     @contextlib.contextmanager
     def stall(self) -> Iterator[None]:
@@ -70,7 +75,15 @@ def stop_processes(children: Iterable[ChildProcess]) -> None:
 
 def _kill_processes(processes: list[psutil.Process]) -> None:
     _send_signal(processes, signal.SIGKILL)
-    psutil.wait_procs(processes, timeout=STOP_TIMEOUT_SECONDS)
+    wait_until(lambda: all(map(_has_exited, processes)), "the killed processes exit")
+
+
+def _has_exited(process: psutil.Process) -> bool:
+    # An orphan stays a zombie until the init process reaps it, which can take seconds.
+    try:
+        return process.status() == psutil.STATUS_ZOMBIE
+    except psutil.NoSuchProcess:
+        return True
 
 
 def _send_signal(processes: list[psutil.Process], signal_number: signal.Signals) -> None:

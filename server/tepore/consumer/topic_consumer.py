@@ -53,7 +53,8 @@ class TopicConsumer(ABC, Generic[MessageT]):
         self._stop_event.set()
 
     def is_connected(self) -> bool:
-        return self._connection.is_connected()
+        """Return True once the broker has confirmed the subscription."""
+        return self._connection.is_subscribed
 
     def get_uptime_seconds(self) -> float:
         """Return how long this consumer has had both the broker and the database."""

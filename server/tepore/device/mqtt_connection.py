@@ -31,11 +31,13 @@ class MqttConnection:
         self._on_connection_change = on_connection_change
         # The leading levels are not logged, because a shared subscription's name is a secret.
         self._label = f"{address.host}:{address.port} ({'/'.join(topic_filter.split('/')[-2:])})"
+        self.is_subscribed = False
         self._client = create_mqtt_client(address)
         self._client.reconnect_delay_set(max_delay=max_reconnect_delay_seconds)
         self._client.on_connect = self._handle_connect
         self._client.on_connect_fail = self._handle_connect_failure
         self._client.on_disconnect = self._handle_disconnect
+        self._client.on_subscribe = self._handle_subscribe
         self._client.on_message = self._handle_message
 
     def connect(self) -> None:
@@ -65,11 +67,15 @@ class MqttConnection:
         with self._log_exceptions():
             self._on_connection_change(True)
 
+    def _handle_subscribe(self, *_arguments: Any) -> None:
+        self.is_subscribed = True
+
     def _handle_connect_failure(self, *_arguments: Any) -> None:
         # paho calls this from the except block of the failed attempt.
         logger.warning("Cannot reach %s: %s", self._label, sys.exception())
 
     def _handle_disconnect(self, *_arguments: Any) -> None:
+        self.is_subscribed = False
         logger.info("Disconnected from %s.", self._label)
         with self._log_exceptions():
             self._on_connection_change(False)

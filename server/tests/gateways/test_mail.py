@@ -56,7 +56,11 @@ def start_smtp_server(smtp_port):
 
         def start_server(recipient_reply="250 OK", **options):
             controller = Controller(
-                RecordingHandler(recipient_reply), LOOPBACK_HOST, smtp_port, **options
+                RecordingHandler(recipient_reply),
+                LOOPBACK_HOST,
+                smtp_port,
+                ready_timeout=30,
+                **options,
             )
             controller.start()
             cleanup.callback(controller.stop)

@@ -133,6 +133,9 @@ class TestProvisionedValve:
             wait_for_valve(valve, 24)
         finally:
             server_broker.start()
+            # The next test needs consumers that have subscribed again.
+            environment.stack.stop()
+            environment.stack.start()
 
     @pytest.fixture
     def upgraded_bridge(self, environment, phone, thermostat, bridge):
