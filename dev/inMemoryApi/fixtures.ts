@@ -229,3 +229,17 @@ export function buildThermostat(fields: Partial<Thermostat> = {}): Thermostat {
     ...fields,
   };
 }
+
+/** "Room 1", which is the default thermostat, "Room 2" and so on. */
+export function buildRooms(
+  count: number,
+  getFields: (index: number) => Partial<Thermostat> = () => ({}),
+): Thermostat[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildThermostat({
+      id: index === 0 ? THERMOSTAT_ID : buildId(100 + index),
+      name: `Room ${index + 1}`,
+      ...getFields(index),
+    }),
+  );
+}

@@ -9,7 +9,12 @@ import { getServerUrl } from './useServerStore';
 const EVENT_SCHEMAS: { [Name in keyof LiveEvents]: ZodType<LiveEvents[Name]> } = zLiveEvents.shape;
 
 // Subscriptions are kept apart from the socket, which is replaced on each return to the foreground.
-const listeners = new Set<(name: string, payload: unknown) => void>();
+const listeners = new Set<(name: keyof LiveEvents, event: unknown) => void>();
+
+/** A newer server can send other events. */
+function isKnownEventName(name: string): name is keyof LiveEvents {
+  return name in EVENT_SCHEMAS;
+}
 
 function parseEvent<Name extends keyof LiveEvents>(
   name: Name,
@@ -28,10 +33,8 @@ export function subscribeToLiveEvent<Name extends keyof LiveEvents>(
   name: Name,
   handler: (event: LiveEvents[Name]) => void,
 ): () => void {
-  const listener = (receivedName: string, payload: unknown): void => {
-    if (receivedName !== name) return;
-    const event = parseEvent(name, payload);
-    if (event) handler(event);
+  const listener = (receivedName: keyof LiveEvents, event: unknown): void => {
+    if (receivedName === name) handler(event as LiveEvents[Name]);
   };
   listeners.add(listener);
   return () => {
@@ -44,7 +47,10 @@ export function openLiveSocket(token: string | null): Socket {
   const { origin, pathname } = new URL(`${getServerUrl()}/live`);
   const socket = io(origin, { path: pathname, transports: ['websocket'], auth: { token } });
   socket.onAny((name: string, payload: unknown) => {
-    listeners.forEach((listener) => listener(name, payload));
+    if (!isKnownEventName(name)) return;
+    // Each pending command has a listener, so the event is validated once for all of them.
+    const event = parseEvent(name, payload);
+    if (event) listeners.forEach((listener) => listener(name, event));
   });
   return socket;
 }

@@ -4,6 +4,7 @@ import { persist } from 'zustand/middleware';
 
 import type { Thermostat } from '@/api/generated';
 import { programSchema } from '@/api/programSchema';
+import { createBatchingStorage } from '@/store/cacheStorage';
 import { createCacheOptions } from '@/store/createCacheOptions';
 
 import type { CommandInput } from './commandInput';
@@ -68,6 +69,8 @@ export const usePendingCommandStore = create<PendingCommandState>()(
       name: 'tepore.commands',
       version: 1,
       schema: storedSchema,
+      // A request to several rooms changes the store a few times for each.
+      storage: createBatchingStorage<z.infer<typeof storedSchema> | null>(),
       partialize: ({ commands, ...stored }: PendingCommandState) => ({
         ...stored,
         unresolvedCommands: [...stored.unresolvedCommands, ...commands],

@@ -5,8 +5,8 @@ import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 /** Sorts `rooms` by their index in `roomOrder`. Those that it omits follow, in their own order. */
 export function sortRooms(rooms: Thermostat[], roomOrder: string[]): Thermostat[] {
-  const getIndex = ({ id }: Thermostat): number =>
-    roomOrder.includes(id) ? roomOrder.indexOf(id) : roomOrder.length;
+  const indexesById = new Map(roomOrder.map((id, index) => [id, index]));
+  const getIndex = ({ id }: Thermostat): number => indexesById.get(id) ?? roomOrder.length;
   return [...rooms].sort((first, second) => getIndex(first) - getIndex(second));
 }
 

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ZodType } from 'zod';
-import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
+import type { PersistOptions, PersistStorage } from 'zustand/middleware';
+
+import { createJsonStorage } from './cacheStorage';
 
 interface CacheDefinition<State, Cached> {
   /** The AsyncStorage key. */
@@ -9,6 +10,7 @@ interface CacheDefinition<State, Cached> {
   version: number;
   schema: ZodType<Cached>;
   partialize: (state: State) => Cached;
+  storage?: PersistStorage<Cached | null>;
 }
 
 /**
@@ -17,11 +19,12 @@ interface CacheDefinition<State, Cached> {
  */
 export function createCacheOptions<State, Cached>({
   schema,
+  storage = createJsonStorage(),
   ...options
 }: CacheDefinition<State, Cached>): PersistOptions<State, Cached | null> {
   return {
     ...options,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage,
     skipHydration: true,
     migrate: () => null,
     merge: (cached, state) => ({ ...state, ...schema.safeParse(cached).data }),

@@ -5,6 +5,7 @@ import { persist } from 'zustand/middleware';
 import type { Home, HomeList, Thermostat } from '@/api/generated';
 import { zHome, zThermostat } from '@/api/generated/zod.gen';
 
+import { createDeferringStorage } from './cacheStorage';
 import { createCacheOptions } from './createCacheOptions';
 import {
   EMPTY_SNAPSHOT,
@@ -35,6 +36,25 @@ const cacheSchema = z.object({
   selectedHomeId: z.string().nullable(),
 });
 
+type CachedSnapshot = z.infer<typeof cacheSchema>;
+
+/** Each room reports once a minute, and the whole list is fetched and stored as often. */
+function isThermostatUpdate(previous: CachedSnapshot | null, next: CachedSnapshot | null): boolean {
+  return (
+    previous?.asOf === next?.asOf &&
+    previous?.homes === next?.homes &&
+    previous?.selectedHomeId === next?.selectedHomeId &&
+    previous?.thermostats.length === next?.thermostats.length
+  );
+}
+
+const storage = createDeferringStorage(isThermostatUpdate);
+
+/** Writes the updates of single thermostats that the cache does not hold yet. */
+export function flushSnapshotCache(): void {
+  storage.flush();
+}
+
 /** Homes and thermostats as the server last reported them, without pending commands. */
 export const useSnapshotStore = create<SnapshotState>()(
   persist(
@@ -49,6 +69,7 @@ export const useSnapshotStore = create<SnapshotState>()(
       version: 1,
       schema: cacheSchema,
       partialize: ({ tombstones, ...cached }: SnapshotState) => cached,
+      storage,
     }),
   ),
 );

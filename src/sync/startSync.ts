@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { updateFailureToast, watchFailures } from '@/commands/failureToast';
 import { flushDebouncedSetpoints } from '@/commands/submitCommand';
 import { resolveCommands } from '@/commands/trackCommand';
-import { useSnapshotStore } from '@/store/useSnapshotStore';
+import { flushSnapshotCache, useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { startLiveUpdates } from './startLiveUpdates';
 import { watchReachability } from './watchReachability';
@@ -20,6 +20,8 @@ export function startSync(): () => void {
   let stopLiveUpdates = AppState.currentState === 'background' ? null : startLiveUpdates();
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    // The app switcher on iOS can close an app that is only `inactive`.
+    if (appState !== 'active') flushSnapshotCache();
     if (appState === 'active') {
       stopLiveUpdates ??= startLiveUpdates();
       updateFailureToast();
