@@ -25,7 +25,7 @@ function describeFailures(failures: CommandFailure[], latest: CommandFailure): s
 
   // The reason for a refusal names no room.
   if (rooms.length > 1 || (latest.command.home && latest.status === 'rejected')) {
-    const names = createQuantityFormatters(settings).formatList(rooms.map(({ name }) => name));
+    const names = createQuantityFormatters(settings).formatRoomNames(rooms);
     sentences.push(translate('commands.roomsFailed', { names }));
   }
   // A message that several rooms share names none of them, and gives the reason for all.

@@ -35,14 +35,14 @@ async function reportResumption(homeId: string): Promise<void> {
   // The user has signed out or left the home.
   if (listRooms().length === 0) return;
 
-  const names = listUnconfirmedRooms(listRooms()).map(({ name }) => name);
+  const unconfirmedRooms = listUnconfirmedRooms(listRooms());
   showToast(
-    names.length === 0
+    unconfirmedRooms.length === 0
       ? { tone: 'success', message: translate('geolocation.awayBanner.resumed') }
       : {
           tone: 'error',
           message: translate('commands.resumeUnconfirmed', {
-            names: getFormatters().formatList(names),
+            names: getFormatters().formatRoomNames(unconfirmedRooms),
           }),
         },
   );

@@ -19,16 +19,17 @@ export function EndActionSheet({
   action,
   visible,
   onClose,
+  onClosed,
 }: ActionSheetProps & { action: Action }): ReactElement {
   const t = useTranslation();
-  const { formatList } = useFormatters();
+  const { formatRoomNames } = useFormatters();
   const { formatTitle } = useActionTexts(home);
   const rooms = listRoomsWithAction(useHomeThermostats(home.id), action.id);
   const [chosenIds, setChosenIds] = useState<string[]>();
   const selectedIds = chosenIds ?? listRoomIds(rooms);
   const selectedRooms = rooms.filter(({ id }) => selectedIds.includes(id));
   const targetRooms = selectedRooms.filter((room) => !describeUnavailableRoom(room, t));
-  const names = formatList(targetRooms.map(({ name }) => name));
+  const names = formatRoomNames(targetRooms);
   const texts =
     action.kind === 'holiday'
       ? {
@@ -60,6 +61,7 @@ export function EndActionSheet({
       disabledReason={t('actions.rooms.choose')}
       onConfirm={endAction}
       onClose={onClose}
+      onClosed={onClosed}
     >
       {(rooms.length > 1 || targetRooms.length === 0) && (
         <RoomPicker rooms={rooms} selectedIds={selectedIds} onChange={setChosenIds} />

@@ -22,6 +22,7 @@ export function ManageActionSheet({
   action,
   visible,
   onClose,
+  onClosed,
   onSelect,
 }: ManageActionSheetProps): ReactElement {
   const t = useTranslation();
@@ -34,6 +35,7 @@ export function ManageActionSheet({
       title={formatTitle(action)}
       subtitle={connectionBlock.disabledReason ?? formatDetails(action)}
       onClose={onClose}
+      onClosed={onClosed}
     >
       <SurfacePanel>
         <ListRow

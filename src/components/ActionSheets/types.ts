@@ -10,4 +10,6 @@ export interface ActionSheetProps extends SheetProps {
   currentRoom?: Thermostat;
   /** The action to edit. Without it, the sheet starts a new one. */
   action?: Action;
+  /** Called when the closing animation has ended. */
+  onClosed: () => void;
 }

@@ -69,7 +69,9 @@ export function useActionSheets(
 
   function renderSheet({ key, name, action }: SheetRequest): ReactNode {
     const onClose = (): void => setVisibleKey(null);
-    const props = { home, currentRoom, action, visible: key === visibleKey, onClose };
+    // A closed sheet would still describe every room on each live update.
+    const onClosed = (): void => setRequests((all) => all.filter((other) => other.key !== key));
+    const props = { home, currentRoom, action, visible: key === visibleKey, onClose, onClosed };
     switch (name) {
       case 'out':
         return <SetbackSheet key={key} {...props} />;

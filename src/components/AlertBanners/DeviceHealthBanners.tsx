@@ -26,6 +26,10 @@ function LowBatteryBanner({ name, battery }: { name: string; battery: Battery })
   );
 }
 
+export function hasHealthBanner({ online, sensorFault, battery }: Thermostat): boolean {
+  return Boolean((online && sensorFault) || battery?.isLow);
+}
+
 export function DeviceHealthBanners({ thermostat }: { thermostat: Thermostat }): ReactNode {
   const t = useTranslation();
   const { name, online, sensorFault, battery } = thermostat;

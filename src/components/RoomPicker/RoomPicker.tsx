@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Thermostat } from '@/api/generated';
@@ -8,11 +8,13 @@ import { CheckMark } from '@/components/CheckMark/CheckMark';
 import { ListRow } from '@/components/ListRow/ListRow';
 import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslation } from '@/localization/useTranslation';
 import { listRoomIds } from '@/utils/homeActions';
 
 import { describeUnavailableRoom, groupRooms, type DescribeRoom } from './describeRoom';
 import { styles } from './RoomPicker.styles';
+import { useGroupTitle } from './useGroupTitle';
 
 const MAX_UNGROUPED_ROOM_COUNT = 4;
 
@@ -23,6 +25,22 @@ export interface RoomPickerProps extends DisabledProps {
   describeRoom?: DescribeRoom;
 }
 
+interface RoomCheckboxProps extends DisabledProps {
+  roomId: string;
+  title: string;
+  subtitle?: string;
+  checked: boolean;
+  onToggle: (roomId: string) => void;
+}
+
+const RoomCheckbox = memo(function RoomCheckbox({
+  roomId,
+  onToggle,
+  ...rowProps
+}: RoomCheckboxProps): ReactElement {
+  return <ListRow role="checkbox" onPress={() => onToggle(roomId)} {...rowProps} />;
+});
+
 /** In a long list, selected rooms with the same description share a row until a row is pressed. */
 export function RoomPicker({
   rooms,
@@ -32,10 +50,13 @@ export function RoomPicker({
   ...disabledProps
 }: RoomPickerProps): ReactElement {
   const t = useTranslation();
-  const getDescription: DescribeRoom =
-    describeRoom ?? ((room) => describeUnavailableRoom(room, t) ?? {});
+  const formatGroupTitle = useGroupTitle();
+  const descriptions = new Map(
+    rooms.map((room) => [room, describeRoom?.(room) ?? describeUnavailableRoom(room, t)]),
+  );
+  const getDescription: DescribeRoom = (room) => descriptions.get(room) ?? {};
   const availableRooms = rooms.filter((room) => !getDescription(room).unavailableIcon);
-  const unavailableRooms = rooms.filter((room) => !availableRooms.includes(room));
+  const unavailableRooms = rooms.filter((room) => getDescription(room).unavailableIcon);
   const isAllSelected = availableRooms.every(({ id }) => selectedIds.includes(id));
   const [isExpanded, setIsExpanded] = useState(
     rooms.length <= MAX_UNGROUPED_ROOM_COUNT || !isAllSelected,
@@ -44,28 +65,27 @@ export function RoomPicker({
     isExpanded ? room.id : getDescription(room).text,
   );
 
-  function toggleRoom(roomId: string): void {
+  const toggleRoom = useStableCallback((roomId: string): void => {
     const otherIds = selectedIds.filter((id) => id !== roomId);
     setIsExpanded(true);
     onChange(selectedIds.includes(roomId) ? otherIds : [...otherIds, roomId]);
-  }
+  });
 
   function renderGroup(group: [Thermostat, ...Thermostat[]]): ReactElement {
     const [room] = group;
     const isSelected = selectedIds.includes(room.id);
     const rowProps = {
-      title: group.map(({ name }) => name).join(t('common.list.separator')),
+      title: formatGroupTitle(group),
       subtitle: getDescription(room).text,
       ...disabledProps,
     };
     if (group.length === 1) {
-      const onPress = (): void => toggleRoom(room.id);
       return (
-        <ListRow
+        <RoomCheckbox
           key={room.id}
-          role="checkbox"
+          roomId={room.id}
           checked={isSelected}
-          onPress={onPress}
+          onToggle={toggleRoom}
           {...rowProps}
         />
       );

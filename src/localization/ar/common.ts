@@ -70,6 +70,8 @@ export const common: Catalog<'ar'>['common'] = {
   list: {
     separator: ' و',
     withLastItem: '{{items}} و{{lastItem}}',
+    withMoreRooms: '{{items}} و{{more}} أخرى',
+    showMore: 'عرض {{more}} أخرى',
   },
   dayAndTime: '{{day}}، {{time}}',
   nearbyTime: {

@@ -58,6 +58,8 @@ export const common: Catalog<'de'>['common'] = {
   list: {
     separator: ', ',
     withLastItem: '{{items}} und {{lastItem}}',
+    withMoreRooms: '{{items}} und {{more}} mehr',
+    showMore: '{{more}} weitere anzeigen',
   },
   dayAndTime: '{{day}}, {{time}}',
   nearbyTime: {

@@ -47,6 +47,8 @@ export const common = {
   list: {
     separator: ', ',
     withLastItem: '{{items}} and {{lastItem}}',
+    withMoreRooms: '{{items}} and {{more}} more',
+    showMore: 'Show {{more}} more',
   },
   dayAndTime: '{{day}}, {{time}}',
   // These follow "until", "from" or "since", in sentences that also take a bare clock time.

@@ -59,6 +59,8 @@ export const common: Catalog<'es'>['common'] = {
   list: {
     separator: ', ',
     withLastItem: '{{items}} y {{lastItem}}',
+    withMoreRooms: '{{items}} y {{more}} más',
+    showMore: 'Mostrar {{more}} más',
   },
   dayAndTime: '{{day}}, {{time}}',
   nearbyTime: {

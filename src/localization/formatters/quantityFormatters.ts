@@ -5,6 +5,10 @@ import { createTranslate } from '../createTranslate';
 import type { Instant } from './dateFormatters';
 import { getFormattingLocale, getNumberFormat } from './intlFormats';
 
+/** More rooms than this are abbreviated to the first `ABBREVIATED_NAME_COUNT` and a count. */
+export const MAX_NAMED_ROOM_COUNT = 8;
+const ABBREVIATED_NAME_COUNT = 3;
+
 // Hermes has no Intl.RelativeTimeFormat, DurationFormat or ListFormat, so these use the catalogs.
 export function createQuantityFormatters(settings: PhoneSettings) {
   const t = createTranslate(settings.language);
@@ -47,6 +51,16 @@ export function createQuantityFormatters(settings: PhoneSettings) {
     return t('common.list.withLastItem', { items: leadingItems, lastItem });
   }
 
+  /** "Den, Hall and Study", "Den, Hall, Study and 97 more" */
+  function formatRoomNames(rooms: { name: string }[]) {
+    const names = rooms.map(({ name }) => name);
+    if (names.length <= MAX_NAMED_ROOM_COUNT) return formatList(names);
+    return t('common.list.withMoreRooms', {
+      items: names.slice(0, ABBREVIATED_NAME_COUNT).join(t('common.list.separator')),
+      more: names.length - ABBREVIATED_NAME_COUNT,
+    });
+  }
+
   return {
     formatDistance,
     formatDuration,
@@ -54,5 +68,6 @@ export function createQuantityFormatters(settings: PhoneSettings) {
     formatNumber,
     formatPercent,
     formatRelativeTime,
+    formatRoomNames,
   };
 }

@@ -59,6 +59,8 @@ export const common: Catalog<'fr'>['common'] = {
   list: {
     separator: ', ',
     withLastItem: '{{items}} et {{lastItem}}',
+    withMoreRooms: '{{items}} et {{more}} autres',
+    showMore: 'Afficher les {{more}} autres',
   },
   dayAndTime: '{{day}}, {{time}}',
   nearbyTime: {

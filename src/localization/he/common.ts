@@ -60,6 +60,8 @@ export const common: Catalog<'he'>['common'] = {
   list: {
     separator: ', ',
     withLastItem: '{{items}} ו{{lastItem}}',
+    withMoreRooms: '{{items}} ועוד {{more}}',
+    showMore: 'הצגת {{more}} נוספים',
   },
   dayAndTime: '{{day}}, {{time}}',
   nearbyTime: {

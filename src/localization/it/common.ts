@@ -59,6 +59,8 @@ export const common: Catalog<'it'>['common'] = {
   list: {
     separator: ', ',
     withLastItem: '{{items}} e {{lastItem}}',
+    withMoreRooms: '{{items}} e altre {{more}}',
+    showMore: 'Mostra altri {{more}}',
   },
   dayAndTime: '{{day}}, {{time}}',
   nearbyTime: {

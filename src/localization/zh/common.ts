@@ -55,6 +55,8 @@ export const common: Catalog<'zh'>['common'] = {
   list: {
     separator: '、',
     withLastItem: '{{items}}和{{lastItem}}',
+    withMoreRooms: '{{items}}及另外{{more}}个房间',
+    showMore: '显示另外{{more}}项',
   },
   dayAndTime: '{{day}} {{time}}',
   nearbyTime: {

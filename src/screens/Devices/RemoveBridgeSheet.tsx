@@ -23,7 +23,7 @@ export function RemoveBridgeSheet({
   const t = useTranslation();
   const format = useFormatters();
   const thermostats = useBridgedRooms({ home, bridge }).map(({ thermostat }) => thermostat);
-  const rooms = format.formatList(thermostats.map(({ name }) => name));
+  const rooms = format.formatRoomNames(thermostats);
 
   async function requestRemoval(): Promise<void> {
     const { data } = await removeBridge({ path: { homeId: home.id } });

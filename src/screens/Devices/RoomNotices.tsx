@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Bridge } from '@/api/generated';
 import { DeviceHealthBanners } from '@/components/AlertBanners/DeviceHealthBanners';
@@ -10,7 +10,7 @@ import { listSilentDevices } from './listSilentDevices';
 import type { RoomWithThermostat } from './useBridgedRooms';
 
 /** The banners for a room's silent devices and low batteries. */
-export function RoomNotices({
+export const RoomNotices = memo(function RoomNotices({
   bridge,
   room,
   thermostat,
@@ -34,4 +34,4 @@ export function RoomNotices({
       <DeviceHealthBanners thermostat={thermostat} />
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Bridge } from '@/api/generated';
 import { AppIcon } from '@/components/AppIcon/AppIcon';
@@ -13,7 +13,7 @@ import { listRoomDevices } from '@/utils/bridgeDevices';
 import { listSilentDevices } from './listSilentDevices';
 import type { RoomWithThermostat } from './useBridgedRooms';
 
-export function RoomRow({
+export const RoomRow = memo(function RoomRow({
   bridge,
   room,
   thermostat,
@@ -45,4 +45,4 @@ export function RoomRow({
       onPress={() => router.navigate(`/homes/${thermostat.homeId}/rooms/${thermostat.id}`)}
     />
   );
-}
+});

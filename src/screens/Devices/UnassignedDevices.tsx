@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Heater from 'lucide-react-native/icons/heater';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import type { ZigbeeDevice } from '@/api/generated';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
@@ -10,15 +10,41 @@ import type { LoadedBridge } from '@/components/BridgeLoader/BridgeLoader';
 import { DeviceRow } from '@/components/DeviceRow/DeviceRow';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import type { DisabledProps } from '@/components/PressableSurface/PressableSurface';
 import { SectionTitle } from '@/components/SectionTitle/SectionTitle';
 import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useBridgeBlock } from '@/hooks/useBridgeBlock';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useSheetState } from '@/hooks/useSheetState';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslation } from '@/localization/useTranslation';
 import { getDeviceKey, listUnassignedDevices } from '@/utils/bridgeDevices';
 
 import { useBridgedRooms } from './useBridgedRooms';
+
+interface UnassignedDeviceRowProps extends DisabledProps {
+  device: ZigbeeDevice;
+  onAdd?: (device: ZigbeeDevice) => void;
+}
+
+const UnassignedDeviceRow = memo(function UnassignedDeviceRow({
+  device,
+  onAdd,
+  ...disabledProps
+}: UnassignedDeviceRowProps): ReactElement {
+  const t = useTranslation();
+  const addButton = onAdd && (
+    <ActionButton
+      compact
+      variant="outline"
+      label={t('bridge.add.title')}
+      accessibilityLabel={t('devices.addToRoom', { name: device.name })}
+      {...disabledProps}
+      onPress={() => onAdd(device)}
+    />
+  );
+  return <DeviceRow device={device} trailing={addButton} />;
+});
 
 /** The devices in no room. The owner adds each to a new room or to an existing one. */
 export function UnassignedDevices({ home, bridge }: LoadedBridge): ReactElement {
@@ -36,24 +62,11 @@ export function UnassignedDevices({ home, bridge }: LoadedBridge): ReactElement 
     router.navigate(`/homes/${home.id}/rooms/${formPath}?deviceKey=${deviceKey}`);
   }
 
-  function addDevice(device: ZigbeeDevice): void {
+  const addDevice = useStableCallback((device: ZigbeeDevice): void => {
     if (rooms.length === 0) return openRoomForm('new', device);
     setChosenDevice(device);
     sheet.open();
-  }
-
-  function renderAddButton(device: ZigbeeDevice): ReactElement {
-    return (
-      <ActionButton
-        compact
-        variant="outline"
-        label={t('bridge.add.title')}
-        accessibilityLabel={t('devices.addToRoom', { name: device.name })}
-        {...bridgeBlock}
-        onPress={() => addDevice(device)}
-      />
-    );
-  }
+  });
 
   return (
     <>
@@ -62,10 +75,11 @@ export function UnassignedDevices({ home, bridge }: LoadedBridge): ReactElement 
           <SectionTitle title={t('devices.unassigned')} />
           <SurfacePanel>
             {devices.map((device) => (
-              <DeviceRow
+              <UnassignedDeviceRow
                 key={getDeviceKey(device)}
                 device={device}
-                trailing={isOwner && renderAddButton(device)}
+                onAdd={isOwner ? addDevice : undefined}
+                {...bridgeBlock}
               />
             ))}
           </SurfacePanel>

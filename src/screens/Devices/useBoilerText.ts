@@ -26,7 +26,7 @@ export function useBoilerText({ home, bridge }: LoadedBridge): { title: string; 
   const callingThermostats = thermostats.filter(({ serial }) =>
     boiler.roomSerials.includes(serial),
   );
-  const rooms = format.formatList(callingThermostats.map(({ name }) => name));
+  const rooms = format.formatRoomNames(callingThermostats);
   if (rooms && boiler.running && boiler.since !== null) {
     const time = format.formatNearbyTime(boiler.since, now);
     return { title, message: t('devices.boiler.forRooms', { rooms, time }) };

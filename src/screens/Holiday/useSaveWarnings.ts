@@ -1,4 +1,3 @@
-import type { Thermostat } from '@/api/generated';
 import { useActionTexts } from '@/hooks/useActionTexts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/localization/useTranslation';
@@ -9,9 +8,8 @@ import type { HolidayForm } from './useHolidayForm';
 /** Returns the texts of the confirmation that a save needs, or null if it needs none. */
 export function useSaveWarnings({ home, now, draft, savedHoliday, targetRooms }: HolidayForm) {
   const t = useTranslation();
-  const { formatList } = useFormatters();
+  const { formatRoomNames } = useFormatters();
   const { formatTitle } = useActionTexts(home);
-  const formatNames = (rooms: Thermostat[]): string => formatList(rooms.map(({ name }) => name));
 
   const startsLater = Date.parse(draft.startAt) > now;
   const resumedRooms = targetRooms.filter(
@@ -30,14 +28,14 @@ export function useSaveWarnings({ home, now, draft, savedHoliday, targetRooms }:
     .map((action) =>
       t('holiday.replace.message', {
         holiday: formatTitle(action),
-        names: formatNames(listRoomsWithAction(targetRooms, action.id)),
+        names: formatRoomNames(listRoomsWithAction(targetRooms, action.id)),
       }),
     );
   if (resumedRooms.length > 0)
-    messages.push(t('holiday.replace.resumesHeating', { names: formatNames(resumedRooms) }));
+    messages.push(t('holiday.replace.resumesHeating', { names: formatRoomNames(resumedRooms) }));
 
   if (draft.action === 'off') {
-    const offMessage = t('holiday.offMessage', { names: formatNames(targetRooms) });
+    const offMessage = t('holiday.offMessage', { names: formatRoomNames(targetRooms) });
     return {
       title: t('holiday.offTitle'),
       message: [offMessage, ...messages].join('\n\n'),

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Home } from '@/api/generated';
-import { AlertBanners } from '@/components/AlertBanners/AlertBanners';
 import { BridgeAlert } from '@/components/BridgeAlert/BridgeAlert';
 import { ConnectionBanner } from '@/components/ConnectionBanner/ConnectionBanner';
 import { TimeZoneNotice } from '@/components/TimeZoneNotice/TimeZoneNotice';
-import { useHomeThermostats } from '@/hooks/useHomeThermostats';
 import { useTranslation } from '@/localization/useTranslation';
 
 import { styles } from './HomeListScreen.styles';
@@ -15,10 +13,10 @@ import { MemberNotices } from './MemberNotices';
 import { OtherHomeFrostBanners } from './OtherHomeFrostBanners';
 import { PreheatOffer } from './PreheatOffer/PreheatOffer';
 import { RevokedLocationBanner } from './RevokedLocationBanner';
+import { RoomBanners } from './RoomBanners';
 
 export function HomeNotices({ home }: { home: Home }): ReactElement {
   const t = useTranslation();
-  const thermostats = useHomeThermostats(home.id);
 
   return (
     <View style={styles.notices}>
@@ -30,10 +28,10 @@ export function HomeNotices({ home }: { home: Home }): ReactElement {
           onPress: () => router.navigate(`/homes/${home.id}/devices`),
         }}
       />
-      <AlertBanners thermostats={thermostats} />
+      <RoomBanners homeId={home.id} />
       <OtherHomeFrostBanners homeId={home.id} />
       <MemberNotices />
-      <PreheatOffer thermostats={thermostats} />
+      <PreheatOffer homeId={home.id} />
       <RevokedLocationBanner />
       <TimeZoneNotice timeZone={home.timeZone} />
       {/* An empty last child makes `gap` add a bottom margin only when a notice is shown. */}

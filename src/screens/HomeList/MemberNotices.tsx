@@ -8,7 +8,9 @@ import type { ReactNode } from 'react';
 
 import { dismissNotice, type Notice } from '@/api/generated';
 import { noticesQuery, refreshNotices } from '@/api/noticeQueries';
+import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { NoticeBanner } from '@/components/NoticeBanner/NoticeBanner';
+import { useCollapsedList } from '@/hooks/useCollapsedList';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { useTranslation } from '@/localization/useTranslation';
 import { showErrorToast } from '@/store/showErrorToast';
@@ -58,6 +60,14 @@ function MemberNotice({ notice }: { notice: Notice }): ReactNode {
 
 /** What happened to any of the user's homes, shown until it is dismissed. */
 export function MemberNotices(): ReactNode {
-  const { data: notices } = useQuery(noticesQuery);
-  return notices?.map((notice) => <MemberNotice key={notice.id} notice={notice} />);
+  const { data: notices = [] } = useQuery(noticesQuery);
+  const { visibleItems, expandButton } = useCollapsedList(notices);
+  return (
+    <>
+      {visibleItems.map((notice) => (
+        <MemberNotice key={notice.id} notice={notice} />
+      ))}
+      {expandButton && <ActionButton compact variant="outline" {...expandButton} />}
+    </>
+  );
 }

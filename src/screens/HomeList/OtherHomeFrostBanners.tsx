@@ -11,7 +11,7 @@ import { selectHome, useSnapshotStore } from '@/store/useSnapshotStore';
 /** A banner for each home, other than the one on screen, that has a room at risk of frost. */
 export function OtherHomeFrostBanners({ homeId }: { homeId: string | undefined }): ReactNode {
   const t = useTranslation();
-  const { formatList } = useFormatters();
+  const { formatRoomNames } = useFormatters();
   const frostRooms = useSnapshotStore(
     useShallow(({ thermostats }) =>
       thermostats.filter(
@@ -21,15 +21,15 @@ export function OtherHomeFrostBanners({ homeId }: { homeId: string | undefined }
   );
 
   return useHomes().map(({ id, name }) => {
-    const names = frostRooms.filter((room) => room.homeId === id).map((room) => room.name);
-    if (names.length === 0) return null;
+    const rooms = frostRooms.filter((room) => room.homeId === id);
+    if (rooms.length === 0) return null;
     return (
       <NoticeBanner
         key={id}
         tone="danger"
         icon={ThermometerSnowflake}
         title={t('alerts.frostRisk.title', { name })}
-        message={t('homeList.otherHome.frostMessage', { names: formatList(names) })}
+        message={t('homeList.otherHome.frostMessage', { names: formatRoomNames(rooms) })}
         action={{ label: t('homeList.otherHome.show'), onPress: () => selectHome(id) }}
       />
     );

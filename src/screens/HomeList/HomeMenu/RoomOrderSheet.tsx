@@ -1,6 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 
 import { saveRoomOrder, type Home } from '@/api/generated';
@@ -8,9 +6,6 @@ import { getErrorMessage } from '@/api/getErrorMessage';
 import { ActionButton } from '@/components/ActionButton/ActionButton';
 import { BottomSheet } from '@/components/BottomSheet/BottomSheet';
 import { FieldError } from '@/components/FieldError/FieldError';
-import { IconButton } from '@/components/IconButton/IconButton';
-import { ListRow } from '@/components/ListRow/ListRow';
-import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useConnectionBlock } from '@/hooks/useConnectionBlock';
 import { sortRooms, useHomeThermostats } from '@/hooks/useHomeThermostats';
 import type { SheetProps } from '@/hooks/useSheetState';
@@ -18,6 +13,8 @@ import { useTranslation } from '@/localization/useTranslation';
 import { applyHome } from '@/store/useSnapshotStore';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { listRoomIds } from '@/utils/homeActions';
+
+import { RoomOrderList } from './RoomOrderList';
 
 export function RoomOrderSheet({ home, ...sheetProps }: SheetProps & { home: Home }): ReactElement {
   const t = useTranslation();
@@ -33,8 +30,9 @@ export function RoomOrderSheet({ home, ...sheetProps }: SheetProps & { home: Hom
     },
   });
 
-  function moveRoom(index: number, offset: 1 | -1): void {
+  function moveRoom(roomId: string, offset: 1 | -1): void {
     const roomIds = listRoomIds(rooms);
+    const index = roomIds.indexOf(roomId);
     roomIds.splice(index + offset, 0, ...roomIds.splice(index, 1));
     playSelectionHaptic();
     setDraftOrder(roomIds);
@@ -65,32 +63,7 @@ export function RoomOrderSheet({ home, ...sheetProps }: SheetProps & { home: Hom
       footer={footer}
       onClosed={discardDraft}
     >
-      <SurfacePanel>
-        {rooms.map(({ id, name }, index) => (
-          <ListRow
-            key={id}
-            title={name}
-            trailing={
-              <>
-                <IconButton
-                  variant="plain"
-                  icon={ChevronUp}
-                  label={t('homeList.order.moveUp', { name })}
-                  disabled={index === 0}
-                  onPress={() => moveRoom(index, -1)}
-                />
-                <IconButton
-                  variant="plain"
-                  icon={ChevronDown}
-                  label={t('homeList.order.moveDown', { name })}
-                  disabled={index === rooms.length - 1}
-                  onPress={() => moveRoom(index, 1)}
-                />
-              </>
-            }
-          />
-        ))}
-      </SurfacePanel>
+      <RoomOrderList rooms={rooms} onMove={moveRoom} />
     </BottomSheet>
   );
 }

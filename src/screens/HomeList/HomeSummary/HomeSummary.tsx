@@ -12,8 +12,9 @@ import { GradientPanel } from '@/components/GradientPanel/GradientPanel';
 import { PressableSurface } from '@/components/PressableSurface/PressableSurface';
 import { StatusBadge } from '@/components/StatusBadge/StatusBadge';
 import { useSheetState } from '@/hooks/useSheetState';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslation } from '@/localization/useTranslation';
-import { ACTION_ICONS, getActionName } from '@/utils/actionAppearance';
+import { getActionName } from '@/utils/actionAppearance';
 import { isBoilerRunning } from '@/utils/bridgeDevices';
 import { getOpenHoliday } from '@/utils/getOpenHoliday';
 import { isInMostRooms, listHomeActions } from '@/utils/homeActions';
@@ -21,7 +22,7 @@ import { isInMostRooms, listHomeActions } from '@/utils/homeActions';
 import { listOtherActions } from './featuredAction';
 import { styles } from './HomeSummary.styles';
 import { PlanSheet } from './PlanSheet';
-import { ShortcutButton } from './ShortcutButton';
+import { Shortcuts, type ShortcutName } from './Shortcuts';
 import { useDisplayedRooms } from './useDisplayedRooms';
 import { useSummaryContent } from './useSummaryContent';
 
@@ -35,22 +36,18 @@ export function HomeSummary({ home }: { home: Home }): ReactElement {
     openSheet('end', ended),
   );
 
-  /** A shortcut reopens the home's own action of that name, so that it can also be shortened. */
-  function renderShortcut(name: 'out' | 'boost' | 'holiday' | 'frostOnly'): ReactElement {
+  // A shortcut reopens the home's own action of that name, so that it can also be shortened.
+  const openShortcut = useStableCallback((name: ShortcutName): void => {
     const storedAction = listHomeActions(rooms).find(
       (item) =>
         getActionName(item) === name &&
         (item.status === 'running' || name === 'holiday') &&
         isInMostRooms(rooms, item),
     );
-    return (
-      <ShortcutButton
-        icon={ACTION_ICONS[name]}
-        label={t(`actions.names.${name}`)}
-        onPress={() => (storedAction ? openSheet('edit', storedAction) : openSheet(name))}
-      />
-    );
-  }
+    if (storedAction) openSheet('edit', storedAction);
+    else openSheet(name);
+  });
+  const openPlanSheet = useStableCallback(planSheet.open);
 
   const texts = (
     <>
@@ -82,17 +79,7 @@ export function HomeSummary({ home }: { home: Home }): ReactElement {
             </PressableSurface>
           )}
         </View>
-        <View style={styles.shortcuts}>
-          {renderShortcut('out')}
-          {renderShortcut('boost')}
-          {renderShortcut('holiday')}
-          <ShortcutButton
-            icon={ACTION_ICONS.dayProgram}
-            label={t('homeList.plan.title')}
-            onPress={planSheet.open}
-          />
-          {renderShortcut('frostOnly')}
-        </View>
+        <Shortcuts onSelect={openShortcut} onPlan={openPlanSheet} />
       </GradientPanel>
       <ActionList
         actions={listOtherActions(rooms)}

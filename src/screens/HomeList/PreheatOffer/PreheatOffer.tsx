@@ -11,6 +11,7 @@ import { SurfacePanel } from '@/components/SurfacePanel/SurfacePanel';
 import { useControlBlock } from '@/hooks/useControlBlock';
 import { useTranslation } from '@/localization/useTranslation';
 import { dismissPreheatOffer, usePreheatOfferStore } from '@/store/usePreheatOfferStore';
+import { useSnapshotStore } from '@/store/useSnapshotStore';
 
 import { styles } from './PreheatOffer.styles';
 
@@ -55,10 +56,12 @@ function OfferPanel({ thermostat }: { thermostat: Thermostat }): ReactElement {
   );
 }
 
-/** Offers preheat for the one of `thermostats` that this phone has just added. */
-export function PreheatOffer({ thermostats }: { thermostats: Thermostat[] }): ReactNode {
+/** Offers preheat for the home's thermostat that this phone has just added. */
+export function PreheatOffer({ homeId }: { homeId: string }): ReactNode {
   const thermostatId = usePreheatOfferStore((state) => state.thermostatId);
-  const thermostat = thermostats.find(({ id }) => id === thermostatId);
+  const thermostat = useSnapshotStore(({ thermostats }) =>
+    thermostats.find((room) => room.id === thermostatId && room.homeId === homeId),
+  );
   if (!thermostat || thermostat.needsUpdate || thermostat.preheatEnabled) return null;
   return <OfferPanel thermostat={thermostat} />;
 }

@@ -36,7 +36,7 @@ export function CopyToRoomsSheet({
   ...sheetProps
 }: CopyToRoomsProps & SheetProps & { rooms: Thermostat[] }): ReactElement {
   const t = useTranslation();
-  const { formatList } = useFormatters();
+  const { formatRoomNames } = useFormatters();
   const connectionBlock = useConnectionBlock();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const targetRooms = rooms.filter(
@@ -54,7 +54,7 @@ export function CopyToRoomsSheet({
     const outcomes = await onCopy(targetRooms.map(({ id }) => id));
     // Otherwise the failure toast names the rooms that did not confirm.
     if (Object.values(outcomes).every(({ status }) => status === 'acked')) {
-      const names = formatList(targetRooms.map((room) => room.name));
+      const names = formatRoomNames(targetRooms);
       showToast({ tone: 'success', message: t('program.copyToRooms.copied', { names }) });
     }
   }
