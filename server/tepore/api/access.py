@@ -8,13 +8,17 @@ from sqlalchemy.orm import joinedload
 
 from tepore.errors import ErrorCode, RequestError
 from tepore.extensions import db
-from tepore.models import Home, Invite, Membership, Thermostat, User, UserSession
+from tepore.models import Home, Invite, Thermostat, User, UserSession
 from tepore.services.accounts.sessions import ResumedSession, resume_session
+from tepore.services.homes.home_state import USER_HOME_IDS
 from tepore.services.locks import lock_home, lock_user
 from tepore.services.thermostats.thermostat_state import ThermostatNotFoundError
 
 HOME_QUERY = (
     select(Home).where(Home.id == bindparam("home_id")).options(joinedload(Home.memberships))
+)
+MEMBER_THERMOSTAT_QUERY = select(Thermostat).where(
+    Thermostat.id == bindparam("thermostat_id"), Thermostat.home_id.in_(USER_HOME_IDS)
 )
 
 
@@ -67,11 +71,8 @@ def load_owned_home(home_id: UUID, *, lock: bool = False) -> Home:
 
 
 def load_member_thermostat(thermostat_id: UUID) -> Thermostat:
-    thermostat = db.session.scalar(
-        select(Thermostat)
-        .join(Membership, Membership.home_id == Thermostat.home_id)
-        .where(Thermostat.id == thermostat_id, Membership.user_id == get_current_session().user_id)
-    )
+    parameters = {"thermostat_id": thermostat_id, "user_id": get_current_session().user_id}
+    thermostat = db.session.scalar(MEMBER_THERMOSTAT_QUERY, parameters)
     if thermostat is None:
         raise ThermostatNotFoundError(thermostat_id)
     return thermostat

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from tepore.api.access import load_member_thermostat
+from tepore.api.access import get_current_session, load_member_thermostat
 from tepore.api.blueprint import ApiBlueprint
 from tepore.domain.history_periods import get_interval
 from tepore.schemas.activity import ActivityPageSchema, ActivityQuerySchema
@@ -17,7 +17,8 @@ blueprint = ApiBlueprint("history", __name__, url_prefix="/thermostats/<uuid:the
 )
 def get_history(thermostat_id: UUID, query: dict[str, Any]) -> History:
     """Read temperatures and heating time for a range of dates in the home's time zone."""
-    return read_history(load_member_thermostat(thermostat_id), query["dates"], query["resolution"])
+    thermostat, now = load_member_thermostat(thermostat_id), get_current_session().resumed_at
+    return read_history(thermostat, query["dates"], query["resolution"], now)
 
 
 @blueprint.declare_route(

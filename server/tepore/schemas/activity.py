@@ -8,7 +8,7 @@ from tepore.domain.command_enums import CommandKind
 from tepore.domain.holiday import HolidayAction
 from tepore.domain.thermostat_config import ManualReason, OverrideReason, StoredMode
 from tepore.schemas.actions import ActionSchema
-from tepore.schemas.base import ExtensibleSchema
+from tepore.schemas.base import ExtensibleSchema, RecordSchema
 from tepore.schemas.fields import Instant
 from tepore.schemas.history import DateRangeQuerySchema
 from tepore.schemas.settings import OptionalFieldsSchema
@@ -67,7 +67,7 @@ class ActivityQuerySchema(DateRangeQuerySchema):
     )
 
 
-class ActivityAuthorSchema(ExtensibleSchema):
+class ActivityAuthorSchema(RecordSchema):
     id = fields.UUID(required=True)
     email = fields.String(required=True)
     display_name = fields.String(required=True)
@@ -97,7 +97,7 @@ class ActivityDetailsSchema(OptionalFieldsSchema):
         return self.load(details)
 
 
-class ActivityEntrySchema(ExtensibleSchema):
+class ActivityEntrySchema(RecordSchema):
     id = fields.UUID(required=True)
     kind = fields.String(required=True, validate=validate.OneOf(ACTIVITY_KINDS))
     occurred_at = Instant(required=True)

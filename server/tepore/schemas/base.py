@@ -50,7 +50,7 @@ class ExtensibleSchema(BaseSchema):
 
 
 class RecordSchema(ExtensibleSchema):
-    """Dumps what its base class would, in fewer calls, for the parts of a thermostat's state.
+    """Dumps what its base class would, in fewer calls, for a record that a reply repeats.
 
     It needs two or more fields. An object other than a dict must have an attribute of the right
     type for each of them, and runs no `pre_dump` or `post_dump` hook.

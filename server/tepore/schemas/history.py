@@ -4,7 +4,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
 from tepore.domain.history_periods import DAY_RETENTION, DateRange, Resolution
-from tepore.schemas.base import BaseSchema, ExtensibleSchema
+from tepore.schemas.base import BaseSchema, ExtensibleSchema, RecordSchema
 from tepore.schemas.fields import Instant
 
 # Far enough from the limits of `date` that the period before or after cannot overflow.
@@ -50,7 +50,7 @@ class HistoryQuerySchema(DateRangeQuerySchema):
         return MAX_DAY_COUNTS[query["resolution"]]
 
 
-class HistoryTotalsSchema(ExtensibleSchema):
+class HistoryTotalsSchema(RecordSchema):
     """A value is null if the device reported nothing from which to calculate it."""
 
     heating_seconds = fields.Integer(
@@ -61,7 +61,7 @@ class HistoryTotalsSchema(ExtensibleSchema):
     max_c = fields.Float(required=True, allow_none=True)
 
 
-class HistorySummarySchema(ExtensibleSchema):
+class HistorySummarySchema(RecordSchema):
     start_date = fields.Date(required=True)
     totals = fields.Nested(HistoryTotalsSchema, required=True)
 

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 
-from tepore.clock import get_current_time
 from tepore.domain.history import Totals, sum_totals
 from tepore.domain.history_periods import (
     DAY_RETENTION,
@@ -44,8 +43,9 @@ class History:
     segments: list[HistorySegment]
 
 
-def read_history(thermostat: Thermostat, dates: DateRange, resolution: Resolution) -> History:
-    now = get_current_time()
+def read_history(
+    thermostat: Thermostat, dates: DateRange, resolution: Resolution, now: datetime
+) -> History:
     time_zone = thermostat.config.time_zone
     interval = get_interval(dates, time_zone)
     first_date = get_local_date(max(thermostat.created_at, now - DAY_RETENTION), time_zone)
